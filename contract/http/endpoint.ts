@@ -1,0 +1,60 @@
+import type { z } from "zod";
+
+/**
+ * Who may call an endpoint. Roles add up: an owner is also staff, and everyone who is signed in is
+ * a customer. A locked tablet and a link are only what they are named.
+ */
+export type Audience =
+  | "guest"
+  | "customer"
+  | "staff"
+  | "owner"
+  | "editor"
+  | "lockedTablet"
+  | "cardLink"
+  | "waitLink"
+  | "companionLink"
+  | "operator";
+
+export interface Endpoint {
+  method: "GET" | "POST" | "PUT" | "PATCH" | "DELETE";
+  /** Under `/api`. On a route for a store's own people, `:storeId` must be the caller's store. */
+  path: string;
+  summary: string;
+  access: readonly [Audience, ...Audience[]];
+  params?: z.ZodObject;
+  query?: z.ZodObject;
+  body?: z.ZodType;
+  /** The request is multipart, with the upload in the field `file`. */
+  upload?: { maxBytes: number };
+  /** Without `reply` or `download`, success is 204. */
+  reply?: z.ZodType;
+  /** The reply is a file of this media type. */
+  download?: string;
+}
+
+export function endpoint<const Definition extends Endpoint>(definition: Definition): Definition {
+  return definition;
+}
+
+type RequestPart = "params" | "query" | "body";
+
+/** What a client passes: each part that the endpoint declares, before validation. */
+export type RequestOf<E extends Endpoint> = {
+  [Part in keyof E & RequestPart]: z.input<E[Part]>;
+};
+
+/** What a handler gets: the same parts, validated. */
+export type ValidRequestOf<E extends Endpoint> = {
+  [Part in keyof E & RequestPart]: z.output<E[Part]>;
+};
+
+export type ReplyOf<E extends Endpoint> = E extends { reply: z.ZodType }
+  ? z.output<E["reply"]>
+  : void;
+
+export function pathOf(definition: Endpoint, params: Record<string, unknown> = {}): string {
+  return definition.path.replace(/:(\w+)/g, (_, name: string) =>
+    encodeURIComponent(String(params[name])),
+  );
+}

@@ -1,0 +1,22 @@
+export const linkKinds = ["cardLink", "waitLink", "companionLink"] as const;
+export type LinkKind = (typeof linkKinds)[number];
+
+export const linkTokenPrefix = "l.";
+
+/** The app's route for each kind of link. */
+export const linkRoutes: Record<LinkKind, string> = {
+  cardLink: "/c",
+  waitLink: "/w",
+  companionLink: "/w",
+};
+
+/** The token rides in the fragment, which browsers put in no request and no referrer. */
+export function linkUrl(publicUrl: string, kind: LinkKind, token: string): string {
+  return `${publicUrl}${linkRoutes[kind]}#${token}`;
+}
+
+/** A token is `l.<id of what it opens>.<proof>`, with the id's dashes left out. */
+export function linkSubjectId(token: string): string | null {
+  const parts = /^l\.(\w{8})(\w{4})(\w{4})(\w{4})(\w{12})\.[\w-]+$/.exec(token);
+  return parts ? parts.slice(1).join("-") : null;
+}

@@ -1,0 +1,74 @@
+import { z } from "zod";
+
+import { day, id, instant, serialId } from "../http/fields";
+import { cardTypes } from "./rule";
+
+export const card = z.object({
+  id,
+  storeId: id,
+  storeName: z.string(),
+  storeCategory: z.string(),
+  type: z.enum(cardTypes),
+  balance: z.int(),
+  /** Stamps for a reward, or the least points that can be used. */
+  threshold: z.int(),
+  rewardText: z.string(),
+  redeemable: z.boolean(),
+  rewardsEarned: z.int(),
+  pointRatePct: z.number().nullable(),
+  /** False once the store has switched type or turned the service off. */
+  stillEarning: z.boolean(),
+  nextExpiry: z.object({ points: z.int(), validThrough: day }).nullable(),
+  updatedAt: instant,
+});
+export type Card = z.infer<typeof card>;
+
+/** What an entry records. Everything after `expire` has the reason `adjust`. */
+export const entryKinds = [
+  "earn",
+  "redeem",
+  "expire",
+  "undo_earn",
+  "undo_redeem",
+  "adjust",
+  "move_out",
+  "move_in",
+  "import",
+  "undo_import",
+  "erase",
+] as const;
+export type EntryKind = (typeof entryKinds)[number];
+
+export const entryReasons = ["earn", "redeem", "expire", "adjust"] as const;
+
+export const ledgerEntry = z.object({
+  id: serialId,
+  cardId: id,
+  delta: z.int(),
+  reason: z.enum(entryReasons),
+  kind: z.enum(entryKinds),
+  balanceAfter: z.int(),
+  purchaseAmount: z.int().nullable(),
+  /** The owner's reason for a correction. */
+  note: z.string().nullable(),
+  /** A later entry undid this one or moved it to another number. */
+  undone: z.boolean(),
+  createdAt: instant,
+});
+export type LedgerEntry = z.infer<typeof ledgerEntry>;
+
+export const voucher = z.object({
+  /** The id of the redemption's ledger entry. */
+  id: serialId,
+  cardId: id,
+  /** Four digits for staff to match against the customer's screen. */
+  code: z.string(),
+  type: z.enum(cardTypes),
+  /** Stamps or points spent. */
+  amount: z.int(),
+  rewardText: z.string(),
+  state: z.enum(["waiting", "used", "void"]),
+  createdAt: instant,
+  usedAt: instant.nullable(),
+});
+export type Voucher = z.infer<typeof voucher>;

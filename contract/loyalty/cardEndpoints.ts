@@ -1,0 +1,60 @@
+import { z } from "zod";
+
+import { endpoint } from "../http/endpoint";
+import {
+  id,
+  idParams,
+  maxPageSize,
+  pageOf,
+  pageQuery,
+  pageSize,
+  serialId,
+  wholeNumber,
+} from "../http/fields";
+import { card, ledgerEntry, voucher } from "./card";
+import { maxPurchaseWon } from "./rule";
+
+export const listCards = endpoint({
+  method: "GET",
+  path: "/cards",
+  summary: "The caller's cards, last changed first",
+  access: ["customer"],
+  query: pageQuery(id).extend({ limit: pageSize.unwrap().default(maxPageSize) }),
+  reply: pageOf(card),
+});
+
+export const getCard = endpoint({
+  method: "GET",
+  path: "/cards/:id",
+  summary: "One card with its latest vouchers, for its holder or its store's staff",
+  access: ["customer", "cardLink"],
+  params: idParams,
+  /** A link gets no vouchers: whoever reads the text message must not be able to show one. */
+  reply: card.extend({ maskedPhone: z.string(), vouchers: z.array(voucher) }),
+});
+
+export const listLedger = endpoint({
+  method: "GET",
+  path: "/cards/:id/ledger",
+  summary: "A card's history, newest first",
+  access: ["customer", "cardLink"],
+  params: idParams,
+  query: pageQuery(serialId),
+  reply: pageOf(ledgerEntry),
+});
+
+export const pointsToUse = wholeNumber(
+  { ko: "사용할 포인트", en: "Points to use" },
+  1,
+  maxPurchaseWon,
+);
+
+export const redeem = endpoint({
+  method: "POST",
+  path: "/cards/:id/redeem",
+  summary: "Redeem one's own card for a voucher, or as staff a customer's card on the spot",
+  access: ["customer"],
+  params: idParams,
+  body: z.object({ points: pointsToUse.optional() }),
+  reply: z.object({ entryId: serialId, balance: z.int(), rewardsEarned: z.int(), voucher }),
+});

@@ -1,0 +1,46 @@
+import { z } from "zod";
+
+import { endpoint } from "../http/endpoint";
+import { id, idParams, maxPageSize, serialId, wholeNumber } from "../http/fields";
+import { problem } from "../http/inputProblems";
+import { phone } from "../phone";
+import { correctionReason } from "./counterEndpoints";
+import { maxPurchaseWon } from "./rule";
+
+export const adjustCard = endpoint({
+  method: "POST",
+  path: "/cards/:id/adjust",
+  summary: "Add to or take from a balance, with a reason",
+  access: ["owner"],
+  params: idParams,
+  body: z.object({
+    delta: wholeNumber(
+      { ko: "조정할 수량", en: "The change" },
+      -maxPurchaseWon,
+      maxPurchaseWon,
+    ).refine(
+      (delta) => delta !== 0,
+      problem({ ko: "조정할 수량은 0일 수 없어요.", en: "The change cannot be 0." }),
+    ),
+    reason: correctionReason,
+  }),
+  reply: z.object({ entryId: serialId, balance: z.int() }),
+});
+
+export const moveCard = endpoint({
+  method: "POST",
+  path: "/cards/:id/move",
+  summary: "Move chosen earns, or without `entryIds` the whole balance, to another number",
+  access: ["owner"],
+  params: idParams,
+  body: z.object({
+    phone,
+    entryIds: z.array(serialId).min(1).max(maxPageSize).optional(),
+    reason: correctionReason.optional(),
+  }),
+  reply: z.object({
+    moved: z.int(),
+    balance: z.int(),
+    target: z.object({ customerId: id, cardId: id, balance: z.int() }),
+  }),
+});

@@ -1,0 +1,191 @@
+import { z } from "zod";
+
+import { endpoint } from "../http/endpoint";
+import { id, instant, pageOf, serialId, storeParams, text } from "../http/fields";
+import { problem } from "../http/inputProblems";
+import { delivery } from "../notices/notice";
+import { phone } from "../phone";
+import { card, voucher } from "./card";
+import { cardTypes, ruleInput, versionedRule } from "./rule";
+
+export const staffUndoMinutes = 10;
+export const repeatEarnMinutes = 2;
+
+export const getRule = endpoint({
+  method: "GET",
+  path: "/stores/:storeId/rule",
+  summary: "A store's current loyalty rule",
+  access: ["guest"],
+  params: storeParams,
+  reply: versionedRule,
+});
+
+export const setRule = endpoint({
+  method: "PUT",
+  path: "/stores/:storeId/rule",
+  summary: "Change the loyalty rule from now on",
+  access: ["staff"],
+  params: storeParams,
+  body: ruleInput,
+  reply: versionedRule,
+});
+
+/** A number, or the id of a customer of this store whom staff chose from a search. */
+const customerReference = z
+  .object({ phone: phone.optional(), customerId: id.optional() })
+  .refine((who) => (who.phone === undefined) !== (who.customerId === undefined), {
+    path: ["phone"],
+    error: problem({
+      ko: "휴대폰 번호(phone)나 customerId 중 하나가 필요해요.",
+      en: "Give either a phone number or a customerId.",
+    }),
+  });
+
+export const earn = endpoint({
+  method: "POST",
+  path: "/earn",
+  summary: "Give stamps, or points for a purchase",
+  access: ["staff", "lockedTablet"],
+  body: customerReference.safeExtend({
+    /** Stamps, or won paid. Its range depends on the store's rule. */
+    amount: z.number(
+      problem({
+        ko: "적립할 수량(amount)을 숫자로 보내 주세요.",
+        en: "The amount must be a number.",
+      }),
+    ),
+    /** The rule that the preview used. If it has changed since, the earn is refused. */
+    ruleVersion: z.int32().optional(),
+    /** The version of the privacy text that the tablet showed. */
+    privacyVersion: z.int().min(1).max(1000).optional(),
+  }),
+  reply: z.object({
+    entryId: serialId,
+    cardId: id,
+    type: z.enum(cardTypes),
+    delta: z.int(),
+    balance: z.int(),
+    threshold: z.int(),
+    rewardText: z.string(),
+  }),
+});
+
+export const counterCustomer = z.object({
+  /** Null for a number that has no card at this store. */
+  customerId: id.nullable(),
+  maskedPhone: z.string(),
+  /** This store's cards: one, or two after a switch between stamps and points. */
+  cards: z.array(card),
+  /** Business days with an earn that stands. */
+  visits: z.int(),
+  visitedToday: z.boolean(),
+  lastEarnAt: instant.nullable(),
+  /** The last earn is so recent that staff should confirm another. */
+  justEarned: z.boolean(),
+  waitingVouchers: z.array(voucher),
+});
+export type CounterCustomer = z.infer<typeof counterCustomer>;
+
+// A POST, so that the number stays out of URLs and proxies' logs.
+export const lookUpCustomer = endpoint({
+  method: "POST",
+  path: "/counter/look-up",
+  summary: "What the store knows of a number, before anything is written",
+  access: ["staff"],
+  body: customerReference,
+  reply: counterCustomer,
+});
+
+export const matchLastFour = endpoint({
+  method: "POST",
+  path: "/counter/last-four",
+  summary: "Find a regular by the last four digits. A tie names nobody and needs the full number",
+  access: ["staff"],
+  body: z.object({
+    lastFour: z
+      .string()
+      .regex(
+        /^\d{4}$/,
+        problem({ ko: "뒷자리 4개를 입력해 주세요.", en: "Give the last four digits." }),
+      ),
+  }),
+  reply: z.object({ matches: z.int(), customer: counterCustomer.nullable() }),
+});
+
+export const counterEntry = z.object({
+  id: serialId,
+  customerId: id,
+  maskedPhone: z.string(),
+  kind: z.enum(["earn", "redeem"]),
+  type: z.enum(cardTypes),
+  delta: z.int(),
+  undone: z.boolean(),
+  /** Until then any staff may undo it; afterwards only the owner, with a reason. */
+  undoableUntil: instant,
+  delivery: delivery.nullable(),
+  createdAt: instant,
+});
+export type CounterEntry = z.infer<typeof counterEntry>;
+
+export const getCounter = endpoint({
+  method: "GET",
+  path: "/counter",
+  summary: "The store's latest earns and redemptions, and the vouchers waiting to be handed over",
+  access: ["staff"],
+  reply: z.object({
+    recent: z.array(counterEntry),
+    waitingVouchers: z.array(voucher.extend({ maskedPhone: z.string() })),
+  }),
+});
+
+const entryParams = z.object({ id: serialId });
+
+export const handOverVoucher = endpoint({
+  method: "POST",
+  path: "/vouchers/:id/use",
+  summary: "Mark a voucher as handed over",
+  access: ["staff"],
+  params: entryParams,
+  reply: voucher,
+});
+
+export const correctionReason = text({ ko: "사유", en: "The reason" }, 100);
+
+export const undoEntry = endpoint({
+  method: "POST",
+  path: "/ledger/:id/undo",
+  summary: "Undo an earn or a redemption",
+  access: ["staff"],
+  params: entryParams,
+  body: z.object({ reason: correctionReason.optional() }),
+  reply: z.object({ entryId: serialId, delta: z.int(), balance: z.int() }),
+});
+
+export const customerSummary = z.object({
+  id,
+  maskedPhone: z.string(),
+  cards: z.array(card.pick({ id: true, type: true, balance: true, threshold: true })),
+  createdAt: instant,
+});
+export type CustomerSummary = z.infer<typeof customerSummary>;
+
+export const searchCustomers = endpoint({
+  method: "POST",
+  path: "/stores/:storeId/customers/search",
+  summary: "The store's customers, newest first, or those with a number or its last four digits",
+  access: ["staff"],
+  params: storeParams,
+  body: z.object({
+    digits: z
+      .union(
+        [z.string().regex(/^\d{4}$/), phone],
+        problem({
+          ko: "뒷자리 4개나 휴대폰 번호 전체를 입력해 주세요.",
+          en: "Give the last four digits or the whole number.",
+        }),
+      )
+      .optional(),
+    cursor: id.optional(),
+  }),
+  reply: pageOf(customerSummary),
+});

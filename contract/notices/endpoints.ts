@@ -1,0 +1,46 @@
+import { z } from "zod";
+
+import { endpoint } from "../http/endpoint";
+import { pageOf, pageQuery, serialId } from "../http/fields";
+import { notice } from "./notice";
+
+/** How often an open screen, or the local Notifier, asks the server again. */
+export const pollMs = 5_000;
+
+export const localPushTokenPrefix = "local:";
+
+const pushToken = z.string().regex(/^[\x21-\x7e]{1,500}$/);
+
+export const listNotices = endpoint({
+  method: "GET",
+  path: "/notices",
+  summary: "The caller's inbox, newest first",
+  access: ["customer"],
+  query: pageQuery(serialId),
+  reply: pageOf(notice).extend({ unread: z.int() }),
+});
+
+export const markNoticesRead = endpoint({
+  method: "POST",
+  path: "/notices/read",
+  summary: "Mark the inbox as read up to a notice",
+  access: ["customer"],
+  body: z.object({ throughId: serialId }),
+});
+
+export const registerPushToken = endpoint({
+  method: "PUT",
+  path: "/me/push-token",
+  summary: "Send pushes to this sign-in. A token that starts with `local:` must collect them",
+  access: ["customer"],
+  body: z.object({ token: pushToken }),
+});
+
+export const collectPushes = endpoint({
+  method: "POST",
+  path: "/notices/collect",
+  summary: "Take the pushes that wait for the local Notifier, and tell the server that it listens",
+  access: ["customer"],
+  body: z.object({ token: pushToken.startsWith(localPushTokenPrefix) }),
+  reply: z.object({ items: z.array(notice) }),
+});

@@ -1,0 +1,25 @@
+import { z } from "zod";
+
+import { endpoint } from "../http/endpoint";
+
+export const audit = endpoint({
+  method: "GET",
+  path: "/admin/audit",
+  summary: "List every broken invariant in the data",
+  access: ["operator"],
+  reply: z.object({ problems: z.array(z.object({ rule: z.string(), id: z.string() })) }),
+});
+
+export const getServerInfo = endpoint({
+  method: "GET",
+  path: "/server",
+  summary: "What this server is able to do",
+  access: ["guest"],
+  reply: z.object({
+    demo: z.boolean(),
+    /** Where links point. Null means that no link or QR code can be offered. */
+    publicUrl: z.string().nullable(),
+    canSendMessages: z.boolean(),
+    canTakePayments: z.boolean(),
+  }),
+});

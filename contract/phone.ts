@@ -1,0 +1,34 @@
+import { z } from "zod";
+
+import { problem } from "./http/inputProblems";
+
+// Spaces, dots, brackets, every kind of dash, and the invisible marks that contact apps paste.
+const punctuation = /[\s.()\-\u00ad\u200b-\u200f\u2010-\u2015\u202a-\u202e\u2066-\u2069\u2212]/g;
+const mobileNumber = /^(?:0|(?:\+|00)?820?)10(\d{8})$/;
+
+/** The E.164 form of a Korean mobile number however it is spelled, or null for anything else. */
+export function toE164(spelling: string): string | null {
+  const subscriber = mobileNumber.exec(spelling.normalize("NFKC").replace(punctuation, ""))?.[1];
+  return subscriber ? `+8210${subscriber}` : null;
+}
+
+export const notAMobileNumber = {
+  ko: "휴대폰 번호는 010으로 시작하는 11자리 숫자여야 해요.",
+  en: "A mobile number is 010 followed by eight digits.",
+};
+const phoneProblem = problem(notAMobileNumber);
+
+export const phone = z
+  .string(phoneProblem)
+  .max(40, phoneProblem)
+  .transform(toE164)
+  .pipe(z.string(phoneProblem));
+
+export function displayPhone(e164: string): string {
+  return `010-${e164.slice(5, 9)}-${e164.slice(9)}`;
+}
+
+/** What staff see of a number. An erased number shows no digits. */
+export function maskPhone(e164: string | null): string {
+  return `010-****-${e164?.slice(-4) ?? "****"}`;
+}

@@ -1,0 +1,66 @@
+import { z } from "zod";
+
+import { id, text, wholeNumber } from "../http/fields";
+import { problem } from "../http/inputProblems";
+import { datesOff, hours } from "./hours";
+
+export const services = z.object({
+  stamps: z.boolean(),
+  waitlist: z.boolean(),
+  order: z.boolean(),
+  coupons: z.boolean(),
+});
+export type Services = z.infer<typeof services>;
+
+const latitudeProblem = problem({
+  ko: "위도는 -90~90 사이의 숫자여야 해요.",
+  en: "Latitude must be a number from -90 to 90.",
+});
+const longitudeProblem = problem({
+  ko: "경도는 -180~180 사이의 숫자여야 해요.",
+  en: "Longitude must be a number from -180 to 180.",
+});
+export const latitude = z
+  .number(latitudeProblem)
+  .min(-90, latitudeProblem)
+  .max(90, latitudeProblem);
+export const longitude = z
+  .number(longitudeProblem)
+  .min(-180, longitudeProblem)
+  .max(180, longitudeProblem);
+
+export const maxStorePhotos = 10;
+
+/** What a store's people may write about it. */
+export const storeDetails = z.object({
+  name: text({ ko: "매장 이름", en: "The store's name" }, 60),
+  category: text({ ko: "업종", en: "The category" }, 30, 0),
+  address: text({ ko: "주소", en: "The address" }, 200, 0),
+  region: text({ ko: "지역", en: "The region" }, 30, 0),
+  lat: latitude.nullable(),
+  lng: longitude.nullable(),
+  hours,
+  datesOff,
+  photos: z.array(text({ ko: "사진", en: "A photo" }, 200)).max(maxStorePhotos),
+  services: services.partial(),
+  avgSeatMinutes: wholeNumber({ ko: "입장 간격(분)", en: "Minutes between seatings" }, 1, 240),
+});
+
+export const store = z.object({
+  id,
+  name: z.string(),
+  category: z.string(),
+  address: z.string(),
+  region: z.string(),
+  lat: z.number().nullable(),
+  lng: z.number().nullable(),
+  hours,
+  datesOff,
+  photos: z.array(z.string()),
+  services,
+  avgSeatMinutes: z.int(),
+  ratingAvg: z.number(),
+  reviewCount: z.int(),
+  openState: z.enum(["open", "break", "closed"]),
+});
+export type Store = z.infer<typeof store>;

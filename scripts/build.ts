@@ -1,0 +1,5 @@
+import { buildServer } from "./buildServer";
+import { buildWebApp } from "./buildWebApp";
+
+await buildServer();
+await buildWebApp();

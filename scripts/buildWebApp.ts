@@ -1,0 +1,40 @@
+import { execSync } from "node:child_process";
+import { createHash } from "node:crypto";
+import { existsSync } from "node:fs";
+import { readFile, writeFile } from "node:fs/promises";
+import { promisify } from "node:util";
+import { brotliCompress, gzip } from "node:zlib";
+
+import { glob } from "tinyglobby";
+
+const sourcesStamp = "dist/web-sources.sha256";
+
+async function hashSources(): Promise<string> {
+  const paths = await glob(["mobile/**", "contract/**", "package-lock.json"], {
+    ignore: ["**/node_modules/**", "**/*.test.*", "**/*.tsbuildinfo", "**/expo-env.d.ts"],
+  });
+  const hash = createHash("sha256");
+  for (const path of paths.sort()) hash.update(path).update(await readFile(path));
+  return hash.digest("hex");
+}
+
+// Browsers offer brotli only over HTTPS, so a shop's own network needs gzip too.
+async function precompress(path: string): Promise<void> {
+  const bytes = await readFile(path);
+  await writeFile(`${path}.br`, await promisify(brotliCompress)(bytes));
+  await writeFile(`${path}.gz`, await promisify(gzip)(bytes, { level: 9 }));
+}
+
+/** Exports the browser build into `dist/web`, unless it was made from the same sources. */
+export async function buildWebApp(): Promise<void> {
+  const sources = await hashSources();
+  if (existsSync(sourcesStamp) && (await readFile(sourcesStamp, "utf8")) === sources) return;
+
+  execSync("npx expo export --platform web --output-dir ../dist/web", {
+    cwd: "mobile",
+    stdio: "inherit",
+    env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
+  });
+  await Promise.all((await glob("dist/web/**/*.{js,css,ttf}")).map(precompress));
+  await writeFile(sourcesStamp, sources);
+}
