@@ -1,0 +1,14 @@
+import { Tabs } from "expo-router/js-tabs";
+
+import TabBar from "@/components/navigation/TabBar";
+import TabScene from "@/components/navigation/TabScene";
+
+export default function TabsLayout() {
+  return (
+    <Tabs
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+      tabBar={(props) => <TabBar {...props} />}
+    />
+  );
+}

@@ -1,0 +1,29 @@
+import "@/global.css";
+import "@/services/i18n";
+
+import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client";
+import { Stack } from "expo-router";
+import { StatusBar } from "expo-status-bar";
+
+import CrashScreen from "@/components/navigation/CrashScreen";
+import LockGuard from "@/components/navigation/LockGuard";
+import SessionUpkeep from "@/components/navigation/SessionUpkeep";
+import { stackOptions } from "@/constants/navigation";
+import { offlineCopyOptions, queryClient } from "@/services/api/queryClient";
+
+export const ErrorBoundary = CrashScreen;
+
+export default function RootLayout() {
+  return (
+    <PersistQueryClientProvider client={queryClient} persistOptions={offlineCopyOptions}>
+      <StatusBar style="dark" />
+      <Stack
+        screenOptions={stackOptions}
+        screenLayout={({ route, children }) => (
+          <LockGuard routeName={route.name}>{children}</LockGuard>
+        )}
+      />
+      <SessionUpkeep />
+    </PersistQueryClientProvider>
+  );
+}

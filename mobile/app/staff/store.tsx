@@ -1,0 +1,17 @@
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+
+import StaffScreen from "@/components/staff/StaffScreen";
+import Row from "@/components/ui/Row";
+import RowsCard from "@/components/ui/RowsCard";
+
+export default function StaffStoreRoute() {
+  const { t } = useTranslation();
+  return (
+    <StaffScreen section="store">
+      <RowsCard>
+        <Row icon="home-outline" title={t("staff.leave")} onPress={() => router.dismissTo("/")} />
+      </RowsCard>
+    </StaffScreen>
+  );
+}

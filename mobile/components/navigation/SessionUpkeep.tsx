@@ -1,0 +1,7 @@
+import { useSessionUpkeep } from "@/hooks/useSessionUpkeep";
+
+/** A component of its own, so that its work never redraws the navigator. */
+export default function SessionUpkeep() {
+  useSessionUpkeep();
+  return null;
+}

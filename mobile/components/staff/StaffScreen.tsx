@@ -1,0 +1,57 @@
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import IconButton from "@/components/ui/IconButton";
+import PillSelector from "@/components/ui/PillSelector";
+import Screen, { type ScreenProps } from "@/components/ui/Screen";
+import Text from "@/components/ui/Text";
+import { useIsWide } from "@/hooks/useIsWide";
+import { useOwnStore } from "@/hooks/useOwnStore";
+
+const sections = ["earn", "waitlist", "orders", "customers", "store"] as const;
+
+interface StaffScreenProps extends Omit<ScreenProps, "header" | "wide"> {
+  section: (typeof sections)[number];
+}
+
+/** A `Screen` under the store's name and the five sections of staff mode. */
+export default function StaffScreen({ section, ...screen }: StaffScreenProps) {
+  const { t } = useTranslation();
+  const isWide = useIsWide();
+  const store = useOwnStore().data;
+
+  const pills = (
+    <PillSelector
+      label={t("staff.mode")}
+      layout={isWide ? "wrap" : "fill"}
+      options={sections.map((value) => ({ value, label: t(`staff.sections.${value}`) }))}
+      value={section}
+      onChange={(next) => {
+        if (next !== section) router.replace(next === "earn" ? "/staff" : `/staff/${next}`);
+      }}
+    />
+  );
+  const header = (
+    <>
+      <View className="flex-row items-center gap-2">
+        <Text
+          variant={isWide ? "title" : "heading"}
+          role="heading"
+          numberOfLines={1}
+          className="flex-1"
+        >
+          {store?.name ?? t("staff.mode")}
+        </Text>
+        {isWide && pills}
+        <IconButton
+          icon="home-outline"
+          label={t("staff.leave")}
+          onPress={() => router.dismissTo("/")}
+        />
+      </View>
+      {!isWide && pills}
+    </>
+  );
+  return <Screen wide header={header} {...screen} />;
+}

@@ -1,0 +1,37 @@
+import Icon, { type IconName } from "./Icon";
+import Text from "./Text";
+import Touchable from "./Touchable";
+
+interface PillProps {
+  label: string;
+  selected: boolean;
+  onPress: () => void;
+  /** A lone pill is a filter chip that turns on and off. */
+  role?: "checkbox" | "radio" | "tab";
+  icon?: IconName;
+  className?: string;
+}
+
+export default function Pill({
+  label,
+  selected,
+  role = "checkbox",
+  icon,
+  className = "px-4",
+  onPress,
+}: PillProps) {
+  const color = selected ? "surface" : "ink";
+  return (
+    <Touchable
+      role={role}
+      {...(role === "tab" ? { "aria-selected": selected } : { "aria-checked": selected })}
+      onPress={onPress}
+      className={`flex-row items-center justify-center gap-1.5 rounded-full border ${selected ? "border-ink bg-ink" : "border-line bg-surface"} ${className}`}
+    >
+      {icon && <Icon name={icon} size={16} color={color} />}
+      <Text variant="label" color={color}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}

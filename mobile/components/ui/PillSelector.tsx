@@ -1,0 +1,58 @@
+import { ScrollView, View } from "react-native";
+
+import type { IconName } from "./Icon";
+import Pill from "./Pill";
+
+interface PillSelectorProps<Value> {
+  /** What a screen reader calls the group. */
+  label: string;
+  options: readonly { value: Value; label: string; icon?: IconName }[];
+  value: Value | null | undefined;
+  onChange: (value: Value) => void;
+  /** Tabs switch what the screen shows. Radios are a value in a form. */
+  role?: "tab" | "radio";
+  /** One line that scrolls, one line that shares the width, or as many lines as it takes. */
+  layout?: "scroll" | "fill" | "wrap";
+}
+
+export default function PillSelector<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+  role = "tab",
+  layout = "scroll",
+}: PillSelectorProps<Value>) {
+  const pills = (
+    <View
+      role={role === "tab" ? "tablist" : "radiogroup"}
+      aria-label={label}
+      className={`flex-row ${layout === "fill" ? "grow gap-1.5" : "gap-2"} ${layout === "wrap" ? "flex-wrap" : ""}`}
+    >
+      {options.map((option) => (
+        <Pill
+          key={option.value}
+          role={role}
+          label={option.label}
+          icon={option.icon}
+          selected={option.value === value}
+          onPress={() => onChange(option.value)}
+          className={layout === "fill" ? "grow px-2" : undefined}
+        />
+      ))}
+    </View>
+  );
+  if (layout === "wrap") return pills;
+  return (
+    <View>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="grow"
+      >
+        {pills}
+      </ScrollView>
+    </View>
+  );
+}

@@ -1,0 +1,32 @@
+import { useMemo } from "react";
+import { View } from "react-native";
+import Svg, { Path, Rect } from "react-native-svg";
+import { encode } from "uqr";
+
+import { colors } from "@/constants/colors";
+
+interface QrCodeProps {
+  value: string;
+  /** What it opens, for a screen reader. */
+  label: string;
+  size?: number;
+}
+
+export default function QrCode({ value, label, size = 200 }: QrCodeProps) {
+  const { modules, squares } = useMemo(() => {
+    const code = encode(value, { ecc: "M", border: 4 });
+    const dark = code.data.flatMap((row, y) =>
+      row.map((on, x) => (on ? `M${x} ${y}h1v1h-1z` : "")),
+    );
+    return { modules: code.size, squares: dark.join("") };
+  }, [value]);
+
+  return (
+    <View accessible role="img" aria-label={label} className="self-center">
+      <Svg width={size} height={size} viewBox={`0 0 ${modules} ${modules}`}>
+        <Rect width={modules} height={modules} fill={colors.surface} />
+        <Path d={squares} fill={colors.ink} />
+      </Svg>
+    </View>
+  );
+}

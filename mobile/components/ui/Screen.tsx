@@ -1,0 +1,52 @@
+import type { ReactNode } from "react";
+import { KeyboardAvoidingView, ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+export interface ScreenProps {
+  /** Stays in place above the content. */
+  header?: ReactNode;
+  /** Pinned below the content and above the keyboard: the screen's main button. */
+  footer?: ReactNode;
+  /** False for content that fills the screen or scrolls by itself, such as a `PagedList`. */
+  scroll?: boolean;
+  /** Uses a tablet's whole width instead of one column. */
+  wide?: boolean;
+  children?: ReactNode;
+}
+
+/** The frame of every route. It stacks its children 12 points apart, inside the safe area. */
+export default function Screen({ header, footer, scroll = true, wide, children }: ScreenProps) {
+  const insets = useSafeAreaInsets();
+  const column = `w-full gap-3 self-center ${wide ? "max-w-7xl px-5 md:px-6" : "max-w-xl px-5"}`;
+  const sides = { paddingLeft: insets.left, paddingRight: insets.right };
+  const bottomInset = footer ? 0 : insets.bottom;
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+      <View role="main" className="flex-1 bg-ground" style={{ paddingTop: insets.top, ...sides }}>
+        <View className={`${column} pt-5 ${header ? "pb-3" : ""}`}>{header}</View>
+        {scroll ? (
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={{ flexGrow: 1, paddingBottom: bottomInset }}
+          >
+            <View className={`${column} grow pb-5`}>{children}</View>
+          </ScrollView>
+        ) : (
+          <View className={`${column} flex-1`} style={{ paddingBottom: bottomInset }}>
+            {children}
+          </View>
+        )}
+        {footer ? (
+          <View
+            className="border-t border-line bg-surface"
+            style={{ paddingBottom: insets.bottom }}
+          >
+            <View className={`${column} py-3.5`}>{footer}</View>
+          </View>
+        ) : null}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}

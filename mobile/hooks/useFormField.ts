@@ -1,0 +1,20 @@
+import { problemText } from "@store-stamp/contract/http/inputProblems";
+import { type Control, type FieldPath, type FieldValues, useController } from "react-hook-form";
+
+import { useLanguage } from "./useLanguage";
+
+export interface FormBinding<Values extends FieldValues, Output> {
+  control: Control<Values, unknown, Output>;
+  name: FieldPath<Values>;
+}
+
+/** One field of a `useSchemaForm`, with its error in the app's language. */
+export function useFormField<Values extends FieldValues, Output>(
+  binding: FormBinding<Values, Output>,
+) {
+  const { field, fieldState } = useController(binding);
+  const language = useLanguage();
+  const message = fieldState.error?.message;
+  const { value, onChange, onBlur, ref } = field;
+  return { value, onChange, onBlur, ref, error: message && problemText(message, language) };
+}

@@ -1,0 +1,9 @@
+import { useWindowDimensions } from "react-native";
+
+/** Tailwind's `md`. */
+const tabletWidth = 768;
+
+/** Whether there is room for two columns. */
+export function useIsWide(): boolean {
+  return useWindowDimensions().width >= tabletWidth;
+}

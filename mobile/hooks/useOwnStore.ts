@@ -1,0 +1,11 @@
+import { getStore } from "@store-stamp/contract/stores/endpoints";
+
+import { useOwnStoreId } from "@/store/session";
+
+import { useApiQuery } from "./useApiQuery";
+
+/** The store that the signed-in staff, or the locked tablet, belongs to. */
+export function useOwnStore() {
+  const storeId = useOwnStoreId();
+  return useApiQuery(getStore, storeId ? { params: { storeId } } : null);
+}

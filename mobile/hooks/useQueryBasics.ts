@@ -1,0 +1,51 @@
+import type { Endpoint } from "@store-stamp/contract/http/endpoint";
+import { pollMs } from "@store-stamp/contract/notices/endpoints";
+import { useIsFocused } from "expo-router";
+import { use } from "react";
+
+import type { ApiError } from "@/services/api/apiError";
+import { endpointName } from "@/services/api/client";
+import { LinkTokenContext } from "@/services/api/linkToken";
+import { useSession } from "@/store/session";
+
+import { useOnline } from "./useOnline";
+
+export interface QueryOptions {
+  /** Ask again every `pollMs`, or every so many milliseconds, while the screen is in view. */
+  poll?: boolean | number;
+  /** Keep the reply on the device. Only for the user's own cards, coupons and cart. */
+  offlineCopy?: boolean;
+  /** Show the last reply while one for a new input loads, as a search does. */
+  keepPrevious?: boolean;
+  /** How long a reply needs no reloading when its screen comes back into view. */
+  staleMs?: number;
+}
+
+interface Polled {
+  state: { data: unknown; error: ApiError | null };
+}
+
+/** What `useApiQuery` and `useApiPages` share: the key, and when to load. */
+export function useQueryBasics(endpoint: Endpoint, input: unknown, options: QueryOptions) {
+  const linkToken = use(LinkTokenContext);
+  const caller = useSession(({ user, lockedStoreId }) => user?.id ?? lockedStoreId);
+  const inView = useIsFocused();
+  const online = useOnline();
+  const offlineCopy = Boolean(options.offlineCopy && caller && !linkToken);
+  const everyMs = options.poll === true ? pollMs : options.poll;
+
+  return {
+    linkToken,
+    // With the caller in the key, no screen can show a reply that was meant for someone else.
+    queryKey: [endpointName(endpoint), input, linkToken ?? caller] as const,
+    settings: {
+      enabled: inView && input !== null,
+      staleTime: options.staleMs,
+      meta: { offlineCopy },
+      ...(offlineCopy && { gcTime: Infinity }),
+      // Polling would replace a retry prompt with a spinner, and never changes a refusal.
+      refetchInterval: ({ state }: Polled) =>
+        online && everyMs && state.data !== undefined && !state.error?.isFinal ? everyMs : false,
+    },
+  };
+}

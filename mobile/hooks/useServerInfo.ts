@@ -1,0 +1,9 @@
+import { getServerInfo } from "@store-stamp/contract/operator/endpoints";
+import { minuteMs } from "@store-stamp/contract/time/seoul";
+
+import { useApiQuery } from "./useApiQuery";
+
+/** What this server is able to do. Undefined until it has said. */
+export function useServerInfo() {
+  return useApiQuery(getServerInfo, {}, { staleMs: 10 * minuteMs }).data;
+}

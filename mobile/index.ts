@@ -1,0 +1,3 @@
+// First, because zod reads its settings when a schema is declared.
+import "./utils/configureZod";
+import "expo-router/entry";

@@ -1,0 +1,15 @@
+function projectFor(platform) {
+  const { watchPlugins: _global, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    ...preset,
+    rootDir: __dirname,
+    resolver: "react-native-worklets/jest/resolver",
+    moduleNameMapper: { "\\.css$": "<rootDir>/testing/emptyModule.js", ...preset.moduleNameMapper },
+    setupFilesAfterEnv: ["<rootDir>/testing/setup.ts"],
+    transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
+      pattern.replace("(?!(", "(?!(@shopify/flash-list|"),
+    ),
+  };
+}
+
+module.exports = { projects: ["ios", "android"].map(projectFor), testTimeout: 120_000 };

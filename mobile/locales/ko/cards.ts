@@ -1,0 +1,3 @@
+export default {
+  grid: "스탬프 {{goal}}개 중 {{filled}}개",
+};

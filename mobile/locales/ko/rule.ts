@@ -1,0 +1,15 @@
+export default {
+  type: "적립 방식",
+  stamp: "스탬프",
+  point: "포인트",
+  stampsForReward: "혜택까지 필요한 스탬프",
+  stampUnit: "개",
+  rewardText: "혜택 내용",
+  rewardExample: "예: 아메리카노 1잔",
+  rate: "적립률",
+  rateHelp: "결제 금액에 대한 비율이에요. 1P는 1원이에요.",
+  minRedeem: "최소 사용 포인트",
+  expiry: "유효기간",
+  expiryHelp: "0으로 두면 소멸되지 않아요.",
+  dayUnit: "일",
+};

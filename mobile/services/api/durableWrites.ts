@@ -1,0 +1,144 @@
+import type { Endpoint } from "@store-stamp/contract/http/endpoint";
+import { minuteMs } from "@store-stamp/contract/time/seoul";
+import { hashKey, onlineManager } from "@tanstack/react-query";
+import { create } from "zustand";
+
+import { userStorage } from "@/services/userStorage";
+import { onSessionEnd } from "@/store/session";
+import { randomId } from "@/utils/randomId";
+
+import { ApiError, toApiError } from "./apiError";
+import { endpointName, type RawInput, send } from "./client";
+import { queryClient } from "./queryClient";
+
+/** A write that is on the device from before it is sent until the server has answered it. */
+export interface DurableWrite {
+  key: string;
+  endpoint: Pick<Endpoint, "method" | "path" | "access">;
+  input: RawInput;
+  /** What to call it on screen, such as "010-****-5678 +1". */
+  label: string;
+  /** `sending` has a screen waiting on it. `settled` and `refused` were answered later. */
+  state: "sending" | "unsettled" | "settled" | "refused";
+  settledAt?: number;
+  reply?: unknown;
+  error?: ApiError;
+}
+
+const storagePrefix = "write:";
+
+/** For this long after a write settled unseen, the same tap again is taken as its retry. */
+const retryWindowMs = 2 * minuteMs;
+
+export const useDurableWrites = create<{ writes: DurableWrite[] }>(() => ({ writes: [] }));
+
+const allWrites = () => useDurableWrites.getState().writes;
+const inFlight = new Map<string, Promise<unknown>>();
+
+onSessionEnd(() => useDurableWrites.setState({ writes: [] }));
+
+function update(key: string, change: Partial<DurableWrite>): void {
+  const writes = allWrites().map((write) => (write.key === key ? { ...write, ...change } : write));
+  useDurableWrites.setState({ writes });
+}
+
+export async function forgetWrite(key: string): Promise<void> {
+  useDurableWrites.setState({ writes: allWrites().filter((write) => write.key !== key) });
+  await userStorage.removeItem(storagePrefix + key);
+}
+
+export function isSameWrite(write: DurableWrite, endpoint: Endpoint, input: unknown): boolean {
+  return (
+    hashKey([endpointName(write.endpoint), write.input]) ===
+    hashKey([endpointName(endpoint), input])
+  );
+}
+
+function awaitsRetry({ state, settledAt = 0 }: DurableWrite): boolean {
+  return state === "settled" ? Date.now() - settledAt < retryWindowMs : state !== "refused";
+}
+
+/** Stores the write, then sends it. Callers that overlap share one request. */
+function attempt({ key, endpoint, input, label }: DurableWrite): Promise<unknown> {
+  const run = async () => {
+    // One item each, so that two browser tabs never overwrite each other's writes.
+    await userStorage.setItem(storagePrefix + key, JSON.stringify({ key, endpoint, input, label }));
+    // The sign-in may have changed meanwhile, and the write is not the next user's.
+    if (!allWrites().some((write) => write.key === key)) throw ApiError.failure("unexpected");
+    return send({ ...endpoint, summary: label }, input, { idempotencyKey: key });
+  };
+  const running = inFlight.get(key) ?? run().finally(() => inFlight.delete(key));
+  inFlight.set(key, running);
+  return running;
+}
+
+let restoring: Promise<void> | undefined;
+
+/** Reads, once, the writes that an earlier run of the app left unanswered. */
+function restore(): Promise<void> {
+  return (restoring ??= (async () => {
+    const names = await userStorage.namesStartingWith(storagePrefix);
+    const stored = await Promise.all(names.map(userStorage.getItem));
+    const writes = stored.flatMap((json) =>
+      json ? [{ ...(JSON.parse(json) as DurableWrite), state: "unsettled" as const }] : [],
+    );
+    useDurableWrites.setState({ writes });
+  })());
+}
+
+/** Sends a write that must happen exactly once. It fails with `unsettled` if no answer comes. */
+export async function sendDurably(
+  endpoint: Endpoint,
+  input: RawInput,
+  label: string,
+): Promise<unknown> {
+  await restore();
+  let write = allWrites().find((one) => isSameWrite(one, endpoint, input) && awaitsRetry(one));
+  if (!write) {
+    if (!onlineManager.isOnline()) throw ApiError.failure("unreachable");
+    const { method, path, access } = endpoint;
+    write = { key: randomId(), endpoint: { method, path, access }, input, label, state: "sending" };
+    useDurableWrites.setState({ writes: [...allWrites(), write] });
+  }
+  update(write.key, { state: "sending" });
+  try {
+    const reply = await attempt(write);
+    await forgetWrite(write.key);
+    return reply;
+  } catch (cause) {
+    const error = toApiError(cause);
+    // A failure that is not the API's is the storage's, and then nothing was sent.
+    if (error.isFinal || error !== cause) {
+      await forgetWrite(write.key);
+      throw error;
+    }
+    update(write.key, { state: "unsettled", error });
+    throw ApiError.failure("unsettled");
+  }
+}
+
+async function settle(write: DurableWrite): Promise<void> {
+  const outcome = await attempt(write).then(
+    (reply): Partial<DurableWrite> => ({ state: "settled", reply, settledAt: Date.now() }),
+    (cause): Partial<DurableWrite> => {
+      const error = toApiError(cause);
+      return { state: error.isFinal ? "refused" : "unsettled", error };
+    },
+  );
+  // A screen that sent it again meanwhile shows the outcome itself.
+  if (allWrites().find(({ key }) => key === write.key)?.state !== "unsettled") return;
+  update(write.key, outcome);
+  if (outcome.state === "unsettled") return;
+  await userStorage.removeItem(storagePrefix + write.key);
+  void queryClient.invalidateQueries();
+}
+
+/** Asks the server again about every write that it has not answered. */
+export async function settleWrites(): Promise<void> {
+  await restore();
+  if (!onlineManager.isOnline()) return;
+  const waiting = allWrites().filter(
+    ({ state, key }) => state === "unsettled" && !inFlight.has(key),
+  );
+  await Promise.all(waiting.map(settle));
+}

@@ -1,0 +1,75 @@
+import { getMe } from "@store-stamp/contract/auth/endpoints";
+import type { Endpoint } from "@store-stamp/contract/http/endpoint";
+import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
+import { MutationCache, QueryCache, QueryClient } from "@tanstack/react-query";
+import type {
+  PersistedClient,
+  PersistQueryClientOptions,
+} from "@tanstack/react-query-persist-client";
+import Constants from "expo-constants";
+
+import { userStorage } from "@/services/userStorage";
+import { onSessionEnd } from "@/store/session";
+
+import type { ApiError } from "./apiError";
+import { endpointName } from "./client";
+
+declare module "@tanstack/react-query" {
+  interface Register {
+    defaultError: ApiError;
+    queryMeta: { offlineCopy?: boolean };
+  }
+}
+
+// A refusal for the wrong role may be the first sign that the user's role has changed.
+function recheckRole(error: ApiError): void {
+  if (error.code !== "forbidden") return;
+  void queryClient.invalidateQueries({
+    queryKey: [endpointName(getMe)],
+    predicate: ({ state }) => state.error !== error,
+  });
+}
+
+// A call is always tried and fails at once, so that a screen can say why instead of hanging.
+export const queryClient: QueryClient = new QueryClient({
+  queryCache: new QueryCache({ onError: recheckRole }),
+  mutationCache: new MutationCache({ onError: recheckRole }),
+  defaultOptions: {
+    queries: { networkMode: "always", retry: false, refetchOnReconnect: true },
+    mutations: { networkMode: "always", gcTime: 0 },
+  },
+});
+
+onSessionEnd(() => queryClient.clear());
+
+/** Loads again whatever is on screen from these endpoints, and the rest when it next shows. */
+export async function refresh(...endpoints: Endpoint[]): Promise<void> {
+  const names: unknown[] = endpoints.map(endpointName);
+  await queryClient.invalidateQueries({ predicate: ({ queryKey }) => names.includes(queryKey[0]) });
+}
+
+// The copy is the last good reply, whatever became of later calls.
+function serializeReplies({ clientState, ...stamp }: PersistedClient): string {
+  const queries = clientState.queries.map(({ state, promise: _running, ...query }) => ({
+    ...query,
+    state: { ...state, status: "success", error: null, fetchFailureReason: null },
+  }));
+  return JSON.stringify({ ...stamp, clientState: { mutations: [], queries } });
+}
+
+export const offlineCopyOptions: Omit<PersistQueryClientOptions, "queryClient"> = {
+  persister: createAsyncStoragePersister({
+    storage: userStorage,
+    key: "offline-copy",
+    serialize: serializeReplies,
+    throttleTime: 200,
+  }),
+  // Another release may expect replies of another shape.
+  buster: Constants.expoConfig?.version,
+  maxAge: Infinity,
+  hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
+  dehydrateOptions: {
+    shouldDehydrateQuery: ({ meta, state }) =>
+      meta?.offlineCopy === true && state.data !== undefined,
+  },
+};

@@ -1,0 +1,44 @@
+import { defaultLanguage, type Language, languages } from "@store-stamp/contract/language";
+import { getLocales } from "expo-localization";
+import { createInstance } from "i18next";
+import { initReactI18next } from "react-i18next";
+
+import * as en from "@/locales/en";
+import * as ko from "@/locales/ko";
+import { usePreferences } from "@/store/preferences";
+import { labelDocument } from "@/utils/labelDocument";
+
+declare module "i18next" {
+  interface CustomTypeOptions {
+    resources: { translation: typeof ko };
+  }
+}
+
+function wantedLanguage(): Language {
+  const spoken = getLocales().map(({ languageCode }) =>
+    languages.find((one) => one === languageCode),
+  );
+  // Someone whose device speaks neither language is likelier to read English.
+  return usePreferences.getState().language ?? spoken.find(Boolean) ?? "en";
+}
+
+const texts: Record<Language, Record<keyof typeof ko, object>> = { ko, en };
+
+export const i18n = createInstance().use(initReactI18next);
+
+export function currentLanguage(): Language {
+  return i18n.language === "en" ? "en" : defaultLanguage;
+}
+
+i18n.on("languageChanged", (language) => labelDocument(language, i18n.t("common.appName")));
+
+void i18n.init({
+  lng: wantedLanguage(),
+  fallbackLng: defaultLanguage,
+  resources: { ko: { translation: { ...texts.ko } }, en: { translation: { ...texts.en } } },
+  initAsync: false,
+  // React escapes what it draws.
+  interpolation: { escapeValue: false },
+});
+
+usePreferences.subscribe(() => void i18n.changeLanguage(wantedLanguage()));

@@ -1,0 +1,4 @@
+/** A phone's bundle already holds every screen. */
+export function preloadScreens(): () => void {
+  return () => {};
+}

@@ -1,0 +1,18 @@
+import { defineConfig } from "@playwright/test";
+
+import { findBrowser } from "./e2e/support/browser";
+
+// Workers load this file too, and inherit the answer.
+const executablePath = (process.env.CHROME_PATH ||= findBrowser());
+
+export default defineConfig({
+  testDir: "e2e",
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: 2,
+  timeout: 90_000,
+  // Longer than two polls, so that a live update has time on a busy machine.
+  expect: { timeout: 15_000 },
+  reporter: "list",
+  use: { actionTimeout: 15_000, launchOptions: { executablePath }, screenshot: "only-on-failure" },
+});
