@@ -1,13 +1,19 @@
+import { rm } from "node:fs/promises";
+
 import { build } from "esbuild";
+import { glob } from "tinyglobby";
 
 import manifest from "../package.json";
 
-/** One file that holds the server and the contract. Dependencies are installed beside it. */
+/** Bundles the server with the contract. Its dependencies are installed beside it. */
 export async function buildServer(): Promise<void> {
+  for (const stale of await glob("dist/server-*.js")) await rm(stale);
   await build({
     entryPoints: { "store-stamp": "server/cli/main.ts" },
     outdir: "dist",
     bundle: true,
+    splitting: true,
+    chunkNames: "server-[name]-[hash]",
     platform: "node",
     format: "esm",
     target: "node20",

@@ -1,0 +1,39 @@
+import { after } from "@store-stamp/contract/time/seoul";
+import { eq, sql } from "drizzle-orm";
+
+import type { Scope } from "../context";
+import { only } from "../db/query";
+import { counters } from "./tables";
+
+/** A limit's tally, shared by all servers. Its window opens with the first event. */
+export interface Tally {
+  name: string;
+  windowMs: number;
+}
+
+/** Counts one more event for the subject, and gives the total within the window. */
+export async function countEvent({ db, now, keyring }: Scope, tally: Tally, subject: string) {
+  const resetsAt = after(now, tally.windowMs);
+  const lapsed = sql`${counters.resetsAt} <= ${now}`;
+  return only(
+    await db
+      .insert(counters)
+      .values({ keyHash: keyring.digest(tally.name, subject), count: 1, resetsAt })
+      .onConflictDoUpdate({
+        target: counters.keyHash,
+        set: {
+          count: sql`case when ${lapsed} then 1 else ${counters.count} + 1 end`,
+          resetsAt: sql`case when ${lapsed} then excluded.resets_at else ${counters.resetsAt} end`,
+        },
+      })
+      .returning({ count: counters.count, resetsAt: counters.resetsAt }),
+  );
+}
+
+export async function resetCount(
+  { db, keyring }: Scope,
+  tally: Tally,
+  subject: string,
+): Promise<void> {
+  await db.delete(counters).where(eq(counters.keyHash, keyring.digest(tally.name, subject)));
+}

@@ -1,0 +1,23 @@
+import { after, dayMs } from "@store-stamp/contract/time/seoul";
+import { lte, sql } from "drizzle-orm";
+
+import type { Module } from "../module";
+import { sweep } from "../work/chore";
+import { authRoutes } from "./routes";
+import { unusedSince } from "./signIns";
+import { counters, signInCodes, signIns } from "./tables";
+
+export const authModule: Module = {
+  routes: authRoutes,
+  routines: ["auth/users.sql"],
+  chores: [
+    sweep("unused sign-ins", signIns, (now) => lte(signIns.lastUsedAt, unusedSince(now))),
+    // A day outlasts both a code and the longest lock.
+    sweep("old codes", signInCodes, (now) => lte(signInCodes.touchedAt, after(now, -dayMs))),
+    sweep("lapsed counters", counters, (now) => lte(counters.resetsAt, now)),
+  ],
+  invariants: {
+    "an erased user has no sign-in": sql`
+      select u.id from sign_ins s join users u on u.id = s.user_id where u.phone is null`,
+  },
+};

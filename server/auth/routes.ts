@@ -1,0 +1,51 @@
+import * as api from "@store-stamp/contract/auth/endpoints";
+import { eq } from "drizzle-orm";
+
+import { route } from "../http/route";
+import { issueUnsentCode, sendCode, withVerifiedCode } from "./codes";
+import { endSignIn } from "./signIns";
+import { users } from "./tables";
+import { grantRole, readUser, signInNumber, userIdFor } from "./users";
+
+export const authRoutes = [
+  route(
+    api.requestCode,
+    async (call) => {
+      await sendCode(call, { ...call.body, address: call.request.ip, language: call.language });
+      return { resendAfterSeconds: api.resendAfterSeconds };
+    },
+    { ownTransactions: true },
+  ),
+
+  route(
+    api.verifyCode,
+    (call) =>
+      withVerifiedCode(call, call.body, (scope) =>
+        signInNumber(scope, call.body.phone, call.language),
+      ),
+    { ownTransactions: true },
+  ),
+
+  route(api.signOut, (call) => endSignIn(call, call.caller)),
+
+  route(api.getMe, (call) => readUser(call, call.caller.userId)),
+
+  route(api.updateMe, async (call) => {
+    const { userId } = call.caller;
+    await call.db
+      .update(users)
+      .set({ ...call.body, id: userId })
+      .where(eq(users.id, userId));
+    return readUser(call, userId);
+  }),
+
+  route(api.issueCode, async (call) => ({ code: await issueUnsentCode(call, call.body.phone) }), {
+    ownTransactions: true,
+  }),
+
+  route(api.nameEditor, async (call) => {
+    const id = await userIdFor(call, call.body.phone);
+    if ((await readUser(call, id)).role !== "editor") await grantRole(call, id, { role: "editor" });
+    return { id };
+  }),
+];

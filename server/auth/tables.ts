@@ -1,0 +1,77 @@
+import { roles } from "@store-stamp/contract/auth/user";
+import { defaultLanguage, languages } from "@store-stamp/contract/language";
+import { isNotNull, sql } from "drizzle-orm";
+import { boolean, check, index, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
+
+import { moment, randomId } from "../db/columns";
+import { stores } from "../stores/tables";
+
+/** The only table that holds a phone number. Everything else points here. */
+export const users = pgTable(
+  "users",
+  {
+    id: randomId(),
+    /** E.164. Null once erased. */
+    phone: text().unique(),
+    name: text(),
+    role: text({ enum: roles }).notNull().default("customer"),
+    storeId: uuid().references(() => stores.id),
+    isOwner: boolean().notNull().default(false),
+    language: text({ enum: languages }).notNull().default(defaultLanguage),
+    notifyPush: boolean().notNull().default(true),
+    notifyMessenger: boolean().notNull().default(true),
+    notifySms: boolean().notNull().default(true),
+    pushToken: text(),
+    /** For a local push token: until when its app counts as listening. */
+    listeningUntil: moment(),
+    /** Null for a placeholder: a number given at a counter or a door that never signed in. */
+    registeredAt: moment(),
+    createdAt: moment().notNull(),
+    deletedAt: moment(),
+  },
+  (table) => [
+    index().on(table.storeId).where(isNotNull(table.storeId)),
+    index().on(table.pushToken).where(isNotNull(table.pushToken)),
+    check("staff_have_a_store", sql`(${table.role} = 'staff') = (${table.storeId} is not null)`),
+    check("owners_are_staff", sql`not ${table.isOwner} or ${table.role} = 'staff'`),
+  ],
+);
+
+export const signIns = pgTable(
+  "sign_ins",
+  {
+    tokenHash: text().primaryKey(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    /** Set for a tablet that is locked to face customers. */
+    pinHash: text(),
+    lastUsedAt: moment().notNull(),
+  },
+  (table) => [index().on(table.userId), index().on(table.lastUsedAt)],
+);
+
+export const signInCodes = pgTable(
+  "sign_in_codes",
+  {
+    phoneHash: text().primaryKey(),
+    /** Null once used. */
+    codeHash: text(),
+    issuedAt: moment(),
+    /** False for a code from the operator, which holds up no resend. */
+    sent: boolean().notNull().default(false),
+    wrongInARow: integer().notNull().default(0),
+    lockedUntil: moment(),
+    touchedAt: moment().notNull(),
+  },
+  (table) => [index().on(table.touchedAt)],
+);
+
+export const counters = pgTable(
+  "counters",
+  { keyHash: text().primaryKey(), count: integer().notNull(), resetsAt: moment().notNull() },
+  (table) => [index().on(table.resetsAt)],
+);
+
+/** In the database, so that every process shares them and a backup carries them. */
+export const secrets = pgTable("secrets", { name: text().primaryKey(), value: text().notNull() });

@@ -1,0 +1,41 @@
+import { Command } from "commander";
+
+import manifest from "../../package.json";
+import { OperatorError } from "../operatorError";
+import { readSettings } from "../settings";
+import { addOperatorCommands } from "./operatorCommands";
+
+const program = new Command("store-stamp")
+  .description(manifest.description)
+  .version(manifest.version)
+  .addHelpText(
+    "after",
+    "\nSettings come from the environment (see docs/operating.md). Commands that talk to the running" +
+      "\nserver need its HOST, PORT, and DATA_DIR or ADMIN_TOKEN.",
+  );
+
+// Loaded on demand, so that the operator's commands start at once.
+program
+  .command("serve")
+  .description("serve the API and the app, with data in DATA_DIR or at DATABASE_URL")
+  .action(async () => (await import("./serve")).serve(readSettings(process.env)));
+
+program
+  .command("demo")
+  .description("serve sample stores from memory, with a test phone in place of real messages")
+  .action(async () => {
+    const { PORT, HOST, PUBLIC_URL, TRUST_PROXY, ADMIN_TOKEN } = process.env;
+    await (
+      await import("./demo")
+    ).demo(readSettings({ PORT, HOST, PUBLIC_URL, TRUST_PROXY, ADMIN_TOKEN }));
+  });
+
+addOperatorCommands(program);
+
+await program.parseAsync().catch((error: unknown) => {
+  // A system error, such as a folder that cannot be written, names its own cause.
+  const isForOperator =
+    error instanceof OperatorError || (error instanceof Error && "syscall" in error);
+  console.error(isForOperator ? error.message : error);
+  process.exit(1);
+});

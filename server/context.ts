@@ -1,0 +1,47 @@
+import type { Keyring } from "./auth/keyring";
+import type { Clock } from "./clock";
+import type { Database, Db } from "./db/database";
+import type { Log } from "./log";
+import type { Module } from "./module";
+import type { Relay } from "./notices/relay";
+
+/** What a running server is made of. The process, the demo and the tests each choose the parts. */
+export interface Parts {
+  database: Database;
+  clock: Clock;
+  log: Log;
+  modules: Module[];
+  relay: Relay | null;
+  adminToken: string;
+  /** Where links point. Without it, none is offered. */
+  publicUrl: string | null;
+  trustProxy: boolean | string[];
+  demo: boolean;
+}
+
+export interface Context extends Parts {
+  keyring: Keyring;
+}
+
+/**
+ * One request or one step of due work. Query through `db`, never `database`: inside a transaction
+ * `db` is that transaction, and the embedded database would wait on itself for ever.
+ */
+export interface Scope extends Context {
+  db: Db;
+  now: Date;
+}
+
+export function openScope(context: Context): Scope {
+  return { ...context, db: context.database.db, now: context.clock.now() };
+}
+
+/** Makes a thing once for each running server, such as a loader or a set of sends under way. */
+export function perServer<Thing>(make: (context: Context) => Thing): (context: Context) => Thing {
+  const made = new WeakMap<Keyring, Thing>();
+  return (context) => {
+    const thing = made.get(context.keyring) ?? make(context);
+    made.set(context.keyring, thing);
+    return thing;
+  };
+}

@@ -1,0 +1,20 @@
+import type { PgDatabase, PgQueryResultHKT } from "drizzle-orm/pg-core";
+
+/** The database or a transaction on it. */
+export type Db = PgDatabase<PgQueryResultHKT>;
+
+export interface Database {
+  kind: "memory" | "embedded" | "postgres";
+  db: Db;
+  /** Runs several statements as one transaction. */
+  runScript(script: string): Promise<void>;
+  applyMigrations(migrationsFolder: string): Promise<void>;
+  /** Runs `work` while no other process that shares the database does the same. */
+  exclusively(work: () => Promise<void>): Promise<void>;
+  close(): Promise<void>;
+}
+
+export const drizzleOptions = { casing: "snake_case" } as const;
+
+/** `count` and `sum` give int8 or numeric, which the two drivers would read differently. */
+export const numberTypeIds = { int8: 20, numeric: 1700 };

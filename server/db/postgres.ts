@@ -1,0 +1,54 @@
+import { drizzle } from "drizzle-orm/node-postgres";
+import { migrate } from "drizzle-orm/node-postgres/migrator";
+import pg from "pg";
+
+import type { Log } from "../log";
+import { OperatorError } from "../operatorError";
+import { type Database, drizzleOptions, numberTypeIds } from "./database";
+
+for (const typeId of Object.values(numberTypeIds)) pg.types.setTypeParser(typeId, Number);
+
+const oldestVersion = 15;
+const startUpLock = "hashtext('store-stamp start-up')";
+
+export async function openPostgres(connectionString: string, log: Log): Promise<Database> {
+  const pool = new pg.Pool({
+    connectionString,
+    max: 16,
+    connectionTimeoutMillis: 10_000,
+    // Compiling a plan takes longer than any of our queries runs.
+    options: "-c TimeZone=UTC -c jit=off",
+  });
+  // Without listeners, a dropped connection would end the process. Queries report it themselves.
+  pool.on("error", (err) => log.warn({ err }, "Lost an idle database connection"));
+  pool.on("connect", (client) => client.on("error", () => {}));
+
+  const { rows } = await pool
+    .query<{ server_version_num: string }>("show server_version_num")
+    .catch((error: NodeJS.ErrnoException) => {
+      throw new OperatorError(`DATABASE_URL cannot be opened: ${error.message || error.code}`);
+    });
+  if (Number(rows[0]?.server_version_num) < oldestVersion * 10_000) {
+    await pool.end();
+    throw new OperatorError(`DATABASE_URL must be PostgreSQL ${oldestVersion} or later`);
+  }
+
+  const db = drizzle(pool, drizzleOptions);
+  return {
+    kind: "postgres",
+    db,
+    runScript: async (script) => void (await pool.query(script)),
+    applyMigrations: (migrationsFolder) => migrate(db, { migrationsFolder }),
+    async exclusively(work) {
+      const holder = await pool.connect();
+      try {
+        await holder.query(`select pg_advisory_lock(${startUpLock})`);
+        await work();
+      } finally {
+        // Ending the connection gives the lock up.
+        holder.release(true);
+      }
+    },
+    close: () => pool.end(),
+  };
+}

@@ -1,0 +1,73 @@
+import { setImmediate } from "node:timers";
+
+import DataLoader from "dataloader";
+import type { SQL } from "drizzle-orm";
+import { PgDialect } from "drizzle-orm/pg-core";
+
+import { type Context, type Scope, openScope, perServer } from "../context";
+import { type Db, drizzleOptions } from "./database";
+import { sqlState } from "./errors";
+
+/** Rows of plain SQL. Timestamps and dates come as text, and counts and sums as numbers. */
+export async function rows<Row>(db: Db, query: SQL): Promise<Row[]> {
+  return ((await db.execute(query)) as { rows: Row[] }).rows;
+}
+
+export async function firstRow<Row>(db: Db, query: SQL): Promise<Row | undefined> {
+  return (await rows<Row>(db, query))[0];
+}
+
+/** The row of a statement that always gives one. */
+export function only<Row>([row]: Row[]): Row {
+  if (row === undefined) throw new Error("Expected a row");
+  return row;
+}
+
+const dialect = new PgDialect(drizzleOptions);
+
+/** For hot paths: built once here and planned once per connection. Use `sql.placeholder`. */
+export function prepared<Values extends object, Row>(name: string, query: SQL) {
+  const built = dialect.sqlToQuery(query);
+  return async (db: Db, values: Values): Promise<Row[]> => {
+    const statement = db._.session.prepareQuery(built, undefined, name, false);
+    return ((await statement.execute(values as Record<string, unknown>)) as { rows: Row[] }).rows;
+  };
+}
+
+/**
+ * Look-ups by key that arrive in one turn of the event loop share one query. Nothing is cached.
+ * Never call one inside a transaction: it reads outside it.
+ */
+export function batched<Row extends { key: string }>(
+  load: (scope: Scope, keys: string[]) => Promise<Row[]>,
+): (context: Context, key: string) => Promise<Row | undefined> {
+  const loaderOf = perServer(
+    (context) =>
+      new DataLoader<string, Row | undefined>(
+        async (keys) => {
+          const found = await load(openScope(context), [...new Set(keys)]);
+          const byKey = new Map(found.map((row) => [row.key, row]));
+          return keys.map((key) => byKey.get(key));
+        },
+        { cache: false, maxBatchSize: 200, batchScheduleFn: (dispatch) => setImmediate(dispatch) },
+      ),
+  );
+  return (context, key) => loaderOf(context).load(key);
+}
+
+const deadlockDetected = "40P01";
+const attemptsOnDeadlock = 3;
+
+/** Runs `work` in one transaction, and again if the database chose it as a deadlock's victim. */
+export async function inTransaction<Within extends Scope, Result>(
+  scope: Within,
+  work: (scope: Within) => Promise<Result>,
+): Promise<Result> {
+  for (let attempt = 1; ; attempt += 1) {
+    try {
+      return await scope.db.transaction((db) => work({ ...scope, db }));
+    } catch (error) {
+      if (sqlState(error) !== deadlockDetected || attempt === attemptsOnDeadlock) throw error;
+    }
+  }
+}

@@ -1,0 +1,34 @@
+import multipart from "@fastify/multipart";
+import Fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } from "fastify";
+
+import type { Context } from "../context";
+import { maxJsonKilobytes, sendError } from "./errors";
+import { mount } from "./mount";
+import { serveOpenApi } from "./openapi";
+import { sendSecurityHeaders } from "./securityHeaders";
+import { useContractSchemas } from "./validation";
+import { serveWebApp } from "./webApp";
+
+export async function buildApp(context: Context): Promise<FastifyInstance> {
+  const app = Fastify({
+    loggerInstance: context.log as FastifyBaseLogger,
+    // Addresses and bodies hold customers' data, so only faults are logged.
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: maxJsonKilobytes * 1024,
+    requestTimeout: 120_000,
+    // "On" believes the one proxy next to us, never what a client wrote further back.
+    trustProxy: context.trustProxy === true ? (_, hop) => hop === 0 : context.trustProxy,
+    frameworkErrors: sendError,
+  });
+
+  app.decorateRequest("caller");
+  app.setErrorHandler(sendError);
+  useContractSchemas(app);
+  sendSecurityHeaders(app, context.publicUrl);
+  await app.register(multipart);
+  await serveOpenApi(app);
+  for (const route of context.modules.flatMap((module) => module.routes))
+    mount(app, context, route);
+  await serveWebApp(app);
+  return app;
+}

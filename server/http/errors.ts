@@ -1,0 +1,31 @@
+import { Refusal, commonRefusals } from "@store-stamp/contract/http/refusal";
+import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
+
+import { sqlState } from "../db/errors";
+import { keyReusedState } from "./idempotency";
+import { languageOf } from "./language";
+
+export const maxJsonKilobytes = 256;
+
+function refusalFor(error: FastifyError): Refusal | null {
+  if (error instanceof Refusal) return error;
+  if (sqlState(error) === keyReusedState) return commonRefusals.key_reused();
+  if (error.code === "FST_ERR_CTP_INVALID_JSON_BODY") return commonRefusals.bad_json();
+  if (error.code === "FST_ERR_MAX_PARAM_LENGTH") return commonRefusals.not_found();
+  if (error.statusCode === 413) return commonRefusals.too_large(`${maxJsonKilobytes} KB`);
+  if (error.statusCode === 415) return commonRefusals.bad_content_type();
+  return error.statusCode && error.statusCode < 500 ? commonRefusals.bad_request() : null;
+}
+
+/** Every failure leaves as `{code, message}`. */
+export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
+  const refusal = refusalFor(error);
+  if (!refusal) {
+    request.log.error({ err: error, route: request.routeOptions.url }, "A request failed");
+  }
+  const { status, code, text } = refusal ?? commonRefusals.server_error();
+  void reply
+    .code(status)
+    .type("application/json")
+    .send(JSON.stringify({ code, message: text[languageOf(request)] }));
+}

@@ -1,0 +1,108 @@
+import type { Endpoint } from "@store-stamp/contract/http/endpoint";
+import { commonRefusals, refusalReply } from "@store-stamp/contract/http/refusal";
+import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from "fastify";
+import { z } from "zod";
+
+import { admit } from "../auth/admit";
+import type { Caller } from "../auth/caller";
+import { type Context, type Scope, openScope } from "../context";
+import { inTransaction } from "../db/query";
+import { once, requestKeyOf } from "./idempotency";
+import { languageOf } from "./language";
+import type { Download, Route, Upload } from "./route";
+
+declare module "fastify" {
+  interface FastifyRequest {
+    caller: Caller;
+  }
+}
+
+function schemaOf(endpoint: Endpoint): FastifySchema {
+  const { access, params, query, body, reply, download, upload, path } = endpoint;
+  const success = download
+    ? { 200: { content: { [download]: { schema: z.file() } } } }
+    : reply
+      ? { 200: reply }
+      : { 204: z.null() };
+  return {
+    summary: endpoint.summary,
+    description: `Who may call it: ${access.join(", ")}.${upload ? " The upload goes in the multipart field `file`." : ""}`,
+    tags: [path.split("/")[1] ?? ""],
+    security: access.includes("guest") ? [] : [{ bearer: [] }],
+    ...(params && { params }),
+    ...(query && { querystring: query }),
+    ...(body && { body }),
+    response: { ...success, "4xx": refusalReply },
+  };
+}
+
+async function readUpload(request: FastifyRequest, maxBytes: number): Promise<Upload> {
+  const tooLarge = commonRefusals.too_large(`${Math.round(maxBytes / 2 ** 20)} MB`);
+  // The form's own lines come on top of the file.
+  if (Number(request.headers["content-length"]) > maxBytes + 65_536) throw tooLarge;
+  const read = async () => {
+    const part = await request.file({ limits: { fileSize: maxBytes, files: 1, fields: 10 } });
+    return part && { name: part.filename, bytes: await part.toBuffer() };
+  };
+  const upload = await read().catch((error: { statusCode?: number }) => {
+    if (error.statusCode === 413) throw tooLarge;
+  });
+  if (upload) return upload;
+  throw commonRefusals.bad_input({
+    ko: "파일을 multipart의 file 항목으로 보내 주세요.",
+    en: "Send the file as the multipart field `file`.",
+  });
+}
+
+function sendDownload(reply: FastifyReply, mediaType: string, download: Download) {
+  const { content, filename, immutable } = download;
+  if (immutable) reply.header("cache-control", "public, max-age=31536000, immutable");
+  if (filename) {
+    reply.header(
+      "content-disposition",
+      `attachment; filename*=UTF-8''${encodeURIComponent(filename)}`,
+    );
+  }
+  return reply.type(mediaType).send(content);
+}
+
+/** The one way in which an API route reaches Fastify: admitted, validated, then handled. */
+export function mount(app: FastifyInstance, context: Context, route: Route): void {
+  const { endpoint } = route;
+  const isWrite = endpoint.method !== "GET";
+  const handle = route.handle as (call: Scope) => Promise<unknown>;
+
+  app.route({
+    method: endpoint.method,
+    url: `/api${endpoint.path}`,
+    schema: schemaOf(endpoint),
+    config: { json: !endpoint.download },
+    async onRequest(request) {
+      request.caller = await admit(context, endpoint, request);
+    },
+    async handler(request, reply) {
+      const file = endpoint.upload && (await readUpload(request, endpoint.upload.maxBytes));
+      const requestKey = isWrite ? requestKeyOf(request, file) : null;
+      const { caller, params, query, body } = request;
+      const call = Object.assign(openScope(context), {
+        ...{ caller, params, query, body, file, requestKey, request },
+        language: languageOf(request),
+      });
+
+      const result =
+        isWrite && !route.ownTransactions
+          ? await inTransaction(call, (within) =>
+              // Parsed before it is stored, so that a record holds no more than the reply does.
+              once(within, requestKey, route, async () => {
+                const raw = await handle(within);
+                return endpoint.reply?.parse(raw);
+              }),
+            )
+          : await handle(call);
+
+      reply.header("cache-control", "no-store");
+      if (endpoint.download) return sendDownload(reply, endpoint.download, result as Download);
+      return endpoint.reply ? reply.send(result) : reply.code(204).send();
+    },
+  });
+}

@@ -1,0 +1,96 @@
+import { maxPageSize } from "@store-stamp/contract/http/fields";
+import * as api from "@store-stamp/contract/loyalty/counterEndpoints";
+import { eq } from "drizzle-orm";
+
+import { found } from "../http/found";
+import { toPage } from "../http/paging";
+import { route } from "../http/route";
+import { lockStore } from "../stores/stores";
+import { recentAtCounter } from "./counter";
+import {
+  describeCustomer,
+  findCustomers,
+  hasDigits,
+  listCustomers,
+  phoneOfCustomer,
+} from "./customers";
+import { earn } from "./earn";
+import { addRule, currentRule } from "./rules";
+import { vouchers } from "./tables";
+import { undoEntry } from "./undo";
+import { handOverVoucher, waitingVouchers } from "./vouchers";
+
+const customersPerPage = 30;
+const onlyReads = { ownTransactions: true };
+
+export const counterRoutes = [
+  route(api.earn, (call) => earn(call, call.caller, call.body, call.requestKey), {
+    ownTransactions: true,
+  }),
+
+  route(api.getRule, (call) => currentRule(call, call.params.storeId)),
+
+  route(api.setRule, async (call) => {
+    await lockStore(call, call.caller.storeId);
+    return addRule(call, call.caller.storeId, call.body);
+  }),
+
+  route(
+    api.lookUpCustomer,
+    async (call) => {
+      const { storeId } = call.caller;
+      const phone =
+        call.body.phone ?? (await phoneOfCustomer(call, storeId, found(call.body.customerId)));
+      return describeCustomer(call, storeId, phone);
+    },
+    onlyReads,
+  ),
+
+  route(
+    api.matchLastFour,
+    async (call) => {
+      const { storeId } = call.caller;
+      const matches = await findCustomers(
+        call,
+        storeId,
+        hasDigits(call.body.lastFour),
+        maxPageSize,
+      );
+      const sole = matches.length === 1 ? matches[0] : undefined;
+      return {
+        matches: matches.length,
+        customer: sole ? await describeCustomer(call, storeId, sole.phone) : null,
+      };
+    },
+    onlyReads,
+  ),
+
+  route(
+    api.searchCustomers,
+    async (call) => {
+      const customers = await listCustomers(
+        call,
+        call.caller.storeId,
+        call.body,
+        customersPerPage + 1,
+      );
+      return toPage(customers, customersPerPage, ({ firstCardId }) => firstCardId);
+    },
+    onlyReads,
+  ),
+
+  route(api.getCounter, async (call) => ({
+    recent: await recentAtCounter(call, call.caller.storeId),
+    waitingVouchers: await waitingVouchers(call, eq(vouchers.storeId, call.caller.storeId)),
+  })),
+
+  route(api.handOverVoucher, (call) => handOverVoucher(call, call.caller, Number(call.params.id))),
+
+  route(
+    api.undoEntry,
+    (call) => undoEntry(call, call.caller, Number(call.params.id), call.body.reason),
+    {
+      keepKeyForGood: true,
+    },
+  ),
+];

@@ -1,0 +1,113 @@
+import type { ValidRequestOf } from "@store-stamp/contract/http/endpoint";
+import { explainInput } from "@store-stamp/contract/http/inputProblems";
+import { Refusal, commonRefusals } from "@store-stamp/contract/http/refusal";
+import type { earn as earnEndpoint } from "@store-stamp/contract/loyalty/counterEndpoints";
+import { loyaltyRefusals } from "@store-stamp/contract/loyalty/refusals";
+import { earnAmount, earnedBy } from "@store-stamp/contract/loyalty/rule";
+import { type Schedule, businessDayAt } from "@store-stamp/contract/stores/hours";
+import { seoulDay } from "@store-stamp/contract/time/seoul";
+import { sql } from "drizzle-orm";
+
+import type { Scope } from "../context";
+import { batched, only, prepared } from "../db/query";
+import { found } from "../http/found";
+import { type RequestKey, recallReply } from "../http/idempotency";
+import { relayChannels } from "../notices/template";
+import { phoneOfCustomer } from "./customers";
+import type { CardChange } from "./notices";
+import { type RuleColumns, toRule, validThrough } from "./rules";
+
+type EarnInput = ValidRequestOf<typeof earnEndpoint>["body"];
+
+interface Counter {
+  storeId: string;
+  userId: string;
+}
+
+const selectTerms = prepared<
+  { storeIds: string[] },
+  RuleColumns & Schedule & { key: string; earning: boolean }
+>(
+  "earning terms",
+  sql`select s.id as key, s.hours, s.dates_off as "datesOff", s.services -> 'stamps' as earning,
+             r.version, r.type, r.threshold, r.reward_text as "rewardText",
+             r.rate_basis_points as "rateBasisPoints", r.expiry_days as "expiryDays"
+      from stores s,
+           lateral (select * from loyalty_rules where store_id = s.id order by version desc limit 1) r
+      where s.id = any (${sql.placeholder("storeIds")})`,
+);
+
+const loadTerms = batched(({ db }, storeIds) => selectTerms(db, { storeIds }));
+
+async function priceEarn(scope: Scope, { storeId, userId }: Counter, input: EarnInput) {
+  const terms = found(await loadTerms(scope, storeId));
+  const { type, version } = terms;
+  if (input.ruleVersion !== undefined && input.ruleVersion !== version)
+    throw loyaltyRefusals.rule_changed();
+  if (!earnAmount[type].safeParse(input.amount).success) {
+    throw commonRefusals.bad_input(explainInput(earnAmount[type], input.amount));
+  }
+  if (!terms.earning) throw loyaltyRefusals.earning_off();
+  const delta = earnedBy(toRule(terms), input.amount);
+  if (delta === 0) throw loyaltyRefusals.nothing_to_earn();
+
+  const today = seoulDay(scope.now);
+  return {
+    ...{ storeId, staffId: userId, type, delta, today, now: scope.now },
+    phone: input.phone ?? (await phoneOfCustomer(scope, storeId, found(input.customerId))),
+    purchaseAmount: type === "point" ? input.amount : null,
+    validThrough: validThrough(terms.expiryDays, today),
+    ruleVersion: version,
+    privacyVersion: input.privacyVersion ?? null,
+    businessDay: businessDayAt(terms, scope.now),
+    relayChannels: relayChannels(scope),
+  };
+}
+
+type EarnValues = Awaited<ReturnType<typeof priceEarn>> &
+  Record<"keyHash" | "requestHash", string | null>;
+
+const earnParameters = [
+  "keyHash",
+  "requestHash",
+  "storeId",
+  "staffId",
+  "phone",
+  "type",
+  "delta",
+  "purchaseAmount",
+  "validThrough",
+  "ruleVersion",
+  "privacyVersion",
+  "businessDay",
+  "today",
+  "relayChannels",
+  "now",
+] satisfies (keyof EarnValues)[];
+
+const postEarn = prepared<EarnValues, { reply: CardChange }>(
+  "earn",
+  sql`select app.earn(${sql.join(
+    earnParameters.map((name) => sql.placeholder(name)),
+    sql`, `,
+  )}) as reply`,
+);
+
+/** Call it outside any transaction: it is one statement, which commits by itself. */
+export async function earn(
+  scope: Scope,
+  counter: Counter,
+  input: EarnInput,
+  key: RequestKey | null,
+): Promise<CardChange> {
+  try {
+    const values = await priceEarn(scope, counter, input);
+    const { keyHash = null, requestHash = null } = key ?? {};
+    return only(await postEarn(scope.db, { ...values, keyHash, requestHash })).reply;
+  } catch (error) {
+    // A retry gets its first reply even if today's rule would refuse it.
+    const stored = key && error instanceof Refusal && (await recallReply<CardChange>(scope, key));
+    if (stored) return stored.reply;
+    throw error;
+  }
+}

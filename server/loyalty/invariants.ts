@@ -1,0 +1,38 @@
+import { sql } from "drizzle-orm";
+
+export const loyaltyInvariants = {
+  "a balance is the sum of its entries": sql`
+    select c.id from cards c
+    left join (select card_id, sum(delta) as total from ledger_entries group by card_id) e on e.card_id = c.id
+    where c.balance <> coalesce(e.total, 0)`,
+
+  "an entry carries the balance after it": sql`
+    select id from (
+      select id, balance_after, sum(delta) over (partition by card_id order by id) as running from ledger_entries
+    ) e where balance_after <> running or balance_after < 0`,
+
+  "a points balance is the sum of its lots": sql`
+    select c.id from cards c
+    left join (select card_id, sum(remaining) as total from lots group by card_id) l on l.card_id = c.id
+    where coalesce(l.total, 0) <> case c.type when 'point' then c.balance else 0 end`,
+
+  "rewardsEarned counts the redemptions that stand": sql`
+    select c.id from cards c
+    left join (select card_id, sum(case kind when 'redeem' then 1 else -1 end) as standing
+               from ledger_entries where kind in ('redeem', 'undo_redeem') group by card_id) e on e.card_id = c.id
+    where c.rewards_earned <> coalesce(e.standing, 0)`,
+
+  "a redemption has a voucher, void if it was undone": sql`
+    select e.id from ledger_entries e
+    left join vouchers v on v.entry_id = e.id
+    left join ledger_entries undoing on undoing.undoes_id = e.id
+    where e.kind = 'redeem' and (v.amount is distinct from -e.delta or (undoing.id is not null and v.state <> 'void'))`,
+
+  "an undo is on the card of the entry it undoes": sql`
+    select undoing.id from ledger_entries undoing left join ledger_entries e on e.id = undoing.undoes_id
+    where undoing.undoes_id is not null and e.card_id is distinct from undoing.card_id`,
+
+  "a store's moves add up to nothing": sql`
+    select store_id as id from ledger_entries where kind in ('move_in', 'move_out')
+    group by store_id having sum(delta) <> 0`,
+};

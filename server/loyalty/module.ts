@@ -1,0 +1,14 @@
+import type { Module } from "../module";
+import { cardRoutes } from "./cardRoutes";
+import { counterRoutes } from "./counterRoutes";
+import { expirePoints, remindOfExpiry } from "./expiry";
+import { loyaltyInvariants } from "./invariants";
+import { loyaltyNotices } from "./notices";
+
+export const loyaltyModule: Module = {
+  routes: [...cardRoutes, ...counterRoutes],
+  routines: ["loyalty/ledger.sql", "loyalty/earn.sql"],
+  chores: [expirePoints, remindOfExpiry],
+  notices: loyaltyNotices,
+  invariants: loyaltyInvariants,
+};

@@ -1,0 +1,90 @@
+import type { EntryKind } from "@store-stamp/contract/loyalty/card";
+import { loyaltyRefusals } from "@store-stamp/contract/loyalty/refusals";
+import type { CardType } from "@store-stamp/contract/loyalty/rule";
+import { businessDayAt } from "@store-stamp/contract/stores/hours";
+import { seoulDay } from "@store-stamp/contract/time/seoul";
+import { eq, sql } from "drizzle-orm";
+
+import type { Scope } from "../context";
+import { only, rows } from "../db/query";
+import { relayChannels } from "../notices/template";
+import { readStore } from "../stores/stores";
+import type { CardChange } from "./notices";
+import { type CardRow, cards } from "./tables";
+
+export interface Posting {
+  kind: EntryKind;
+  delta: number;
+  staffId?: string | null;
+  note?: string;
+  undoesId?: number;
+  /** For a credit of points: its last day, or the debit whose dates it takes over. */
+  validThrough?: string | null;
+  datesFrom?: number;
+  purchaseAmount?: number | null;
+  visitDay?: string | null;
+}
+
+export async function cardIdFor(
+  { db, now }: Scope,
+  storeId: string,
+  phone: string,
+  type: CardType,
+) {
+  return only(
+    await rows<{ id: string }>(
+      db,
+      sql`select app.card_for(${storeId}, ${phone}, ${type}, ${now}) as id`,
+    ),
+  ).id;
+}
+
+/** Locks the card for the transaction and gives it with its lapsed points written off. */
+export async function settleCard({ db, now }: Scope, cardId: string): Promise<CardRow> {
+  await db.execute(sql`select app.settle_card(${cardId}, ${seoulDay(now)}, ${now}) is null`);
+  return only(await db.select().from(cards).where(eq(cards.id, cardId)));
+}
+
+/** Appends an entry through `app.post_entry`, and gives its id. */
+export async function postEntry(scope: Scope, cardId: string, posting: Posting): Promise<number> {
+  const { db, now } = scope;
+  const card = await settleCard(scope, cardId);
+  if (card.balance + posting.delta < 0) throw loyaltyRefusals.balance_too_low(card.balance);
+  const businessDay = businessDayAt(await readStore(scope, card.storeId), now);
+  const posted = await rows<{ id: number }>(
+    db,
+    sql`select app.post_entry(
+          ${cardId}, ${posting.kind}, ${posting.delta}, ${businessDay}, ${seoulDay(now)}, ${now},
+          p_staff_id => ${posting.staffId ?? null}, p_note => ${posting.note ?? null},
+          p_undoes_id => ${posting.undoesId ?? null}, p_valid_through => ${posting.validThrough ?? null},
+          p_dates_from => ${posting.datesFrom ?? null}, p_visit_day => ${posting.visitDay ?? null},
+          p_purchase_amount => ${posting.purchaseAmount ?? null}) as id`,
+  );
+  return only(posted).id;
+}
+
+export async function announceEntry(
+  scope: Scope,
+  cardId: string,
+  entryId: number,
+  { kind, delta }: Pick<Posting, "kind" | "delta">,
+): Promise<CardChange> {
+  const announced = await rows<{ change: CardChange }>(
+    scope.db,
+    sql`select app.announce_entry(${cardId}, ${entryId}, ${kind}, ${delta},
+                                  ${sql.param(relayChannels(scope))}, ${scope.now}) as change`,
+  );
+  return only(announced).change;
+}
+
+/** Has the card keep the terms that it, or a card merged into it, held under an earlier rule. */
+export async function holdRuleVersion(
+  { db }: Scope,
+  cardId: string,
+  version: number,
+): Promise<void> {
+  await db
+    .update(cards)
+    .set({ ruleVersion: sql`least(${cards.ruleVersion}, ${version})` })
+    .where(eq(cards.id, cardId));
+}

@@ -1,0 +1,16 @@
+import { authModule } from "./auth/module";
+import { httpModule } from "./http/module";
+import { loyaltyModule } from "./loyalty/module";
+import type { Module } from "./module";
+import { noticesModule } from "./notices/module";
+import { operatorModule } from "./operator/module";
+import { storesModule } from "./stores/module";
+
+export const modules: Module[] = [
+  httpModule,
+  authModule,
+  operatorModule,
+  storesModule,
+  noticesModule,
+  loyaltyModule,
+];

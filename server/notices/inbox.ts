@@ -1,0 +1,101 @@
+import { pollMs } from "@store-stamp/contract/notices/endpoints";
+import type { Language } from "@store-stamp/contract/language";
+import { after } from "@store-stamp/contract/time/seoul";
+import { type SQL, and, desc, eq, inArray, isNull, lt, ne, or } from "drizzle-orm";
+
+import { users } from "../auth/tables";
+import type { Scope } from "../context";
+import { stores } from "../stores/tables";
+import { renderNotice, templateOf } from "./render";
+import { notices } from "./tables";
+
+const listeningMs = 4 * pollMs;
+const mostPushesAtOnce = 20;
+
+/** Notices with their texts, newest first. */
+export async function readNotices(
+  scope: Scope,
+  where: SQL | undefined,
+  limit: number,
+  language: Language,
+) {
+  const found = await scope.db
+    .select({ notice: notices, storeName: stores.name })
+    .from(notices)
+    .innerJoin(stores, eq(stores.id, notices.storeId))
+    .where(where)
+    .orderBy(desc(notices.id))
+    .limit(limit);
+  return found.map(({ notice, storeName }) => ({
+    row: notice,
+    notice: { ...notice, ...renderNotice(scope, notice, storeName, language) },
+  }));
+}
+
+/** A device that passes to another user stops getting the first one's pushes. */
+export async function savePushToken(
+  { db, now }: Scope,
+  userId: string,
+  pushToken: string,
+): Promise<void> {
+  await db
+    .update(users)
+    .set({ pushToken: null })
+    .where(and(eq(users.pushToken, pushToken), ne(users.id, userId)));
+  await db
+    .update(users)
+    .set({ pushToken, listeningUntil: after(now, listeningMs) })
+    .where(eq(users.id, userId));
+}
+
+/** Renewed only when half spent, which spares every other poll a write. */
+async function keepListening({ db, now }: Scope, userId: string, pushToken: string): Promise<void> {
+  const isHalfSpent = or(
+    isNull(users.listeningUntil),
+    lt(users.listeningUntil, after(now, listeningMs / 2)),
+  );
+  await db
+    .update(users)
+    .set({ pushToken, listeningUntil: after(now, listeningMs) })
+    .where(and(eq(users.id, userId), isHalfSpent));
+}
+
+/** A local push counts as sent only here, once the app has come for it. Oldest first. */
+export async function collectPushes(
+  scope: Scope,
+  userId: string,
+  pushToken: string,
+  language: Language,
+) {
+  await keepListening(scope, userId, pushToken);
+  const isWaiting = and(
+    eq(notices.userId, userId),
+    eq(notices.state, "queued"),
+    eq(notices.channel, "push"),
+  );
+  const current = [];
+  for (const { row, notice } of await readNotices(scope, isWaiting, mostPushesAtOnce, language)) {
+    const isStillTrue = await templateOf(scope, row).isStillTrue?.(
+      scope,
+      row.subjectId,
+      row.variables,
+    );
+    if (isStillTrue !== false) current.unshift(notice);
+  }
+  if (current.length === 0) return [];
+
+  const collected = await scope.db
+    .update(notices)
+    .set({ state: "sent", dueAt: null })
+    .where(
+      and(
+        isWaiting,
+        inArray(
+          notices.id,
+          current.map(({ id }) => id),
+        ),
+      ),
+    )
+    .returning({ id: notices.id });
+  return current.filter((notice) => collected.some(({ id }) => id === notice.id));
+}

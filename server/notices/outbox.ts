@@ -1,0 +1,136 @@
+import { localPushTokenPrefix, pollMs } from "@store-stamp/contract/notices/endpoints";
+import { type Channel, channels } from "@store-stamp/contract/notices/notice";
+import { after } from "@store-stamp/contract/time/seoul";
+import { and, eq, lte, sql } from "drizzle-orm";
+
+import { linkTo } from "../auth/links";
+import { users } from "../auth/tables";
+import { type Scope, openScope, perServer } from "../context";
+import { stores } from "../stores/tables";
+import type { Chore } from "../work/chore";
+import type { RelayMessage } from "./relay";
+import { renderNotice, templateOf } from "./render";
+import { toSmsText } from "./smsText";
+import { type NoticeRow, notices } from "./tables";
+import { relayChannels } from "./template";
+
+const retryAfterMs = 30_000;
+/** A claimed notice falls due again after this, in case its server dies while sending. */
+const leaseMs = 30_000;
+/** The app asks every `pollMs`, so it gets two chances to collect a push. */
+const collectWithinMs = 2 * pollMs + 2_000;
+const maxSendsUnderWay = 256;
+
+const sendsUnderWay = perServer(() => new Set<Promise<void>>());
+
+function openChannel(scope: Scope, first: unknown) {
+  return sql<Channel | null>`app.open_channel(${users}, ${first}, ${sql.param(relayChannels(scope))}, ${scope.now})`;
+}
+
+function claimDueNotices(scope: Scope, limit: number) {
+  const { db, now } = scope;
+  const due = db
+    .select({ id: notices.id })
+    .from(notices)
+    .where(lte(notices.dueAt, now))
+    .orderBy(notices.dueAt, notices.id)
+    .limit(limit)
+    .for("update", { skipLocked: true });
+  return db
+    .update(notices)
+    .set({ dueAt: after(now, leaseMs) })
+    .from(users)
+    .where(and(sql`${notices.id} = any (array(${due}))`, eq(users.id, notices.userId)))
+    .returning({
+      notice: notices,
+      phone: users.phone,
+      pushToken: users.pushToken,
+      language: users.language,
+      storeName: sql<string>`(select name from ${stores} where ${stores.id} = ${notices.storeId})`,
+      // The customer may have changed their channels since it was queued.
+      channel: openChannel(scope, notices.channel),
+    });
+}
+
+type Claim = Awaited<ReturnType<typeof claimDueNotices>>[number];
+type Outcome = Partial<Pick<NoticeRow, "state" | "channel" | "failures" | "dueAt">>;
+
+const ended = (state: NoticeRow["state"]): Outcome => ({ state, dueAt: null });
+
+function messageFor(scope: Scope, claim: Claim, channel: Channel): RelayMessage {
+  const { notice, storeName } = claim;
+  const { link } = templateOf(scope, notice);
+  const url =
+    link && linkTo(scope, link.kind, notice.subjectId, after(notice.createdAt, link.lastsMs));
+  const rendered = renderNotice(scope, notice, storeName, claim.language);
+  const body = url ? `${rendered.body}\n${url}` : rendered.body;
+  return {
+    ...rendered,
+    id: `notice_${notice.createdAt.getTime()}_${notice.id}_${channel}`,
+    channel,
+    to: (channel === "push" ? claim.pushToken : claim.phone) ?? "",
+    variables: { ...notice.variables, store: storeName, ...(url && { link: url }) },
+    body: channel === "sms" ? toSmsText(body) : body,
+  };
+}
+
+/** The next claim finds the first open channel from there on, or fails the notice. */
+function fallBackFrom(channel: Channel, now: Date): Outcome {
+  const next = channels[channels.indexOf(channel) + 1];
+  return next ? { channel: next, failures: 0, dueAt: now } : { channel, ...ended("failed") };
+}
+
+async function attempt(scope: Scope, claim: Claim): Promise<Outcome> {
+  const { notice, channel } = claim;
+  const isStillTrue = templateOf(scope, notice).isStillTrue?.(
+    scope,
+    notice.subjectId,
+    notice.variables,
+  );
+  if ((await isStillTrue) === false) return ended("dropped");
+  if (!channel) return ended("failed");
+
+  if (channel === "push" && claim.pushToken?.startsWith(localPushTokenPrefix)) {
+    const collectBy = after(notice.createdAt, collectWithinMs);
+    return scope.now < collectBy ? { dueAt: collectBy } : fallBackFrom(channel, scope.now);
+  }
+
+  if (await scope.relay?.send(messageFor(scope, claim, channel)))
+    return { channel, ...ended("sent") };
+  const failedAt = scope.clock.now();
+  const wasRetry = channel === notice.channel && notice.failures > 0;
+  return wasRetry
+    ? fallBackFrom(channel, failedAt)
+    : { channel, failures: 1, dueAt: after(failedAt, retryAfterMs) };
+}
+
+async function deliver(scope: Scope, claim: Claim): Promise<void> {
+  const outcome = await attempt(scope, claim);
+  // The app may have collected it meanwhile.
+  await scope.db
+    .update(notices)
+    .set(outcome)
+    .where(and(eq(notices.id, claim.notice.id), eq(notices.state, "queued")));
+}
+
+/** Starts the sends and does not wait for them, so a slow one holds up no other. */
+export const sendDueNotices: Chore = {
+  name: "send notices",
+  everyMs: 200,
+  async run(scope) {
+    const sends = sendsUnderWay(scope);
+    if (sends.size >= maxSendsUnderWay) await Promise.race(sends);
+    const room = maxSendsUnderWay - sends.size;
+    const claims = await claimDueNotices(openScope(scope), room);
+    for (const claim of claims.sort((a, b) => a.notice.id - b.notice.id)) {
+      const send = deliver(scope, claim)
+        .catch((err: unknown) => scope.log.error({ err }, "A notice could not be processed"))
+        .finally(() => sends.delete(send));
+      sends.add(send);
+    }
+    return claims.length === room ? "more" : "done";
+  },
+  async drain(context) {
+    return (await Promise.all(sendsUnderWay(context))).length > 0;
+  },
+};

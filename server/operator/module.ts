@@ -1,0 +1,37 @@
+import { audit, getServerInfo } from "@store-stamp/contract/operator/endpoints";
+import { sql } from "drizzle-orm";
+
+import type { Scope } from "../context";
+import { rows } from "../db/query";
+import { route } from "../http/route";
+import type { Module } from "../module";
+
+const mostPerRule = 100;
+
+/** Each rule is one statement, so it sees one moment of a database that is in use. */
+export async function findProblems({ db, modules }: Scope) {
+  const problems = [];
+  for (const [rule, breakers] of modules.flatMap((module) =>
+    Object.entries(module.invariants ?? {}),
+  )) {
+    const found = await rows<{ id: string }>(
+      db,
+      sql`select id::text from (${breakers}) b limit ${mostPerRule}`,
+    );
+    problems.push(...found.map(({ id }) => ({ rule, id })));
+  }
+  return problems;
+}
+
+export const operatorModule: Module = {
+  routes: [
+    route(audit, async (call) => ({ problems: await findProblems(call) })),
+
+    route(getServerInfo, async ({ demo, publicUrl, relay }) => ({
+      demo,
+      publicUrl,
+      canSendMessages: relay !== null,
+      canTakePayments: false,
+    })),
+  ],
+};

@@ -1,0 +1,80 @@
+import { channels } from "@store-stamp/contract/notices/notice";
+import { z } from "zod";
+
+import { OperatorError } from "./operatorError";
+
+const webAddress = z.url({ protocol: /^https?$/, error: "must be an http(s) address" });
+const signingSecret = z
+  .string()
+  .regex(
+    /^whsec_(?=.{32,88}$)([A-Za-z0-9+/]{4})*([A-Za-z0-9+/]{2}==|[A-Za-z0-9+/]{3}=)?$/,
+    "must be whsec_ and 24 to 64 random bytes in base64",
+  );
+const commaList = z.string().transform((list) => list.split(",").map((item) => item.trim()));
+const portProblem = "must be a number from 0 to 65535";
+
+const variables = z.object({
+  PORT: z.coerce
+    .number(portProblem)
+    .int(portProblem)
+    .min(0, portProblem)
+    .max(65_535, portProblem)
+    .default(4000),
+  HOST: z
+    .union([z.ipv4(), z.ipv6(), z.hostname()], "must be an address or a host name")
+    .default("127.0.0.1"),
+  DATA_DIR: z.string().default("./data"),
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, "must start with postgres://")
+    .optional(),
+  PUBLIC_URL: webAddress
+    .pipe(z.string().regex(/^[^/]+\/\/[^/?#]+\/?$/, "must be an origin, with no path"))
+    .transform((address) => new URL(address).origin)
+    .optional(),
+  TRUST_PROXY: z
+    .union(
+      [
+        z.stringbool(),
+        commaList.pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]))),
+      ],
+      "must be on, off, or the proxies' addresses separated by commas",
+    )
+    .default(false),
+  ADMIN_TOKEN: z
+    .string()
+    .regex(/^[\x21-\x7e]+$/, "must be ASCII without spaces")
+    .optional(),
+  RELAY_URL: webAddress.optional(),
+  RELAY_SECRET: signingSecret.optional(),
+  RELAY_CHANNELS: commaList
+    .pipe(z.array(z.enum(channels, `must list some of ${channels.join(", ")}`)))
+    .default(["messenger", "sms"]),
+  PAYMENT_URL: webAddress.optional(),
+  PAYMENT_SECRET: signingSecret.optional(),
+});
+
+export type Settings = z.output<typeof variables>;
+
+const needs: [keyof Settings, keyof Settings][] = [
+  ["RELAY_URL", "RELAY_SECRET"],
+  ["RELAY_URL", "PUBLIC_URL"],
+  ["PAYMENT_URL", "PAYMENT_SECRET"],
+];
+
+export function readSettings(environment: NodeJS.ProcessEnv): Settings {
+  const given = Object.entries(environment).filter(([, value]) => value !== "");
+  const { data: settings, error } = variables.safeParse(Object.fromEntries(given));
+  const problems = settings
+    ? needs
+        .filter(([name, needed]) => settings[name] && !settings[needed])
+        .map(([name, needed]) => `${needed} must be set when ${name} is`)
+    : error.issues.map((issue) => `${String(issue.path[0])} ${issue.message}`);
+  if (!settings || problems.length > 0) throw new OperatorError(problems.join("\n"));
+  return settings;
+}
+
+export function localUrl({ HOST, PORT }: Pick<Settings, "HOST" | "PORT">): string {
+  const host = HOST === "0.0.0.0" || HOST === "::" ? "127.0.0.1" : HOST;
+  return `http://${host.includes(":") ? `[${host}]` : host}:${PORT}`;
+}

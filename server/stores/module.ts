@@ -1,0 +1,31 @@
+import * as api from "@store-stamp/contract/stores/endpoints";
+import { sql } from "drizzle-orm";
+
+import { route } from "../http/route";
+import type { Module } from "../module";
+import { setUpFirstStore } from "./setup";
+import { changeStore, createStore, describeStore, readStore } from "./stores";
+
+export const storesModule: Module = {
+  routes: [
+    route(api.createStore, async (call) => ({ id: await createStore(call, call.body) })),
+
+    route(
+      api.setUpFirstStore,
+      (call) => setUpFirstStore(call, call.body.setupToken, call.body, call.language),
+      { ownTransactions: true },
+    ),
+
+    route(api.getStore, async (call) =>
+      describeStore(await readStore(call, call.params.storeId), call.now),
+    ),
+
+    route(api.updateStore, async (call) =>
+      describeStore(await changeStore(call, call.caller.storeId, call.body), call.now),
+    ),
+  ],
+  invariants: {
+    "a store has an owner": sql`
+      select id from stores s where not exists (select from users where store_id = s.id and is_owner)`,
+  },
+};

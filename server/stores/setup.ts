@@ -1,0 +1,28 @@
+import type { Language } from "@store-stamp/contract/language";
+import type { NewStore } from "@store-stamp/contract/stores/endpoints";
+import { storeRefusals } from "@store-stamp/contract/stores/refusals";
+import { sql } from "drizzle-orm";
+
+import { sameSecret } from "../auth/keyring";
+import { signInNumber } from "../auth/users";
+import type { Scope } from "../context";
+import { inTransaction } from "../db/query";
+import { createStore } from "./stores";
+import { stores } from "./tables";
+
+/** The set-up link's token while no store exists, and null ever after. */
+export async function setupTokenIfNeeded({ db, keyring }: Scope): Promise<string | null> {
+  const [anyStore] = await db.select({ id: stores.id }).from(stores).limit(1);
+  return anyStore ? null : keyring.digest("set-up link", "");
+}
+
+export function setUpFirstStore(scope: Scope, token: string, store: NewStore, language: Language) {
+  return inTransaction(scope, async (within) => {
+    await within.db.execute(sql`select pg_advisory_xact_lock(hashtext('first store'))`);
+    const expected = await setupTokenIfNeeded(within);
+    if (!expected) throw storeRefusals.already_set_up();
+    if (!sameSecret(token, expected)) throw storeRefusals.setup_link_invalid();
+    await createStore(within, store);
+    return signInNumber(within, store.ownerPhone, language);
+  });
+}

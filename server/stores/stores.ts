@@ -1,0 +1,72 @@
+import type { NewStore } from "@store-stamp/contract/stores/endpoints";
+import { openStateAt } from "@store-stamp/contract/stores/hours";
+import { storeRefusals } from "@store-stamp/contract/stores/refusals";
+import type { Services, Store } from "@store-stamp/contract/stores/store";
+import { eq } from "drizzle-orm";
+
+import { grantRole, userIdFor } from "../auth/users";
+import type { Scope } from "../context";
+import { only } from "../db/query";
+import { found } from "../http/found";
+import { addRule } from "../loyalty/rules";
+import { type StoreRow, stores } from "./tables";
+
+type StoreChange = Partial<Omit<NewStore, "ownerPhone" | "rule">>;
+
+const firstServices: Services = { stamps: true, waitlist: false, order: false, coupons: false };
+
+export function describeStore(store: StoreRow, now: Date): Store {
+  const { ratingSum, reviewCount } = store;
+  return {
+    ...store,
+    ratingAvg: reviewCount === 0 ? 0 : Math.round((ratingSum / reviewCount) * 100) / 100,
+    openState: openStateAt(store, now),
+  };
+}
+
+export async function readStore({ db }: Scope, storeId: string): Promise<StoreRow> {
+  const [store] = await db.select().from(stores).where(eq(stores.id, storeId));
+  return found(store);
+}
+
+/** Holds off other changes to the store until the transaction ends. Earning goes on. */
+export async function lockStore({ db }: Scope, storeId: string): Promise<StoreRow> {
+  const [store] = await db.select().from(stores).where(eq(stores.id, storeId)).for("no key update");
+  return found(store);
+}
+
+function applyChange(before: Pick<StoreRow, "lat" | "lng" | "services">, change: StoreChange) {
+  const changed = { lat: before.lat, lng: before.lng, ...change };
+  if ((changed.lat === null) !== (changed.lng === null)) throw storeRefusals.position_incomplete();
+  if (change.services?.order && !before.services.order) throw storeRefusals.ordering_unavailable();
+  return { ...changed, services: { ...before.services, ...change.services } };
+}
+
+export async function createStore(
+  scope: Scope,
+  { ownerPhone, rule, ...details }: NewStore,
+): Promise<string> {
+  const values = applyChange({ lat: null, lng: null, services: firstServices }, details);
+  const { id: storeId } = only(
+    await scope.db
+      .insert(stores)
+      .values({ ...values, name: details.name, createdAt: scope.now })
+      .returning({ id: stores.id }),
+  );
+  await addRule(scope, storeId, rule);
+  await grantRole(scope, await userIdFor(scope, ownerPhone), {
+    role: "staff",
+    storeId,
+    isOwner: true,
+  });
+  return storeId;
+}
+
+export async function changeStore(
+  scope: Scope,
+  storeId: string,
+  change: StoreChange,
+): Promise<StoreRow> {
+  const values = applyChange(await lockStore(scope, storeId), change);
+  return only(await scope.db.update(stores).set(values).where(eq(stores.id, storeId)).returning());
+}

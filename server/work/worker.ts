@@ -1,0 +1,53 @@
+import { setMaxListeners } from "node:events";
+import { setTimeout as pause } from "node:timers/promises";
+
+import { type Context, openScope } from "../context";
+import { embeddedUpkeep } from "../db/upkeep";
+import type { Chore } from "./chore";
+
+export interface Worker {
+  /** Runs every chore on its own timer, so that a slow one delays no other. */
+  start(): void;
+  stop(): Promise<void>;
+}
+
+function choresOf(context: Context): Chore[] {
+  return context.modules.flatMap((module) => module.chores ?? []);
+}
+
+/** Runs all the work that is due, and the work which that makes due, to its end. */
+export async function runDueWork(context: Context): Promise<void> {
+  const chores = choresOf(context);
+  // Chores that send go last, since the others queue things to send.
+  for (const chore of chores.toSorted((a, b) => Number("drain" in a) - Number("drain" in b))) {
+    while ((await chore.run(openScope(context))) === "more" || (await chore.drain?.(context)));
+  }
+}
+
+export function createWorker(context: Context): Worker {
+  const stopping = new AbortController();
+  setMaxListeners(0, stopping.signal);
+  let loops: Promise<void>[] = [];
+
+  async function repeat(chore: Chore): Promise<void> {
+    while (!stopping.signal.aborted) {
+      const outcome = await chore.run(openScope(context)).catch((err: unknown) => {
+        context.log.error({ err, chore: chore.name }, "A chore failed");
+        return "failed";
+      });
+      const waitMs = { more: 0, done: chore.everyMs }[outcome] ?? 5_000;
+      await pause(waitMs, null, { signal: stopping.signal }).catch(() => {});
+    }
+    await chore.drain?.(context);
+  }
+
+  return {
+    start() {
+      loops = [...choresOf(context), embeddedUpkeep].map(repeat);
+    },
+    async stop() {
+      stopping.abort();
+      await Promise.all(loops);
+    },
+  };
+}

@@ -1,0 +1,23 @@
+import { defineConfig } from "vitest/config";
+
+const apiTests = "server/**/*.api.test.ts";
+const raceTests = "server/**/*.race.test.ts";
+
+export default defineConfig({
+  test: {
+    globalSetup: "server/testing/globalSetup.ts",
+    projects: [
+      { name: "pglite", include: [apiTests] },
+      { name: "postgres", include: [apiTests, raceTests] },
+      { name: "once", include: ["{contract,server}/**/*.test.ts"], exclude: [apiTests, raceTests] },
+    ].map((project) => ({
+      test: {
+        ...project,
+        testTimeout: 120_000,
+        hookTimeout: 120_000,
+        // Far from Seoul and with daylight saving, so that any use of the machine's zone shows.
+        env: { TZ: "America/Los_Angeles", TEST_DATABASE: project.name },
+      },
+    })),
+  },
+});
