@@ -10,9 +10,14 @@ const config: ExpoConfig = {
   scheme: "storestamp",
   version,
   userInterfaceStyle: "light",
+  icon: "./assets/icon.png",
   ios: { bundleIdentifier: applicationId, supportsTablet: true },
   android: {
     package: applicationId,
+    adaptiveIcon: {
+      foregroundImage: "./assets/icon-foreground.png",
+      backgroundImage: "./assets/icon-background.png",
+    },
     // A backup would carry the offline copy of a user's cards to another device.
     allowBackup: false,
     blockedPermissions: [
@@ -23,9 +28,10 @@ const config: ExpoConfig = {
       "android.permission.USE_FINGERPRINT",
     ],
   },
-  web: { output: "single", lang: "ko" },
+  web: { output: "single", lang: "ko", favicon: "./assets/mark.png" },
   plugins: [
     ["expo-router", { asyncRoutes: { web: true, default: false }, sitemap: false }],
+    ["expo-splash-screen", { image: "./assets/mark.png", imageWidth: 120 }],
     ["expo-localization", { supportedLocales: ["ko", "en"] }],
     ["expo-secure-store", { faceIDPermission: false, configureAndroidBackup: false }],
     [

@@ -2,7 +2,6 @@ function projectFor(platform) {
   const { watchPlugins: _global, ...preset } = require(`jest-expo/${platform}/jest-preset`);
   return {
     ...preset,
-    rootDir: __dirname,
     resolver: "react-native-worklets/jest/resolver",
     moduleNameMapper: { "\\.css$": "<rootDir>/testing/emptyModule.js", ...preset.moduleNameMapper },
     setupFilesAfterEnv: ["<rootDir>/testing/setup.ts"],

@@ -1,8 +1,20 @@
+const { request } = require("node:http");
+
 const { getDefaultConfig } = require("expo/metro-config");
 const { withNativeWind } = require("nativewind/metro");
 
+const config = getDefaultConfig(__dirname);
+
+// In development the app and the API share an origin, as they do once built.
+config.server.enhanceMiddleware = (metro) => (incoming, reply, next) => {
+  if (!/^\/(api|s)\//.test(incoming.url)) return metro(incoming, reply, next);
+  const { url: path, method, headers } = incoming;
+  const server = { host: "127.0.0.1", port: process.env.API_PROXY_PORT ?? 4000 };
+  const forwarded = request({ ...server, path, method, headers }, (answer) => {
+    answer.pipe(reply.writeHead(answer.statusCode, answer.headers));
+  });
+  incoming.pipe(forwarded.on("error", () => reply.destroy()));
+};
+
 // NativeWind's default rem of 14 would draw everything smaller on phones than in the browser.
-module.exports = withNativeWind(getDefaultConfig(__dirname), {
-  input: "./global.css",
-  inlineRem: 16,
-});
+module.exports = withNativeWind(config, { input: "./global.css", inlineRem: 16 });

@@ -8,6 +8,7 @@ import { StatusBar } from "expo-status-bar";
 import CrashScreen from "@/components/navigation/CrashScreen";
 import LockGuard from "@/components/navigation/LockGuard";
 import SessionUpkeep from "@/components/navigation/SessionUpkeep";
+import NoticeBanner from "@/components/notices/NoticeBanner";
 import { stackOptions } from "@/constants/navigation";
 import { offlineCopyOptions, queryClient } from "@/services/api/queryClient";
 
@@ -24,6 +25,7 @@ export default function RootLayout() {
         )}
       />
       <SessionUpkeep />
+      <NoticeBanner />
     </PersistQueryClientProvider>
   );
 }

@@ -12,6 +12,7 @@ import {
   readReply,
 } from "@/services/api/client";
 import {
+  acknowledgeWrite,
   type DurableWrite,
   isSameWrite,
   sendDurably,
@@ -38,11 +39,13 @@ interface MutationOptions<E extends Endpoint> extends Pick<
   };
 }
 
+export type ApiMutation<E extends Endpoint> = UseMutationResult<OutputOf<E>, ApiError, InputOf<E>>;
+
 /** Writes to an endpoint. The same input again, before an answer came, carries the same key. */
 export function useApiMutation<E extends Endpoint>(
   endpoint: E,
   options: MutationOptions<E> = {},
-): UseMutationResult<OutputOf<E>, ApiError, InputOf<E>> {
+): ApiMutation<E> {
   const { refreshes = [], durable, onSuccess, onError, ...callOptions } = options;
   const linkToken = use(LinkTokenContext);
   const unanswered = useRef<{ hash: string; file: unknown; key: string }>(null);
@@ -84,10 +87,11 @@ export function useApiMutation<E extends Endpoint>(
   const lastWrite = useDurableWrites(
     ({ writes }) => waitingOn && writes.findLast((one) => isSameWrite(one, endpoint, waitingOn)),
   );
-  const finishLate = useEffectEvent(({ state, reply, input }: DurableWrite) => {
+  const finishLate = useEffectEvent(({ key, state, reply, input }: DurableWrite) => {
     mutation.reset();
-    if (state === "settled")
-      durable?.onSettledLater?.(readReply(endpoint, reply), input as InputOf<E>);
+    if (state !== "settled" || !durable?.onSettledLater) return;
+    acknowledgeWrite(key);
+    durable.onSettledLater(readReply(endpoint, reply), input as InputOf<E>);
   });
   useEffect(() => {
     if (lastWrite?.state === "settled" || lastWrite?.state === "refused") finishLate(lastWrite);

@@ -41,9 +41,11 @@ export function useApiPages<E extends Endpoint>(
         ...first,
         [part]: { ...(first[part] as object), cursor: cursor ?? undefined },
       };
-      return (await callApi(endpoint, paged as InputOf<E>, { linkToken, signal })) as Page<
-        ItemOf<E>
-      >;
+      return (await callApi(endpoint, paged as InputOf<E>, {
+        linkToken,
+        signal,
+        idempotencyKey: null,
+      })) as Page<ItemOf<E>>;
     },
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,

@@ -20,7 +20,8 @@ export function useApiQuery<E extends Endpoint>(
   return useQuery({
     ...settings,
     queryKey,
-    queryFn: ({ signal }) => callApi(endpoint, input as InputOf<E>, { linkToken, signal }),
+    queryFn: ({ signal }) =>
+      callApi(endpoint, input as InputOf<E>, { linkToken, signal, idempotencyKey: null }),
     placeholderData: options.keepPrevious ? keepPreviousData : undefined,
   });
 }

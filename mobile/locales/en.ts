@@ -1,6 +1,11 @@
+export { default as auth } from "./en/auth";
 export { default as cards } from "./en/cards";
 export { default as common } from "./en/common";
+export { default as demo } from "./en/demo";
 export { default as home } from "./en/home";
+export { default as notices } from "./en/notices";
 export { default as rule } from "./en/rule";
+export { default as settings } from "./en/settings";
+export { default as setup } from "./en/setup";
 export { default as staff } from "./en/staff";
 export { default as tabs } from "./en/tabs";

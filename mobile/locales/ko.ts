@@ -1,6 +1,11 @@
+export { default as auth } from "./ko/auth";
 export { default as cards } from "./ko/cards";
 export { default as common } from "./ko/common";
+export { default as demo } from "./ko/demo";
 export { default as home } from "./ko/home";
+export { default as notices } from "./ko/notices";
 export { default as rule } from "./ko/rule";
+export { default as settings } from "./ko/settings";
+export { default as setup } from "./ko/setup";
 export { default as staff } from "./ko/staff";
 export { default as tabs } from "./ko/tabs";

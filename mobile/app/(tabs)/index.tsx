@@ -1,14 +1,15 @@
-import { useTranslation } from "react-i18next";
-
+import DemoCard from "@/components/demo/DemoCard";
 import CardsPreview from "@/components/home/CardsPreview";
 import StaffModeCard from "@/components/home/StaffModeCard";
+import WelcomeHeader from "@/components/home/WelcomeHeader";
 import Screen from "@/components/ui/Screen";
-import TitleHeader from "@/components/ui/TitleHeader";
+import { useUser } from "@/store/session";
 
 export default function HomeRoute() {
-  const { t } = useTranslation();
+  const isGuest = useUser() === null;
   return (
-    <Screen header={<TitleHeader title={t("common.appName")} subtitle={t("home.subtitle")} />}>
+    <Screen header={<WelcomeHeader />}>
+      {isGuest && <DemoCard />}
       <StaffModeCard />
       <CardsPreview />
     </Screen>

@@ -3,10 +3,12 @@ import { Stack } from "expo-router";
 import RequireRole from "@/components/navigation/RequireRole";
 import { stackOptions } from "@/constants/navigation";
 
+// Around each screen and not the stack, where the address to come back to would be only /staff.
 export default function StaffLayout() {
   return (
-    <RequireRole of="staff">
-      <Stack screenOptions={{ ...stackOptions, animation: "none" }} />
-    </RequireRole>
+    <Stack
+      screenOptions={{ ...stackOptions, animation: "none" }}
+      screenLayout={({ children }) => <RequireRole of="staff">{children}</RequireRole>}
+    />
   );
 }

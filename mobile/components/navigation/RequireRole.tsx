@@ -24,7 +24,7 @@ interface RequireRoleProps {
   children: ReactNode;
 }
 
-/** Guards a route or a layout. A guest is sent to sign in, and comes back here afterwards. */
+/** Guards a route. A guest is sent to sign in, and comes back here afterwards. */
 export default function RequireRole({ of: role, children }: RequireRoleProps) {
   const { t } = useTranslation();
   const user = useUser();

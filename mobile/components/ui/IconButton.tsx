@@ -9,6 +9,7 @@ const variants = {
   soft: { box: "bg-brand-soft", color: "brand" },
   ghost: { box: "", color: "muted" },
   danger: { box: "", color: "danger" },
+  onDark: { box: "", color: "surface" },
 } as const;
 
 interface IconButtonProps {

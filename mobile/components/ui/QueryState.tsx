@@ -19,7 +19,7 @@ interface Loaded<Data> {
 
 /** A reply that may be shown. One that the server has since refused to give again may not. */
 export function usableData<Data>({ data, error }: Loaded<Data>): Data | undefined {
-  return error?.isFinal && error.status !== 429 ? undefined : data;
+  return error?.isFinal ? undefined : data;
 }
 
 interface QueryStateProps<Data> {

@@ -22,9 +22,9 @@ export class ApiError extends Error {
     return new ApiError(code, i18n.t(`common.failure.${code}`), null);
   }
 
-  /** The server said no and changed nothing. After any other failure a write may have happened. */
+  /** The server said no, and asking again will not help. Otherwise a write may have happened. */
   get isFinal(): boolean {
-    return this.status !== null && this.status < 500;
+    return this.status !== null && this.status < 500 && this.status !== 429;
   }
 }
 

@@ -39,7 +39,8 @@ export interface RawInput {
 export interface CallOptions {
   /** Sent in place of the sign-in, to the endpoints that take a link. */
   linkToken?: string | null;
-  idempotencyKey?: string;
+  /** A new one by default. Null for a POST that only reads, whose reply need not be stored. */
+  idempotencyKey?: string | null;
   signal?: AbortSignal;
   timeoutMs?: number;
   onUploadProgress?: (fraction: number) => void;
@@ -80,7 +81,8 @@ async function exchange(
   const timer = setTimeout(giveUp, options.timeoutMs ?? (movesFile ? fileWithinMs : replyWithinMs));
   options.signal?.addEventListener("abort", giveUp);
   const data = payloadOf(endpoint, input);
-  const { onUploadProgress } = options;
+  const { onUploadProgress, idempotencyKey = endpoint.method === "GET" ? null : randomId() } =
+    options;
   try {
     return await http.request({
       method: endpoint.method,
@@ -93,7 +95,7 @@ async function exchange(
         "Content-Type": input.file
           ? "multipart/form-data"
           : data !== undefined && "application/json",
-        "Idempotency-Key": endpoint.method !== "GET" && (options.idempotencyKey ?? randomId()),
+        "Idempotency-Key": idempotencyKey,
       },
       responseType: endpoint.download ? "blob" : "json",
       signal: patience.signal,

@@ -47,6 +47,11 @@ export async function forgetWrite(key: string): Promise<void> {
   await userStorage.removeItem(storagePrefix + key);
 }
 
+/** A screen has moved on from a write that settled late, so the same tap again is a new one. */
+export function acknowledgeWrite(key: string): void {
+  update(key, { settledAt: 0 });
+}
+
 export function isSameWrite(write: DurableWrite, endpoint: Endpoint, input: unknown): boolean {
   return (
     hashKey([endpointName(write.endpoint), write.input]) ===

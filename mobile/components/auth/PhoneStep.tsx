@@ -1,0 +1,54 @@
+import { requestCode } from "@store-stamp/contract/auth/endpoints";
+import { displayPhone } from "@store-stamp/contract/phone";
+import { useTranslation } from "react-i18next";
+
+import DemoCard from "@/components/demo/DemoCard";
+import FormPhoneField from "@/components/form/FormPhoneField";
+import BackHeader from "@/components/ui/BackHeader";
+import Banner from "@/components/ui/Banner";
+import Button from "@/components/ui/Button";
+import Card from "@/components/ui/Card";
+import Screen from "@/components/ui/Screen";
+import type { ApiMutation } from "@/hooks/useApiMutation";
+import { useSchemaForm } from "@/hooks/useSchemaForm";
+
+import StepTitle from "./StepTitle";
+
+interface PhoneStepProps {
+  /** The number to correct, when coming back from the code. */
+  lastPhone: string;
+  request: ApiMutation<typeof requestCode>;
+  onHasCode: (phone: string) => void;
+}
+
+export default function PhoneStep({ lastPhone, request, onHasCode }: PhoneStepProps) {
+  const { t } = useTranslation();
+  const form = useSchemaForm(requestCode.body, { phone: lastPhone && displayPhone(lastPhone) });
+  const sendCode = form.handleSubmit((body) => request.mutate({ body }));
+
+  return (
+    <Screen
+      header={<BackHeader title={t("common.signIn")} />}
+      footer={<Button label={t("auth.sendCode")} loading={request.isPending} onPress={sendCode} />}
+    >
+      <StepTitle title={t("auth.phoneTitle")} help={t("auth.phoneHelp")} />
+      <Card className="pb-2">
+        <FormPhoneField
+          control={form.control}
+          name="phone"
+          own
+          autoFocus
+          onSubmitEditing={() => sendCode()}
+        />
+        <Banner tone="danger" message={request.error?.message} />
+        <Button
+          variant="ghost"
+          size="small"
+          label={t("auth.haveCode")}
+          onPress={form.handleSubmit(({ phone }) => onHasCode(phone))}
+        />
+      </Card>
+      <DemoCard />
+    </Screen>
+  );
+}

@@ -1,0 +1,62 @@
+import type { EntryKind, LedgerEntry } from "@store-stamp/contract/loyalty/card";
+import type { CardType } from "@store-stamp/contract/loyalty/rule";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import type { IconName } from "@/components/ui/Icon";
+import Row from "@/components/ui/Row";
+import Text from "@/components/ui/Text";
+import { formatBalance, formatChange, formatMoment, formatWon } from "@/utils/format";
+
+const icons: Record<EntryKind, IconName> = {
+  earn: "add",
+  redeem: "gift-outline",
+  expire: "hourglass-outline",
+  undo_earn: "arrow-undo-outline",
+  undo_redeem: "arrow-undo-outline",
+  adjust: "create-outline",
+  move_out: "swap-horizontal",
+  move_in: "swap-horizontal",
+  import: "download-outline",
+  undo_import: "arrow-undo-outline",
+  erase: "trash-outline",
+};
+
+interface LedgerRowProps {
+  entry: LedgerEntry;
+  type: CardType;
+  onPress?: () => void;
+}
+
+export default function LedgerRow({ entry, type, onPress }: LedgerRowProps) {
+  const { t } = useTranslation();
+  const { kind, delta, undone, purchaseAmount } = entry;
+  const title =
+    kind === "earn" || kind === "redeem"
+      ? t(`cards.entry.${type}.${kind}`)
+      : t(`cards.entry.${kind}`);
+  const paid =
+    purchaseAmount !== null && t("cards.entry.paid", { amount: formatWon(purchaseAmount) });
+
+  return (
+    <Row
+      icon={icons[kind]}
+      tone={undone ? "neutral" : "brand"}
+      title={undone ? `${title} · ${t("cards.entry.undone")}` : title}
+      subtitle={[formatMoment(entry.createdAt), paid, entry.note].filter(Boolean).join(" · ")}
+      onPress={onPress}
+      trailing={
+        <View className="items-end">
+          <Text
+            variant="strong"
+            color={undone ? "faint" : delta > 0 ? "brand" : "ink"}
+            className={undone ? "line-through" : ""}
+          >
+            {formatChange(delta)}
+          </Text>
+          <Text variant="caption">{formatBalance(type, entry.balanceAfter)}</Text>
+        </View>
+      }
+    />
+  );
+}

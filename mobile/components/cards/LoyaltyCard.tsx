@@ -1,0 +1,68 @@
+import type { Card as CardData } from "@store-stamp/contract/loyalty/card";
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import Badge from "@/components/ui/Badge";
+import Card from "@/components/ui/Card";
+import IconDisc from "@/components/ui/IconDisc";
+import Text from "@/components/ui/Text";
+import { categoryIcon } from "@/utils/categoryIcon";
+import { formatDay, formatPoints } from "@/utils/format";
+
+import { cardStatus } from "./cardStatus";
+import PointsProgress from "./PointsProgress";
+import StampGrid from "./StampGrid";
+
+interface LoyaltyCardProps {
+  card: CardData;
+}
+
+/** One card in My cards. */
+export default function LoyaltyCard({ card }: LoyaltyCardProps) {
+  const { t } = useTranslation();
+  const { balance, threshold, nextExpiry, redeemable } = card;
+  const isStamps = card.type === "stamp";
+  const pointTerms = [
+    redeemable && threshold > 1 && t("cards.usableFrom", { points: formatPoints(threshold) }),
+    nextExpiry &&
+      t("cards.expiry", {
+        points: formatPoints(nextExpiry.points),
+        day: formatDay(nextExpiry.validThrough),
+      }),
+  ].filter(Boolean);
+
+  return (
+    <Card onPress={() => router.push(`/cards/${card.id}`)}>
+      <View className="flex-row items-center gap-3">
+        <IconDisc icon={categoryIcon(card.storeCategory)} />
+        <View className="flex-1">
+          <Text variant="strong" numberOfLines={2}>
+            {card.storeName}
+          </Text>
+          <Text variant="caption">{cardStatus(card)}</Text>
+        </View>
+        <View className="items-end gap-0.5">
+          {redeemable && <Badge label={t("cards.ready")} />}
+          {isStamps && (
+            <Text variant="label" color="muted" aria-hidden>
+              <Text variant="section" color="brand">
+                {balance}
+              </Text>
+              /{threshold}
+            </Text>
+          )}
+        </View>
+      </View>
+      {isStamps ? (
+        <StampGrid filled={balance} goal={threshold} category={card.storeCategory} />
+      ) : (
+        <View className="gap-0.5">
+          <Text variant="figure">{formatPoints(balance)}</Text>
+          {!redeemable && <PointsProgress card={card} />}
+          {pointTerms.length > 0 && <Text variant="caption">{pointTerms.join(" · ")}</Text>}
+        </View>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,27 @@
+import type { Card } from "@store-stamp/contract/loyalty/card";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import ProgressBar from "@/components/ui/ProgressBar";
+import Text from "@/components/ui/Text";
+import { formatPoints } from "@/utils/format";
+
+interface PointsProgressProps {
+  card: Card;
+}
+
+/** How far a points card is from being usable. */
+export default function PointsProgress({ card }: PointsProgressProps) {
+  const { t } = useTranslation();
+  const goal = Math.max(card.threshold, 1);
+  const toGo = t("cards.pointsToGo", { points: formatPoints(goal - card.balance) });
+  return (
+    <View className="gap-1.5">
+      <ProgressBar
+        fraction={card.balance / goal}
+        label={t("cards.usableFrom", { points: formatPoints(goal) })}
+      />
+      <Text variant="caption">{toGo}</Text>
+    </View>
+  );
+}

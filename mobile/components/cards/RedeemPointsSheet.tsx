@@ -1,0 +1,61 @@
+import { pointsToUse } from "@store-stamp/contract/loyalty/cardEndpoints";
+import { maxPurchaseWon } from "@store-stamp/contract/loyalty/rule";
+import { useTranslation } from "react-i18next";
+import { z } from "zod";
+
+import ConfirmSheet from "@/components/ui/ConfirmSheet";
+import NumberField from "@/components/ui/NumberField";
+import PillSelector from "@/components/ui/PillSelector";
+import { useFormField } from "@/hooks/useFormField";
+import { useSchemaForm } from "@/hooks/useSchemaForm";
+import { formatPoints } from "@/utils/format";
+
+import type { RedeemSheetProps } from "./RedeemStampsSheet";
+import RedeemSummary from "./RedeemSummary";
+
+const roundAmounts = [1_000, 5_000];
+
+export default function RedeemPointsSheet({ card, request, ...sheet }: RedeemSheetProps) {
+  const { t } = useTranslation();
+  const most = Math.min(card.balance, maxPurchaseWon);
+  const tooMany = t("cards.redeem.tooMany", { points: formatPoints(most) });
+  const form = useSchemaForm(
+    z.object({ points: z.number(tooMany).max(most, tooMany).pipe(pointsToUse) }),
+    { points: NaN },
+  );
+  const points = useFormField({ control: form.control, name: "points" });
+  const submit = form.handleSubmit((body) => request.mutate({ params: { id: card.id }, body }));
+  const spent = pointsToUse.max(most).safeParse(points.value).data ?? 0;
+  // Another amount would be a second redemption, beside the one whose answer is still to come.
+  const isFixed = request.isPending || request.error?.code === "unsettled";
+
+  return (
+    <ConfirmSheet
+      {...sheet}
+      title={t("cards.redeem.point")}
+      message={t("cards.redeem.pointHelp")}
+      confirmLabel={t("cards.redeem.confirm")}
+      loading={request.isPending}
+      error={request.error?.message}
+      onConfirm={isFixed && request.variables ? () => request.mutate(request.variables) : submit}
+    >
+      <NumberField {...points} label={t("cards.redeem.points")} unit="P" readOnly={isFixed} />
+      {!isFixed && (
+        <PillSelector
+          role="radio"
+          layout="fill"
+          label={t("cards.redeem.quickAmounts")}
+          options={[
+            ...roundAmounts
+              .filter((value) => value < most)
+              .map((value) => ({ value, label: formatPoints(value) })),
+            { value: most, label: `${t("cards.redeem.all")} ${formatPoints(most)}` },
+          ]}
+          value={points.value}
+          onChange={points.onChange}
+        />
+      )}
+      <RedeemSummary lines={[[t("cards.redeem.left.point"), formatPoints(card.balance - spent)]]} />
+    </ConfirmSheet>
+  );
+}

@@ -1,0 +1,42 @@
+import type { Card } from "@store-stamp/contract/loyalty/card";
+import type { redeem } from "@store-stamp/contract/loyalty/cardEndpoints";
+import { useTranslation } from "react-i18next";
+
+import ConfirmSheet from "@/components/ui/ConfirmSheet";
+import type { ApiMutation } from "@/hooks/useApiMutation";
+import { formatBalance } from "@/utils/format";
+
+import RedeemSummary from "./RedeemSummary";
+
+export interface RedeemSheetProps {
+  card: Card;
+  open: boolean;
+  request: ApiMutation<typeof redeem>;
+  onClose: () => void;
+}
+
+export default function RedeemStampsSheet({ card, request, ...sheet }: RedeemSheetProps) {
+  const { t } = useTranslation();
+  return (
+    <ConfirmSheet
+      {...sheet}
+      title={t("cards.redeem.stampTitle")}
+      message={t("cards.redeem.stampHelp")}
+      confirmLabel={t("cards.redeem.confirm")}
+      loading={request.isPending}
+      error={request.error?.message}
+      onConfirm={() => request.mutate({ params: { id: card.id } })}
+    >
+      <RedeemSummary
+        lines={[
+          [t("cards.redeem.reward"), card.rewardText],
+          [t("cards.redeem.spent"), formatBalance("stamp", card.threshold)],
+          [
+            t("cards.redeem.left.stamp"),
+            formatBalance("stamp", Math.max(card.balance - card.threshold, 0)),
+          ],
+        ]}
+      />
+    </ConfirmSheet>
+  );
+}

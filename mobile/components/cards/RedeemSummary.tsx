@@ -1,0 +1,22 @@
+import { View } from "react-native";
+
+import Text from "@/components/ui/Text";
+
+interface RedeemSummaryProps {
+  lines: [label: string, value: string][];
+}
+
+export default function RedeemSummary({ lines }: RedeemSummaryProps) {
+  return (
+    <View className="gap-2 rounded-2xl bg-ground p-4">
+      {lines.map(([label, value]) => (
+        <View key={label} className="flex-row gap-4">
+          <Text color="muted">{label}</Text>
+          <Text variant="strong" className="flex-1 text-right">
+            {value}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}

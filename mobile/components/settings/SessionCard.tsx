@@ -1,0 +1,22 @@
+import type { User } from "@store-stamp/contract/auth/user";
+import { displayPhone } from "@store-stamp/contract/phone";
+import { useTranslation } from "react-i18next";
+
+import Row from "@/components/ui/Row";
+import RowsCard from "@/components/ui/RowsCard";
+
+import SignOutRow from "./SignOutRow";
+
+interface SessionCardProps {
+  user: User;
+}
+
+export default function SessionCard({ user }: SessionCardProps) {
+  const { t } = useTranslation();
+  return (
+    <RowsCard title={t("settings.account")}>
+      <Row icon="call-outline" title={displayPhone(user.phone)} subtitle={t("common.phone")} />
+      <SignOutRow />
+    </RowsCard>
+  );
+}

@@ -1,0 +1,22 @@
+import { getCard, listLedger } from "@store-stamp/contract/loyalty/cardEndpoints";
+import { useEffect, useRef } from "react";
+
+import { refresh } from "@/services/api/queryClient";
+
+import { useApiPages } from "./useApiPages";
+import { useApiQuery } from "./useApiQuery";
+
+/** A card, kept live, and its history, which loads again whenever the card has changed. */
+export function useCard(id: string, { offlineCopy = false } = {}) {
+  const card = useApiQuery(getCard, { params: { id } }, { poll: true, offlineCopy });
+  const ledger = useApiPages(listLedger, { params: { id } }, { offlineCopy });
+
+  const version = card.data && `${card.data.updatedAt} ${card.data.balance}`;
+  const seenVersion = useRef(version);
+  useEffect(() => {
+    if (seenVersion.current && seenVersion.current !== version) void refresh(listLedger);
+    seenVersion.current = version;
+  }, [version]);
+
+  return { card, ledger };
+}

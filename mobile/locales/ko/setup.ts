@@ -1,0 +1,16 @@
+export default {
+  title: "매장 만들기",
+  subtitle: "세 가지만 정하면 바로 적립을 시작할 수 있어요.",
+  store: "매장",
+  name: "매장 이름",
+  category: "업종 (선택)",
+  categoryExample: "예: 카페",
+  owner: "사장님 번호",
+  ownerHelp: "앞으로 이 번호로 로그인해요.",
+  phoneAgain: "휴대폰 번호 확인",
+  rule: "적립 규칙",
+  ruleHelp: "나중에 언제든 바꿀 수 있어요.",
+  create: "매장 만들고 시작하기",
+  noToken: "설정 링크가 필요해요",
+  noTokenHelp: "서버를 켰을 때 표시된 링크를 끝까지 복사해서 열어 주세요.",
+};

@@ -1,0 +1,48 @@
+import {
+  collectPushes,
+  localPushTokenPrefix,
+  pollMs,
+} from "@store-stamp/contract/notices/endpoints";
+import { focusManager } from "@tanstack/react-query";
+
+import { callApi } from "@/services/api/client";
+import { userStorage } from "@/services/userStorage";
+import { randomId } from "@/utils/randomId";
+
+import type { Notifier } from "./notifier";
+
+// Stored, because a browser's tabs share one sign-in and so must share its token.
+async function ownToken(): Promise<string> {
+  const stored = await userStorage.getItem("push-token");
+  if (stored) return stored;
+  const token = localPushTokenPrefix + randomId();
+  await userStorage.setItem("push-token", token);
+  return token;
+}
+
+/**
+ * Needs no provider: it collects pushes from our own server while the app is in view. Once it
+ * stops asking, the server falls back to the next channel.
+ */
+export const localNotifier: Notifier = {
+  register: ownToken,
+
+  onMessage(handler) {
+    let listening = true;
+    async function collect() {
+      if (!focusManager.isFocused()) return;
+      const body = { token: await ownToken() };
+      // The next poll is the retry.
+      const pushes = await callApi(collectPushes, { body }, { idempotencyKey: null }).catch(
+        () => null,
+      );
+      if (listening) pushes?.items.forEach((notice) => handler(notice));
+    }
+    void collect();
+    const timer = setInterval(collect, pollMs);
+    return () => {
+      listening = false;
+      clearInterval(timer);
+    };
+  },
+};
