@@ -8,7 +8,7 @@ import { refusalReply } from "@store-stamp/contract/http/refusal";
 
 import { OperatorError } from "../operatorError";
 import { localUrl, readSettings } from "../settings";
-import { readAdminToken } from "./adminToken";
+import { readAdminToken } from "../auth/adminToken";
 
 interface AnyRequest {
   params?: Record<string, unknown>;

@@ -14,10 +14,6 @@ interface NodeFilesystem {
   tryFSOperation(operation: () => void): void;
 }
 
-interface EmscriptenModule {
-  FS: { filesystems: { NODEFS: NodeFilesystem } };
-}
-
 /** Flushes a file or a directory to the disk. Windows can do so for no directory. */
 export function syncPath(path: string): void {
   if (process.platform === "win32" && fs.statSync(path).isDirectory()) return;
@@ -29,8 +25,7 @@ export function syncPath(path: string): void {
   }
 }
 
-function teachFsync({ FS }: EmscriptenModule): void {
-  const { NODEFS } = FS.filesystems;
+function teachFsync({ NODEFS }: { NODEFS: NodeFilesystem }): void {
   NODEFS.stream_ops.fsync = ({ nfd, node }) => {
     NODEFS.tryFSOperation(() =>
       nfd === undefined ? syncPath(NODEFS.realPath(node)) : fs.fsyncSync(nfd),

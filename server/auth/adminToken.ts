@@ -1,7 +1,7 @@
 import fs from "node:fs";
 import { join } from "node:path";
 
-import { randomToken } from "../auth/keyring";
+import { randomToken } from "./keyring";
 import { OperatorError } from "../operatorError";
 import type { Settings } from "../settings";
 

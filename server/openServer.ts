@@ -1,0 +1,34 @@
+import { readOrCreateAdminToken } from "./auth/adminToken";
+import { systemClock } from "./clock";
+import type { Database } from "./db/database";
+import { openEmbedded } from "./db/embedded";
+import { openPostgres } from "./db/postgres";
+import { type Log, createLog } from "./log";
+import { modules } from "./modules";
+import { httpRelay } from "./notices/relay";
+import { type Server, assembleServer } from "./server";
+import type { Settings } from "./settings";
+
+export function openDatabase({ DATABASE_URL, DATA_DIR }: Settings, log: Log): Promise<Database> {
+  return DATABASE_URL ? openPostgres(DATABASE_URL, log) : openEmbedded(DATA_DIR);
+}
+
+/** The real server that these settings describe. */
+export async function openServer(settings: Settings): Promise<Server> {
+  const { RELAY_URL, RELAY_SECRET } = settings;
+  const log = createLog();
+  return assembleServer({
+    database: await openDatabase(settings, log),
+    clock: systemClock,
+    log,
+    modules,
+    relay:
+      RELAY_URL && RELAY_SECRET
+        ? httpRelay({ url: RELAY_URL, secret: RELAY_SECRET }, settings.RELAY_CHANNELS, log)
+        : null,
+    adminToken: readOrCreateAdminToken(settings),
+    publicUrl: settings.PUBLIC_URL ?? null,
+    trustProxy: settings.TRUST_PROXY,
+    demo: false,
+  });
+}
