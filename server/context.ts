@@ -4,6 +4,7 @@ import type { Database, Db } from "./db/database";
 import type { Log } from "./log";
 import type { Module } from "./module";
 import type { Relay } from "./notices/relay";
+import type { PaymentGateway } from "./orders/gateway";
 
 /** What a running server is made of. The process, the demo and the tests each choose the parts. */
 export interface Parts {
@@ -12,6 +13,8 @@ export interface Parts {
   log: Log;
   modules: Module[];
   relay: Relay | null;
+  /** Without it, no store can take orders. */
+  gateway: PaymentGateway | null;
   adminToken: string;
   /** Where links point. Without it, none is offered. */
   publicUrl: string | null;

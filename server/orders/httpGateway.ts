@@ -1,0 +1,42 @@
+import { Webhook } from "standardwebhooks";
+import { z } from "zod";
+
+import { type SignedService, signedPost } from "../http/signedPost";
+import type { Log } from "../log";
+import { type PaymentGateway, chargeOutcome } from "./gateway";
+
+const refundOutcome = z.object({ status: z.literal("refunded") });
+
+/** Speaks the protocol in docs/orders.md to the operator's own gateway. */
+export function httpGateway(service: SignedService, log: Log): PaymentGateway {
+  /** Only a 200 that states the outcome counts: anything else is asked again later. */
+  async function ask<Outcome>(
+    type: "pay" | "refund",
+    call: { id: string },
+    outcome: z.ZodType<Outcome>,
+  ): Promise<Outcome | null> {
+    try {
+      const response = await signedPost(service, call.id, { type, ...call });
+      if (response.status === 200) return outcome.parse(await response.json());
+      await response.body?.cancel();
+      log.warn({ call: call.id, status: response.status }, "The gateway gave no outcome");
+    } catch (error) {
+      // The error's name alone, since its message can quote the gateway's reply.
+      log.warn({ call: call.id, fault: (error as Error).name }, "The gateway gave no outcome");
+    }
+    return null;
+  }
+
+  return {
+    pay: (charge) => ask("pay", charge, chargeOutcome),
+    refund: async (refund) => (await ask("refund", refund, refundOutcome)) !== null,
+    hasSigned(bodyText, headers) {
+      try {
+        new Webhook(service.secret).verify(bodyText, headers as Record<string, string>);
+        return true;
+      } catch {
+        return false;
+      }
+    },
+  };
+}

@@ -1,0 +1,108 @@
+import { cancelReasons, orderStates, paymentMethods } from "@store-stamp/contract/orders/order";
+import { isNotNull, sql } from "drizzle-orm";
+import {
+  check,
+  date,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from "drizzle-orm/pg-core";
+
+import { users } from "../auth/tables";
+import { moment, randomId, serialRef } from "../db/columns";
+import { stores } from "../stores/tables";
+
+export const orders = pgTable(
+  "orders",
+  {
+    id: randomId(),
+    /** The sequence in which orders were placed. */
+    serial: serialRef().notNull().generatedByDefaultAsIdentity(),
+    storeId: uuid()
+      .notNull()
+      .references(() => stores.id),
+    /** Null once the customer has deleted their account. */
+    userId: uuid().references(() => users.id),
+    /** The wait whose picks it was made from. No foreign key: the order outlives the wait. */
+    waitId: uuid(),
+    businessDay: date().notNull(),
+    /** Restarts each business day. */
+    orderNo: integer().notNull(),
+    /** Names and prices as they were at checkout. */
+    items: jsonb().$type<object[]>().notNull(),
+    total: integer().notNull(),
+    method: text({ enum: paymentMethods }).notNull(),
+    state: text({ enum: orderStates }).notNull(),
+    cancelReason: text({ enum: cancelReasons }),
+    paymentRef: text(),
+    vaccountBank: text(),
+    vaccountNumber: text(),
+    /** When it is cancelled if still unpaid. Once an account is issued, that account's deadline. */
+    payBy: moment().notNull(),
+    /** When to ask the gateway again. Null once it has told the charge's outcome. */
+    chargeDueAt: moment(),
+    createdAt: moment().notNull(),
+    paidAt: moment(),
+    pickedUpAt: moment(),
+    /** The business day of the pickup, which is the day of the visit. */
+    pickupDay: date(),
+  },
+  (table) => [
+    uniqueIndex().on(table.storeId, table.businessDay, table.orderNo),
+    uniqueIndex()
+      .on(table.waitId)
+      .where(sql`${table.waitId} is not null and ${table.cancelReason} is null`),
+    index().on(table.userId, table.serial),
+    index()
+      .on(table.storeId, table.serial)
+      .where(sql`${table.state} in ('paid', 'accepted', 'preparing', 'ready')`),
+    index()
+      .on(table.payBy)
+      .where(sql`${table.state} = 'pending_payment'`),
+    index().on(table.chargeDueAt).where(isNotNull(table.chargeDueAt)),
+    check(
+      "cancelled_orders_say_why",
+      sql`(${table.state} in ('cancelled', 'refunded')) = (${table.cancelReason} is not null)`,
+    ),
+    check(
+      "pickups_have_a_day",
+      sql`(${table.state} = 'picked_up') = (${table.pickupDay} is not null)`,
+    ),
+  ],
+);
+
+export type OrderRow = typeof orders.$inferSelect;
+
+/** Each sum that the gateway took for an order: a charge or a deposit. It is kept or given back. */
+export const payments = pgTable(
+  "payments",
+  {
+    id: randomId(),
+    orderId: uuid()
+      .notNull()
+      .references(() => orders.id),
+    /** The gateway's name for it. */
+    ref: text().notNull(),
+    amount: integer().notNull(),
+    receivedAt: moment().notNull(),
+    /** Null while the store keeps the money. */
+    refundOwedAt: moment(),
+    /** When to ask the gateway again. */
+    refundDueAt: moment(),
+    refundedAt: moment(),
+  },
+  (table) => [
+    uniqueIndex().on(table.orderId, table.ref),
+    index().on(table.refundDueAt).where(isNotNull(table.refundDueAt)),
+    check(
+      "owed_refunds_are_due",
+      sql`(${table.refundOwedAt} is not null and ${table.refundedAt} is null) = (${table.refundDueAt} is not null)`,
+    ),
+  ],
+);
+
+export type PaymentRow = typeof payments.$inferSelect;
