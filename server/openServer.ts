@@ -6,6 +6,7 @@ import { openPostgres } from "./db/postgres";
 import { type Log, createLog } from "./log";
 import { modules } from "./modules";
 import { httpRelay } from "./notices/relay";
+import { httpGateway } from "./orders/httpGateway";
 import { type Server, assembleServer } from "./server";
 import type { Settings } from "./settings";
 
@@ -16,6 +17,7 @@ export function openDatabase({ DATABASE_URL, DATA_DIR }: Settings, log: Log): Pr
 /** The real server that these settings describe. */
 export async function openServer(settings: Settings): Promise<Server> {
   const { RELAY_URL, RELAY_SECRET } = settings;
+  const { PAYMENT_URL, PAYMENT_SECRET } = settings;
   const log = createLog();
   return assembleServer({
     database: await openDatabase(settings, log),
@@ -25,6 +27,10 @@ export async function openServer(settings: Settings): Promise<Server> {
     relay:
       RELAY_URL && RELAY_SECRET
         ? httpRelay({ url: RELAY_URL, secret: RELAY_SECRET }, settings.RELAY_CHANNELS, log)
+        : null,
+    gateway:
+      PAYMENT_URL && PAYMENT_SECRET
+        ? httpGateway({ url: PAYMENT_URL, secret: PAYMENT_SECRET }, log)
         : null,
     adminToken: readOrCreateAdminToken(settings),
     publicUrl: settings.PUBLIC_URL ?? null,

@@ -27,11 +27,11 @@ export const operatorModule: Module = {
   routes: [
     route(audit, async (call) => ({ problems: await findProblems(call) })),
 
-    route(getServerInfo, async ({ demo, publicUrl, relay }) => ({
+    route(getServerInfo, async ({ demo, publicUrl, relay, gateway }) => ({
       demo,
       publicUrl,
       canSendMessages: relay !== null,
-      canTakePayments: false,
+      canTakePayments: gateway !== null,
     })),
   ],
 };

@@ -35,10 +35,15 @@ export async function lockStore({ db }: Scope, storeId: string): Promise<StoreRo
   return found(store);
 }
 
-function applyChange(before: Pick<StoreRow, "lat" | "lng" | "services">, change: StoreChange) {
+function applyChange(
+  { gateway }: Scope,
+  before: Pick<StoreRow, "lat" | "lng" | "services">,
+  change: StoreChange,
+) {
   const changed = { lat: before.lat, lng: before.lng, ...change };
   if ((changed.lat === null) !== (changed.lng === null)) throw storeRefusals.position_incomplete();
-  if (change.services?.order && !before.services.order) throw storeRefusals.ordering_unavailable();
+  if (change.services?.order && !before.services.order && !gateway)
+    throw storeRefusals.ordering_unavailable();
   return { ...changed, services: { ...before.services, ...change.services } };
 }
 
@@ -46,7 +51,7 @@ export async function createStore(
   scope: Scope,
   { ownerPhone, rule, ...details }: NewStore,
 ): Promise<string> {
-  const values = applyChange({ lat: null, lng: null, services: firstServices }, details);
+  const values = applyChange(scope, { lat: null, lng: null, services: firstServices }, details);
   const { id: storeId } = only(
     await scope.db
       .insert(stores)
@@ -67,6 +72,6 @@ export async function changeStore(
   storeId: string,
   change: StoreChange,
 ): Promise<StoreRow> {
-  const values = applyChange(await lockStore(scope, storeId), change);
+  const values = applyChange(scope, await lockStore(scope, storeId), change);
   return only(await scope.db.update(stores).set(values).where(eq(stores.id, storeId)).returning());
 }

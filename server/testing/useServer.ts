@@ -8,6 +8,7 @@ import { rows } from "../db/query";
 import { createLog } from "../log";
 import { modules } from "../modules";
 import { findProblems } from "../operator/module";
+import { localGateway } from "../orders/localGateway";
 import { assembleServer } from "../server";
 import { runDueWork } from "../work/worker";
 import { injectingClient } from "./client";
@@ -58,6 +59,7 @@ export function useServer(parts = {}) {
       log,
       modules,
       relay,
+      gateway: localGateway(clock),
       adminToken,
       publicUrl,
       trustProxy: false,
