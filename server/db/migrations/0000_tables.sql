@@ -206,6 +206,36 @@ CREATE TABLE "stores" (
 	CONSTRAINT "position_is_whole" CHECK (("stores"."lat" is null) = ("stores"."lng" is null))
 );
 --> statement-breakpoint
+CREATE TABLE "line_pauses" (
+	"store_id" uuid PRIMARY KEY NOT NULL,
+	"since" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "waits" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"store_id" uuid NOT NULL,
+	"user_id" uuid,
+	"business_day" date NOT NULL,
+	"queue_no" integer NOT NULL,
+	"party_size" smallint NOT NULL,
+	"state" text NOT NULL,
+	"postpones" smallint DEFAULT 0 NOT NULL,
+	"told_nearly" boolean DEFAULT false NOT NULL,
+	"calls" integer DEFAULT 0 NOT NULL,
+	"called_at" timestamp (3) with time zone,
+	"on_my_way" boolean DEFAULT false NOT NULL,
+	"closes_at" timestamp (3) with time zone NOT NULL,
+	"seated_at" timestamp (3) with time zone,
+	"ended_at" timestamp (3) with time zone,
+	"ended_day" date,
+	"cancelled_by" text,
+	"privacy_version" smallint,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "active_waits_have_no_end" CHECK (("waits"."state" in ('waiting', 'called')) = ("waits"."ended_at" is null)),
+	CONSTRAINT "active_waits_have_a_user" CHECK ("waits"."user_id" is not null or not ("waits"."ended_at" is null)),
+	CONSTRAINT "seated_waits_say_when" CHECK (("waits"."state" = 'seated') = ("waits"."seated_at" is not null))
+);
+--> statement-breakpoint
 ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cards" ADD CONSTRAINT "cards_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -219,6 +249,9 @@ ALTER TABLE "notices" ADD CONSTRAINT "notices_user_id_users_id_fk" FOREIGN KEY (
 ALTER TABLE "orders" ADD CONSTRAINT "orders_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "line_pauses" ADD CONSTRAINT "line_pauses_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "waits" ADD CONSTRAINT "waits_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "waits" ADD CONSTRAINT "waits_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "counters_resets_at_index" ON "counters" USING btree ("resets_at");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_touched_at_index" ON "sign_in_codes" USING btree ("touched_at");--> statement-breakpoint
 CREATE INDEX "sign_ins_user_id_index" ON "sign_ins" USING btree ("user_id");--> statement-breakpoint
@@ -246,4 +279,11 @@ CREATE INDEX "orders_store_id_serial_index" ON "orders" USING btree ("store_id",
 CREATE INDEX "orders_pay_by_index" ON "orders" USING btree ("pay_by") WHERE "orders"."state" = 'pending_payment';--> statement-breakpoint
 CREATE INDEX "orders_charge_due_at_index" ON "orders" USING btree ("charge_due_at") WHERE "orders"."charge_due_at" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "payments_order_id_ref_index" ON "payments" USING btree ("order_id","ref");--> statement-breakpoint
-CREATE INDEX "payments_refund_due_at_index" ON "payments" USING btree ("refund_due_at") WHERE "payments"."refund_due_at" is not null;
+CREATE INDEX "payments_refund_due_at_index" ON "payments" USING btree ("refund_due_at") WHERE "payments"."refund_due_at" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "waits_numbers" ON "waits" USING btree ("store_id","business_day","queue_no");--> statement-breakpoint
+CREATE UNIQUE INDEX "waits_one_active" ON "waits" USING btree ("user_id","store_id") WHERE "waits"."ended_at" is null;--> statement-breakpoint
+CREATE INDEX "waits_in_line" ON "waits" USING btree ("store_id","state","business_day","queue_no") WHERE "waits"."ended_at" is null;--> statement-breakpoint
+CREATE INDEX "waits_closes_at_index" ON "waits" USING btree ("closes_at") WHERE "waits"."ended_at" is null;--> statement-breakpoint
+CREATE INDEX "waits_user_id_seated_at_index" ON "waits" USING btree ("user_id","seated_at") WHERE "waits"."user_id" is not null;--> statement-breakpoint
+CREATE INDEX "waits_store_id_ended_day_index" ON "waits" USING btree ("store_id","ended_day") WHERE "waits"."ended_day" is not null;--> statement-breakpoint
+CREATE INDEX "waits_ended_at_index" ON "waits" USING btree ("ended_at") WHERE "waits"."ended_at" is not null and "waits"."user_id" is not null;

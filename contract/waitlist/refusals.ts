@@ -1,0 +1,105 @@
+import { defineRefusals } from "../http/refusal";
+import {
+  type WaitState,
+  maxActiveWaits,
+  maxPartiesInLine,
+  maxPostpones,
+  noShowAfterMinutes,
+} from "./wait";
+
+const endings = {
+  seated: { ko: "이미 입장한 웨이팅이에요.", en: "This party has already been seated." },
+  noshow: { ko: "이미 노쇼 처리된 웨이팅이에요.", en: "This party was already marked a no-show." },
+  cancelled: { ko: "이미 취소된 웨이팅이에요.", en: "This wait was already cancelled." },
+};
+
+export const waitRefusals = defineRefusals({
+  waitlist_off: {
+    status: 409,
+    ko: "이 매장은 웨이팅을 받지 않아요.",
+    en: "This store does not use the waitlist.",
+  },
+  store_closed: {
+    status: 409,
+    ko: "지금은 영업시간이 아니에요.",
+    en: "The store is closed right now.",
+  },
+  store_on_break: {
+    status: 409,
+    ko: "지금은 쉬는 시간이에요. 끝나면 다시 접수해요.",
+    en: "The store is on its break. Joining resumes afterwards.",
+  },
+  waitlist_paused: {
+    status: 409,
+    ko: "매장에서 웨이팅 접수를 잠시 멈췄어요.",
+    en: "The store has paused its waitlist for now.",
+  },
+  waitlist_full: {
+    status: 409,
+    ko: `대기가 가득 찼어요. ${maxPartiesInLine}팀까지 받을 수 있어요.`,
+    en: `The line is full. It holds ${maxPartiesInLine} parties.`,
+  },
+  already_waiting: {
+    status: 409,
+    ko: "이 번호는 이 매장에서 이미 대기 중이에요.",
+    en: "This number is already waiting at this store.",
+  },
+  too_many_waits: {
+    status: 409,
+    ko: `웨이팅은 한 번에 ${maxActiveWaits}곳까지 할 수 있어요.`,
+    en: `One number can wait at ${maxActiveWaits} stores at a time.`,
+  },
+  not_own_number: {
+    status: 403,
+    ko: "로그인한 번호로만 웨이팅할 수 있어요.",
+    en: "You can join only with the number you signed in with.",
+  },
+  phone_needed: {
+    status: 400,
+    ko: "휴대폰 번호를 입력해 주세요.",
+    en: "Give the party's mobile number.",
+  },
+  wait_ended: (state: WaitState) => ({
+    status: 409,
+    ...endings[state === "seated" || state === "noshow" ? state : "cancelled"],
+  }),
+  not_called: {
+    status: 409,
+    ko: "아직 호출하지 않은 웨이팅이에요.",
+    en: "This party has not been called yet.",
+  },
+  too_early_for_no_show: {
+    status: 409,
+    ko: `노쇼 처리는 처음 호출하고 ${noShowAfterMinutes}분 뒤부터 할 수 있어요.`,
+    en: `A no-show can be marked ${noShowAfterMinutes} minutes after the first call.`,
+  },
+  no_postpones_left: {
+    status: 409,
+    ko: `순서는 ${maxPostpones}번까지 미룰 수 있어요.`,
+    en: `A wait can be postponed ${maxPostpones} times at most.`,
+  },
+  still_in_line: {
+    status: 409,
+    ko: "이미 대기 줄에 있는 팀이에요.",
+    en: "This party is already in the line.",
+  },
+  too_late_to_restore: {
+    status: 409,
+    ko: "영업이 끝난 날의 웨이팅은 되돌릴 수 없어요.",
+    en: "A wait cannot be restored once its business day is over.",
+  },
+  party_erased: {
+    status: 409,
+    ko: "번호가 삭제된 웨이팅은 되돌릴 수 없어요.",
+    en: "This wait's number has been erased, so it cannot be restored.",
+  },
+});
+
+/** Why a line in each state cannot be joined. */
+export const lineRefusals = {
+  off: waitRefusals.waitlist_off,
+  closed: waitRefusals.store_closed,
+  break: waitRefusals.store_on_break,
+  paused: waitRefusals.waitlist_paused,
+  full: waitRefusals.waitlist_full,
+};

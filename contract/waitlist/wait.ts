@@ -1,0 +1,58 @@
+import { z } from "zod";
+
+import { id, instant, wholeNumber } from "../http/fields";
+import { minuteMs } from "../time/seoul";
+
+export const waitStates = ["waiting", "called", "seated", "cancelled", "noshow"] as const;
+export type WaitState = (typeof waitStates)[number];
+
+export const cancellers = ["party", "staff", "closing"] as const;
+export type Canceller = (typeof cancellers)[number];
+
+export const maxPartySize = 20;
+export const maxPartiesInLine = 500;
+export const maxActiveWaits = 5;
+export const maxPostpones = 2;
+export const noShowAfterMinutes = 10;
+/** With this many parties ahead, or fewer, it is nearly a party's turn. */
+export const nearlyAhead = 2;
+
+export const partySize = wholeNumber({ ko: "인원", en: "The party size" }, 1, maxPartySize);
+
+export function isActive(state: WaitState): boolean {
+  return state === "waiting" || state === "called";
+}
+
+/** The moment, in milliseconds, from which a called party may be marked a no-show. */
+export function noShowFrom(firstCalledAt: Date | string): number {
+  return new Date(firstCalledAt).getTime() + noShowAfterMinutes * minuteMs;
+}
+
+/** What a party and its host both see of a wait. */
+export const waitBasics = z.object({
+  id,
+  state: z.enum(waitStates),
+  queueNo: z.int(),
+  partySize: z.int(),
+  createdAt: instant,
+  /** The first call, from which the no-show time counts. */
+  calledAt: instant.nullable(),
+  /** Calls since the party last took its place. */
+  calls: z.int(),
+  onMyWay: z.boolean(),
+  cancelledBy: z.enum(cancellers).nullable(),
+});
+
+export const wait = waitBasics.extend({
+  storeId: id,
+  storeName: z.string(),
+  /** Waiting parties before this one. Zero unless it is waiting itself. */
+  partiesAhead: z.int(),
+  estimatedMinutes: z.int(),
+  postponesLeft: z.int(),
+  /** Who is asking. A companion may look and pick, but not cancel or postpone. */
+  viewer: z.enum(["party", "companion", "staff"]),
+  /** The server's time, for countdowns. */
+  now: instant,
+});
+export type Wait = z.infer<typeof wait>;
