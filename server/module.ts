@@ -1,5 +1,6 @@
 import type { SQL } from "drizzle-orm";
 
+import type { Scope } from "./context";
 import type { Route } from "./http/route";
 import type { NoticeTemplate } from "./notices/template";
 import type { Chore } from "./work/chore";
@@ -13,4 +14,9 @@ export interface Module {
   notices?: NoticeTemplate<never>[];
   /** For the audit: each rule with a query for the `id` of every row that breaks it. */
   invariants?: Record<string, SQL>;
+  /**
+   * The domain's part of deleting an account, inside its transaction. The user's row is already
+   * blank, so no notice reaches them. Pass `phone` to `maskQuotes` for each column of typed text.
+   */
+  erase?(scope: Scope, userId: string, phone: string): Promise<void>;
 }

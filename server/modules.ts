@@ -1,3 +1,4 @@
+import { accountModule } from "./account/module";
 import { authModule } from "./auth/module";
 import { httpModule } from "./http/module";
 import { loyaltyModule } from "./loyalty/module";
@@ -9,6 +10,7 @@ import { storesModule } from "./stores/module";
 export const modules: Module[] = [
   httpModule,
   authModule,
+  accountModule,
   operatorModule,
   storesModule,
   noticesModule,

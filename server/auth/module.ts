@@ -1,5 +1,5 @@
 import { after, dayMs } from "@store-stamp/contract/time/seoul";
-import { lte, sql } from "drizzle-orm";
+import { eq, lte, sql } from "drizzle-orm";
 
 import type { Module } from "../module";
 import { sweep } from "../work/chore";
@@ -19,5 +19,8 @@ export const authModule: Module = {
   invariants: {
     "an erased user has no sign-in": sql`
       select u.id from sign_ins s join users u on u.id = s.user_id where u.phone is null`,
+  },
+  async erase({ db }, userId) {
+    await db.delete(signIns).where(eq(signIns.userId, userId));
   },
 };

@@ -1,5 +1,6 @@
 import { authRefusals } from "@store-stamp/contract/auth/refusals";
 import type { Role } from "@store-stamp/contract/auth/user";
+import { commonRefusals } from "@store-stamp/contract/http/refusal";
 import type { Language } from "@store-stamp/contract/language";
 import { and, eq, isNull, sql } from "drizzle-orm";
 
@@ -17,6 +18,16 @@ export async function userIdFor({ db, now }: Scope, phone: string): Promise<stri
 export async function readUser({ db }: Scope, userId: string) {
   const [user] = await db.select().from(users).where(eq(users.id, userId));
   return found(user?.phone ? { ...user, phone: user.phone } : null);
+}
+
+/** Keeps the user from being erased until the transaction ends, or finds that they just were. */
+export async function holdUser({ db }: Scope, userId: string): Promise<void> {
+  const [user] = await db
+    .select({ phone: users.phone })
+    .from(users)
+    .where(eq(users.id, userId))
+    .for("key share");
+  if (!user?.phone) throw commonRefusals.not_signed_in();
 }
 
 /** Signs a number in. A placeholder becomes the account, with all that was attached to it. */

@@ -1,6 +1,7 @@
 import { checkHealth } from "@store-stamp/contract/http/health";
-import { lte } from "drizzle-orm";
+import { and, eq, isNotNull, lte } from "drizzle-orm";
 
+import { maskQuotes } from "../account/quotes";
 import type { Module } from "../module";
 import { sweep } from "../work/chore";
 import { route } from "./route";
@@ -10,4 +11,10 @@ export const httpModule: Module = {
   routes: [route(checkHealth, async () => {})],
   routines: ["http/idempotency.sql"],
   chores: [sweep("old keys", idempotencyKeys, (now) => lte(idempotencyKeys.expiresAt, now))],
+  async erase({ db }, userId, phone) {
+    const isTemporary = isNotNull(idempotencyKeys.expiresAt);
+    await db.delete(idempotencyKeys).where(and(eq(idempotencyKeys.actorId, userId), isTemporary));
+    // Others' replies stay, since their retries depend on them.
+    await maskQuotes(db, idempotencyKeys.reply, phone, isTemporary);
+  },
 };

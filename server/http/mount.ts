@@ -5,6 +5,7 @@ import { z } from "zod";
 
 import { admit } from "../auth/admit";
 import type { Caller } from "../auth/caller";
+import { holdUser } from "../auth/users";
 import { type Context, type Scope, openScope } from "../context";
 import { inTransaction } from "../db/query";
 import { once, requestKeyOf } from "./idempotency";
@@ -94,6 +95,7 @@ export function mount(app: FastifyInstance, context: Context, route: Route): voi
           ? await inTransaction(call, (within) =>
               // Parsed before it is stored, so that a record holds no more than the reply does.
               once(within, requestKey, route, async () => {
+                if (caller.kind === "member") await holdUser(within, caller.userId);
                 const raw = await handle(within);
                 return endpoint.reply?.parse(raw);
               }),

@@ -32,6 +32,10 @@ export const loyaltyInvariants = {
     select undoing.id from ledger_entries undoing left join ledger_entries e on e.id = undoing.undoes_id
     where undoing.undoes_id is not null and e.card_id is distinct from undoing.card_id`,
 
+  "an erased user's card is empty and has no digits": sql`
+    select c.id from cards c join users u on u.id = c.user_id
+    where u.phone is null and (c.balance > 0 or c.last_four is not null)`,
+
   "a store's moves add up to nothing": sql`
     select store_id as id from ledger_entries where kind in ('move_in', 'move_out')
     group by store_id having sum(delta) <> 0`,

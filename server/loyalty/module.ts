@@ -1,6 +1,7 @@
 import type { Module } from "../module";
 import { cardRoutes } from "./cardRoutes";
 import { counterRoutes } from "./counterRoutes";
+import { eraseCards } from "./erase";
 import { expirePoints, remindOfExpiry } from "./expiry";
 import { loyaltyInvariants } from "./invariants";
 import { loyaltyNotices } from "./notices";
@@ -11,4 +12,5 @@ export const loyaltyModule: Module = {
   chores: [expirePoints, remindOfExpiry],
   notices: loyaltyNotices,
   invariants: loyaltyInvariants,
+  erase: eraseCards,
 };

@@ -1,3 +1,4 @@
+import { commonRefusals } from "@store-stamp/contract/http/refusal";
 import type { EntryKind } from "@store-stamp/contract/loyalty/card";
 import { loyaltyRefusals } from "@store-stamp/contract/loyalty/refusals";
 import type { CardType } from "@store-stamp/contract/loyalty/rule";
@@ -49,6 +50,8 @@ export async function settleCard({ db, now }: Scope, cardId: string): Promise<Ca
 export async function postEntry(scope: Scope, cardId: string, posting: Posting): Promise<number> {
   const { db, now } = scope;
   const card = await settleCard(scope, cardId);
+  // Its holder may have been erased while this waited for the lock.
+  if (card.lastFour === null) throw commonRefusals.not_found();
   if (card.balance + posting.delta < 0) throw loyaltyRefusals.balance_too_low(card.balance);
   const businessDay = businessDayAt(await readStore(scope, card.storeId), now);
   const posted = await rows<{ id: number }>(

@@ -15,6 +15,7 @@ import {
   uuid,
 } from "drizzle-orm/pg-core";
 
+import { hasEightDigits } from "../account/quotes";
 import { users } from "../auth/tables";
 import { moment, randomId, serialKey, serialRef } from "../db/columns";
 import { stores } from "../stores/tables";
@@ -95,6 +96,7 @@ export const ledgerEntries = pgTable(
   (table) => [
     index().on(table.cardId, table.id),
     index().on(table.storeId, table.businessDay, table.id),
+    index("ledger_notes_with_digits").on(table.id).where(hasEightDigits(table.note)),
     uniqueIndex().on(table.undoesId).where(isNotNull(table.undoesId)),
   ],
 );

@@ -66,4 +66,7 @@ export const noticesModule: Module = {
         (select max(id) + 1 from notices)) and state <> 'queued'`,
     ),
   ],
+  async erase({ db }, userId) {
+    await db.delete(notices).where(eq(notices.userId, userId));
+  },
 };

@@ -265,6 +265,7 @@ CREATE INDEX "cards_store_id_last_four_index" ON "cards" USING btree ("store_id"
 CREATE INDEX "cards_store_id_created_at_id_index" ON "cards" USING btree ("store_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "ledger_entries_card_id_id_index" ON "ledger_entries" USING btree ("card_id","id");--> statement-breakpoint
 CREATE INDEX "ledger_entries_store_id_business_day_id_index" ON "ledger_entries" USING btree ("store_id","business_day","id");--> statement-breakpoint
+CREATE INDEX "ledger_notes_with_digits" ON "ledger_entries" USING btree ("id") WHERE "ledger_entries"."note"::text ~ '([0-9\uff10-\uff19][\s.()/_~\u00a0\u00ad\u00b7\u200b-\u2015\u202a-\u202e\u2066-\u2069\u2212\u3000\uff08-\uff0e-]{0,3}){7}[0-9\uff10-\uff19]';--> statement-breakpoint
 CREATE UNIQUE INDEX "ledger_entries_undoes_id_index" ON "ledger_entries" USING btree ("undoes_id") WHERE "ledger_entries"."undoes_id" is not null;--> statement-breakpoint
 CREATE INDEX "lots_card_id_valid_through_id_index" ON "lots" USING btree ("card_id","valid_through","id") WHERE "lots"."remaining" > 0;--> statement-breakpoint
 CREATE INDEX "lots_reminded_valid_through_index" ON "lots" USING btree ("reminded","valid_through") WHERE "lots"."remaining" > 0 and "lots"."valid_through" is not null;--> statement-breakpoint
