@@ -5,9 +5,9 @@ import { and, eq, lte, sql } from "drizzle-orm";
 
 import { linkTo } from "../auth/links";
 import { users } from "../auth/tables";
-import { type Scope, openScope, perServer } from "../context";
+import type { Scope } from "../context";
 import { stores } from "../stores/tables";
-import type { Chore } from "../work/chore";
+import { backgroundChore } from "../work/backgroundChore";
 import type { RelayMessage } from "./relay";
 import { renderNotice, templateOf } from "./render";
 import { toSmsText } from "./smsText";
@@ -19,9 +19,6 @@ const retryAfterMs = 30_000;
 const leaseMs = 30_000;
 /** The app asks every `pollMs`, so it gets two chances to collect a push. */
 const collectWithinMs = 2 * pollMs + 2_000;
-const maxSendsUnderWay = 256;
-
-const sendsUnderWay = perServer(() => new Set<Promise<void>>());
 
 function openChannel(scope: Scope, first: unknown) {
   return sql<Channel | null>`app.open_channel(${users}, ${first}, ${sql.param(relayChannels(scope))}, ${scope.now})`;
@@ -113,24 +110,11 @@ async function deliver(scope: Scope, claim: Claim): Promise<void> {
     .where(and(eq(notices.id, claim.notice.id), eq(notices.state, "queued")));
 }
 
-/** Starts the sends and does not wait for them, so a slow one holds up no other. */
-export const sendDueNotices: Chore = {
+export const sendDueNotices = backgroundChore({
   name: "send notices",
   everyMs: 200,
-  async run(scope) {
-    const sends = sendsUnderWay(scope);
-    if (sends.size >= maxSendsUnderWay) await Promise.race(sends);
-    const room = maxSendsUnderWay - sends.size;
-    const claims = await claimDueNotices(openScope(scope), room);
-    for (const claim of claims.sort((a, b) => a.notice.id - b.notice.id)) {
-      const send = deliver(scope, claim)
-        .catch((err: unknown) => scope.log.error({ err }, "A notice could not be processed"))
-        .finally(() => sends.delete(send));
-      sends.add(send);
-    }
-    return claims.length === room ? "more" : "done";
-  },
-  async drain(context) {
-    return (await Promise.all(sendsUnderWay(context))).length > 0;
-  },
-};
+  mostUnderWay: 256,
+  claim: async (scope, limit) =>
+    (await claimDueNotices(scope, limit)).sort((a, b) => a.notice.id - b.notice.id),
+  handle: deliver,
+});
