@@ -5,6 +5,7 @@ import { afterFirstScreen } from "./afterFirstScreen";
 /** Fetches every screen's code in the background, so that each still opens offline. */
 export function preloadScreens(): () => void {
   return afterFirstScreen(async () => {
-    for (const path of routes.keys()) await routes(path);
+    await Promise.all(routes.keys().map(routes));
+    performance.mark("screens-preloaded");
   });
 }

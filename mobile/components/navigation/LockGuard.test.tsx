@@ -1,0 +1,41 @@
+import { act, screen } from "expo-router/testing-library";
+import { Text } from "react-native";
+
+import RootLayout from "@/app/_layout";
+import { startLockedSession, startSession } from "@/store/session";
+import { openApp, passTime } from "@/testing/openApp";
+import { owner, storeId } from "@/testing/samples";
+import { stubServer } from "@/testing/stubServer";
+
+const drawStaffScreen = jest.fn(() => <Text>customers</Text>);
+const routes = {
+  _layout: RootLayout,
+  "+not-found": drawStaffScreen,
+  index: drawStaffScreen,
+  "staff/index": drawStaffScreen,
+  "locked/index": () => <Text>keypad</Text>,
+};
+const lock = () => startLockedSession({ token: "locked", storeId });
+
+beforeEach(() => {
+  stubServer();
+  drawStaffScreen.mockClear();
+});
+
+test.each(["/", "/staff", "/lockedness"])("a locked tablet never draws %s", async (address) => {
+  lock();
+  await openApp(address, undefined, routes);
+  expect(screen.getByText("keypad")).toBeOnTheScreen();
+  expect(drawStaffScreen).not.toHaveBeenCalled();
+});
+
+test("locking and unlocking move the tablet by themselves", async () => {
+  const app = await openApp("/staff", owner, routes);
+  act(lock);
+  await passTime();
+  expect(app.getPathname()).toBe("/locked");
+
+  act(() => startSession({ token: "unlocked", user: owner }));
+  await passTime();
+  expect(app.getPathname()).toBe("/staff");
+});

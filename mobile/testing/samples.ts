@@ -1,0 +1,37 @@
+export const sampleId = "0b7f6c1e-5d0a-4c57-9d55-3f1f4a1c2b01";
+export const storeId = "0b7f6c1e-5d0a-4c57-9d55-3f1f4a1c2b02";
+
+export const customer = {
+  id: "0b7f6c1e-5d0a-4c57-9d55-3f1f4a1c2b03",
+  phone: "+821000005678",
+  name: null,
+  role: "customer",
+  storeId: null,
+  isOwner: false,
+  language: "ko",
+  notifyPush: true,
+  notifyMessenger: true,
+  notifySms: true,
+  createdAt: "2027-01-04T00:00:00.000Z",
+};
+export const owner = { ...customer, role: "staff", storeId, isOwner: true };
+export const editor = { ...customer, role: "editor" };
+
+export const stampCard = {
+  id: sampleId,
+  storeId,
+  storeName: "느린오후 커피",
+  storeCategory: "카페",
+  type: "stamp",
+  balance: 7,
+  threshold: 10,
+  rewardText: "아메리카노 1잔",
+  redeemable: false,
+  rewardsEarned: 0,
+  pointRatePct: null,
+  stillEarning: true,
+  nextExpiry: null,
+  updatedAt: "2027-01-04T00:00:00.000Z",
+};
+
+export const pageWith = (...items) => ({ items, nextCursor: null });

@@ -1,0 +1,42 @@
+import "react-native-gesture-handler/jestSetup";
+
+jest.mock("react-native-worklets", () =>
+  jest.requireActual("react-native-worklets/lib/module/mock"),
+);
+jest.mock("@gorhom/bottom-sheet", () => ({
+  __esModule: true,
+  ...jest.requireActual("@gorhom/bottom-sheet/mock"),
+}));
+jest.mock("@react-native-async-storage/async-storage", () =>
+  jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
+jest.mock("@react-native-community/netinfo", () =>
+  jest.requireActual("@react-native-community/netinfo/jest/netinfo-mock"),
+);
+jest.mock("react-native-maps", () => {
+  const { View } = jest.requireActual("react-native");
+  return { __esModule: true, default: View, Marker: View };
+});
+jest.mock("expo-localization", () => ({ getLocales: () => [{ languageCode: "ko" }] }));
+jest.mock("expo-crypto", () => ({
+  getRandomValues: (bytes) => globalThis.crypto.getRandomValues(bytes),
+}));
+jest.mock("expo-secure-store", () => {
+  const items = new Map();
+  return {
+    getItem: (name) => items.get(name) ?? null,
+    setItem: (name, value) => items.set(name, value),
+    deleteItemAsync: async (name) => items.delete(name),
+  };
+});
+
+// Nothing is laid out under Jest, and FlashList draws only what fits.
+jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
+  const sized = (height) => () => ({ x: 0, y: 0, width: 400, height });
+  return {
+    ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
+    measureParentSize: sized(900),
+    measureFirstChildLayout: sized(900),
+    measureItemLayout: sized(60),
+  };
+});
