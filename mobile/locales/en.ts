@@ -4,6 +4,7 @@ export { default as common } from "./en/common";
 export { default as demo } from "./en/demo";
 export { default as home } from "./en/home";
 export { default as notices } from "./en/notices";
+export { default as pad } from "./en/pad";
 export { default as rule } from "./en/rule";
 export { default as settings } from "./en/settings";
 export { default as setup } from "./en/setup";

@@ -4,6 +4,7 @@ export { default as common } from "./ko/common";
 export { default as demo } from "./ko/demo";
 export { default as home } from "./ko/home";
 export { default as notices } from "./ko/notices";
+export { default as pad } from "./ko/pad";
 export { default as rule } from "./ko/rule";
 export { default as settings } from "./ko/settings";
 export { default as setup } from "./ko/setup";

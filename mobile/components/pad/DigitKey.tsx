@@ -1,0 +1,43 @@
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+
+import Icon from "@/components/ui/Icon";
+import Text from "@/components/ui/Text";
+import Touchable from "@/components/ui/Touchable";
+import type { DigitTarget, PadKey } from "@/store/digitEntry";
+
+interface DigitKeyProps {
+  value: PadKey;
+  entry: DigitTarget;
+  large?: boolean;
+  disabled?: boolean;
+}
+
+export default memo(function DigitKey({ value, entry, large, disabled }: DigitKeyProps) {
+  const { t } = useTranslation();
+  const color = disabled ? "faint" : "ink";
+  const isWord = value === "clear";
+  const size = large ? (isWord ? "text-xl" : "text-4xl") : isWord ? "text-base" : "text-2xl";
+  return (
+    <Touchable
+      aria-label={value === "erase" ? t("pad.erase") : undefined}
+      disabled={disabled}
+      onPress={() => entry.press(value)}
+      onLongPress={value === "erase" ? () => entry.press("clear") : undefined}
+      className={`flex-1 items-center justify-center rounded-2xl bg-fill active:bg-outline web:select-none ${large ? "h-auto min-h-16" : ""}`}
+    >
+      {value === "erase" ? (
+        <Icon name="backspace-outline" size={large ? 34 : 26} color={color} />
+      ) : (
+        <Text
+          variant="plain"
+          color={color}
+          maxFontSizeMultiplier={1.3}
+          className={`leading-tight ${size}`}
+        >
+          {isWord ? t("pad.clear") : value}
+        </Text>
+      )}
+    </Touchable>
+  );
+});

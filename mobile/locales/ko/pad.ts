@@ -1,0 +1,8 @@
+export default {
+  label: "숫자 키패드",
+  clear: "지우기",
+  erase: "한 자리 지우기",
+  notAPhone: "붙여 넣은 내용이 휴대폰 번호가 아니에요.",
+  notAnAmount: "붙여 넣은 내용이 금액이 아니에요.",
+  privacy: "개인정보 수집·이용 안내",
+};

@@ -1,0 +1,50 @@
+import { pinLength } from "@store-stamp/contract/auth/lockedTablet";
+import { earnAmount, maxPurchaseWon } from "@store-stamp/contract/loyalty/rule";
+import { toE164 } from "@store-stamp/contract/phone";
+
+import { parseTypedNumber } from "./typedNumber";
+
+export interface DigitFormat {
+  /** The digits after one more key. A key that does not fit changes nothing. */
+  append: (digits: string, key: string) => string;
+  /** The digits in a pasted text, or null. Never a part of it, which would be another number. */
+  read: (text: string) => string | null;
+}
+
+export const phonePrefix = "010";
+export const phoneDigitCount = 8;
+
+/** The E.164 number, once all eight digits are there. */
+export function wholePhone(digits: string): string | null {
+  return toE164(phonePrefix + digits);
+}
+
+/** The eight digits after 010. */
+export const phoneFormat: DigitFormat = {
+  append(digits, key) {
+    const longer = digits + key;
+    if (longer.length <= phoneDigitCount) return longer;
+    // Many type the 010 from habit. A ninth digit shows that they did.
+    return digits.startsWith(phonePrefix) ? longer.slice(phonePrefix.length) : digits;
+  },
+  read(text) {
+    if (/^\d{4}$/.test(text.trim())) return text.trim();
+    return (toE164(text) ?? wholePhone(text))?.slice(-phoneDigitCount) ?? null;
+  },
+};
+
+export const wonFormat: DigitFormat = {
+  append(digits, key) {
+    const won = Number(digits + key);
+    return won > 0 && won <= maxPurchaseWon ? String(won) : digits;
+  },
+  read(text) {
+    const won = parseTypedNumber(text.replace(/^\s*[₩￦]|원\s*$/g, ""));
+    return earnAmount.point.safeParse(won).success ? String(won) : null;
+  },
+};
+
+export const pinFormat: DigitFormat = {
+  append: (digits, key) => (digits + key).slice(0, pinLength),
+  read: () => null,
+};
