@@ -1,0 +1,165 @@
+import { z } from "zod";
+
+import { endpoint } from "../http/endpoint";
+import { day, flag, instant, pageOf, pageQuery, serialId, storeParams } from "../http/fields";
+import { cardTypes } from "../loyalty/rule";
+
+export const importLimits = { megabytes: 20, unpackedMegabytes: 200, rows: 200_000, columns: 200 };
+export const maxImportBytes = importLimits.megabytes * 2 ** 20;
+/** A reply counts every problem, and names this many. */
+export const maxNamedProblems = 5_000;
+
+export const columnRoles = ["phone", "balance", "expiry"] as const;
+export type ColumnRole = (typeof columnRoles)[number];
+
+/** The `expiryColumn` of a list that has no dates. */
+export const noColumn = 0;
+
+const position = (least: number) =>
+  z.coerce.number<number | string>().int().min(least).max(importLimits.columns).optional();
+
+/** Sheets and columns count from 1. What is left out is taken from the headers. */
+const layoutChoice = z.object({
+  sheet: position(1),
+  phoneColumn: position(1),
+  balanceColumn: position(1),
+  expiryColumn: position(noColumn),
+});
+export type LayoutChoice = z.output<typeof layoutChoice>;
+
+export const existingChoices = ["add", "replace"] as const;
+export type ExistingChoice = (typeof existingChoices)[number];
+
+const tally = z.object({ customers: z.int(), total: z.int() });
+
+/** How the file was read. Null marks what the owner still has to pick. */
+const layout = z.object({
+  sheets: z.array(z.string()),
+  sheet: z.int().nullable(),
+  columns: z.array(z.object({ header: z.string(), sample: z.string() })),
+  phoneColumn: z.int().nullable(),
+  balanceColumn: z.int().nullable(),
+  expiryColumn: z.int().nullable(),
+});
+export type ImportLayout = z.infer<typeof layout>;
+
+/** `customers` and `total` count the rows that have no problem. */
+const importResult = tally.extend({
+  type: z.enum(cardTypes),
+  problems: z.array(
+    z.object({ row: z.int(), code: z.string(), message: z.string(), value: z.string().optional() }),
+  ),
+  problemCount: z.int(),
+  /** Of those counted, the ones that an earlier import already brought. They stay as they are. */
+  unchanged: tally,
+  /** Customers in the file who already have a balance here, and what they hold. */
+  existing: tally,
+  /** With no column of dates, points get the last day that an earn would get today. */
+  defaultValidThrough: day.nullable(),
+  /** Null for a preview, and for a commit that had nothing to change. */
+  importId: serialId.nullable(),
+  /** In a preview only, as is a problem's `value`: both may show numbers. */
+  layout: layout.optional(),
+  firstRows: z
+    .array(
+      z.object({
+        row: z.int(),
+        maskedPhone: z.string(),
+        amount: z.int(),
+        validThrough: day.nullable(),
+      }),
+    )
+    .optional(),
+});
+export type ImportResult = z.infer<typeof importResult>;
+
+export const importCustomers = endpoint({
+  method: "POST",
+  path: "/stores/:storeId/imports",
+  summary: "Preview a CSV or XLSX list of customers, or with `commit=true` import it",
+  access: ["owner", "operator"],
+  params: storeParams,
+  query: layoutChoice.extend({
+    commit: flag,
+    skipProblems: flag,
+    existing: z.enum(existingChoices).optional(),
+    /** Reply as soon as the import is certain, and not once every card shows it. */
+    background: flag,
+  }),
+  upload: { maxBytes: maxImportBytes },
+  reply: importResult,
+});
+
+export const importStates = ["staging", "applying", "applied", "undoing", "undone"] as const;
+
+const pastImport = tally.extend({
+  id: serialId,
+  fileName: z.string(),
+  type: z.enum(cardTypes),
+  state: z.enum(importStates),
+  /** Customers done so far, while it is being applied or undone. */
+  progress: z.int(),
+  /** What an undo could not take back, because it had been spent. */
+  shortfall: z.int(),
+  createdAt: instant,
+});
+export type PastImport = z.infer<typeof pastImport>;
+
+export function isUnderWay({ state }: Pick<PastImport, "state">): boolean {
+  return state !== "applied" && state !== "undone";
+}
+
+export const listImports = endpoint({
+  method: "GET",
+  path: "/stores/:storeId/imports",
+  summary: "A store's imports with their progress, newest first",
+  access: ["owner", "operator"],
+  params: storeParams,
+  query: pageQuery(serialId),
+  reply: pageOf(pastImport),
+});
+
+export const undoImport = endpoint({
+  method: "POST",
+  path: "/stores/:storeId/imports/:importId/undo",
+  summary: "Take back what an import gave, and give back what it replaced",
+  access: ["owner", "operator"],
+  params: storeParams.extend({ importId: serialId }),
+  body: z.object({
+    /** Go on even if customers have spent some of it. Their balances stop at 0. */
+    evenIfSpent: z.boolean().default(false),
+    background: z.boolean().default(false),
+  }),
+  reply: pastImport,
+});
+
+const csv = "text/csv; charset=utf-8";
+
+export const exportCustomers = endpoint({
+  method: "GET",
+  path: "/stores/:storeId/exports/customers",
+  summary: "Balances as CSV, a row per customer and last day. `type` is the rule's by default",
+  access: ["owner", "operator"],
+  params: storeParams,
+  query: z.object({ type: z.enum(cardTypes).optional() }),
+  download: csv,
+});
+
+export const exportLedger = endpoint({
+  method: "GET",
+  path: "/stores/:storeId/exports/ledger",
+  summary: "The ledger as CSV, oldest first, whole or between two business days",
+  access: ["owner", "operator"],
+  params: storeParams,
+  query: z.object({ from: day.optional(), to: day.optional() }),
+  download: csv,
+});
+
+export const listCardTypes = endpoint({
+  method: "GET",
+  path: "/stores/:storeId/card-types",
+  summary: "The types of card that a store has ever given, the current one first",
+  access: ["owner", "operator"],
+  params: storeParams,
+  reply: z.object({ types: z.array(z.enum(cardTypes)) }),
+});

@@ -1,0 +1,84 @@
+import { importStates } from "@store-stamp/contract/imports/endpoints";
+import { cardTypes } from "@store-stamp/contract/loyalty/rule";
+import { sql } from "drizzle-orm";
+import {
+  bigint,
+  boolean,
+  date,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from "drizzle-orm/pg-core";
+
+import { moment, serialKey, serialRef } from "../db/columns";
+import { stores } from "../stores/tables";
+
+/** The change from `staging` to `applying` is the commit. From then on it is certain to finish. */
+export const imports = pgTable(
+  "imports",
+  {
+    id: serialKey(),
+    storeId: uuid()
+      .notNull()
+      .references(() => stores.id),
+    /** Who made it or, once an undo begins, who undid it. Null for the operator. */
+    staffId: uuid(),
+    fileName: text().notNull(),
+    type: text({ enum: cardTypes }).notNull(),
+    replaces: boolean().notNull(),
+    /** For a list with no column of dates. */
+    defaultValidThrough: date(),
+    state: text({ enum: importStates }).notNull(),
+    customers: integer().notNull().default(0),
+    total: bigint({ mode: "number" }).notNull().default(0),
+    progress: integer().notNull().default(0),
+    shortfall: bigint({ mode: "number" }).notNull().default(0),
+    createdAt: moment().notNull(),
+  },
+  (table) => [
+    index().on(table.storeId, table.id),
+    uniqueIndex("imports_one_under_way")
+      .on(table.storeId)
+      .where(sql`${table.state} in ('staging', 'applying', 'undoing')`),
+  ],
+);
+
+/** Customers waiting to be applied. A batch holds numbers, and is deleted as it is applied. */
+export const importBatches = pgTable(
+  "import_batches",
+  {
+    importId: serialRef()
+      .notNull()
+      .references(() => imports.id, { onDelete: "cascade" }),
+    /** How many customers come before it. */
+    position: integer().notNull(),
+    customers: jsonb().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.importId, table.position] })],
+);
+
+/** What a standing import did to each card. An undo deletes the row. */
+export const importedCards = pgTable(
+  "imported_cards",
+  {
+    importId: serialRef().notNull(),
+    position: integer().notNull(),
+    cardId: uuid().notNull(),
+    /** Of the amounts and dates that the file gave, to know the same rows again. */
+    digest: text().notNull(),
+    /** The debit that cleared the balance which the import replaced. */
+    clearingId: serialRef(),
+    creditIds: serialRef().array().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.importId, table.position] }),
+    index().on(table.cardId, table.importId),
+  ],
+);
+
+export type ImportRow = typeof imports.$inferSelect;
