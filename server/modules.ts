@@ -5,6 +5,7 @@ import { loyaltyModule } from "./loyalty/module";
 import type { Module } from "./module";
 import { noticesModule } from "./notices/module";
 import { operatorModule } from "./operator/module";
+import { photosModule } from "./photos/module";
 import { storesModule } from "./stores/module";
 
 export const modules: Module[] = [
@@ -13,6 +14,7 @@ export const modules: Module[] = [
   accountModule,
   operatorModule,
   storesModule,
+  photosModule,
   noticesModule,
   loyaltyModule,
 ];

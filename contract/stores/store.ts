@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { id, text, wholeNumber } from "../http/fields";
 import { problem } from "../http/inputProblems";
+import { photoList } from "../photos/photo";
 import { datesOff, hours } from "./hours";
 
 export const services = z.object({
@@ -29,6 +30,11 @@ export const longitude = z
   .min(-180, longitudeProblem)
   .max(180, longitudeProblem);
 
+export interface Position {
+  lat: number;
+  lng: number;
+}
+
 export const maxStorePhotos = 10;
 
 /** What a store's people may write about it. */
@@ -41,7 +47,7 @@ export const storeDetails = z.object({
   lng: longitude.nullable(),
   hours,
   datesOff,
-  photos: z.array(text({ ko: "사진", en: "A photo" }, 200)).max(maxStorePhotos),
+  photos: photoList(maxStorePhotos),
   services: services.partial(),
   avgSeatMinutes: wholeNumber({ ko: "입장 간격(분)", en: "Minutes between seatings" }, 1, 240),
 });

@@ -3,6 +3,7 @@ import { sql } from "drizzle-orm";
 
 import { route } from "../http/route";
 import type { Module } from "../module";
+import { attachPhotos } from "../photos/photos";
 import { setUpFirstStore } from "./setup";
 import { changeStore, createStore, describeStore, readStore } from "./stores";
 
@@ -20,9 +21,11 @@ export const storesModule: Module = {
       describeStore(await readStore(call, call.params.storeId), call.now),
     ),
 
-    route(api.updateStore, async (call) =>
-      describeStore(await changeStore(call, call.caller.storeId, call.body), call.now),
-    ),
+    route(api.updateStore, async (call) => {
+      const store = await changeStore(call, call.caller.storeId, call.body);
+      await attachPhotos(call, call.caller, { kind: "store", id: store.id }, store.photos);
+      return describeStore(store, call.now);
+    }),
   ],
   invariants: {
     "a store has an owner": sql`

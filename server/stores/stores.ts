@@ -1,3 +1,4 @@
+import { photoRefusals } from "@store-stamp/contract/photos/refusals";
 import type { NewStore } from "@store-stamp/contract/stores/endpoints";
 import { openStateAt } from "@store-stamp/contract/stores/hours";
 import { storeRefusals } from "@store-stamp/contract/stores/refusals";
@@ -51,6 +52,8 @@ export async function createStore(
   scope: Scope,
   { ownerPhone, rule, ...details }: NewStore,
 ): Promise<string> {
+  // Uploading takes a sign-in, and nobody has signed in for this store yet.
+  if (details.photos?.length) throw photoRefusals.photo_unknown();
   const values = applyChange(scope, { lat: null, lng: null, services: firstServices }, details);
   const { id: storeId } = only(
     await scope.db

@@ -1,9 +1,11 @@
 import type { Hours } from "@store-stamp/contract/stores/hours";
 import type { Services } from "@store-stamp/contract/stores/store";
 import { sql } from "drizzle-orm";
-import { check, doublePrecision, integer, jsonb, pgTable, text } from "drizzle-orm/pg-core";
+import { check, doublePrecision, index, integer, jsonb, pgTable, text } from "drizzle-orm/pg-core";
 
 import { moment, randomId } from "../db/columns";
+import { storePoint } from "./distance";
+import { nameCharacters, nameInOrder } from "./nameSearch";
 
 export const stores = pgTable(
   "stores",
@@ -24,7 +26,13 @@ export const stores = pgTable(
     reviewCount: integer().notNull().default(0),
     createdAt: moment().notNull(),
   },
-  (table) => [check("position_is_whole", sql`(${table.lat} is null) = (${table.lng} is null)`)],
+  (table) => [
+    check("position_is_whole", sql`(${table.lat} is null) = (${table.lng} is null)`),
+    index("stores_by_point").using("gist", storePoint),
+    index("stores_by_name_characters").using("gin", nameCharacters).with({ fastupdate: "off" }),
+    index("stores_by_name").on(nameInOrder, table.id),
+    index("stores_by_region").on(table.region, nameInOrder, table.id),
+  ],
 );
 
 export type StoreRow = typeof stores.$inferSelect;

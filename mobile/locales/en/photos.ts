@@ -1,0 +1,11 @@
+import type ko from "../ko/photos";
+import type { Translation } from "../translation";
+
+export default {
+  camera: "Take a photo",
+  gallery: "Choose from gallery",
+  numbered: "Photo {{number}}",
+  remove: "Remove photo {{number}}",
+  tooMany: "At most {{count}} photos can be added. The rest were left out.",
+  cameraDenied: "The camera is not allowed. Allow it in Settings, or choose from the gallery.",
+} satisfies Translation<typeof ko>;

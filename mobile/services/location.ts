@@ -1,0 +1,44 @@
+import type { Position } from "@store-stamp/contract/stores/store";
+import {
+  Accuracy,
+  getCurrentPositionAsync,
+  getForegroundPermissionsAsync,
+  requestForegroundPermissionsAsync,
+} from "expo-location";
+
+export type Whereabouts =
+  | { state: "found"; position: Position }
+  | { state: "unasked" | "denied" | "unavailable"; position: null };
+
+const fixWithinMs = 15_000;
+
+/** To about a metre. */
+const rounded = (degrees: number) => Number(degrees.toFixed(5));
+
+async function takeFix(accuracy: Accuracy): Promise<Whereabouts> {
+  // A browser otherwise answers with its last fix, however old.
+  const options = { accuracy, maximumAge: 0 };
+  const { coords } = await new Promise<Awaited<ReturnType<typeof getCurrentPositionAsync>>>(
+    (resolve, reject) => {
+      const timer = setTimeout(reject, fixWithinMs);
+      void getCurrentPositionAsync(options)
+        .then(resolve, reject)
+        .finally(() => clearTimeout(timer));
+    },
+  );
+  const position = { lat: rounded(coords.latitude), lng: rounded(coords.longitude) };
+  return { state: "found", position };
+}
+
+/** Where the device is. The system's permission dialog shows only with `ask`. */
+export async function locate({ ask = false, precise = false } = {}): Promise<Whereabouts> {
+  try {
+    const { status } = await (ask
+      ? requestForegroundPermissionsAsync()
+      : getForegroundPermissionsAsync());
+    if (status === "granted") return await takeFix(precise ? Accuracy.High : Accuracy.Balanced);
+    return { state: status === "denied" ? "denied" : "unasked", position: null };
+  } catch {
+    return { state: "unavailable", position: null };
+  }
+}
