@@ -1,0 +1,62 @@
+import { z } from "zod";
+
+import { endpoint } from "../http/endpoint";
+import { id, idParams, instant, storeParams } from "../http/fields";
+import { cartLine, cartWrite, waitCart } from "./cart";
+
+export const partiesToPrepareFor = 5;
+
+export const getCart = endpoint({
+  method: "GET",
+  path: "/waitlist/:id/cart",
+  summary: "A wait's picks at today's prices, for the party and for the store's staff",
+  access: ["customer", "waitLink", "companionLink"],
+  params: idParams,
+  reply: waitCart,
+});
+
+export const saveCart = endpoint({
+  method: "PUT",
+  path: "/waitlist/:id/cart",
+  summary: "Replace a wait's picks. `version` must be the one last read, 0 at first",
+  access: ["customer", "waitLink", "companionLink"],
+  params: idParams,
+  body: cartWrite,
+  reply: waitCart,
+});
+
+export const getCompanionLink = endpoint({
+  method: "GET",
+  path: "/waitlist/:id/companion-link",
+  summary: "A link with which companions add picks. Null on a server with no public address",
+  access: ["customer", "waitLink"],
+  params: idParams,
+  reply: z.object({ url: z.string().nullable() }),
+});
+
+export const markCartSeen = endpoint({
+  method: "POST",
+  path: "/waitlist/:id/cart/seen",
+  summary: "Note that staff have read the picks as they were in this version",
+  access: ["staff"],
+  params: idParams,
+  body: z.object({ version: z.int32().min(0) }),
+});
+
+export const getLastPicks = endpoint({
+  method: "GET",
+  path: "/stores/:storeId/last-picks",
+  summary: "What the caller picked when they were last seated here, at today's prices",
+  access: ["customer"],
+  params: storeParams,
+  reply: z.object({ items: z.array(cartLine), visitedAt: instant.nullable() }),
+});
+
+export const getUpcomingPicks = endpoint({
+  method: "GET",
+  path: "/stores/:storeId/upcoming-picks",
+  summary: `How many of each item the next ${partiesToPrepareFor} parties have picked`,
+  access: ["staff"],
+  params: storeParams,
+  reply: z.object({ items: z.array(z.object({ menuItemId: id, name: z.string(), qty: z.int() })) }),
+});

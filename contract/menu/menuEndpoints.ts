@@ -1,0 +1,117 @@
+import { z } from "zod";
+
+import { endpoint } from "../http/endpoint";
+import { id, idParams, pageOf, pageQuery, serialId, storeParams } from "../http/fields";
+import { categoryName, itemDetails, maxMenuItems, menuItem, newItem } from "./item";
+import { post, postDetails } from "./post";
+
+export const getMenu = endpoint({
+  method: "GET",
+  path: "/stores/:storeId/menu",
+  summary: "A store's whole menu in order, or with `since` only what changed after that version",
+  access: ["guest"],
+  params: storeParams,
+  query: z.object({ since: z.coerce.number<number | string>().pipe(z.int32()).optional() }),
+  reply: z.object({
+    version: z.int(),
+    /** False when `items` holds only replacements for items that the caller already has. */
+    whole: z.boolean(),
+    items: z.array(menuItem),
+  }),
+});
+
+export const previewMenu = endpoint({
+  method: "GET",
+  path: "/stores/:storeId/menu/preview",
+  summary: "The first few items of a store's menu, and how many it has",
+  access: ["guest"],
+  params: storeParams,
+  reply: z.object({ items: z.array(menuItem), itemCount: z.int() }),
+});
+
+export const addMenuItem = endpoint({
+  method: "POST",
+  path: "/stores/:storeId/menu",
+  summary: "Add an item at the end of its category",
+  access: ["staff"],
+  params: storeParams,
+  body: newItem,
+  reply: menuItem,
+});
+
+export const changeMenuItem = endpoint({
+  method: "PATCH",
+  path: "/menu/:id",
+  summary: "Change any of an item's fields, or mark it sold out",
+  access: ["staff"],
+  params: idParams,
+  body: itemDetails.partial(),
+  reply: menuItem,
+});
+
+export const removeMenuItem = endpoint({
+  method: "DELETE",
+  path: "/menu/:id",
+  summary: "Take an item off the menu. Carts that hold it show it as removed",
+  access: ["staff"],
+  params: idParams,
+});
+
+export const arrangeMenu = endpoint({
+  method: "PUT",
+  path: "/stores/:storeId/menu/order",
+  summary: "Put the named categories or items in this order, within the places that they hold",
+  access: ["staff"],
+  params: storeParams,
+  body: z.object({
+    categories: z.array(categoryName).max(maxMenuItems).default([]),
+    itemIds: z.array(id.toLowerCase()).max(maxMenuItems).default([]),
+  }),
+});
+
+export const renameCategory = endpoint({
+  method: "POST",
+  path: "/stores/:storeId/menu/rename-category",
+  summary: "Rename a category. A name already in use merges the two",
+  access: ["staff"],
+  params: storeParams,
+  body: z.object({ from: categoryName, to: categoryName }),
+});
+
+export const listPosts = endpoint({
+  method: "GET",
+  path: "/stores/:storeId/posts",
+  summary: "A store's posts, newest first",
+  access: ["guest"],
+  params: storeParams,
+  query: pageQuery(serialId),
+  reply: pageOf(post),
+});
+
+export const addPost = endpoint({
+  method: "POST",
+  path: "/stores/:storeId/posts",
+  summary: "Publish a post",
+  access: ["staff"],
+  params: storeParams,
+  body: postDetails,
+  reply: post,
+});
+
+export const changePost = endpoint({
+  method: "PUT",
+  path: "/posts/:id",
+  summary: "Rewrite a post",
+  access: ["staff"],
+  params: idParams,
+  body: postDetails,
+  reply: post,
+});
+
+export const removePost = endpoint({
+  method: "DELETE",
+  path: "/posts/:id",
+  summary: "Delete a post",
+  access: ["staff"],
+  params: idParams,
+});

@@ -1,0 +1,19 @@
+import { z } from "zod";
+
+import { id, instant, text } from "../http/fields";
+import { itemDetails } from "./item";
+
+export const postDetails = z.object({
+  title: text({ ko: "제목", en: "The title" }, 80),
+  body: text({ ko: "내용", en: "The text" }, 4_000),
+  photo: itemDetails.shape.photo.optional(),
+});
+
+export const post = z.object({
+  id,
+  title: z.string(),
+  body: z.string(),
+  photo: z.string().nullable(),
+  createdAt: instant,
+});
+export type Post = z.infer<typeof post>;
