@@ -25,15 +25,6 @@ export const saveCart = endpoint({
   reply: waitCart,
 });
 
-export const getCompanionLink = endpoint({
-  method: "GET",
-  path: "/waitlist/:id/companion-link",
-  summary: "A link with which companions add picks. Null on a server with no public address",
-  access: ["customer", "waitLink"],
-  params: idParams,
-  reply: z.object({ url: z.string().nullable() }),
-});
-
 export const markCartSeen = endpoint({
   method: "POST",
   path: "/waitlist/:id/cart/seen",

@@ -9,6 +9,8 @@ export const postDetails = z.object({
   photo: itemDetails.shape.photo.optional(),
 });
 
+export type PostDetails = z.output<typeof postDetails>;
+
 export const post = z.object({
   id,
   title: z.string(),

@@ -18,7 +18,7 @@ export const menus = pgTable("menus", {
   /** The last version that added, removed or moved something. An older copy is sent anew. */
   reshapedIn: integer().notNull(),
   /** The categories that have items, in order. */
-  categories: jsonb().$type<string[]>().notNull().default([]),
+  categories: text().array().notNull(),
 });
 
 export const menuItems = pgTable(
@@ -70,7 +70,7 @@ export const carts = pgTable("carts", {
   marks: jsonb().$type<EditorMark[]>().notNull(),
   /** The version in which the lines or the note last changed, and when. */
   changedIn: integer().notNull(),
-  changedAt: moment().notNull(),
+  changedAt: moment(),
   /** Staff have not marked that change as seen. */
   unseen: boolean().notNull(),
   /** The order that the picks became. While it is set they cannot change. */

@@ -1,0 +1,151 @@
+import { randomBytes } from "node:crypto";
+
+import {
+  maxMenuItems,
+  type NewItem,
+  type OptionGroup,
+  type OptionGroupInput,
+} from "@store-stamp/contract/menu/item";
+import { menuRefusals } from "@store-stamp/contract/menu/refusals";
+import { and, eq, inArray, sql } from "drizzle-orm";
+
+import type { Scope } from "../context";
+import { only } from "../db/query";
+import { found } from "../http/found";
+import { countItems } from "./menus";
+import { menuItems, menus } from "./tables";
+
+type Menu = typeof menus.$inferSelect;
+
+/** Takes the menu's lock and its next version. */
+async function beginChange({ db }: Scope, storeId: string): Promise<Menu> {
+  return only(
+    await db
+      .insert(menus)
+      .values({ storeId, version: 1, reshapedIn: 1, categories: [] })
+      .onConflictDoUpdate({ target: menus.storeId, set: { version: sql`${menus.version} + 1` } })
+      .returning(),
+  );
+}
+
+/** Ends a change that added, removed or moved something. A category lasts as long as its items. */
+async function reshape({ db }: Scope, { storeId, version }: Menu, order: string[]) {
+  const inUse = await db
+    .selectDistinct({ category: menuItems.category })
+    .from(menuItems)
+    .where(eq(menuItems.storeId, storeId));
+  const names = new Set(inUse.map(({ category }) => category));
+  const categories = [...new Set(order)].filter((name) => names.has(name));
+  await db.update(menus).set({ reshapedIn: version, categories }).where(eq(menus.storeId, storeId));
+}
+
+/** Gives each choice an id. One that was there before keeps its own, so that carts still find it. */
+function withChoiceIds(groups: OptionGroupInput[], before: OptionGroup[]): OptionGroup[] {
+  const taken = new Set(groups.flatMap(({ choices }) => choices.map(({ id }) => id)));
+  function idFor(groupName: string, choiceName: string): string {
+    const earlier = before
+      .flatMap(({ name, choices }) => (name === groupName ? choices : []))
+      .find(({ id, name }) => name === choiceName && !taken.has(id));
+    const id = earlier?.id ?? randomBytes(6).toString("base64url");
+    taken.add(id);
+    return id;
+  }
+  return groups.map((group) => ({
+    ...group,
+    choices: group.choices.map((one) => ({ ...one, id: one.id ?? idFor(group.name, one.name) })),
+  }));
+}
+
+function itemOf(storeId: string, itemId: string) {
+  return and(eq(menuItems.id, itemId), eq(menuItems.storeId, storeId));
+}
+
+// Versions only grow, so an item that takes one as its position comes last.
+
+export async function addItem(scope: Scope, storeId: string, details: NewItem) {
+  const menu = await beginChange(scope, storeId);
+  if ((await countItems(scope, storeId)) >= maxMenuItems) throw menuRefusals.menu_full();
+  const options = withChoiceIds(details.options ?? [], []);
+  const item = only(
+    await scope.db
+      .insert(menuItems)
+      .values({ ...details, storeId, options, position: menu.version, changedIn: menu.version })
+      .returning(),
+  );
+  await reshape(scope, menu, [...menu.categories, item.category]);
+  return item;
+}
+
+export async function changeItem(
+  scope: Scope,
+  storeId: string,
+  itemId: string,
+  change: Partial<NewItem>,
+) {
+  const menu = await beginChange(scope, storeId);
+  const before = found((await scope.db.select().from(menuItems).where(itemOf(storeId, itemId)))[0]);
+  const moves = change.category !== undefined && change.category !== before.category;
+  const item = only(
+    await scope.db
+      .update(menuItems)
+      .set({
+        ...change,
+        options: change.options && withChoiceIds(change.options, before.options),
+        position: moves ? menu.version : before.position,
+        changedIn: menu.version,
+      })
+      .where(eq(menuItems.id, itemId))
+      .returning(),
+  );
+  if (moves) await reshape(scope, menu, [...menu.categories, item.category]);
+  return item;
+}
+
+export async function removeItem(scope: Scope, storeId: string, itemId: string): Promise<void> {
+  const menu = await beginChange(scope, storeId);
+  found((await scope.db.delete(menuItems).where(itemOf(storeId, itemId)).returning())[0]);
+  await reshape(scope, menu, menu.categories);
+}
+
+/** The wanted values take, in their order, the places that they hold. Unknown ones are ignored. */
+function rearranged(current: string[], wanted: string[]): string[] {
+  const known = new Set(current);
+  const moving = new Set(wanted.filter((value) => known.has(value)));
+  const next = moving.values();
+  return current.map((value) => (moving.has(value) ? (next.next().value ?? value) : value));
+}
+
+export async function arrangeMenu(
+  scope: Scope,
+  storeId: string,
+  { categories, itemIds }: { categories: string[]; itemIds: string[] },
+): Promise<void> {
+  const menu = await beginChange(scope, storeId);
+  const places = await scope.db
+    .select({ id: menuItems.id, position: menuItems.position })
+    .from(menuItems)
+    .where(and(eq(menuItems.storeId, storeId), inArray(menuItems.id, itemIds)))
+    .orderBy(menuItems.position);
+  const current = places.map(({ id }) => id);
+  const moves = rearranged(current, itemIds).map((id, index) => ({ ...places[index], id }));
+  await scope.db.execute(sql`
+    update ${menuItems} set position = moved.position
+    from jsonb_to_recordset(${JSON.stringify(moves)}::text::jsonb) as moved (id uuid, position int)
+    where ${menuItems.id} = moved.id`);
+  await reshape(scope, menu, rearranged(menu.categories, categories));
+}
+
+export async function renameCategory(
+  scope: Scope,
+  storeId: string,
+  { from, to }: { from: string; to: string },
+): Promise<void> {
+  const menu = await beginChange(scope, storeId);
+  found(menu.categories.find((name) => name === from));
+  await scope.db
+    .update(menuItems)
+    .set({ category: to })
+    .where(and(eq(menuItems.storeId, storeId), eq(menuItems.category, from)));
+  const renamed = menu.categories.map((name) => (name === from ? to : name));
+  await reshape(scope, menu, renamed);
+}

@@ -1,0 +1,65 @@
+import * as cartApi from "@store-stamp/contract/menu/cartEndpoints";
+import * as menuApi from "@store-stamp/contract/menu/menuEndpoints";
+import { sql } from "drizzle-orm";
+
+import { toPage } from "../http/paging";
+import { route } from "../http/route";
+import type { Module } from "../module";
+import { markSeen, readCart, saveCart } from "./carts";
+import { addItem, arrangeMenu, changeItem, removeItem, renameCategory } from "./editing";
+import { lastPicks, upcomingPicks } from "./lookups";
+import { previewMenu, readMenu } from "./menus";
+import { addPost, changePost, latestPosts, removePost } from "./posts";
+
+const menuRoutes = [
+  route(menuApi.getMenu, (call) => readMenu(call, call.params.storeId, call.query.since)),
+  route(menuApi.previewMenu, (call) => previewMenu(call, call.params.storeId)),
+  route(menuApi.addMenuItem, (call) => addItem(call, call.caller.storeId, call.body)),
+  route(menuApi.changeMenuItem, (call) =>
+    changeItem(call, call.caller.storeId, call.params.id, call.body),
+  ),
+  route(menuApi.removeMenuItem, (call) => removeItem(call, call.caller.storeId, call.params.id)),
+  route(menuApi.arrangeMenu, (call) => arrangeMenu(call, call.caller.storeId, call.body)),
+  route(menuApi.renameCategory, (call) => renameCategory(call, call.caller.storeId, call.body)),
+];
+
+const postRoutes = [
+  route(menuApi.listPosts, async (call) => {
+    const { cursor, limit } = call.query;
+    const latest = await latestPosts(call, call.params.storeId, limit + 1, cursor);
+    return toPage(latest, limit, (post) => post.sequence);
+  }),
+  route(menuApi.addPost, (call) => addPost(call, call.caller.storeId, call.body)),
+  route(menuApi.changePost, (call) =>
+    changePost(call, call.caller.storeId, call.params.id, call.body),
+  ),
+  route(menuApi.removePost, (call) => removePost(call, call.caller.storeId, call.params.id)),
+];
+
+const cartRoutes = [
+  route(cartApi.getCart, (call) => readCart(call, call.caller, call.params.id)),
+  route(cartApi.saveCart, (call) => saveCart(call, call.caller, call.params.id, call.body)),
+  route(cartApi.markCartSeen, (call) =>
+    markSeen(call, call.caller, call.params.id, call.body.version),
+  ),
+  route(cartApi.getLastPicks, (call) => lastPicks(call, call.caller.userId, call.params.storeId)),
+  route(cartApi.getUpcomingPicks, async (call) => ({
+    items: await upcomingPicks(call, call.caller.storeId),
+  })),
+];
+
+export const menuModule: Module = {
+  routes: [...menuRoutes, ...postRoutes, ...cartRoutes],
+  invariants: {
+    "an item's category is on its menu": sql`
+      select i.id from menu_items i left join menus m using (store_id)
+      where not coalesce(i.category = any (m.categories), false)`,
+
+    "a cart's pick count is the sum of its lines": sql`
+      select wait_id as id from carts
+      where pick_count <> (select coalesce(sum((line->>'qty')::int), 0) from jsonb_array_elements(lines) line)`,
+
+    "a forgotten wait keeps no picks": sql`
+      select w.id from carts c join waits w on w.id = c.wait_id where w.user_id is null`,
+  },
+};
