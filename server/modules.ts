@@ -2,6 +2,7 @@ import { accountModule } from "./account/module";
 import { authModule } from "./auth/module";
 import { httpModule } from "./http/module";
 import { loyaltyModule } from "./loyalty/module";
+import { menuModule } from "./menu/module";
 import type { Module } from "./module";
 import { noticesModule } from "./notices/module";
 import { operatorModule } from "./operator/module";
@@ -17,4 +18,5 @@ export const modules: Module[] = [
   photosModule,
   noticesModule,
   loyaltyModule,
+  menuModule,
 ];

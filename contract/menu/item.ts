@@ -105,7 +105,8 @@ export const itemDetails = z.object({
       }),
     )
     .refine(
-      (groups) => allDiffer(groups.flatMap(({ choices }) => choices.flatMap((one) => one.id ?? []))),
+      (groups) =>
+        allDiffer(groups.flatMap(({ choices }) => choices.flatMap((one) => one.id ?? []))),
       problem({ ko: "id가 같은 선택지가 있어요.", en: "Two choices have the same id." }),
     ),
 });

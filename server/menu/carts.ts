@@ -44,7 +44,11 @@ async function cartSeenBy({ db }: Scope, caller: Caller, waitId: string) {
 
 /** A party's cart, held against other writers and the wait's ending until the transaction ends. */
 export async function lockCart(scope: Scope, caller: Caller, waitId: string) {
-  await scope.db.select({ id: waits.id }).from(waits).where(eq(waits.id, waitId)).for("no key update");
+  await scope.db
+    .select({ id: waits.id })
+    .from(waits)
+    .where(eq(waits.id, waitId))
+    .for("no key update");
   const { wait, cart, viewer } = await cartSeenBy(scope, caller, waitId);
   if (viewer === "staff") throw commonRefusals.forbidden();
   if (cart.orderId) throw menuRefusals.cart_ordered();

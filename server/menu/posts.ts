@@ -30,7 +30,11 @@ export async function changePost(
   postId: string,
   details: PostDetails,
 ) {
-  const [post] = await scope.db.update(posts).set(details).where(postOf(storeId, postId)).returning();
+  const [post] = await scope.db
+    .update(posts)
+    .set(details)
+    .where(postOf(storeId, postId))
+    .returning();
   return found(post);
 }
 
