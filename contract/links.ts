@@ -20,3 +20,8 @@ export function linkSubjectId(token: string): string | null {
   const parts = /^l\.(\w{8})(\w{4})(\w{4})(\w{4})(\w{12})\.[\w-]+$/.exec(token);
   return parts ? parts.slice(1).join("-") : null;
 }
+
+/** What a token claims to be. Only the server can tell whether it is. */
+export function linkKindOf(token: string): LinkKind | undefined {
+  return linkKinds[Number(token[token.lastIndexOf(".") + 1])];
+}

@@ -12,3 +12,4 @@ export { default as settings } from "./en/settings";
 export { default as setup } from "./en/setup";
 export { default as staff } from "./en/staff";
 export { default as tabs } from "./en/tabs";
+export { default as wait } from "./en/wait";

@@ -12,3 +12,4 @@ export { default as settings } from "./ko/settings";
 export { default as setup } from "./ko/setup";
 export { default as staff } from "./ko/staff";
 export { default as tabs } from "./ko/tabs";
+export { default as wait } from "./ko/wait";

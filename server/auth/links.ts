@@ -1,5 +1,6 @@
 import {
   type LinkKind,
+  linkKindOf,
   linkKinds,
   linkSubjectId,
   linkTokenPrefix,
@@ -45,7 +46,7 @@ export function linkTo(
 export function openLink(context: Context, token: string): Caller | null {
   const subjectId = linkSubjectId(token);
   const proof = token.slice(token.lastIndexOf(".") + 1);
-  const kind = linkKinds[Number(proof[0])];
+  const kind = linkKindOf(token);
   const expiresAt = new Date(parseInt(proof.slice(1, 1 + expiryLength), 36) * 1000);
   if (!subjectId || !kind || !(expiresAt > context.clock.now())) return null;
   return sameSecret(token, linkToken(context, kind, subjectId, expiresAt))

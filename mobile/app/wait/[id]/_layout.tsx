@@ -1,0 +1,16 @@
+import { Stack, useLocalSearchParams } from "expo-router";
+
+import CallTakeover from "@/components/waitlist/CallTakeover";
+import WaitAccess from "@/components/waitlist/WaitAccess";
+import { stackOptions } from "@/constants/navigation";
+
+/** Every screen of a wait opens by sign-in or by link alike, and gives way to a call. */
+export default function WaitLayout() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return (
+    <WaitAccess key={id} waitId={id}>
+      <Stack screenOptions={stackOptions} />
+      <CallTakeover waitId={id} />
+    </WaitAccess>
+  );
+}

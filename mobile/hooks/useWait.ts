@@ -1,0 +1,15 @@
+import { getWait, listWaits } from "@store-stamp/contract/waitlist/endpoints";
+
+import { useUser } from "@/store/session";
+
+import { useApiQuery } from "./useApiQuery";
+
+/** A wait's live status. Every screen reads it here, so a socket could replace the polling. */
+export function useWait(waitId: string) {
+  return useApiQuery(getWait, { params: { id: waitId } }, { poll: true });
+}
+
+/** The signed-in user's active waits. A guest has none. */
+export function useMyWaits({ poll = false } = {}) {
+  return useApiQuery(listWaits, useUser() && {}, { poll });
+}

@@ -1,0 +1,18 @@
+import { type cancelWait, getWait, listWaits } from "@store-stamp/contract/waitlist/endpoints";
+
+import { useApiMutation } from "./useApiMutation";
+import { useSetApiData } from "./useApiQuery";
+
+/** Something that a party does to its own wait. The reply shows at once. */
+export function useWaitAction(action: typeof cancelWait, waitId: string, onDone?: () => void) {
+  const input = { params: { id: waitId } };
+  const showWait = useSetApiData(getWait, input);
+  const mutation = useApiMutation(action, {
+    refreshes: [getWait, listWaits],
+    onSuccess(wait) {
+      showWait(wait);
+      onDone?.();
+    },
+  });
+  return { ...mutation, run: () => mutation.mutate(input) };
+}
