@@ -55,7 +55,7 @@ test("a customer chooses how many points to use", async ({ api, openPhone }) => 
   const { customer, cardId } = await customerWith(api, 64_000, { rule: pointRule });
   const page = await openPhone({ as: customer });
   await page.goto(`/cards/${cardId}`);
-  await expect(page.getByText(/3,200P는 .*소멸돼요/)).toBeVisible();
+  await expect(page.getByText(/3,200P는 .*까지 쓸 수 있어요/)).toBeVisible();
   await page.getByRole("button", { name: "포인트 사용하기" }).click();
 
   const amount = page.getByRole("textbox", { name: "사용할 포인트" });

@@ -1,4 +1,5 @@
 import type { Card as CardData } from "@store-stamp/contract/loyalty/card";
+import { addDays, hourMs, seoulDay } from "@store-stamp/contract/time/seoul";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -8,11 +9,14 @@ import Banner from "@/components/ui/Banner";
 import Card from "@/components/ui/Card";
 import Text from "@/components/ui/Text";
 import { useBalanceChange } from "@/hooks/useBalanceChange";
+import { useNow } from "@/hooks/useNow";
 import { formatDay, formatPoints } from "@/utils/format";
 
 import { cardStatus } from "./cardStatus";
 import PointsProgress from "./PointsProgress";
 import StampGrid from "./StampGrid";
+
+const expiresSoonDays = 30;
 
 interface BalanceCardProps {
   card: CardData;
@@ -23,6 +27,7 @@ export default function BalanceCard({ card }: BalanceCardProps) {
   const { t } = useTranslation();
   const { type, balance, threshold, redeemable, nextExpiry, rewardsEarned, stillEarning } = card;
   const balanceBefore = useBalanceChange(card);
+  const today = seoulDay(useNow(hourMs));
   const isStamps = type === "stamp";
 
   return (
@@ -47,17 +52,19 @@ export default function BalanceCard({ card }: BalanceCardProps) {
         />
       )}
       {!isStamps && !redeemable && <PointsProgress card={card} />}
-      {stillEarning && !(isStamps && redeemable) && <Text color="muted">{cardStatus(card)}</Text>}
-      {redeemable && (
-        <Banner
-          message={
-            isStamps ? t("cards.rewardReady", { reward: card.rewardText }) : t("cards.pointsReady")
-          }
-        />
+      {isStamps && redeemable ? (
+        <Banner message={t("cards.rewardReady", { reward: card.rewardText })} />
+      ) : (
+        stillEarning && (
+          <Text color="muted">
+            {cardStatus(card)}
+            {!isStamps && ` · ${t("cards.pointValue")}`}
+          </Text>
+        )
       )}
       {nextExpiry && (
         <Banner
-          tone="warn"
+          tone={nextExpiry.validThrough <= addDays(today, expiresSoonDays) ? "warn" : "neutral"}
           icon="hourglass-outline"
           message={t("cards.nextExpiry", {
             points: formatPoints(nextExpiry.points),

@@ -44,9 +44,7 @@ export default function CardsPreview() {
               key={card.id}
               icon={categoryIcon(card.storeCategory)}
               title={card.storeName}
-              subtitle={
-                card.redeemable ? `${t("cards.ready")} · ${cardStatus(card)}` : cardStatus(card)
-              }
+              subtitle={card.redeemable ? t("cards.readyNow") : cardStatus(card)}
               trailing={
                 <Text variant="strong" color="brand">
                   {card.type === "stamp"

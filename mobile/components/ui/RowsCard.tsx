@@ -19,7 +19,9 @@ export default function RowsCard({ title, action, children }: RowsCardProps) {
         </View>
       ) : null}
       {Children.map(Children.toArray(children), (row, index) => (
-        <View className={title || index > 0 ? "border-t border-fill" : ""}>{row}</View>
+        <View className={title || index > 0 ? "border-t border-fill web:empty:hidden" : ""}>
+          {row}
+        </View>
       ))}
     </View>
   );

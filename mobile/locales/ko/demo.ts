@@ -7,7 +7,7 @@ export default {
     editor: { title: "에디터로 보기", subtitle: "추천 글을 쓰고 발행해요" },
   },
   phone: "테스트 폰",
-  phoneHelp: "서버가 보낸 문자와 알림이 모두 여기에 와요",
+  phoneHelp: "보낸 문자와 알림을 모두 보여 줘요",
   noMessages: "아직 온 메시지가 없어요",
   noMessagesHelp: "적립하거나 웨이팅을 걸면 여기에 바로 보여요.",
   openLink: "링크 열기",
