@@ -4,6 +4,22 @@ import { version } from "./package.json";
 
 const applicationId = "app.storestamp";
 
+/** The app's name, and why iOS is asked for each permission. */
+const systemTexts = {
+  ko: {
+    CFBundleDisplayName: "스토어 스탬프",
+    NSCameraUsageDescription: "리뷰와 매장 사진을 찍을 때 카메라를 사용해요.",
+    NSPhotoLibraryUsageDescription: "리뷰와 매장 사진을 고를 때 사진 보관함을 사용해요.",
+    NSLocationWhenInUseUsageDescription: "가까운 매장과 쿠폰을 찾을 때 위치를 사용해요.",
+  },
+  en: {
+    CFBundleDisplayName: "Store Stamp",
+    NSCameraUsageDescription: "The camera is used to take review and store photos.",
+    NSPhotoLibraryUsageDescription: "Your library is used to choose review and store photos.",
+    NSLocationWhenInUseUsageDescription: "Your location is used to find nearby stores and coupons.",
+  },
+};
+
 const config: ExpoConfig = {
   name: "Store Stamp",
   slug: "store-stamp",
@@ -11,7 +27,13 @@ const config: ExpoConfig = {
   version,
   userInterfaceStyle: "light",
   icon: "./assets/icon.png",
-  ios: { bundleIdentifier: applicationId, supportsTablet: true },
+  ios: {
+    bundleIdentifier: applicationId,
+    supportsTablet: true,
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
+  },
   android: {
     package: applicationId,
     adaptiveIcon: {
@@ -29,6 +51,10 @@ const config: ExpoConfig = {
     ],
   },
   web: { output: "single", lang: "ko", favicon: "./assets/mark.png" },
+  locales: {
+    ko: { ios: systemTexts.ko, android: { app_name: systemTexts.ko.CFBundleDisplayName } },
+    en: { ios: systemTexts.en },
+  },
   plugins: [
     ["expo-router", { asyncRoutes: { web: true, default: false }, sitemap: false }],
     ["expo-splash-screen", { image: "./assets/mark.png", imageWidth: 120 }],
@@ -37,15 +63,15 @@ const config: ExpoConfig = {
     [
       "expo-image-picker",
       {
-        cameraPermission: "리뷰와 매장 사진을 찍을 때 카메라를 사용해요.",
-        photosPermission: "리뷰와 매장 사진을 고를 때 사진 보관함을 사용해요.",
+        cameraPermission: systemTexts.en.NSCameraUsageDescription,
+        photosPermission: systemTexts.en.NSPhotoLibraryUsageDescription,
         microphonePermission: false,
       },
     ],
     [
       "expo-location",
       {
-        locationWhenInUsePermission: "가까운 매장과 쿠폰을 찾을 때 위치를 사용해요.",
+        locationWhenInUsePermission: systemTexts.en.NSLocationWhenInUseUsageDescription,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
         motionUsagePermission: false,

@@ -57,7 +57,7 @@ export default function TextField({
             setFocused(false);
             onBlur?.();
           }}
-          className={`min-w-0 flex-1 py-3 text-[16px] text-ink web:outline-none web:placeholder:text-faint ${input.multiline ? "min-h-28" : "min-h-12"}`}
+          className={`min-w-0 flex-1 py-3 text-[16px] text-ink web:!text-ink web:outline-none web:placeholder:text-faint ${input.multiline ? "min-h-28" : "min-h-12"}`}
           {...input}
         />
         {unit ? <Text color="muted">{unit}</Text> : null}
