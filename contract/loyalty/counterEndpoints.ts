@@ -44,7 +44,8 @@ const customerReference = z
 export const earn = endpoint({
   method: "POST",
   path: "/earn",
-  summary: "Give stamps, or points for a purchase",
+  summary:
+    "Give stamps, or points for a purchase. A locked tablet needs `PUT /tablet/approval` first",
   access: ["staff", "lockedTablet"],
   body: customerReference.safeExtend({
     /** Stamps, or won paid. Its range depends on the store's rule. */

@@ -1,4 +1,5 @@
 import type { User } from "@store-stamp/contract/auth/user";
+import type { Href } from "expo-router";
 import { create } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
 
@@ -10,10 +11,12 @@ interface Session {
   user: User | null;
   /** The store whose tablet this is, while it is locked to face customers. */
   lockedStoreId: string | null;
+  /** The screen that a locked tablet always comes back to. */
+  lockedHome: Href;
 }
 
 const storageName = "session";
-const guest: Session = { token: null, user: null, lockedStoreId: null };
+const guest: Session = { token: null, user: null, lockedStoreId: null, lockedHome: "/locked" };
 
 export const useSession = create<Session>()(
   persist(() => guest, { name: storageName, storage: createJSONStorage(() => secureStorage) }),
@@ -26,8 +29,11 @@ export function startSession({ token, user }: { token: string; user: User }): vo
   useSession.setState({ ...guest, token, user });
 }
 
-export function startLockedSession({ token, storeId }: { token: string; storeId: string }): void {
-  useSession.setState({ ...guest, token, lockedStoreId: storeId });
+export function startLockedSession(
+  { token, storeId }: { token: string; storeId: string },
+  lockedHome = guest.lockedHome,
+): void {
+  useSession.setState({ ...guest, token, lockedStoreId: storeId, lockedHome });
 }
 
 export function endSession(): void {

@@ -3,12 +3,13 @@ import { eq, lte, sql } from "drizzle-orm";
 
 import type { Module } from "../module";
 import { sweep } from "../work/chore";
+import { lockedTabletRoutes } from "./lockedTabletRoutes";
 import { authRoutes } from "./routes";
 import { unusedSince } from "./signIns";
 import { counters, signInCodes, signIns } from "./tables";
 
 export const authModule: Module = {
-  routes: authRoutes,
+  routes: [...authRoutes, ...lockedTabletRoutes],
   routines: ["auth/users.sql"],
   chores: [
     sweep("unused sign-ins", signIns, (now) => lte(signIns.lastUsedAt, unusedSince(now))),

@@ -46,6 +46,9 @@ export const signIns = pgTable(
       .references(() => users.id),
     /** Set for a tablet that is locked to face customers. */
     pinHash: text(),
+    /** The one earn that staff have allowed a locked tablet, in stamps or won. */
+    approvedAmount: integer(),
+    approvedUntil: moment(),
     lastUsedAt: moment().notNull(),
   },
   (table) => [index().on(table.userId), index().on(table.lastUsedAt)],

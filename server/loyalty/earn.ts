@@ -8,8 +8,10 @@ import { type Schedule, businessDayAt } from "@store-stamp/contract/stores/hours
 import { seoulDay } from "@store-stamp/contract/time/seoul";
 import { sql } from "drizzle-orm";
 
+import type { LockedTablet, Staff } from "../auth/caller";
+import { spendApproval } from "../auth/lockedTablet";
 import type { Scope } from "../context";
-import { batched, only, prepared } from "../db/query";
+import { batched, inTransaction, only, prepared } from "../db/query";
 import { found } from "../http/found";
 import { type RequestKey, recallReply } from "../http/idempotency";
 import { relayChannels } from "../notices/template";
@@ -19,10 +21,7 @@ import { type RuleColumns, toRule, validThrough } from "./rules";
 
 type EarnInput = ValidRequestOf<typeof earnEndpoint>["body"];
 
-interface Counter {
-  storeId: string;
-  userId: string;
-}
+type Counter = (Pick<Staff, "storeId" | "userId"> & { kind?: "member" }) | LockedTablet;
 
 const selectTerms = prepared<
   { storeIds: string[] },
@@ -93,7 +92,7 @@ const postEarn = prepared<EarnValues, { reply: CardChange }>(
   )}) as reply`,
 );
 
-/** Call it outside any transaction: it is one statement, which commits by itself. */
+/** Call it outside any transaction: for staff it is one statement, which commits by itself. */
 export async function earn(
   scope: Scope,
   counter: Counter,
@@ -103,7 +102,14 @@ export async function earn(
   try {
     const values = await priceEarn(scope, counter, input);
     const { keyHash = null, requestHash = null } = key ?? {};
-    return only(await postEarn(scope.db, { ...values, keyHash, requestHash })).reply;
+    const post = async ({ db }: Scope) =>
+      only(await postEarn(db, { ...values, keyHash, requestHash })).reply;
+    if (counter.kind !== "lockedTablet") return await post(scope);
+    return await inTransaction(scope, async (within) => {
+      const isRetry = key && (await recallReply(within, key));
+      if (!isRetry) await spendApproval(within, counter, input.amount);
+      return post(within);
+    });
   } catch (error) {
     // A retry gets its first reply even if today's rule would refuse it.
     const stored = key && error instanceof Refusal && (await recallReply<CardChange>(scope, key));

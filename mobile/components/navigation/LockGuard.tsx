@@ -12,7 +12,8 @@ interface LockGuardProps {
 /** A locked tablet draws only the routes under `/locked`, and nobody else draws those. */
 export default function LockGuard({ routeName, children }: LockGuardProps) {
   const isLocked = useSession((session) => session.lockedStoreId !== null);
+  const lockedHome = useSession((session) => session.lockedHome);
   const isLockedRoute = routeName.split("/")[0] === "locked";
   if (isLocked === isLockedRoute) return children;
-  return <Redirect href={isLocked ? "/locked" : "/staff"} />;
+  return <Redirect href={isLocked ? lockedHome : "/staff"} />;
 }

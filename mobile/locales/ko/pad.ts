@@ -4,5 +4,6 @@ export default {
   erase: "한 자리 지우기",
   notAPhone: "붙여 넣은 내용이 휴대폰 번호가 아니에요.",
   notAnAmount: "붙여 넣은 내용이 금액이 아니에요.",
+  pinProgress: "PIN {{total}}자리 중 {{typed}}자리 입력",
   privacy: "개인정보 수집·이용 안내",
 };

@@ -23,6 +23,8 @@ CREATE TABLE "sign_ins" (
 	"token_hash" text PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
 	"pin_hash" text,
+	"approved_amount" integer,
+	"approved_until" timestamp (3) with time zone,
 	"last_used_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint

@@ -1,0 +1,5 @@
+import LockedScreen from "@/components/locked/LockedScreen";
+
+export default function LockedEarnRoute() {
+  return <LockedScreen />;
+}

@@ -1,0 +1,56 @@
+import { signOut } from "@store-stamp/contract/auth/endpoints";
+import { unlockTablet } from "@store-stamp/contract/auth/lockedTablet";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import PinPad from "@/components/pad/PinPad";
+import Button from "@/components/ui/Button";
+import ConfirmSheet from "@/components/ui/ConfirmSheet";
+import Sheet from "@/components/ui/Sheet";
+import { useApiMutation } from "@/hooks/useApiMutation";
+import { useSwapObstacle } from "@/hooks/useSwapObstacle";
+import { endSession, startSession } from "@/store/session";
+
+interface UnlockSheetProps {
+  onClose: () => void;
+}
+
+export default function UnlockSheet({ onClose }: UnlockSheetProps) {
+  const { t } = useTranslation();
+  const [forgot, setForgot] = useState(false);
+  const obstacle = useSwapObstacle();
+  const unlock = useApiMutation(unlockTablet, { onSuccess: startSession });
+  const leave = useApiMutation(signOut, { onSuccess: endSession, onError: endSession });
+
+  if (forgot) {
+    return (
+      <ConfirmSheet
+        open
+        destructive
+        title={t("locked.signOutTitle")}
+        message={obstacle ?? t("locked.signOutHelp")}
+        confirmLabel={t("locked.signOut")}
+        loading={leave.isPending}
+        disabled={obstacle !== undefined}
+        onConfirm={() => leave.mutate({})}
+        onClose={onClose}
+      />
+    );
+  }
+  return (
+    <Sheet open title={t("locked.unlock")} onClose={onClose}>
+      <PinPad
+        label={t("locked.enterPin")}
+        error={obstacle ?? unlock.error?.message}
+        disabled={obstacle !== undefined || unlock.isPending}
+        onEntered={(pin) => unlock.mutate({ body: { pin } })}
+      />
+      <Button
+        variant="ghost"
+        size="medium"
+        label={t("locked.forgotPin")}
+        onPress={() => setForgot(true)}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,16 @@
+import { useTranslation } from "react-i18next";
+
+import { useDurableWrites } from "@/services/api/durableWrites";
+
+import { useOnline } from "./useOnline";
+
+/** Why the tablet cannot be locked or unlocked now. Either would drop a write with no answer. */
+export function useSwapObstacle(): string | undefined {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const awaitsAnswer = useDurableWrites(({ writes }) =>
+    writes.some(({ state }) => state === "sending" || state === "unsettled"),
+  );
+  if (!online) return t("common.offlineAction");
+  return awaitsAnswer ? t("locked.awaitsAnswer") : undefined;
+}
