@@ -83,8 +83,9 @@ export const waitCart = z.object({
   note: z.string(),
   content: z.array(savedContent),
   marks: z.array(editorMark),
-  /** Only an open cart can be changed. */
   state: z.enum(["open", "ordered", "waitEnded"]),
+  /** It is open, and the caller is of the party. */
+  editable: z.boolean(),
   orderId: id.nullable(),
   /** The lines or the note changed since staff last marked them as seen. */
   unseen: z.boolean(),

@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { id, text, wholeNumber } from "../http/fields";
 import { problem } from "../http/inputProblems";
+import { photoId } from "../photos/photo";
 
 export const maxMenuItems = 1_000;
 export const maxLineQty = 99;
@@ -92,7 +93,7 @@ export const itemDetails = z.object({
   name: text({ ko: "메뉴 이름", en: "The item's name" }, 60),
   description: text({ ko: "설명", en: "The description" }, 200, 0),
   price: wholeNumber({ ko: "가격", en: "The price" }, 0, maxPriceWon),
-  photo: text({ ko: "사진", en: "The photo" }, 200).nullable(),
+  photo: photoId.nullable(),
   soldOut: z.boolean(),
   minQty: wholeNumber({ ko: "최소 수량", en: "The minimum quantity" }, 1, maxLineQty),
   options: z

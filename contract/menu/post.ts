@@ -1,12 +1,12 @@
 import { z } from "zod";
 
 import { id, instant, text } from "../http/fields";
-import { itemDetails } from "./item";
+import { photoId } from "../photos/photo";
 
 export const postDetails = z.object({
   title: text({ ko: "제목", en: "The title" }, 80),
   body: text({ ko: "내용", en: "The text" }, 4_000),
-  photo: itemDetails.shape.photo.optional(),
+  photo: photoId.nullable().optional(),
 });
 
 export type PostDetails = z.output<typeof postDetails>;

@@ -1,5 +1,6 @@
 export { default as auth } from "./en/auth";
 export { default as cards } from "./en/cards";
+export { default as cart } from "./en/cart";
 export { default as common } from "./en/common";
 export { default as demo } from "./en/demo";
 export { default as home } from "./en/home";

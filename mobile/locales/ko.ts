@@ -1,5 +1,6 @@
 export { default as auth } from "./ko/auth";
 export { default as cards } from "./ko/cards";
+export { default as cart } from "./ko/cart";
 export { default as common } from "./ko/common";
 export { default as demo } from "./ko/demo";
 export { default as home } from "./ko/home";

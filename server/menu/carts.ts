@@ -52,7 +52,7 @@ export async function lockCart(scope: Scope, caller: Caller, waitId: string) {
   const { wait, cart, viewer } = await cartSeenBy(scope, caller, waitId);
   if (viewer === "staff") throw commonRefusals.forbidden();
   if (cart.orderId) throw menuRefusals.cart_ordered();
-  return { wait, cart };
+  return { wait, cart, viewer };
 }
 
 function stateOf(wait: WaitRow, cart: Cart) {
@@ -60,20 +60,26 @@ function stateOf(wait: WaitRow, cart: Cart) {
   return isActive(wait.state) ? "open" : "waitEnded";
 }
 
-async function describeCart(scope: Scope, wait: WaitRow, cart: Cart, menu: MenuIndex) {
+async function describeCart(
+  scope: Scope,
+  { wait, cart, viewer }: Awaited<ReturnType<typeof cartSeenBy>>,
+  menu: MenuIndex,
+) {
+  const state = stateOf(wait, cart);
   return {
     ...cart,
     ...priceCart(cart.lines, menu),
     storeId: wait.storeId,
     partySize: wait.partySize,
     content: await readContent(scope, wait.storeId, cart.contentIds),
-    state: stateOf(wait, cart),
+    state,
+    editable: state === "open" && viewer !== "staff",
   } as const;
 }
 
 export async function readCart(scope: Scope, caller: Caller, waitId: string) {
-  const { wait, cart } = await cartSeenBy(scope, caller, waitId);
-  return describeCart(scope, wait, cart, await itemsNamedBy(scope, wait.storeId, cart.lines));
+  const seen = await cartSeenBy(scope, caller, waitId);
+  return describeCart(scope, seen, await itemsNamedBy(scope, seen.wait.storeId, seen.cart.lines));
 }
 
 /** What a host acts on. Accepting a new price or saving an article is no news to them. */
@@ -94,7 +100,7 @@ function mergeMarks(kept: EditorMark[], added: EditorMark[]): EditorMark[] {
 }
 
 export async function saveCart(scope: Scope, caller: Caller, waitId: string, write: CartWrite) {
-  const { wait, cart: before } = await lockCart(scope, caller, waitId);
+  const { wait, cart: before, viewer } = await lockCart(scope, caller, waitId);
   if (!isActive(wait.state)) throw menuRefusals.cart_closed();
   if (write.version !== before.version) throw menuRefusals.cart_stale();
 
@@ -114,7 +120,7 @@ export async function saveCart(scope: Scope, caller: Caller, waitId: string, wri
     .insert(carts)
     .values({ ...cart, waitId })
     .onConflictDoUpdate({ target: carts.waitId, set: cart });
-  return describeCart(scope, wait, cart, menu);
+  return describeCart(scope, { wait, cart, viewer }, menu);
 }
 
 /** A change made after the version that the host was reading stays marked. */

@@ -3,6 +3,7 @@ import { menuRefusals } from "@store-stamp/contract/menu/refusals";
 import { and, eq, inArray } from "drizzle-orm";
 
 import type { Scope } from "../context";
+import { editorPicks, editorPickStores } from "../editor-picks/tables";
 import { posts } from "./tables";
 
 /** Those of the ids that are still the store's content, in the order given. */
@@ -16,7 +17,21 @@ export async function readContent(
     .select({ id: posts.id, title: posts.title })
     .from(posts)
     .where(and(inArray(posts.id, ids), eq(posts.storeId, storeId)));
-  const content: SavedContent[] = ownPosts.map((post) => ({ ...post, kind: "post" }));
+  const linkedPicks = await db
+    .select({ id: editorPicks.id, title: editorPicks.title })
+    .from(editorPicks)
+    .innerJoin(editorPickStores, eq(editorPickStores.editorPickId, editorPicks.id))
+    .where(
+      and(
+        inArray(editorPicks.id, ids),
+        eq(editorPicks.published, true),
+        eq(editorPickStores.storeId, storeId),
+      ),
+    );
+  const content = [
+    ...ownPosts.map((post) => ({ ...post, kind: "post" as const })),
+    ...linkedPicks.map((pick) => ({ ...pick, kind: "editorPick" as const })),
+  ];
   return ids.flatMap((id) => content.filter((one) => one.id === id));
 }
 

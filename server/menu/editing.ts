@@ -13,6 +13,7 @@ import type { Scope } from "../context";
 import { only } from "../db/query";
 import { found } from "../http/found";
 import { countItems } from "./menus";
+import { showPhoto, type StoreAuthor } from "./photo";
 import { menuItems, menus } from "./tables";
 
 type Menu = typeof menus.$inferSelect;
@@ -60,9 +61,9 @@ function itemOf(storeId: string, itemId: string) {
   return and(eq(menuItems.id, itemId), eq(menuItems.storeId, storeId));
 }
 
-// Versions only grow, so an item that takes one as its position comes last.
-
-export async function addItem(scope: Scope, storeId: string, details: NewItem) {
+/** Versions only grow, so an item that takes one as its position comes last. */
+export async function addItem(scope: Scope, author: StoreAuthor, details: NewItem) {
+  const { storeId } = author;
   const menu = await beginChange(scope, storeId);
   if ((await countItems(scope, storeId)) >= maxMenuItems) throw menuRefusals.menu_full();
   const options = withChoiceIds(details.options ?? [], []);
@@ -72,16 +73,18 @@ export async function addItem(scope: Scope, storeId: string, details: NewItem) {
       .values({ ...details, storeId, options, position: menu.version, changedIn: menu.version })
       .returning(),
   );
+  await showPhoto(scope, author, "menuItem", item);
   await reshape(scope, menu, [...menu.categories, item.category]);
   return item;
 }
 
 export async function changeItem(
   scope: Scope,
-  storeId: string,
+  author: StoreAuthor,
   itemId: string,
   change: Partial<NewItem>,
 ) {
+  const { storeId } = author;
   const menu = await beginChange(scope, storeId);
   const before = found((await scope.db.select().from(menuItems).where(itemOf(storeId, itemId)))[0]);
   const moves = change.category !== undefined && change.category !== before.category;
@@ -97,13 +100,16 @@ export async function changeItem(
       .where(eq(menuItems.id, itemId))
       .returning(),
   );
+  await showPhoto(scope, author, "menuItem", item);
   if (moves) await reshape(scope, menu, [...menu.categories, item.category]);
   return item;
 }
 
-export async function removeItem(scope: Scope, storeId: string, itemId: string): Promise<void> {
+export async function removeItem(scope: Scope, author: StoreAuthor, itemId: string): Promise<void> {
+  const { storeId } = author;
   const menu = await beginChange(scope, storeId);
-  found((await scope.db.delete(menuItems).where(itemOf(storeId, itemId)).returning())[0]);
+  const [item] = await scope.db.delete(menuItems).where(itemOf(storeId, itemId)).returning();
+  await showPhoto(scope, author, "menuItem", { id: found(item).id, photo: null });
   await reshape(scope, menu, menu.categories);
 }
 

@@ -5,7 +5,7 @@ import { sql } from "drizzle-orm";
 import { toPage } from "../http/paging";
 import { route } from "../http/route";
 import type { Module } from "../module";
-import { markSeen, readCart, saveCart } from "./carts";
+import { erasePicksOf, markSeen, readCart, saveCart } from "./carts";
 import { addItem, arrangeMenu, changeItem, removeItem, renameCategory } from "./editing";
 import { lastPicks, upcomingPicks } from "./lookups";
 import { previewMenu, readMenu } from "./menus";
@@ -14,11 +14,9 @@ import { addPost, changePost, latestPosts, removePost } from "./posts";
 const menuRoutes = [
   route(menuApi.getMenu, (call) => readMenu(call, call.params.storeId, call.query.since)),
   route(menuApi.previewMenu, (call) => previewMenu(call, call.params.storeId)),
-  route(menuApi.addMenuItem, (call) => addItem(call, call.caller.storeId, call.body)),
-  route(menuApi.changeMenuItem, (call) =>
-    changeItem(call, call.caller.storeId, call.params.id, call.body),
-  ),
-  route(menuApi.removeMenuItem, (call) => removeItem(call, call.caller.storeId, call.params.id)),
+  route(menuApi.addMenuItem, (call) => addItem(call, call.caller, call.body)),
+  route(menuApi.changeMenuItem, (call) => changeItem(call, call.caller, call.params.id, call.body)),
+  route(menuApi.removeMenuItem, (call) => removeItem(call, call.caller, call.params.id)),
   route(menuApi.arrangeMenu, (call) => arrangeMenu(call, call.caller.storeId, call.body)),
   route(menuApi.renameCategory, (call) => renameCategory(call, call.caller.storeId, call.body)),
 ];
@@ -29,11 +27,9 @@ const postRoutes = [
     const latest = await latestPosts(call, call.params.storeId, limit + 1, cursor);
     return toPage(latest, limit, (post) => post.sequence);
   }),
-  route(menuApi.addPost, (call) => addPost(call, call.caller.storeId, call.body)),
-  route(menuApi.changePost, (call) =>
-    changePost(call, call.caller.storeId, call.params.id, call.body),
-  ),
-  route(menuApi.removePost, (call) => removePost(call, call.caller.storeId, call.params.id)),
+  route(menuApi.addPost, (call) => addPost(call, call.caller, call.body)),
+  route(menuApi.changePost, (call) => changePost(call, call.caller, call.params.id, call.body)),
+  route(menuApi.removePost, (call) => removePost(call, call.caller, call.params.id)),
 ];
 
 const cartRoutes = [
@@ -50,6 +46,7 @@ const cartRoutes = [
 
 export const menuModule: Module = {
   routes: [...menuRoutes, ...postRoutes, ...cartRoutes],
+  erase: erasePicksOf,
   invariants: {
     "an item's category is on its menu": sql`
       select i.id from menu_items i left join menus m using (store_id)

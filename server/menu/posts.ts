@@ -4,6 +4,7 @@ import { and, desc, eq, lt } from "drizzle-orm";
 import type { Scope } from "../context";
 import { only } from "../db/query";
 import { found } from "../http/found";
+import { showPhoto, type StoreAuthor } from "./photo";
 import { posts } from "./tables";
 
 function postOf(storeId: string, postId: string) {
@@ -19,25 +20,26 @@ export function latestPosts({ db }: Scope, storeId: string, limit: number, befor
     .limit(limit);
 }
 
-export async function addPost(scope: Scope, storeId: string, details: PostDetails) {
-  const values = { ...details, storeId, createdAt: scope.now };
-  return only(await scope.db.insert(posts).values(values).returning());
+export async function addPost(scope: Scope, author: StoreAuthor, details: PostDetails) {
+  const values = { ...details, storeId: author.storeId, createdAt: scope.now };
+  const post = only(await scope.db.insert(posts).values(values).returning());
+  await showPhoto(scope, author, "post", post);
+  return post;
 }
 
 export async function changePost(
   scope: Scope,
-  storeId: string,
+  author: StoreAuthor,
   postId: string,
   details: PostDetails,
 ) {
-  const [post] = await scope.db
-    .update(posts)
-    .set(details)
-    .where(postOf(storeId, postId))
-    .returning();
-  return found(post);
+  const isOwn = postOf(author.storeId, postId);
+  const post = found((await scope.db.update(posts).set(details).where(isOwn).returning())[0]);
+  await showPhoto(scope, author, "post", post);
+  return post;
 }
 
-export async function removePost({ db }: Scope, storeId: string, postId: string): Promise<void> {
-  found((await db.delete(posts).where(postOf(storeId, postId)).returning())[0]);
+export async function removePost(scope: Scope, author: StoreAuthor, postId: string): Promise<void> {
+  const [post] = await scope.db.delete(posts).where(postOf(author.storeId, postId)).returning();
+  await showPhoto(scope, author, "post", { id: found(post).id, photo: null });
 }

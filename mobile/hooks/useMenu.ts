@@ -1,0 +1,31 @@
+import type { MenuItem } from "@store-stamp/contract/menu/item";
+import { getMenu } from "@store-stamp/contract/menu/menuEndpoints";
+import { indexMenu } from "@store-stamp/contract/menu/pricing";
+import { useQuery } from "@tanstack/react-query";
+
+import { callApi } from "@/services/api/client";
+
+import { useQueryBasics } from "./useQueryBasics";
+
+interface Menu {
+  version: number;
+  items: MenuItem[];
+}
+
+/** A store's menu, kept fresh. After the first load a poll carries only what changed. */
+export function useMenu(storeId: string | null | undefined) {
+  const { queryKey, settings } = useQueryBasics(getMenu, storeId ?? null, { poll: true });
+  return useQuery({
+    ...settings,
+    queryKey,
+    queryFn: async ({ client, signal }): Promise<Menu> => {
+      const known = client.getQueryData<Menu>(queryKey);
+      const input = { params: { storeId: storeId ?? "" }, query: { since: known?.version } };
+      const { version, whole, items } = await callApi(getMenu, input, { signal });
+      if (whole || !known) return { version, items };
+      if (version === known.version) return known;
+      const changed = indexMenu(items);
+      return { version, items: known.items.map((item) => changed.get(item.id) ?? item) };
+    },
+  });
+}
