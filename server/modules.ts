@@ -1,5 +1,7 @@
 import { accountModule } from "./account/module";
 import { authModule } from "./auth/module";
+import { directoryModule } from "./directory/module";
+import { editorPicksModule } from "./editor-picks/module";
 import { httpModule } from "./http/module";
 import { loyaltyModule } from "./loyalty/module";
 import { menuModule } from "./menu/module";
@@ -16,6 +18,8 @@ export const modules: Module[] = [
   operatorModule,
   storesModule,
   photosModule,
+  directoryModule,
+  editorPicksModule,
   noticesModule,
   loyaltyModule,
   menuModule,

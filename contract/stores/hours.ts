@@ -42,6 +42,7 @@ function openingFrom(businessDay: string, today: DayHours): Opening {
 
 const dayHours = dayHoursFields.refine(
   (today) => {
+    if (!today.break) return true;
     const opening = openingFrom("2001-01-01", today);
     return !opening.break || opening.break.endsAt < opening.closesAt;
   },

@@ -12,6 +12,8 @@ export const services = z.object({
   coupons: z.boolean(),
 });
 export type Services = z.infer<typeof services>;
+export const serviceNames = services.keyof().options;
+export type ServiceName = keyof Services;
 
 const latitudeProblem = problem({
   ko: "위도는 -90~90 사이의 숫자여야 해요.",

@@ -4,6 +4,7 @@ import { after, dayMs } from "@store-stamp/contract/time/seoul";
 import { eq, lte, sql } from "drizzle-orm";
 
 import { countEvent } from "../auth/counters";
+import { holdUser } from "../auth/users";
 import { inTransaction } from "../db/query";
 import { found } from "../http/found";
 import { once } from "../http/idempotency";
@@ -11,7 +12,7 @@ import { route } from "../http/route";
 import type { Module } from "../module";
 import { sweep } from "../work/chore";
 import { encodePhoto } from "./encode";
-import { savePhoto } from "./photos";
+import { eraseOwnPhotos, savePhoto } from "./photos";
 import { photos } from "./tables";
 
 const uploads = { name: "photos uploaded", windowMs: dayMs };
@@ -28,9 +29,10 @@ export const photosModule: Module = {
         const most = uploadsPerDay[role];
         if (count > most) throw photoRefusals.too_many_photos_today(most);
         const encoded = await encodePhoto(call.file.bytes);
-        return inTransaction(call, (within) =>
-          once(within, call.requestKey, {}, () => savePhoto(within, userId, encoded)),
-        );
+        return inTransaction(call, async (within) => {
+          await holdUser(within, userId);
+          return once(within, call.requestKey, {}, () => savePhoto(within, userId, encoded));
+        });
       },
       // The embedded database serves nobody else while a transaction waits for the encoder.
       { ownTransactions: true },
@@ -45,6 +47,7 @@ export const photosModule: Module = {
     }),
   ],
   chores: [sweep("unused photos", photos, (now) => lte(photos.unusedSince, after(now, -dayMs)))],
+  erase: eraseOwnPhotos,
   invariants: {
     "a photo is marked unused when nothing shows it": sql`
       select id from photos p

@@ -7,7 +7,7 @@ import { expect, test } from "vitest";
 import { refused, times, withKey } from "../testing/client";
 import { blankPicture, fileForm, uploadPhoto } from "../testing/pictures";
 import { useServer } from "../testing/useServer";
-import { attachPhotos, eraseOwnPhotos } from "./photos";
+import { attachPhotos } from "./photos";
 
 const server = useServer();
 
@@ -103,6 +103,6 @@ test("erasing a user takes their photos, except those that their store shows", a
   const author = { userId: employee.id, storeId: store.id };
   await attachPhotos(server.scope(), author, { kind: "review", id: randomUUID() }, [ofReview]);
 
-  await eraseOwnPhotos(server.scope(), employee.id);
+  await employee.ok.delete("/me");
   expect(await Promise.all([storefront, ofReview, unused].map(statusOf))).toEqual([200, 404, 404]);
 });

@@ -30,5 +30,8 @@ export const storesModule: Module = {
   invariants: {
     "a store has an owner": sql`
       select id from stores s where not exists (select from users where store_id = s.id and is_owner)`,
+    "a store's photos are kept for it": sql`
+      select id from stores s, jsonb_array_elements_text(photos) photo where not exists (
+        select from photo_uses where (holder_kind, holder_id, photo_id) = ('store', s.id::text, photo::uuid))`,
   },
 };

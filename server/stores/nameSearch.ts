@@ -11,6 +11,7 @@ export const nameCharacters = charactersOf(sql`name`);
 
 /** Code point order is 가나다 order, whatever locale the database was made with. */
 export const nameInOrder = sql`name collate "C"`;
+export const regionInOrder = sql`region collate "C"`;
 
 /** The condition that a store's name holds the text, spaces and case aside. */
 export function nameHolds(text: string): SQL {

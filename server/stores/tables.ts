@@ -5,7 +5,7 @@ import { check, doublePrecision, index, integer, jsonb, pgTable, text } from "dr
 
 import { moment, randomId } from "../db/columns";
 import { storePoint } from "./distance";
-import { nameCharacters, nameInOrder } from "./nameSearch";
+import { nameCharacters, nameInOrder, regionInOrder } from "./nameSearch";
 
 export const stores = pgTable(
   "stores",
@@ -31,7 +31,10 @@ export const stores = pgTable(
     index("stores_by_point").using("gist", storePoint),
     index("stores_by_name_characters").using("gin", nameCharacters).with({ fastupdate: "off" }),
     index("stores_by_name").on(nameInOrder, table.id),
-    index("stores_by_region").on(table.region, nameInOrder, table.id),
+    index("stores_by_region").on(regionInOrder, nameInOrder, table.id),
+    index("stores_by_services")
+      .using("gin", table.services.op("jsonb_path_ops"))
+      .with({ fastupdate: "off" }),
   ],
 );
 

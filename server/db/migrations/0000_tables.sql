@@ -74,6 +74,12 @@ CREATE TABLE "user_coupons" (
 	"discount" integer
 );
 --> statement-breakpoint
+CREATE TABLE "store_scans" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"store_id" uuid NOT NULL,
+	"scanned_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "editor_pick_stores" (
 	"editor_pick_id" uuid NOT NULL,
 	"store_id" uuid NOT NULL,
@@ -401,6 +407,8 @@ ALTER TABLE "users" ADD CONSTRAINT "users_store_id_stores_id_fk" FOREIGN KEY ("s
 ALTER TABLE "coupons" ADD CONSTRAINT "coupons_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "user_coupons" ADD CONSTRAINT "user_coupons_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "user_coupons" ADD CONSTRAINT "user_coupons_coupon_id_coupons_id_fk" FOREIGN KEY ("coupon_id") REFERENCES "public"."coupons"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "store_scans" ADD CONSTRAINT "store_scans_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "store_scans" ADD CONSTRAINT "store_scans_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "editor_pick_stores" ADD CONSTRAINT "editor_pick_stores_editor_pick_id_editor_picks_id_fk" FOREIGN KEY ("editor_pick_id") REFERENCES "public"."editor_picks"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "editor_pick_stores" ADD CONSTRAINT "editor_pick_stores_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "editor_picks" ADD CONSTRAINT "editor_picks_editor_id_users_id_fk" FOREIGN KEY ("editor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -481,7 +489,8 @@ CREATE INDEX "reviews_with_digits" ON "reviews" USING btree ("id") WHERE "review
 CREATE INDEX "stores_by_point" ON "stores" USING gist (point(12742018 / (1.000000001 + sind(36) * sind(lat) + cosd(36) * cosd(lat) * cosd(lng - 128)) * cosd(lat) * sind(lng - 128), 12742018 / (1.000000001 + sind(36) * sind(lat) + cosd(36) * cosd(lat) * cosd(lng - 128)) * (cosd(36) * sind(lat) - sind(36) * cosd(lat) * cosd(lng - 128))));--> statement-breakpoint
 CREATE INDEX "stores_by_name_characters" ON "stores" USING gin (string_to_array(lower(replace(name, ' ', '')), null)) WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "stores_by_name" ON "stores" USING btree (name collate "C","id");--> statement-breakpoint
-CREATE INDEX "stores_by_region" ON "stores" USING btree ("region",name collate "C","id");--> statement-breakpoint
+CREATE INDEX "stores_by_region" ON "stores" USING btree (region collate "C",name collate "C","id");--> statement-breakpoint
+CREATE INDEX "stores_by_services" ON "stores" USING gin ("services" jsonb_path_ops) WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "invitations_expires_at_index" ON "invitations" USING btree ("expires_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "waits_numbers" ON "waits" USING btree ("store_id","business_day","queue_no");--> statement-breakpoint
 CREATE UNIQUE INDEX "waits_one_active" ON "waits" USING btree ("user_id","store_id") WHERE "waits"."ended_at" is null;--> statement-breakpoint
