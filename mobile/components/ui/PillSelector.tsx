@@ -27,7 +27,7 @@ export default function PillSelector<Value extends string | number>({
     <View
       role={role === "tab" ? "tablist" : "radiogroup"}
       aria-label={label}
-      className={`flex-row ${layout === "fill" ? "grow gap-1.5" : "gap-2"} ${layout === "wrap" ? "flex-wrap" : ""}`}
+      className={`flex-row ${layout === "fill" ? "gap-1.5" : "gap-2"} ${layout === "scroll" ? "" : "flex-wrap"}`}
     >
       {options.map((option) => (
         <Pill
@@ -37,19 +37,18 @@ export default function PillSelector<Value extends string | number>({
           icon={option.icon}
           selected={option.value === value}
           onPress={() => onChange(option.value)}
-          className={layout === "fill" ? "grow px-2" : undefined}
+          className={layout === "fill" ? "grow px-1" : undefined}
         />
       ))}
     </View>
   );
-  if (layout === "wrap") return pills;
+  if (layout !== "scroll") return pills;
   return (
     <View>
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerClassName="grow"
       >
         {pills}
       </ScrollView>
