@@ -1,6 +1,7 @@
-import { cancelReasons, orderStates, paymentMethods } from "@store-stamp/contract/orders/order";
+import { type OrderLine, cancelReasons, orderStates, paymentMethods } from "@store-stamp/contract/orders/order";
 import { isNotNull, sql } from "drizzle-orm";
 import {
+  type PgColumn,
   check,
   date,
   index,
@@ -15,6 +16,10 @@ import {
 import { users } from "../auth/tables";
 import { moment, randomId, serialRef } from "../db/columns";
 import { stores } from "../stores/tables";
+
+/** Spelled out, so that the planner can match a query to the partial index. */
+export const isQueued = (state: PgColumn) =>
+  sql`${state} in ('paid', 'accepted', 'preparing', 'ready')`;
 
 export const orders = pgTable(
   "orders",
@@ -33,7 +38,7 @@ export const orders = pgTable(
     /** Restarts each business day. */
     orderNo: integer().notNull(),
     /** Names and prices as they were at checkout. */
-    items: jsonb().$type<object[]>().notNull(),
+    items: jsonb().$type<OrderLine[]>().notNull(),
     total: integer().notNull(),
     method: text({ enum: paymentMethods }).notNull(),
     state: text({ enum: orderStates }).notNull(),
@@ -59,7 +64,7 @@ export const orders = pgTable(
     index().on(table.userId, table.serial),
     index()
       .on(table.storeId, table.serial)
-      .where(sql`${table.state} in ('paid', 'accepted', 'preparing', 'ready')`),
+      .where(isQueued(table.state)),
     index()
       .on(table.payBy)
       .where(sql`${table.state} = 'pending_payment'`),

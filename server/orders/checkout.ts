@@ -1,0 +1,76 @@
+import { commonRefusals } from "@store-stamp/contract/http/refusal";
+import type { SavedLine } from "@store-stamp/contract/menu/cart";
+import { acceptLines, priceCart } from "@store-stamp/contract/menu/pricing";
+import type { NewOrder } from "@store-stamp/contract/orders/endpoints";
+import { maxOrderWon, orderLine } from "@store-stamp/contract/orders/order";
+import { orderRefusals } from "@store-stamp/contract/orders/refusals";
+import { businessDayAt } from "@store-stamp/contract/stores/hours";
+import { after, minuteMs } from "@store-stamp/contract/time/seoul";
+import { and, eq, isNotNull, sql } from "drizzle-orm";
+
+import type { Member } from "../auth/caller";
+import { users } from "../auth/tables";
+import type { Scope } from "../context";
+import { only } from "../db/query";
+import { itemsNamedBy } from "../menu/menus";
+import { lockStore } from "../stores/stores";
+import { orders } from "./tables";
+import { markPicksOrdered, picksToOrder } from "./waitPicks";
+
+/** Food that is confirmed as paid later than this is no longer wanted. */
+const confirmWithinMs = 10 * minuteMs;
+
+/** Holds off the deletion of the account, which would otherwise miss this order. */
+async function holdAccount({ db }: Scope, userId: string): Promise<void> {
+  const [account] = await db
+    .select({ id: users.id })
+    .from(users)
+    .where(and(eq(users.id, userId), isNotNull(users.phone)))
+    .for("key share");
+  if (!account) throw commonRefusals.not_signed_in();
+}
+
+async function priceOrder(scope: Scope, request: NewOrder, picks: SavedLine[] | null) {
+  const { storeId, items, expectedTotal } = request;
+  const menu = await itemsNamedBy(scope, storeId, picks ?? items);
+  const { items: lines, total } = priceCart(picks ?? acceptLines(items, menu), menu);
+
+  const flagged = lines.find(({ flag }) => flag !== null);
+  if (flagged?.flag === "soldOut") throw orderRefusals.sold_out(flagged.name);
+  if (flagged) throw orderRefusals.line_changed(flagged.name);
+  if (total !== (expectedTotal ?? total)) throw orderRefusals.total_changed(total);
+  if (total === 0) throw orderRefusals.nothing_to_pay();
+  if (total > maxOrderWon) throw orderRefusals.total_too_large();
+  return { lines, total };
+}
+
+/** The first phase of a payment: the order, with its charge due. No money has moved yet. */
+export async function createOrder(scope: Scope, caller: Member, request: NewOrder) {
+  const { db, now } = scope;
+  const { storeId, waitId, method } = request;
+  const { userId } = caller;
+  await holdAccount(scope, userId);
+  const store = await lockStore(scope, storeId);
+  if (!store.services.order || !scope.gateway) throw orderRefusals.ordering_off();
+
+  const picks = waitId ? await picksToOrder(scope, caller, waitId, request) : null;
+  const { lines, total } = await priceOrder(scope, request, picks);
+  const businessDay = businessDayAt(store, now);
+  const { id } = only(
+    await db
+      .insert(orders)
+      .values({
+        ...{ storeId, userId, waitId, businessDay, total, method },
+        orderNo: sql`(select coalesce(max(order_no), 0) + 1 from ${orders}
+                      where store_id = ${storeId} and business_day = ${businessDay})`,
+        items: orderLine.array().parse(lines),
+        state: "pending_payment",
+        payBy: after(now, confirmWithinMs),
+        chargeDueAt: now,
+        createdAt: now,
+      })
+      .returning({ id: orders.id }),
+  );
+  if (waitId) await markPicksOrdered(scope, waitId, id);
+  return id;
+}

@@ -1,0 +1,106 @@
+import { type SQL, and, eq, lte, sql } from "drizzle-orm";
+import type { PgColumn } from "drizzle-orm/pg-core";
+
+import { users } from "../auth/tables";
+import { type Scope, openScope, perServer } from "../context";
+import { inTransaction } from "../db/query";
+import { backgroundChore } from "../work/backgroundChore";
+import { hasLapsed } from "./lifecycle";
+import { recordCharge, recordRefund } from "./money";
+import { orders, payments } from "./tables";
+
+/** A call that this server has claimed. Until the claim runs out, no other makes the same call. */
+type Call = () => Promise<void>;
+
+/** Longer than a call can last, and longer still the longer the gateway has been failing. */
+function nextTry(now: Date, firstTry: PgColumn): SQL {
+  return sql`${now}::timestamptz
+    + least(greatest((${now}::timestamptz - ${firstTry}) / 4, interval '15 seconds'), interval '1 hour')`;
+}
+
+async function claimCharges(scope: Scope, limit: number, only?: SQL): Promise<Call[]> {
+  const { db, now, gateway } = scope;
+  if (!gateway) return [];
+  const due = db
+    .select({ id: orders.id })
+    .from(orders)
+    .where(and(lte(orders.chargeDueAt, now), only))
+    .orderBy(orders.chargeDueAt)
+    .limit(limit)
+    .for("no key update", { skipLocked: true });
+  const claimed = await db
+    .update(orders)
+    .set({ chargeDueAt: nextTry(now, orders.createdAt) })
+    .where(sql`${orders.id} = any (array(${due}))`)
+    .returning({
+      order: orders,
+      phone: sql<string | null>`(select u.phone from ${users} u where u.id = orders.user_id)`,
+    });
+  return claimed.map(({ order, phone }) => async () => {
+    const { id: orderId, storeId, method, total: amount } = order;
+    const abandoned = order.state !== "pending_payment" || hasLapsed(order, now);
+    const charge = { id: `pay_${orderId}`, orderId, storeId, method, amount, phone, abandoned };
+    const outcome = await gateway.pay(charge);
+    if (!outcome) return;
+    await inTransaction(openScope(scope), (later) => recordCharge(later, orderId, outcome));
+  });
+}
+
+async function claimRefunds(scope: Scope, limit: number, only?: SQL): Promise<Call[]> {
+  const { db, now, gateway } = scope;
+  if (!gateway) return [];
+  const due = db
+    .select({ id: payments.id })
+    .from(payments)
+    .where(and(lte(payments.refundDueAt, now), only))
+    .orderBy(payments.refundDueAt)
+    .limit(limit)
+    .for("no key update", { skipLocked: true });
+  const claimed = await db
+    .update(payments)
+    .set({ refundDueAt: nextTry(now, payments.refundOwedAt) })
+    .where(sql`${payments.id} = any (array(${due}))`)
+    .returning();
+  return claimed.map((payment) => async () => {
+    const { id, orderId, ref: paymentRef, amount } = payment;
+    if (!(await gateway.refund({ id: `refund_${id}`, orderId, paymentRef, amount }))) return;
+    await inTransaction(openScope(scope), (later) => recordRefund(later, payment));
+  });
+}
+
+const callsByOrder = perServer(() => new Map<string, Promise<void>>());
+
+async function make(calls: Call[]): Promise<void> {
+  await Promise.all(calls.map((call) => call()));
+}
+
+/** Charges an order that has committed. A twin request waits for the same call. */
+export function chargeNow(scope: Scope, orderId: string): Promise<void> {
+  const underWay = callsByOrder(scope);
+  const charging =
+    underWay.get(orderId) ??
+    claimCharges(openScope(scope), 1, eq(orders.id, orderId))
+      .then(make)
+      .finally(() => underWay.delete(orderId));
+  underWay.set(orderId, charging);
+  return charging;
+}
+
+const refundsAtOnce = 10;
+
+/** Tries the refunds that a request has just made due, so that its reply can tell of them. */
+export async function refundNow(scope: Scope, orderId: string): Promise<void> {
+  await make(await claimRefunds(openScope(scope), refundsAtOnce, eq(payments.orderId, orderId)));
+}
+
+/** Finishes whatever a failure, a timeout or a crash left. It never gives up. */
+export const finishPayments = backgroundChore({
+  name: "finish payments",
+  everyMs: 1_000,
+  mostUnderWay: 128,
+  async claim(scope, limit) {
+    const charges = await claimCharges(scope, limit);
+    return [...charges, ...(await claimRefunds(scope, limit - charges.length))];
+  },
+  handle: (_, call) => call(),
+});

@@ -1,0 +1,14 @@
+import type { Module } from "../module";
+import { finishPayments } from "./gatewayCalls";
+import { orderInvariants } from "./invariants";
+import { cancelUnpaidOrders } from "./lifecycle";
+import { orderNotices } from "./notices";
+import { orderRoutes } from "./routes";
+
+/** Orders and payments are the store's records, so nothing sweeps them. */
+export const ordersModule: Module = {
+  routes: orderRoutes,
+  chores: [cancelUnpaidOrders, finishPayments],
+  notices: orderNotices,
+  invariants: orderInvariants,
+};

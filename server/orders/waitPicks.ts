@@ -1,0 +1,56 @@
+import { commonRefusals } from "@store-stamp/contract/http/refusal";
+import type { LineInput, SavedLine } from "@store-stamp/contract/menu/cart";
+import { lineKey } from "@store-stamp/contract/menu/pricing";
+import { menuRefusals } from "@store-stamp/contract/menu/refusals";
+import type { NewOrder } from "@store-stamp/contract/orders/endpoints";
+import { isActive } from "@store-stamp/contract/waitlist/wait";
+import { and, eq, isNull, sql } from "drizzle-orm";
+
+import type { Member } from "../auth/caller";
+import type { Scope } from "../context";
+import { lockCart, saveCart } from "../menu/carts";
+import { carts } from "../menu/tables";
+import { lockOrder } from "./lifecycle";
+import { orders } from "./tables";
+
+/** The same items in the same quantities, however they are split into lines. */
+function samePicks(some: LineInput[], others: LineInput[]): boolean {
+  const surplus = new Map<string, number>();
+  const add = (line: LineInput, qty: number) =>
+    surplus.set(lineKey(line), (surplus.get(lineKey(line)) ?? 0) + qty);
+  for (const line of some) add(line, line.qty);
+  for (const line of others) add(line, -line.qty);
+  return [...surplus.values()].every((qty) => qty === 0);
+}
+
+/** Locks a wait's picks for checkout. On a wait that has none, the order's items become them. */
+export async function picksToOrder(
+  scope: Scope,
+  caller: Member,
+  waitId: string,
+  { storeId, items }: NewOrder,
+): Promise<SavedLine[]> {
+  const [earlier] = await scope.db
+    .select({ id: orders.id })
+    .from(orders)
+    .where(and(eq(orders.waitId, waitId), isNull(orders.cancelReason)));
+  // It lets go of the picks if its deadline has passed.
+  if (earlier) await lockOrder(scope, earlier.id);
+
+  const { wait, cart } = await lockCart(scope, caller, waitId);
+  if (wait.storeId !== storeId) throw commonRefusals.not_found();
+  if (!isActive(wait.state) && wait.state !== "seated") throw menuRefusals.cart_closed();
+  if (cart.lines.length === 0) {
+    return (await saveCart(scope, caller, waitId, { version: cart.version, items, marks: [] })).items;
+  }
+  // A companion may have changed the picks after the customer last saw them.
+  if (items.length > 0 && !samePicks(items, cart.lines)) throw menuRefusals.cart_stale();
+  return cart.lines;
+}
+
+export async function markPicksOrdered({ db }: Scope, waitId: string, orderId: string) {
+  await db
+    .update(carts)
+    .set({ orderId, version: sql`${carts.version} + 1` })
+    .where(eq(carts.waitId, waitId));
+}
