@@ -8,6 +8,7 @@ import { menuModule } from "./menu/module";
 import type { Module } from "./module";
 import { noticesModule } from "./notices/module";
 import { operatorModule } from "./operator/module";
+import { ordersModule } from "./orders/module";
 import { photosModule } from "./photos/module";
 import { storesModule } from "./stores/module";
 
@@ -20,6 +21,8 @@ export const modules: Module[] = [
   photosModule,
   directoryModule,
   editorPicksModule,
+  // Before the notices, so that one pass over the due work also sends what a payment queued.
+  ordersModule,
   noticesModule,
   loyaltyModule,
   menuModule,

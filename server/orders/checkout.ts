@@ -1,4 +1,3 @@
-import { commonRefusals } from "@store-stamp/contract/http/refusal";
 import type { SavedLine } from "@store-stamp/contract/menu/cart";
 import { acceptLines, priceCart } from "@store-stamp/contract/menu/pricing";
 import type { NewOrder } from "@store-stamp/contract/orders/endpoints";
@@ -6,10 +5,10 @@ import { maxOrderWon, orderLine } from "@store-stamp/contract/orders/order";
 import { orderRefusals } from "@store-stamp/contract/orders/refusals";
 import { businessDayAt } from "@store-stamp/contract/stores/hours";
 import { after, minuteMs } from "@store-stamp/contract/time/seoul";
-import { and, eq, isNotNull, sql } from "drizzle-orm";
+import { sql } from "drizzle-orm";
 
 import type { Member } from "../auth/caller";
-import { users } from "../auth/tables";
+import { holdUser } from "../auth/users";
 import type { Scope } from "../context";
 import { only } from "../db/query";
 import { itemsNamedBy } from "../menu/menus";
@@ -19,16 +18,6 @@ import { markPicksOrdered, picksToOrder } from "./waitPicks";
 
 /** Food that is confirmed as paid later than this is no longer wanted. */
 const confirmWithinMs = 10 * minuteMs;
-
-/** Holds off the deletion of the account, which would otherwise miss this order. */
-async function holdAccount({ db }: Scope, userId: string): Promise<void> {
-  const [account] = await db
-    .select({ id: users.id })
-    .from(users)
-    .where(and(eq(users.id, userId), isNotNull(users.phone)))
-    .for("key share");
-  if (!account) throw commonRefusals.not_signed_in();
-}
 
 async function priceOrder(scope: Scope, request: NewOrder, picks: SavedLine[] | null) {
   const { storeId, items, expectedTotal } = request;
@@ -49,7 +38,7 @@ export async function createOrder(scope: Scope, caller: Member, request: NewOrde
   const { db, now } = scope;
   const { storeId, waitId, method } = request;
   const { userId } = caller;
-  await holdAccount(scope, userId);
+  await holdUser(scope, userId);
   const store = await lockStore(scope, storeId);
   if (!store.services.order || !scope.gateway) throw orderRefusals.ordering_off();
 

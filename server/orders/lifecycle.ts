@@ -26,7 +26,10 @@ export function hasLapsed({ state, payBy }: OrderRow, now: Date): boolean {
   return state === "pending_payment" && payBy <= now;
 }
 
-export function requireOwnOrder(caller: Member, { userId, storeId }: Pick<OrderRow, "userId" | "storeId">): void {
+export function requireOwnOrder(
+  caller: Member,
+  { userId, storeId }: Pick<OrderRow, "userId" | "storeId">,
+): void {
   if (userId !== caller.userId && !worksAt(caller, storeId)) throw commonRefusals.not_found();
 }
 

@@ -3,6 +3,7 @@ import { finishPayments } from "./gatewayCalls";
 import { orderInvariants } from "./invariants";
 import { cancelUnpaidOrders } from "./lifecycle";
 import { orderNotices } from "./notices";
+import { releaseOrders } from "./release";
 import { orderRoutes } from "./routes";
 
 /** Orders and payments are the store's records, so nothing sweeps them. */
@@ -11,4 +12,5 @@ export const ordersModule: Module = {
   chores: [cancelUnpaidOrders, finishPayments],
   notices: orderNotices,
   invariants: orderInvariants,
+  erase: releaseOrders,
 };

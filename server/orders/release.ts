@@ -1,20 +1,17 @@
 import { unacceptedStates } from "@store-stamp/contract/orders/order";
 import { and, eq, inArray } from "drizzle-orm";
 
-import { users } from "../auth/tables";
 import type { Scope } from "../context";
 import { cancelOrder } from "./lifecycle";
 import { orders } from "./tables";
 
 /**
- * For account deletion, within its transaction. Unaccepted orders are cancelled, and the chore
+ * For account deletion. Unaccepted orders are cancelled, and the chore
  * refunds them. Every order keeps its amounts, tied to nobody.
  */
 export async function releaseOrders(scope: Scope, userId: string): Promise<void> {
   const { db } = scope;
   const isTheirs = eq(orders.userId, userId);
-  // Waits for a checkout that is under way.
-  await db.select({ id: users.id }).from(users).where(eq(users.id, userId)).for("update");
   const unaccepted = await db
     .select()
     .from(orders)

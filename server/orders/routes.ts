@@ -42,7 +42,9 @@ export const orderRoutes = [
     async (call) => {
       const { id } = call.params;
       await inTransaction(call, (scope) =>
-        once(scope, call.requestKey, {}, () => changeState(scope, call.caller, id, call.body.state)),
+        once(scope, call.requestKey, {}, () =>
+          changeState(scope, call.caller, id, call.body.state),
+        ),
       );
       if (callsOff(call.body.state)) await refundNow(call, id);
       return readOrder(call, id);

@@ -1,4 +1,9 @@
-import { type OrderLine, cancelReasons, orderStates, paymentMethods } from "@store-stamp/contract/orders/order";
+import {
+  type OrderLine,
+  cancelReasons,
+  orderStates,
+  paymentMethods,
+} from "@store-stamp/contract/orders/order";
 import { isNotNull, sql } from "drizzle-orm";
 import {
   type PgColumn,
@@ -62,9 +67,7 @@ export const orders = pgTable(
       .on(table.waitId)
       .where(sql`${table.waitId} is not null and ${table.cancelReason} is null`),
     index().on(table.userId, table.serial),
-    index()
-      .on(table.storeId, table.serial)
-      .where(isQueued(table.state)),
+    index().on(table.storeId, table.serial).where(isQueued(table.state)),
     index()
       .on(table.payBy)
       .where(sql`${table.state} = 'pending_payment'`),

@@ -41,7 +41,8 @@ export async function picksToOrder(
   if (wait.storeId !== storeId) throw commonRefusals.not_found();
   if (!isActive(wait.state) && wait.state !== "seated") throw menuRefusals.cart_closed();
   if (cart.lines.length === 0) {
-    return (await saveCart(scope, caller, waitId, { version: cart.version, items, marks: [] })).items;
+    return (await saveCart(scope, caller, waitId, { version: cart.version, items, marks: [] }))
+      .items;
   }
   // A companion may have changed the picks after the customer last saw them.
   if (items.length > 0 && !samePicks(items, cart.lines)) throw menuRefusals.cart_stale();
