@@ -10,6 +10,7 @@ export const embeddedUpkeep: Chore = {
   everyMs: minuteMs,
   async run({ database, db }) {
     if (database.kind === "postgres") return "done";
+    await db.execute(sql`select pg_stat_force_next_flush()`);
     // One table at a time, and only by autovacuum's own measure, since each blocks every request.
     const worn = await rows<{ name: string }>(
       db,

@@ -1,0 +1,23 @@
+import { expect, test } from "vitest";
+
+import { randomToken } from "./auth/keyring";
+import { createLog } from "./log";
+
+test("an error is logged without the numbers, codes and tokens that it quotes", () => {
+  const [lines, token] = [[], randomToken()];
+  const cause = Object.assign(
+    new Error(`invalid input "+821000005678", 010-0000-5678, 123456, ${token}`),
+    { code: "22P02", detail: "+821000005678" },
+  );
+  createLog({ write: (line) => lines.push(line) }).error(
+    { err: new Error("Failed query, params: +821000005678", { cause }) },
+    "failed",
+  );
+  const { err } = JSON.parse(lines[0]);
+  expect(err).toEqual({
+    type: "Error",
+    code: "22P02",
+    message: 'invalid input "+…", …, …, …',
+    stack: expect.any(Array),
+  });
+});

@@ -1,0 +1,128 @@
+import { addDays, dayMs } from "@store-stamp/contract/time/seoul";
+import fc from "fast-check";
+import { expect, test } from "vitest";
+
+import { LedgerModel } from "../testing/ledgerModel";
+import { newPhone, pointRule, stampRule } from "../testing/people";
+import { useServer } from "../testing/useServer";
+
+const server = useServer();
+
+const steps = 250;
+const weights = {
+  earn: 9,
+  redeem: 4,
+  undo: 3,
+  adjust: 1,
+  moveEarn: 2,
+  moveCard: 1,
+  changeRule: 2,
+  passDays: 3,
+};
+const deck = Object.entries(weights).flatMap(([action, weight]) => Array(weight).fill(action));
+
+test.each([1, 2, 3])(
+  "seed %i: the server agrees with a simple model at every step",
+  async (seed) => {
+    const draws = fc.sample(fc.noBias(fc.nat(1e6)), { seed, numRuns: steps * 8 });
+    const between = (least, most) => least + (draws.pop() % (most - least + 1));
+    const anyOf = (items) => items[between(0, items.length - 1)];
+
+    const model = new LedgerModel();
+    model.setRule(stampRule);
+    const { id: storeId, owner } = await server.openStore();
+    const phones = [newPhone(), newPhone(), newPhone()];
+    const entries = [];
+    const outcomes = new Set();
+    const anyCard = () => anyOf([...model.cards.values()]);
+    const recentEntry = () => anyOf(entries.slice(-12));
+
+    async function agree(action, expected, path, body) {
+      const reply = await owner.post(path, body);
+      expect(reply.status, `${action}: ${JSON.stringify(reply.body)}`).toBe(expected ? 200 : 409);
+      outcomes.add(`${action} ${reply.status}`);
+      if (expected && ["earn", "redeem"].includes(action))
+        entries.push(Object.assign(expected, { id: reply.body.entryId }));
+    }
+
+    const actions = {
+      earn() {
+        const [phone, amount] = [
+          anyOf(phones),
+          model.rule.type === "stamp" ? between(1, 10) : between(1, 900),
+        ];
+        return agree("earn", model.earn(phone, amount), "/earn", { phone, amount });
+      },
+      redeem(card = anyCard(), points = between(1, 60)) {
+        return agree("redeem", model.redeem(card, points), `/cards/${card.id}/redeem`, { points });
+      },
+      undo(entry = recentEntry()) {
+        return agree("undo", model.undo(entry), `/ledger/${entry.id}/undo`, { reason: "정정" });
+      },
+      adjust(card = anyCard(), delta = between(-20, 10) || 1) {
+        return agree("adjust", model.adjust(card, delta), `/cards/${card.id}/adjust`, {
+          delta,
+          reason: "정정",
+        });
+      },
+      moveEarn(entry = recentEntry(), phone = anyOf(phones)) {
+        return agree("moveEarn", model.moveEarn(entry, phone), `/cards/${entry.card.id}/move`, {
+          phone,
+          entryIds: [entry.id],
+        });
+      },
+      moveCard(card = anyCard(), phone = anyOf(phones)) {
+        return agree("moveCard", model.moveCard(card, phone), `/cards/${card.id}/move`, { phone });
+      },
+      changeRule() {
+        const points = {
+          ...pointRule,
+          pointRatePct: between(1, 10),
+          pointExpiryDays: anyOf([0, 2, 5, 12]),
+          minRedeemPoints: between(1, 40),
+        };
+        model.setRule(anyOf([points, points, { ...stampRule, stampsForReward: between(2, 15) }]));
+        return owner.ok.put(`/stores/${storeId}/rule`, model.rule);
+      },
+      async passDays(days = between(1, 4)) {
+        model.passDays(days);
+        server.advance(days * dayMs);
+        // The background work is often late.
+        if (days === 1) await server.work();
+      },
+    };
+
+    for (let step = 0; step < steps; step += 1) {
+      await actions[step === 0 ? "earn" : anyOf(deck)]();
+      for (const phone of phones) {
+        const { cards } = await owner.ok.post("/counter/look-up", { phone });
+        expect(cards).toHaveLength(
+          [...model.cards.values()].filter((card) => card.phone === phone).length,
+        );
+        for (const actual of cards) {
+          const card = Object.assign(model.cardOf(phone, actual.type), { id: actual.id });
+          const expiry = model.nextExpiryOf(card);
+          expect(actual, `step ${step}`).toMatchObject({
+            balance: card.units.length,
+            threshold: model.thresholdOf(card),
+            rewardsEarned: card.rewards,
+            nextExpiry: expiry && {
+              points: expiry.points,
+              validThrough: addDays("2027-01-08", expiry.lastDay),
+            },
+          });
+        }
+      }
+    }
+    expect([...outcomes]).toEqual(
+      expect.arrayContaining([
+        "redeem 200",
+        "redeem 409",
+        "undo 200",
+        "undo 409",
+        "moveEarn 200",
+        "moveCard 200",
+      ]),
+    );
+  },
+);
