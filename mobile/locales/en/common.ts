@@ -43,6 +43,7 @@ export default {
     settled: "{{label}}: done.",
     refused: "{{label}}: not done. {{reason}}",
   },
+  discard: { title: "Leave without saving?", help: "Your changes will be lost.", confirm: "Leave" },
   crashed: "Couldn't open this screen",
   crashedHelp: "Check your connection and try again.",
   notFound: "Page not found",

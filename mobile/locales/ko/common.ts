@@ -39,6 +39,7 @@ export default {
     settled: "{{label}}: 처리됐어요.",
     refused: "{{label}}: 처리되지 않았어요. {{reason}}",
   },
+  discard: { title: "저장하지 않고 나갈까요?", help: "작성한 내용이 사라져요.", confirm: "나가기" },
   crashed: "화면을 열지 못했어요",
   crashedHelp: "인터넷 연결을 확인하고 다시 시도해 주세요.",
   notFound: "페이지를 찾을 수 없어요",
