@@ -11,6 +11,7 @@ import { operatorModule } from "./operator/module";
 import { ordersModule } from "./orders/module";
 import { photosModule } from "./photos/module";
 import { storesModule } from "./stores/module";
+import { waitlistModule } from "./waitlist/module";
 
 export const modules: Module[] = [
   httpModule,
@@ -25,5 +26,6 @@ export const modules: Module[] = [
   ordersModule,
   noticesModule,
   loyaltyModule,
+  waitlistModule,
   menuModule,
 ];

@@ -10,6 +10,7 @@ import type { Scope } from "../context";
 import { only } from "../db/query";
 import { found } from "../http/found";
 import { addRule } from "../loyalty/rules";
+import { followNewHours } from "../waitlist/closingTime";
 import { type StoreRow, stores } from "./tables";
 
 type StoreChange = Partial<Omit<NewStore, "ownerPhone" | "rule">>;
@@ -76,5 +77,9 @@ export async function changeStore(
   change: StoreChange,
 ): Promise<StoreRow> {
   const values = applyChange(scope, await lockStore(scope, storeId), change);
-  return only(await scope.db.update(stores).set(values).where(eq(stores.id, storeId)).returning());
+  const store = only(
+    await scope.db.update(stores).set(values).where(eq(stores.id, storeId)).returning(),
+  );
+  if (change.hours || change.datesOff) await followNewHours(scope, store);
+  return store;
 }

@@ -39,7 +39,7 @@ export const waits = pgTable(
     /** The first call. */
     calledAt: moment(),
     onMyWay: boolean().notNull().default(false),
-    /** When the opening in which the party waits is due to end. */
+    /** When the store next closes. A party still here an hour later is cancelled. */
     closesAt: moment().notNull(),
     /** Set while the state is `seated`. */
     seatedAt: moment(),
@@ -85,5 +85,5 @@ export const linePauses = pgTable("line_pauses", {
   storeId: uuid()
     .primaryKey()
     .references(() => stores.id),
-  since: moment().notNull(),
+  until: moment().notNull(),
 });

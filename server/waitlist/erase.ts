@@ -1,0 +1,20 @@
+import { isActive } from "@store-stamp/contract/waitlist/wait";
+import { eq } from "drizzle-orm";
+
+import type { Scope } from "../context";
+import { only } from "../db/query";
+import { lockStore } from "../stores/stores";
+import { cancel } from "./actions";
+import { activeWaitsOf } from "./status";
+import { waits } from "./tables";
+
+/** For account deletion: cancels the user's active waits and leaves all of them tied to nobody. */
+export async function eraseWaitsOf(scope: Scope, userId: string): Promise<void> {
+  const { db } = scope;
+  for (const { id, storeId } of await activeWaitsOf(scope, userId)) {
+    const store = await lockStore(scope, storeId);
+    const wait = only(await db.select().from(waits).where(eq(waits.id, id)));
+    if (isActive(wait.state)) await cancel(scope, { wait, store }, "party");
+  }
+  await db.update(waits).set({ userId: null }).where(eq(waits.userId, userId));
+}

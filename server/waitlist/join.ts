@@ -1,0 +1,71 @@
+import type { ValidRequestOf } from "@store-stamp/contract/http/endpoint";
+import { commonRefusals } from "@store-stamp/contract/http/refusal";
+import { businessDayAt } from "@store-stamp/contract/stores/hours";
+import type { joinWaitlist } from "@store-stamp/contract/waitlist/endpoints";
+import { lineRefusals, waitRefusals } from "@store-stamp/contract/waitlist/refusals";
+import { maxActiveWaits } from "@store-stamp/contract/waitlist/wait";
+import { and, eq, isNotNull } from "drizzle-orm";
+
+import type { LockedTablet, Member } from "../auth/caller";
+import { users } from "../auth/tables";
+import { userIdFor } from "../auth/users";
+import type { Scope } from "../context";
+import { only } from "../db/query";
+import { lockStore } from "../stores/stores";
+import { nextClosing } from "./closingTime";
+import { announcePlace, backOfLine, readLine } from "./line";
+import { waitNotices } from "./notices";
+import { type Status, activeWaitsOf } from "./status";
+import { waits } from "./tables";
+
+type Joining = ValidRequestOf<typeof joinWaitlist>["body"];
+
+/** Whose wait it is to be. Only a store's own people may give a number that is not theirs. */
+export function numberToJoin(caller: Member | LockedTablet, { storeId, phone }: Joining): string {
+  const own = caller.kind === "member" ? caller.phone : undefined;
+  if (own && (phone ?? own) === own) return own;
+  if (caller.storeId === null) throw waitRefusals.not_own_number();
+  if (caller.storeId !== storeId.toLowerCase()) throw commonRefusals.not_found();
+  if (!phone) throw waitRefusals.phone_needed();
+  return phone;
+}
+
+/** Refuses a user who cannot take one more place. Their joins at other stores queue on this lock. */
+export async function claimPlaceFor(scope: Scope, userId: string, storeId: string): Promise<void> {
+  const [user] = await scope.db
+    .select({ id: users.id })
+    .from(users)
+    .where(and(eq(users.id, userId), isNotNull(users.phone)))
+    .for("no key update");
+  if (!user) throw waitRefusals.party_erased();
+  const active = await activeWaitsOf(scope, userId);
+  if (active.some((wait) => wait.storeId === storeId)) throw waitRefusals.already_waiting();
+  if (active.length >= maxActiveWaits) throw waitRefusals.too_many_waits();
+}
+
+/** Within a transaction. */
+export async function joinLine(
+  scope: Scope,
+  { storeId, partySize, privacyVersion, phone }: Joining & { phone: string },
+): Promise<Status> {
+  const { db, now } = scope;
+  const userId = await userIdFor(scope, phone);
+  const store = await lockStore(scope, storeId);
+  await claimPlaceFor(scope, userId, store.id);
+  const { state } = await readLine(scope, store);
+  if (state !== "open") throw lineRefusals[state]();
+
+  const place = await backOfLine(scope, storeId, businessDayAt(store, now));
+  const { id } = only(
+    await db
+      .insert(waits)
+      .values({
+        ...{ ...place, storeId, userId, partySize, privacyVersion },
+        state: "waiting",
+        closesAt: nextClosing(store, now),
+        createdAt: now,
+      })
+      .returning({ id: waits.id }),
+  );
+  return announcePlace(scope, id, waitNotices.joined);
+}

@@ -1,0 +1,108 @@
+import { commonRefusals } from "@store-stamp/contract/http/refusal";
+import type { LinkKind } from "@store-stamp/contract/links";
+import { after } from "@store-stamp/contract/time/seoul";
+import * as api from "@store-stamp/contract/waitlist/endpoints";
+import { type Wait, wait as waitReply } from "@store-stamp/contract/waitlist/wait";
+
+import { type Caller, worksAt } from "../auth/caller";
+import { linkTo } from "../auth/links";
+import type { Scope } from "../context";
+import { inTransaction } from "../db/query";
+import { once } from "../http/idempotency";
+import { route } from "../http/route";
+import { lockStore, readStore } from "../stores/stores";
+import { waitSeenBy } from "./access";
+import * as actions from "./actions";
+import { measurePace, readBoard } from "./board";
+import { longestWaitMs } from "./closingTime";
+import { joinLine, numberToJoin } from "./join";
+import { readLine, setPaused } from "./line";
+import { describeWait, ownWaits, pollWait, readStatus } from "./status";
+
+type OnWait = Scope & { caller: Caller; params: { id: string } };
+type Action = (scope: Scope, held: actions.Held, viewer: Wait["viewer"]) => Promise<void>;
+
+/** Does an action under the store's lock, and replies with the wait as it then stands. */
+async function act(call: OnWait, action: Action) {
+  const { caller, params } = call;
+  const store = await lockStore(call, (await waitSeenBy(call, caller, params.id)).storeId);
+  const wait = await waitSeenBy(call, caller, params.id);
+  await action(call, { wait, store }, wait.viewer);
+  return describeWait(await readStatus(call, wait.id), wait.viewer, call.now);
+}
+
+/** Staff who wait at another store are only customers there. */
+function actAsHost(call: OnWait, action: Action) {
+  return act(call, (scope, held, viewer) => {
+    if (!worksAt(call.caller, held.store.id)) throw commonRefusals.forbidden();
+    return action(scope, held, viewer);
+  });
+}
+
+function linkFor(scope: Scope, kind: LinkKind, wait: { id: string; createdAt: Date | string }) {
+  return linkTo(scope, kind, wait.id, after(new Date(wait.createdAt), longestWaitMs));
+}
+
+const partyRoutes = [
+  route(api.getLine, async (call) => readLine(call, await readStore(call, call.params.storeId))),
+
+  route(
+    api.joinWaitlist,
+    async (call) => {
+      const { caller, body } = call;
+      const phone = numberToJoin(caller, body);
+      const viewer = caller.kind === "member" && caller.phone === phone ? "party" : "staff";
+      // The link is added afterwards, so that no stored reply holds one.
+      const wait = await inTransaction(call, (within) =>
+        once(within, call.requestKey, {}, async () =>
+          waitReply.parse(
+            describeWait(await joinLine(within, { ...body, phone }), viewer, call.now),
+          ),
+        ),
+      );
+      return { ...wait, link: linkFor(call, "waitLink", wait) };
+    },
+    { ownTransactions: true },
+  ),
+
+  route(api.listWaits, async (call) => ({
+    items: await ownWaits(call, call.caller.userId),
+    nextCursor: null,
+  })),
+
+  route(api.getWait, (call) => pollWait(call, call.caller, call.params.id)),
+
+  route(api.getCompanionLink, async (call) => {
+    const wait = await waitSeenBy(call, call.caller, call.params.id);
+    if (wait.viewer !== "party") throw commonRefusals.forbidden();
+    return { link: linkFor(call, "companionLink", wait) };
+  }),
+
+  route(api.cancelWait, (call) =>
+    act(call, (scope, held, viewer) =>
+      actions.cancel(scope, held, viewer === "staff" ? "staff" : "party"),
+    ),
+  ),
+  route(api.postponeWait, (call) => act(call, actions.postpone)),
+  route(api.sayOnMyWay, (call) => act(call, actions.answerCall)),
+];
+
+const hostRoutes = [
+  route(api.callParty, (call) => actAsHost(call, actions.call)),
+  route(api.seatParty, (call) => actAsHost(call, actions.seat)),
+  route(api.markNoShow, (call) => actAsHost(call, actions.giveUpOn)),
+  route(api.restoreWait, (call) => actAsHost(call, actions.restore)),
+  route(api.resizeParty, (call) =>
+    actAsHost(call, (scope, held) => actions.resize(scope, held, call.body.partySize)),
+  ),
+
+  route(api.getBoard, async (call) => readBoard(call, await readStore(call, call.caller.storeId))),
+  route(api.pauseLine, async (call) =>
+    setPaused(call, await lockStore(call, call.caller.storeId), call.body.paused),
+  ),
+  route(api.getSeatingPace, async (call) =>
+    measurePace(call, await readStore(call, call.caller.storeId)),
+  ),
+];
+
+export const waitRoutes = [...partyRoutes, ...hostRoutes];
