@@ -123,6 +123,7 @@ describe("forgetting", () => {
   test("deleting an account cancels its waits, ends their links and moves the line up", async () => {
     const line = await openLine(server);
     const [wait, , , fourth] = await line.addMany(4);
+    await server.work();
     await (await server.signIn(wait.phone)).ok.delete("/me");
 
     expect((await line.board()).ended).toMatchObject([

@@ -29,6 +29,7 @@ test("the joined notice gives the place and a link to that wait, which lasts a d
 test("nearly your turn comes once, on moving up to two ahead", async () => {
   const line = await openLine(server);
   const [first, second, third, fourth, fifth] = await line.addMany(5);
+  await server.work();
   await line.act("cancel", first);
   expect(await templatesTo(fourth)).toEqual(["wait_joined", "wait_nearly"]);
   expect(await templatesTo(fifth)).toEqual(["wait_joined"]);

@@ -374,7 +374,7 @@ CREATE TABLE "invitations" (
 --> statement-breakpoint
 CREATE TABLE "line_pauses" (
 	"store_id" uuid PRIMARY KEY NOT NULL,
-	"since" timestamp (3) with time zone NOT NULL
+	"until" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "waits" (
