@@ -6,12 +6,12 @@ import { z } from "zod";
 import ConfirmSheet from "@/components/ui/ConfirmSheet";
 import NumberField from "@/components/ui/NumberField";
 import PillSelector from "@/components/ui/PillSelector";
+import Summary from "@/components/ui/Summary";
 import { useFormField } from "@/hooks/useFormField";
 import { useSchemaForm } from "@/hooks/useSchemaForm";
 import { formatPoints } from "@/utils/format";
 
 import type { RedeemSheetProps } from "./RedeemStampsSheet";
-import RedeemSummary from "./RedeemSummary";
 
 const roundAmounts = [1_000, 5_000];
 
@@ -55,7 +55,7 @@ export default function RedeemPointsSheet({ card, request, ...sheet }: RedeemShe
           onChange={points.onChange}
         />
       )}
-      <RedeemSummary lines={[[t("cards.redeem.left.point"), formatPoints(card.balance - spent)]]} />
+      <Summary lines={[[t("cards.redeem.left.point"), formatPoints(card.balance - spent)]]} />
     </ConfirmSheet>
   );
 }

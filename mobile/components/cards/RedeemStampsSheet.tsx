@@ -3,10 +3,9 @@ import type { redeem } from "@store-stamp/contract/loyalty/cardEndpoints";
 import { useTranslation } from "react-i18next";
 
 import ConfirmSheet from "@/components/ui/ConfirmSheet";
+import Summary from "@/components/ui/Summary";
 import type { ApiMutation } from "@/hooks/useApiMutation";
 import { formatBalance } from "@/utils/format";
-
-import RedeemSummary from "./RedeemSummary";
 
 export interface RedeemSheetProps {
   card: Card;
@@ -27,7 +26,7 @@ export default function RedeemStampsSheet({ card, request, ...sheet }: RedeemShe
       error={request.error?.message}
       onConfirm={() => request.mutate({ params: { id: card.id } })}
     >
-      <RedeemSummary
+      <Summary
         lines={[
           [t("cards.redeem.reward"), card.rewardText],
           [t("cards.redeem.spent"), formatBalance("stamp", card.threshold)],

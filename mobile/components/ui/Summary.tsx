@@ -2,11 +2,11 @@ import { View } from "react-native";
 
 import Text from "@/components/ui/Text";
 
-interface RedeemSummaryProps {
+interface SummaryProps {
   lines: [label: string, value: string][];
 }
 
-export default function RedeemSummary({ lines }: RedeemSummaryProps) {
+export default function Summary({ lines }: SummaryProps) {
   return (
     <View className="gap-2 rounded-2xl bg-ground p-4">
       {lines.map(([label, value]) => (
