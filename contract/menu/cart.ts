@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { id, instant, text, wholeNumber } from "../http/fields";
 import { problem } from "../http/inputProblems";
+import { article } from "./content";
 import { choiceId, maxGroupChoices, maxLineQty, maxOptionGroups } from "./item";
 
 export const maxCartLines = 100;
@@ -57,11 +58,7 @@ export type CartLine = z.infer<typeof cartLine>;
 
 export const cartNote = text({ ko: "메모", en: "The note" }, maxNoteLength, 0);
 
-export const savedContent = z.object({
-  id,
-  kind: z.enum(["post", "editorPick"]),
-  title: z.string(),
-});
+export const savedContent = article.pick({ id: true, kind: true, title: true });
 export type SavedContent = z.infer<typeof savedContent>;
 
 /**

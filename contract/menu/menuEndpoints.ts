@@ -3,7 +3,7 @@ import { z } from "zod";
 import { endpoint } from "../http/endpoint";
 import { id, idParams, pageOf, pageQuery, serialId, storeParams } from "../http/fields";
 import { categoryName, itemDetails, maxMenuItems, menuItem, newItem } from "./item";
-import { post, postDetails } from "./post";
+import { article, post, postDetails } from "./content";
 
 export const getMenu = endpoint({
   method: "GET",
@@ -76,6 +76,25 @@ export const renameCategory = endpoint({
   access: ["staff"],
   params: storeParams,
   body: z.object({ from: categoryName, to: categoryName }),
+});
+
+export const listContent = endpoint({
+  method: "GET",
+  path: "/stores/:storeId/content",
+  summary:
+    "A store's latest posts and the editor picks that link to it, with the start of each text",
+  access: ["guest"],
+  params: storeParams,
+  reply: z.object({ items: z.array(article) }),
+});
+
+export const getArticle = endpoint({
+  method: "GET",
+  path: "/stores/:storeId/content/:id",
+  summary: "One of them in full",
+  access: ["guest"],
+  params: storeParams.extend({ id }),
+  reply: article,
 });
 
 export const listPosts = endpoint({

@@ -6,6 +6,7 @@ export { default as demo } from "./en/demo";
 export { default as home } from "./en/home";
 export { default as location } from "./en/location";
 export { default as locked } from "./en/locked";
+export { default as menu } from "./en/menu";
 export { default as notices } from "./en/notices";
 export { default as pad } from "./en/pad";
 export { default as photos } from "./en/photos";

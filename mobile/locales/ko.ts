@@ -6,6 +6,7 @@ export { default as demo } from "./ko/demo";
 export { default as home } from "./ko/home";
 export { default as location } from "./ko/location";
 export { default as locked } from "./ko/locked";
+export { default as menu } from "./ko/menu";
 export { default as notices } from "./ko/notices";
 export { default as pad } from "./ko/pad";
 export { default as photos } from "./ko/photos";

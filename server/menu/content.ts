@@ -1,37 +1,43 @@
-import type { SavedContent } from "@store-stamp/contract/menu/cart";
+import type { Article } from "@store-stamp/contract/menu/content";
 import { menuRefusals } from "@store-stamp/contract/menu/refusals";
-import { and, eq, inArray } from "drizzle-orm";
+import { type SQL, sql } from "drizzle-orm";
 
 import type { Scope } from "../context";
-import { editorPicks, editorPickStores } from "../editor-picks/tables";
-import { posts } from "./tables";
+import { firstRow, rows } from "../db/query";
+import { found } from "../http/found";
+
+const listedArticles = 100;
+
+function contentOf(storeId: string): SQL {
+  return sql`(
+    select id, 'post' as kind, title, body, photo, sequence from posts where store_id = ${storeId}
+    union all
+    select id, 'editorPick', title, body, cover::text, sequence
+    from editor_picks join editor_pick_stores on editor_pick_id = id
+    where store_id = ${storeId} and published) content`;
+}
+
+const inBrief = sql`id, kind, title, left(body, 120) as body, photo`;
+
+/** Editor picks, which are few, and then posts. Each kind is newest first. */
+export function listContent({ db }: Scope, storeId: string): Promise<Article[]> {
+  const order = sql`order by kind, sequence desc limit ${listedArticles}`;
+  return rows(db, sql`select ${inBrief} from ${contentOf(storeId)} ${order}`);
+}
+
+export async function readArticle({ db }: Scope, storeId: string, id: string): Promise<Article> {
+  return found(
+    await firstRow<Article>(db, sql`select * from ${contentOf(storeId)} where id = ${id}`),
+  );
+}
 
 /** Those of the ids that are still the store's content, in the order given. */
-export async function readContent(
-  { db }: Scope,
-  storeId: string,
-  ids: string[],
-): Promise<SavedContent[]> {
+export async function readContent({ db }: Scope, storeId: string, ids: string[]) {
   if (ids.length === 0) return [];
-  const ownPosts = await db
-    .select({ id: posts.id, title: posts.title })
-    .from(posts)
-    .where(and(inArray(posts.id, ids), eq(posts.storeId, storeId)));
-  const linkedPicks = await db
-    .select({ id: editorPicks.id, title: editorPicks.title })
-    .from(editorPicks)
-    .innerJoin(editorPickStores, eq(editorPickStores.editorPickId, editorPicks.id))
-    .where(
-      and(
-        inArray(editorPicks.id, ids),
-        eq(editorPicks.published, true),
-        eq(editorPickStores.storeId, storeId),
-      ),
-    );
-  const content = [
-    ...ownPosts.map((post) => ({ ...post, kind: "post" as const })),
-    ...linkedPicks.map((pick) => ({ ...pick, kind: "editorPick" as const })),
-  ];
+  const content = await rows<Article>(
+    db,
+    sql`select ${inBrief} from ${contentOf(storeId)} where id in ${ids}`,
+  );
   return ids.flatMap((id) => content.filter((one) => one.id === id));
 }
 

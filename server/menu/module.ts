@@ -6,6 +6,7 @@ import { toPage } from "../http/paging";
 import { route } from "../http/route";
 import type { Module } from "../module";
 import { erasePicksOf, markSeen, readCart, saveCart } from "./carts";
+import { listContent, readArticle } from "./content";
 import { addItem, arrangeMenu, changeItem, removeItem, renameCategory } from "./editing";
 import { lastPicks, upcomingPicks } from "./lookups";
 import { previewMenu, readMenu } from "./menus";
@@ -21,7 +22,11 @@ const menuRoutes = [
   route(menuApi.renameCategory, (call) => renameCategory(call, call.caller.storeId, call.body)),
 ];
 
-const postRoutes = [
+const contentRoutes = [
+  route(menuApi.listContent, async (call) => ({
+    items: await listContent(call, call.params.storeId),
+  })),
+  route(menuApi.getArticle, (call) => readArticle(call, call.params.storeId, call.params.id)),
   route(menuApi.listPosts, async (call) => {
     const { cursor, limit } = call.query;
     const latest = await latestPosts(call, call.params.storeId, limit + 1, cursor);
@@ -45,7 +50,7 @@ const cartRoutes = [
 ];
 
 export const menuModule: Module = {
-  routes: [...menuRoutes, ...postRoutes, ...cartRoutes],
+  routes: [...menuRoutes, ...contentRoutes, ...cartRoutes],
   erase: erasePicksOf,
   invariants: {
     "an item's category is on its menu": sql`

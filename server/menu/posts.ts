@@ -1,4 +1,4 @@
-import type { PostDetails } from "@store-stamp/contract/menu/post";
+import type { PostDetails } from "@store-stamp/contract/menu/content";
 import { and, desc, eq, lt } from "drizzle-orm";
 
 import type { Scope } from "../context";

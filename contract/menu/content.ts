@@ -19,3 +19,13 @@ export const post = z.object({
   createdAt: instant,
 });
 export type Post = z.infer<typeof post>;
+
+/** What a store offers to read: one of its posts, or a published editor pick that links to it. */
+export const article = z.object({
+  id,
+  kind: z.enum(["post", "editorPick"]),
+  title: z.string(),
+  body: z.string(),
+  photo: z.string().nullable(),
+});
+export type Article = z.infer<typeof article>;

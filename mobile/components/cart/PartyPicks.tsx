@@ -1,0 +1,68 @@
+import { getCart, markCartSeen } from "@store-stamp/contract/menu/cartEndpoints";
+import { getBoard } from "@store-stamp/contract/waitlist/endpoints";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import Badge from "@/components/ui/Badge";
+import Banner from "@/components/ui/Banner";
+import Button from "@/components/ui/Button";
+import QueryState from "@/components/ui/QueryState";
+import Text from "@/components/ui/Text";
+import { useApiMutation } from "@/hooks/useApiMutation";
+import { useApiQuery } from "@/hooks/useApiQuery";
+import { formatTime } from "@/utils/format";
+
+import LineList from "./LineList";
+import Total from "./Total";
+
+interface PartyPicksProps {
+  waitId: string;
+}
+
+/** A party's picks as its host reads them, for a card or a sheet. Key it by the wait. */
+export default function PartyPicks({ waitId }: PartyPicksProps) {
+  const { t } = useTranslation();
+  const params = { id: waitId };
+  const query = useApiQuery(getCart, { params }, { poll: true });
+  const markSeen = useApiMutation(markCartSeen, { refreshes: [getCart, getBoard] });
+  return (
+    <QueryState compact query={query}>
+      {({ items, note, total, version, unseen, changedAt, partySize, orderId }) => {
+        const party = t("cart.host.party", { count: partySize });
+        return (
+          <>
+            <View className="-mt-2 flex-row items-center gap-2">
+              <Text variant="caption" className="flex-1">
+                {changedAt
+                  ? t("cart.host.changedAt", { party, time: formatTime(changedAt) })
+                  : party}
+              </Text>
+              {orderId && <Badge label={t("cart.ordered")} />}
+            </View>
+            {items.length > 0 ? (
+              <LineList lines={items} />
+            ) : (
+              <Text color="muted">{t("cart.host.none")}</Text>
+            )}
+            <Banner tone="warn" message={note && t("cart.noteIs", { note })} />
+            {items.length > 0 && (
+              <View className="border-t border-dashed border-outline pt-3">
+                <Total total={total} />
+              </View>
+            )}
+            <Banner tone="danger" message={markSeen.error?.message} />
+            {unseen && (
+              <Button
+                variant="secondary"
+                size="medium"
+                label={t("cart.host.seen")}
+                loading={markSeen.isPending}
+                onPress={() => markSeen.mutate({ params, body: { version } })}
+              />
+            )}
+          </>
+        );
+      }}
+    </QueryState>
+  );
+}

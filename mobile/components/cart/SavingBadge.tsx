@@ -1,0 +1,21 @@
+import { useTranslation } from "react-i18next";
+
+import Badge from "@/components/ui/Badge";
+import type { Cart } from "@/hooks/useCart";
+import { useOnline } from "@/hooks/useOnline";
+
+interface SavingBadgeProps {
+  cart: Cart;
+}
+
+/** Where the picks are. It says "shared" only once the store has all of them. */
+export default function SavingBadge({ cart: { saved, saving } }: SavingBadgeProps) {
+  const { t } = useTranslation();
+  const online = useOnline();
+  if (!saved) return <Badge tone="neutral" label={t("cart.onDevice")} />;
+  if (saving)
+    return (
+      <Badge tone={online ? "neutral" : "warn"} label={t(online ? "cart.saving" : "cart.unsent")} />
+    );
+  return <Badge label={t(saved.state === "ordered" ? "cart.ordered" : "cart.shared")} />;
+}

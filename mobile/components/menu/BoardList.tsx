@@ -1,0 +1,111 @@
+import { FlashList, type FlashListRef, type ListRenderItem } from "@shopify/flash-list";
+import type { Article } from "@store-stamp/contract/menu/content";
+import type { MenuItem } from "@store-stamp/contract/menu/item";
+import { countOf, pickLine, priceLine, withQty } from "@store-stamp/contract/menu/pricing";
+import { memo, type Ref, useCallback, useState } from "react";
+import { useTranslation } from "react-i18next";
+import type { ScrollViewProps } from "react-native";
+
+import SectionHeader from "@/components/ui/SectionHeader";
+import type { Cart } from "@/hooks/useCart";
+import { announce } from "@/utils/announce";
+
+import ArticleRow from "./ArticleRow";
+import ArticleSheet from "./ArticleSheet";
+import type { BoardRow } from "./boardRows";
+import CardSlice from "./CardSlice";
+import ItemRow from "./ItemRow";
+import ItemSheet from "./ItemSheet";
+import SaveArticleButton from "./SaveArticleButton";
+
+const keyOf = (row: BoardRow) => row.key;
+const typeOf = (row: BoardRow) =>
+  row.type === "entry" && "kind" in row.entry ? "article" : row.type;
+const fromTheTop = { disabled: true };
+
+interface BoardListProps {
+  cart: Cart;
+  items: MenuItem[];
+  rows: BoardRow[];
+  listRef: Ref<FlashListRef<BoardRow>>;
+  onScroll: ScrollViewProps["onScroll"];
+}
+
+/** The menu's rows, and the sheets that they open. */
+function BoardList({ cart, items, rows, listRef, onScroll }: BoardListProps) {
+  const { t } = useTranslation();
+  const [openItemId, setOpenItemId] = useState<string>();
+  const [article, setArticle] = useState<Article>();
+  const openItem = items.find(({ id }) => id === openItemId);
+
+  const add = useCallback(
+    (item: MenuItem) => {
+      if (item.options.length > 0) return setOpenItemId(item.id);
+      const line = priceLine(pickLine(item, { qty: item.minQty, options: [] }), item);
+      // The cart raises a first tap to the minimum, and each later one adds one.
+      if (cart.change({ kind: "add", line: withQty(line, 1) })) {
+        announce(t("menu.added", { name: item.name }));
+      }
+    },
+    [cart, t],
+  );
+
+  const renderRow = useCallback<ListRenderItem<BoardRow>>(
+    ({ item: row }) => {
+      function contentOf() {
+        if (row.type === "heading") return <SectionHeader title={row.title} />;
+        const { entry } = row;
+        if ("kind" in entry) {
+          return (
+            <ArticleRow
+              article={entry}
+              label={t(`menu.kinds.${entry.kind}`)}
+              onOpen={() => setArticle(entry)}
+              action={<SaveArticleButton cart={cart} article={entry} />}
+            />
+          );
+        }
+        return (
+          <ItemRow
+            item={entry}
+            count={countOf(cart.items.filter(({ menuItemId }) => menuItemId === entry.id))}
+            onOpen={setOpenItemId}
+            onAdd={cart.editable ? add : undefined}
+          />
+        );
+      }
+      return <CardSlice row={row}>{contentOf()}</CardSlice>;
+    },
+    [cart, add, t],
+  );
+
+  return (
+    <>
+      <FlashList
+        ref={listRef}
+        data={rows}
+        keyExtractor={keyOf}
+        getItemType={typeOf}
+        renderItem={renderRow}
+        onScroll={onScroll}
+        maintainVisibleContentPosition={fromTheTop}
+        keyboardShouldPersistTaps="handled"
+        showsVerticalScrollIndicator={false}
+        tabIndex={0}
+      />
+      {openItem && (
+        <ItemSheet cart={cart} item={openItem} onClose={() => setOpenItemId(undefined)} />
+      )}
+      {article && (
+        <ArticleSheet
+          storeId={cart.storeId}
+          cart={cart}
+          article={article}
+          onClose={() => setArticle(undefined)}
+        />
+      )}
+    </>
+  );
+}
+
+export default memo(BoardList);

@@ -1,0 +1,22 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import type { BoardRow } from "./boardRows";
+
+interface CardSliceProps {
+  row: BoardRow<unknown>;
+  children: ReactNode;
+}
+
+/** One row's part of its section's card, so that a long list can recycle rows and look like cards. */
+export default function CardSlice({ row, children }: CardSliceProps) {
+  const sides = "border-x border-line bg-surface px-4";
+  if (row.type === "heading") {
+    return <View className={`rounded-t-3xl border-t pb-3 pt-4 ${sides}`}>{children}</View>;
+  }
+  return (
+    <View className={row.isLast ? `mb-3 rounded-b-3xl border-b pb-1 ${sides}` : sides}>
+      <View className="border-t border-fill">{children}</View>
+    </View>
+  );
+}

@@ -1,0 +1,38 @@
+import type { FlashListRef } from "@shopify/flash-list";
+import { useCallback, useRef, useState } from "react";
+import type { NativeScrollEvent, NativeSyntheticEvent } from "react-native";
+
+import type { BoardRow } from "./boardRows";
+
+/** Less of a scroll than this is the list settling, not the customer moving on. */
+const slack = 24;
+
+/** Ties the category tabs to the list: they follow its scroll, and a tap jumps. */
+export function useSectionInView(rows: BoardRow[]) {
+  const list = useRef<FlashListRef<BoardRow>>(null);
+  const [section, setSection] = useState(0);
+  // A section near the end cannot reach the top, so a tapped tab holds until the list is moved.
+  const heldAt = useRef<number | "jumping">(null);
+
+  async function jumpTo(target: number) {
+    setSection(target);
+    heldAt.current = "jumping";
+    await list.current?.scrollToIndex({ index: rows.findIndex((row) => row.section === target) });
+    heldAt.current = list.current?.getAbsoluteLastScrollOffset() ?? null;
+  }
+
+  const onScroll = useCallback(
+    ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => {
+      const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
+      const held = heldAt.current;
+      if (held === "jumping" || (held !== null && Math.abs(contentOffset.y - held) < slack)) return;
+      heldAt.current = null;
+      const left = contentSize.height - layoutMeasurement.height - contentOffset.y;
+      const atEnd = contentOffset.y > slack && left < slack;
+      setSection(rows.at(atEnd ? -1 : (list.current?.getFirstVisibleIndex() ?? 0))?.section ?? 0);
+    },
+    [rows],
+  );
+
+  return { list, section, jumpTo, onScroll };
+}
