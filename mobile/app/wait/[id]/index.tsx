@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 
+import PicksSummary from "@/components/cart/PicksSummary";
 import BackHeader from "@/components/ui/BackHeader";
 import QueryState, { usableData } from "@/components/ui/QueryState";
 import Screen from "@/components/ui/Screen";
@@ -32,6 +33,7 @@ export default function WaitStatusRoute() {
       <StaleWaitBanner waitId={id} />
       <TicketCard wait={wait} />
       <WaitAdvice wait={wait} />
+      <PicksSummary waitId={id} />
       <CompanionsCard wait={wait} />
       <PartyActions wait={wait} />
     </Screen>
