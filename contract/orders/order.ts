@@ -5,10 +5,13 @@ import { id, instant } from "../http/fields";
 export const maxOrderWon = 10_000_000;
 
 export const paymentMethods = ["card", "vaccount", "mobile"] as const;
-export type PaymentMethod = (typeof paymentMethods)[number];
+export type PayMethod = (typeof paymentMethods)[number];
+
+const staffSteps = ["accepted", "preparing", "ready", "picked_up"] as const;
+export type StaffStep = (typeof staffSteps)[number];
 
 /** A paid order only moves forward through these, and may skip some. */
-export const orderSteps = ["paid", "accepted", "preparing", "ready", "picked_up"] as const;
+export const orderSteps = ["paid", ...staffSteps] as const;
 export type OrderStep = (typeof orderSteps)[number];
 
 /** A paid order that is called off is `cancelled` until the gateway confirms its refund. */
@@ -19,7 +22,7 @@ export const cancelReasons = ["customer", "store", "declined", "unpaid"] as cons
 export type CancelReason = (typeof cancelReasons)[number];
 
 /** What the store has been paid for and has yet to hand over. */
-export const queuedStates: OrderState[] = ["paid", "accepted", "preparing", "ready"];
+const queuedStates: OrderState[] = ["paid", "accepted", "preparing", "ready"];
 /** The customer may cancel in these states alone. */
 export const unacceptedStates: OrderState[] = ["pending_payment", "paid"];
 
@@ -32,9 +35,9 @@ export function callsOff(state: OrderState): boolean {
 }
 
 /** The steps that staff may move an order to. */
-export function stepsAfter(state: OrderState): OrderStep[] {
+export function stepsAfter(state: OrderState): StaffStep[] {
   const place = orderSteps.findIndex((step) => step === state);
-  return place < 0 ? [] : orderSteps.slice(place + 1);
+  return place < 0 ? [] : staffSteps.slice(place);
 }
 
 export const orderLine = z.object({

@@ -8,6 +8,7 @@ export { default as location } from "./en/location";
 export { default as locked } from "./en/locked";
 export { default as menu } from "./en/menu";
 export { default as notices } from "./en/notices";
+export { default as orders } from "./en/orders";
 export { default as pad } from "./en/pad";
 export { default as photos } from "./en/photos";
 export { default as rule } from "./en/rule";

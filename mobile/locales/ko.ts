@@ -8,6 +8,7 @@ export { default as location } from "./ko/location";
 export { default as locked } from "./ko/locked";
 export { default as menu } from "./ko/menu";
 export { default as notices } from "./ko/notices";
+export { default as orders } from "./ko/orders";
 export { default as pad } from "./ko/pad";
 export { default as photos } from "./ko/photos";
 export { default as rule } from "./ko/rule";

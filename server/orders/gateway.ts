@@ -1,7 +1,7 @@
 import type { IncomingHttpHeaders } from "node:http";
 
 import { text } from "@store-stamp/contract/http/fields";
-import type { PaymentMethod } from "@store-stamp/contract/orders/order";
+import type { PayMethod } from "@store-stamp/contract/orders/order";
 import { z } from "zod";
 
 export interface Charge {
@@ -9,7 +9,7 @@ export interface Charge {
   id: string;
   orderId: string;
   storeId: string;
-  method: PaymentMethod;
+  method: PayMethod;
   amount: number;
   /** Whom to bill. Null once the customer has deleted their account. */
   phone: string | null;

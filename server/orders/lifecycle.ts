@@ -71,7 +71,7 @@ async function moveForward(scope: Scope, order: OrderRow, wanted: OrderState): P
     pickupDay: businessDayAt(await readStore(scope, order.storeId), scope.now),
   };
   await updateOrder(scope, order.id, { state: step, ...pickup });
-  await tellCustomer(scope, order, stepReached[step], { total: order.total });
+  await tellCustomer(scope, order, stepReached[step], {});
 }
 
 /** What staff or the customer ask of an order. */

@@ -12,7 +12,7 @@ export default function Summary({ lines }: SummaryProps) {
       {lines.map(([label, value]) => (
         <View key={label} className="flex-row gap-4">
           <Text color="muted">{label}</Text>
-          <Text variant="strong" className="flex-1 text-right">
+          <Text selectable variant="strong" className="flex-1 text-right">
             {value}
           </Text>
         </View>

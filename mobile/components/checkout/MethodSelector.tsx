@@ -1,0 +1,30 @@
+import { type PayMethod, paymentMethods } from "@store-stamp/contract/orders/order";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import Card from "@/components/ui/Card";
+import ChoiceTile from "@/components/ui/ChoiceTile";
+
+interface MethodSelectorProps {
+  value: PayMethod;
+  onChange: (method: PayMethod) => void;
+}
+
+export default function MethodSelector({ value, onChange }: MethodSelectorProps) {
+  const { t } = useTranslation();
+  return (
+    <Card title={t("orders.method")}>
+      <View role="radiogroup" aria-label={t("orders.method")} className="gap-2">
+        {paymentMethods.map((method) => (
+          <ChoiceTile
+            key={method}
+            label={t(`orders.methods.${method}`)}
+            subtitle={t(`orders.methodHelp.${method}`)}
+            selected={method === value}
+            onPress={() => onChange(method)}
+          />
+        ))}
+      </View>
+    </Card>
+  );
+}

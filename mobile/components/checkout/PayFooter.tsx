@@ -1,0 +1,105 @@
+import { getCart } from "@store-stamp/contract/menu/cartEndpoints";
+import { getMenu } from "@store-stamp/contract/menu/menuEndpoints";
+import { type NewOrder, placeOrder } from "@store-stamp/contract/orders/endpoints";
+import type { Order, PayMethod } from "@store-stamp/contract/orders/order";
+import { getStore } from "@store-stamp/contract/stores/endpoints";
+import type { Store } from "@store-stamp/contract/stores/store";
+import { router } from "expo-router";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { spellItems } from "@/components/orders/orderText";
+import Banner from "@/components/ui/Banner";
+import Button from "@/components/ui/Button";
+import ConfirmSheet from "@/components/ui/ConfirmSheet";
+import OfflineBanner from "@/components/ui/OfflineBanner";
+import Summary from "@/components/ui/Summary";
+import UnsettledWrites from "@/components/ui/UnsettledWrites";
+import { useApiMutation } from "@/hooks/useApiMutation";
+import type { Cart } from "@/hooks/useCart";
+import { useOnline } from "@/hooks/useOnline";
+import { useUnsettledWrites } from "@/hooks/useUnsettledWrites";
+import { clearDraft } from "@/store/carts";
+import { formatWon } from "@/utils/format";
+
+interface PayFooterProps {
+  store: Store;
+  cart: Cart;
+  method: PayMethod;
+}
+
+function orderFor({ id, storeId, saved, items, total }: Cart, method: PayMethod): NewOrder {
+  return {
+    ...{ storeId, method, expectedTotal: total, waitId: saved && id },
+    items: items.map(({ menuItemId, qty, options, price }) => ({
+      ...{ menuItemId, qty, options },
+      seenPrice: price,
+    })),
+  };
+}
+
+export default function PayFooter({ store, cart, method }: PayFooterProps) {
+  const { t } = useTranslation();
+  const online = useOnline();
+  // The sheet shows, and sends, the cart as it was when it opened.
+  const [confirming, setConfirming] = useState<Cart>();
+  const awaitsAnswer = useUnsettledWrites(placeOrder).some(
+    ({ state, input }) => state === "unsettled" && (input.body as NewOrder).storeId === store.id,
+  );
+
+  function showOrder({ id }: Order) {
+    setConfirming(undefined);
+    if (!cart.saved) clearDraft(store.id);
+    router.replace(`/orders/${id}`);
+  }
+  const pay = useApiMutation(placeOrder, {
+    refreshes: [getCart, getMenu, getStore],
+    onSuccess: showOrder,
+    onError: () => setConfirming(undefined),
+    durable: {
+      label: () => t("orders.checkout.write", { store: store.name }),
+      onSettledLater: showOrder,
+    },
+  });
+  const isSettled = !cart.saving && cart.items.every(({ flag }) => flag === null);
+
+  return (
+    <>
+      <UnsettledWrites endpoints={[placeOrder]} />
+      {pay.error?.code !== "unsettled" && <Banner tone="danger" message={pay.error?.message} />}
+      {!awaitsAnswer && <OfflineBanner message={t("orders.checkout.offline")} />}
+      <Button
+        label={t("orders.checkout.pay")}
+        total={formatWon(cart.total)}
+        disabled={!online || awaitsAnswer || !isSettled}
+        loading={pay.isPending}
+        onPress={() => {
+          pay.reset();
+          setConfirming(cart);
+        }}
+      />
+      {confirming && (
+        <ConfirmSheet
+          open
+          title={t("orders.checkout.confirmTitle")}
+          message={t("orders.checkout.cancelPolicy")}
+          confirmLabel={t(`orders.checkout.${method === "vaccount" ? "getAccount" : "payAmount"}`, {
+            amount: formatWon(confirming.total),
+          })}
+          loading={pay.isPending}
+          onConfirm={() => pay.mutate({ body: orderFor(confirming, method) })}
+          onClose={() => setConfirming(undefined)}
+        >
+          <Summary
+            lines={[
+              [t("orders.store"), store.name],
+              [t("orders.checkout.items"), spellItems(confirming.items)],
+              [t("orders.method"), t(`orders.methods.${method}`)],
+              [t("orders.total"), formatWon(confirming.total)],
+            ]}
+          />
+        </ConfirmSheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,37 @@
+import { lineKey } from "@store-stamp/contract/menu/pricing";
+import type { OrderLine } from "@store-stamp/contract/orders/order";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import Text from "@/components/ui/Text";
+import { formatWon } from "@/utils/format";
+
+interface OrderLinesProps {
+  items: OrderLine[];
+  total: number;
+}
+
+export default function OrderLines({ items, total }: OrderLinesProps) {
+  const { t } = useTranslation();
+  return (
+    <View className="gap-2.5">
+      {items.map((line) => (
+        <View key={lineKey(line)} className="flex-row gap-4">
+          <View className="flex-1">
+            <Text variant="strong">{`${line.name} × ${line.qty}`}</Text>
+            {line.optionNames.length > 0 && (
+              <Text variant="caption">{line.optionNames.join(" · ")}</Text>
+            )}
+          </View>
+          <Text>{formatWon(line.price * line.qty)}</Text>
+        </View>
+      ))}
+      <View className="flex-row items-center gap-4 border-t border-fill pt-2.5">
+        <Text color="muted" className="flex-1">
+          {t("orders.total")}
+        </Text>
+        <Text variant="section">{formatWon(total)}</Text>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,71 @@
+import { listOrderQueue, setOrderState } from "@store-stamp/contract/orders/endpoints";
+import type { QueuedOrder } from "@store-stamp/contract/orders/order";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import Banner from "@/components/ui/Banner";
+import ConfirmSheet from "@/components/ui/ConfirmSheet";
+import PagedList from "@/components/ui/PagedList";
+import { useApiMutation } from "@/hooks/useApiMutation";
+import { useApiPages } from "@/hooks/useApiPages";
+import { useOnline } from "@/hooks/useOnline";
+import { useOwnStoreId } from "@/store/session";
+import { formatWon } from "@/utils/format";
+
+import EmptyQueue from "./EmptyQueue";
+import QueueCard from "./QueueCard";
+
+export default function OrderQueue() {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const params = { storeId: useOwnStoreId() };
+  const queue = useApiPages(listOrderQueue, { params, query: {} }, { poll: true });
+  const [rejecting, setRejecting] = useState<QueuedOrder>();
+  const refreshes = [listOrderQueue];
+  const move = useApiMutation(setOrderState, { refreshes });
+  const reject = useApiMutation(setOrderState, {
+    refreshes,
+    onSuccess: () => setRejecting(undefined),
+  });
+
+  /** Until the list shows the move, the order's buttons are those of its old step. */
+  const isMoving = ({ id, state }: QueuedOrder) =>
+    move.variables?.params.id === id &&
+    (move.isPending || (move.isSuccess && move.data.state !== state && queue.isFetching));
+
+  return (
+    <>
+      <Banner tone="danger" message={move.error?.message} onDismiss={move.reset} />
+      <PagedList
+        query={queue}
+        empty={<EmptyQueue />}
+        renderItem={(order) => (
+          <QueueCard
+            order={order}
+            disabled={!online || isMoving(order)}
+            onMove={(state) => move.mutate({ params: { id: order.id }, body: { state } })}
+            onReject={() => {
+              reject.reset();
+              setRejecting(order);
+            }}
+          />
+        )}
+      />
+      {rejecting && (
+        <ConfirmSheet
+          open
+          destructive
+          title={t("orders.queue.rejectTitle", { orderNo: rejecting.orderNo })}
+          message={t("orders.queue.rejectHelp", { amount: formatWon(rejecting.total) })}
+          confirmLabel={t("orders.queue.rejectConfirm")}
+          loading={reject.isPending}
+          error={reject.error?.message}
+          onConfirm={() =>
+            reject.mutate({ params: { id: rejecting.id }, body: { state: "cancelled" } })
+          }
+          onClose={() => setRejecting(undefined)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,68 @@
+import { type QueuedOrder, type StaffStep, stepsAfter } from "@store-stamp/contract/orders/order";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import Badge from "@/components/ui/Badge";
+import Button from "@/components/ui/Button";
+import Card from "@/components/ui/Card";
+import Text from "@/components/ui/Text";
+import { formatMoment } from "@/utils/format";
+
+import OrderLines from "./OrderLines";
+import { phaseOf } from "./orderText";
+
+interface QueueCardProps {
+  order: QueuedOrder;
+  disabled: boolean;
+  onMove: (step: StaffStep) => void;
+  onReject: () => void;
+}
+
+export default function QueueCard({ order, disabled, onMove, onReject }: QueueCardProps) {
+  const { t } = useTranslation();
+  const number = t("orders.number", { orderNo: order.orderNo });
+  const [next, ...later] = stepsAfter(order.state);
+  const action = (label: string) => ({ label, disabled, "aria-label": `${number} ${label}` });
+  const move = (step: StaffStep) => ({
+    ...action(t(`orders.queue.moves.${step}`)),
+    onPress: () => onMove(step),
+  });
+
+  return (
+    <Card className="md:flex-row md:gap-8">
+      <View className="gap-1 md:w-44">
+        <View className="flex-row flex-wrap items-center gap-2">
+          <Text variant="heading" role="heading" aria-level={2}>
+            {number}
+          </Text>
+          <Badge
+            label={t(`orders.states.${phaseOf(order)}`)}
+            tone={order.state === "paid" ? "warn" : "brand"}
+          />
+        </View>
+        <Text variant="caption">{order.maskedPhone}</Text>
+        <Text variant="caption">
+          {formatMoment(order.paidAt ?? order.createdAt, order.serverTime)}
+        </Text>
+      </View>
+      <View className="md:flex-1">
+        <OrderLines items={order.items} total={order.total} />
+      </View>
+      <View className="gap-2 md:w-56">
+        {next && <Button {...move(next)} />}
+        <View className="flex-row gap-2">
+          {later.includes("ready") && (
+            <Button variant="secondary" size="medium" className="grow" {...move("ready")} />
+          )}
+          <Button
+            variant="danger"
+            size="medium"
+            className="grow"
+            {...action(t("orders.queue.reject"))}
+            onPress={onReject}
+          />
+        </View>
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,27 @@
+import type { Order } from "@store-stamp/contract/orders/order";
+
+import type { Tone } from "@/constants/tones";
+import { i18n } from "@/services/i18n";
+
+/** The state as a person sees it: an unpaid order waits on either the customer or the gateway. */
+export function phaseOf({ state, vaccountNumber }: Order) {
+  if (state !== "pending_payment") return state;
+  return vaccountNumber ? "awaitingDeposit" : "confirming";
+}
+
+export function toneOf({ state, cancelReason }: Order): Tone {
+  if (cancelReason || state === "picked_up") return "neutral";
+  return state === "pending_payment" ? "warn" : "brand";
+}
+
+export function adviceFor(order: Order): string {
+  const phase = phaseOf(order);
+  const isCalledOff = phase === "cancelled" || phase === "refunded";
+  return i18n.t(`orders.advice.${isCalledOff ? (order.cancelReason ?? "store") : phase}`);
+}
+
+/** `라테 외 2건`. */
+export function spellItems([first, ...others]: { name: string }[]): string {
+  const name = first?.name ?? "";
+  return others.length > 0 ? i18n.t("orders.andMore", { name, others: others.length }) : name;
+}
