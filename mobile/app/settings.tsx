@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import DemoCard from "@/components/demo/DemoCard";
+import OrderHistoryCard from "@/components/orders/OrderHistoryCard";
 import ChannelsCard from "@/components/settings/ChannelsCard";
 import LanguageCard from "@/components/settings/LanguageCard";
 import PermissionsCard from "@/components/settings/PermissionsCard";
@@ -16,6 +17,7 @@ export default function SettingsRoute() {
   return (
     <Screen header={<BackHeader title={t("settings.title")} />}>
       <Sections>
+        {user && <OrderHistoryCard />}
         {user && <ChannelsCard user={user} />}
         <LanguageCard />
         <PermissionsCard />

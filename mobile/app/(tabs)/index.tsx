@@ -2,6 +2,7 @@ import DemoCard from "@/components/demo/DemoCard";
 import CardsPreview from "@/components/home/CardsPreview";
 import StaffModeCard from "@/components/home/StaffModeCard";
 import WelcomeHeader from "@/components/home/WelcomeHeader";
+import ActiveOrders from "@/components/orders/ActiveOrders";
 import Screen from "@/components/ui/Screen";
 import { useUser } from "@/store/session";
 
@@ -10,6 +11,7 @@ export default function HomeRoute() {
   return (
     <Screen header={<WelcomeHeader />}>
       {isGuest && <DemoCard />}
+      <ActiveOrders />
       <StaffModeCard />
       <CardsPreview />
     </Screen>
