@@ -1,6 +1,7 @@
 import { getStore } from "@store-stamp/contract/stores/endpoints";
 import { useLocalSearchParams } from "expo-router";
 
+import OrderButton from "@/components/orders/OrderButton";
 import PhotoStrip from "@/components/photos/PhotoStrip";
 import BackHeader from "@/components/ui/BackHeader";
 import QueryState from "@/components/ui/QueryState";
@@ -16,6 +17,7 @@ export default function StoreRoute() {
         {(store) => (
           <>
             <PhotoStrip photoIds={store.photos} large />
+            <OrderButton store={store} />
           </>
         )}
       </QueryState>
