@@ -2,6 +2,7 @@ import { accountModule } from "./account/module";
 import { authModule } from "./auth/module";
 import { directoryModule } from "./directory/module";
 import { editorPicksModule } from "./editor-picks/module";
+import { backupModule } from "./backup/module";
 import { httpModule } from "./http/module";
 import { loyaltyModule } from "./loyalty/module";
 import { menuModule } from "./menu/module";
@@ -18,6 +19,7 @@ export const modules: Module[] = [
   authModule,
   accountModule,
   operatorModule,
+  backupModule,
   storesModule,
   photosModule,
   directoryModule,

@@ -1,4 +1,5 @@
 import { readOrCreateAdminToken } from "./auth/adminToken";
+import { dailyBackups } from "./backup/daily";
 import { systemClock } from "./clock";
 import type { Database } from "./db/database";
 import { openEmbedded } from "./db/embedded";
@@ -23,7 +24,7 @@ export async function openServer(settings: Settings): Promise<Server> {
     database: await openDatabase(settings, log),
     clock: systemClock,
     log,
-    modules,
+    modules: settings.DATABASE_URL ? modules : [...modules, dailyBackups(settings.DATA_DIR)],
     relay:
       RELAY_URL && RELAY_SECRET
         ? httpRelay({ url: RELAY_URL, secret: RELAY_SECRET }, settings.RELAY_CHANNELS, log)

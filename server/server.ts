@@ -6,6 +6,8 @@ import { migrate } from "./db/migrate";
 import { buildApp } from "./http/app";
 import { type Worker, createWorker } from "./work/worker";
 
+const closingGraceMs = 15_000;
+
 export interface Server {
   context: Context;
   app: FastifyInstance;
@@ -25,7 +27,9 @@ export async function assembleServer(parts: Parts): Promise<Server> {
     app,
     worker,
     async close() {
+      const impatience = setTimeout(() => app.server.closeAllConnections(), closingGraceMs);
       await app.close();
+      clearTimeout(impatience);
       await worker.stop();
       await parts.database.close();
     },

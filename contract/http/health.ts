@@ -6,3 +6,10 @@ export const checkHealth = endpoint({
   summary: "Answers while the process is up",
   access: ["guest"],
 });
+
+export const checkReadiness = endpoint({
+  method: "GET",
+  path: "/ready",
+  summary: "Answers 204 while the server can reach its database and write to it, and 503 otherwise",
+  access: ["guest"],
+});

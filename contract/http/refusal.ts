@@ -75,6 +75,21 @@ export const commonRefusals = defineRefusals({
     ko: "이 Idempotency-Key는 다른 요청에 이미 쓰였어요.",
     en: "This Idempotency-Key was already used for a different request.",
   },
+  overloaded: {
+    status: 503,
+    ko: "지금 요청이 너무 많아요. 잠시 후 다시 시도해 주세요.",
+    en: "The server is too busy. Please try again in a moment.",
+  },
+  database_unavailable: {
+    status: 503,
+    ko: "서버가 데이터베이스에 연결하지 못했어요. 잠시 후 다시 시도해 주세요.",
+    en: "The server cannot reach its database. Please try again in a moment.",
+  },
+  disk_full: {
+    status: 503,
+    ko: "서버의 디스크가 가득 차서 저장하지 못했어요. 공간을 비우면 바로 다시 쓸 수 있어요.",
+    en: "The server's disk is full, so nothing was saved. It works again as soon as there is room.",
+  },
   server_error: {
     status: 500,
     ko: "서버에 문제가 생겼어요. 잠시 후 다시 시도해 주세요.",

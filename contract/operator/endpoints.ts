@@ -23,3 +23,19 @@ export const getServerInfo = endpoint({
     canTakePayments: z.boolean(),
   }),
 });
+
+export const getMetrics = endpoint({
+  method: "GET",
+  path: "/admin/metrics",
+  summary: "This process's metrics, for Prometheus",
+  access: ["operator"],
+  download: "text/plain; version=0.0.4",
+});
+
+export const downloadBackup = endpoint({
+  method: "GET",
+  path: "/admin/backup",
+  summary: "A backup of everything as it stands at one moment",
+  access: ["operator"],
+  download: "application/gzip",
+});

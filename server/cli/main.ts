@@ -3,7 +3,11 @@ import { Command } from "commander";
 import manifest from "../../package.json";
 import { OperatorError } from "../operatorError";
 import { readSettings } from "../settings";
+import { addBackupCommands } from "./backupCommands";
 import { addOperatorCommands } from "./operatorCommands";
+
+// Whatever a command writes holds customers' numbers, so it is for its owner's eyes alone.
+process.umask(0o077);
 
 const program = new Command("store-stamp")
   .description(manifest.description)
@@ -31,6 +35,7 @@ program
   });
 
 addOperatorCommands(program);
+addBackupCommands(program);
 
 await program.parseAsync().catch((error: unknown) => {
   // A system error, such as a folder that cannot be written, names its own cause.

@@ -6,9 +6,6 @@ import { listen } from "./listen";
 
 export async function serve(settings: Settings): Promise<void> {
   const { DATABASE_URL, DATA_DIR, RELAY_URL, PUBLIC_URL } = settings;
-  // Whatever the server writes holds customers' numbers, so it is for its owner's eyes alone.
-  process.umask(0o077);
-
   const server = await openServer(settings);
   const setupToken = await setupTokenIfNeeded(openScope(server.context));
   const address = await listen(server, settings);

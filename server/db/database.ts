@@ -11,7 +11,17 @@ export interface Database {
   applyMigrations(migrationsFolder: string): Promise<void>;
   /** Runs `work` while no other process that shares the database does the same. */
   exclusively(work: () => Promise<void>): Promise<void>;
+  /** A connection of the caller's own, for cursors. The embedded database has only the one. */
+  connect(): Promise<Connection>;
+  /** False while the embedded database's disk is nearly full. */
+  hasRoom(): boolean;
   close(): Promise<void>;
+}
+
+export interface Connection {
+  /** Runs statements with nothing in between, and gives the rows of the last. */
+  run<Row>(script: string): Promise<Row[]>;
+  release(): void;
 }
 
 export const drizzleOptions = { casing: "snake_case" } as const;

@@ -7,3 +7,20 @@ export function sqlState(error: unknown): unknown {
   const cause = rootCause(error);
   return cause instanceof Error && "code" in cause ? cause.code : undefined;
 }
+
+export function isDiskFull(error: unknown): boolean {
+  return sqlState(error) === "53100";
+}
+
+// A connection that failed or broke, a server that is stopping or starting, or too many clients.
+const unreachableStates = /^(08...|57P0.|53300|ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT)$/;
+// pg gives these no code.
+const unreachableMessages =
+  /^Connection terminated|is not queryable$|^timeout exceeded when trying/;
+
+export function isUnreachable(error: unknown): boolean {
+  return (
+    unreachableStates.test(String(sqlState(error))) ||
+    unreachableMessages.test(String((rootCause(error) as Error | undefined)?.message))
+  );
+}

@@ -2,11 +2,24 @@ import { hash } from "node:crypto";
 import { readFileSync } from "node:fs";
 
 import { sql } from "drizzle-orm";
+import { readMigrationFiles } from "drizzle-orm/migrator";
 
 import type { Module } from "../module";
+import { OperatorError } from "../operatorError";
 import { packagePath } from "../paths";
-import type { Database } from "./database";
-import { firstRow } from "./query";
+import type { Database, Db } from "./database";
+import { firstRow, rows } from "./query";
+
+export const migrationsFolder = packagePath("server/db/migrations");
+
+/** The hashes of the migrations that shaped this database, oldest first. */
+export async function appliedMigrations(db: Db): Promise<string[]> {
+  const applied = await rows<{ hash: string }>(
+    db,
+    sql`select hash from drizzle.__drizzle_migrations order by created_at`,
+  );
+  return applied.map((migration) => migration.hash);
+}
 
 /** Routines hold no data, so they are replaced as a whole whenever their text has changed. */
 async function installRoutines(database: Database, files: string[]): Promise<void> {
@@ -28,7 +41,11 @@ async function installRoutines(database: Database, files: string[]): Promise<voi
 
 export async function migrate(database: Database, modules: Module[]): Promise<void> {
   await database.exclusively(async () => {
-    await database.applyMigrations(packagePath("server/db/migrations"));
+    await database.applyMigrations(migrationsFolder);
+    const applied = await appliedMigrations(database.db);
+    if (applied.length > readMigrationFiles({ migrationsFolder }).length) {
+      throw new OperatorError("This database was written by a later release of Store Stamp.");
+    }
     await installRoutines(
       database,
       modules.flatMap((module) => module.routines ?? []),

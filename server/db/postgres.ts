@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto";
+
 import { drizzle } from "drizzle-orm/node-postgres";
 import { migrate } from "drizzle-orm/node-postgres/migrator";
 import pg from "pg";
@@ -15,6 +17,9 @@ export async function openPostgres(connectionString: string, log: Log): Promise<
   const pool = new pg.Pool({
     connectionString,
     max: 16,
+    // A restore looks for this name to see whether a server is running.
+    application_name: `store-stamp ${randomUUID()}`,
+    keepAlive: true,
     connectionTimeoutMillis: 10_000,
     // Compiling a plan takes longer than any of our queries runs.
     options: "-c TimeZone=UTC -c jit=off",
@@ -49,6 +54,14 @@ export async function openPostgres(connectionString: string, log: Log): Promise<
         holder.release(true);
       }
     },
+    async connect() {
+      const client = await pool.connect();
+      return {
+        run: async (script) => [await client.query(script)].flat().at(-1)?.rows ?? [],
+        release: () => client.release(true),
+      };
+    },
+    hasRoom: () => true,
     close: () => pool.end(),
   };
 }

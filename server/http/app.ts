@@ -2,6 +2,7 @@ import multipart from "@fastify/multipart";
 import Fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } from "fastify";
 
 import type { Context } from "../context";
+import { measureRequests } from "../operator/metrics";
 import { maxJsonKilobytes, sendError } from "./errors";
 import { mount } from "./mount";
 import { serveOpenApi } from "./openapi";
@@ -18,6 +19,8 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
     requestTimeout: 120_000,
     // "On" believes the one proxy next to us, never what a client wrote further back.
     trustProxy: context.trustProxy === true ? (_, hop) => hop === 0 : context.trustProxy,
+    // While closing, requests that are already on a connection are still served.
+    return503OnClosing: false,
     frameworkErrors: sendError,
   });
 
@@ -25,6 +28,7 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
   app.setErrorHandler(sendError);
   useContractSchemas(app);
   sendSecurityHeaders(app, context.publicUrl);
+  measureRequests(app, context);
   await app.register(multipart);
   await serveOpenApi(app);
   for (const route of context.modules.flatMap((module) => module.routes))

@@ -1,7 +1,7 @@
 import { Refusal, commonRefusals } from "@store-stamp/contract/http/refusal";
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
 
-import { sqlState } from "../db/errors";
+import { isDiskFull, isUnreachable, sqlState } from "../db/errors";
 import { keyReusedState } from "./idempotency";
 import { languageOf } from "./language";
 
@@ -17,13 +17,21 @@ function refusalFor(error: FastifyError): Refusal | null {
   return error.statusCode && error.statusCode < 500 ? commonRefusals.bad_request() : null;
 }
 
+function faultFor(error: unknown): Refusal {
+  if (isDiskFull(error)) return commonRefusals.disk_full();
+  return isUnreachable(error)
+    ? commonRefusals.database_unavailable()
+    : commonRefusals.server_error();
+}
+
 /** Every failure leaves as `{code, message}`. */
 export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   const refusal = refusalFor(error);
   if (!refusal) {
     request.log.error({ err: error, route: request.routeOptions.url }, "A request failed");
   }
-  const { status, code, text } = refusal ?? commonRefusals.server_error();
+  const { status, code, text } = refusal ?? faultFor(error);
+  if (status === 503) void reply.header("retry-after", "1");
   void reply
     .code(status)
     .type("application/json")

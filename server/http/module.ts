@@ -1,5 +1,6 @@
-import { checkHealth } from "@store-stamp/contract/http/health";
-import { and, eq, isNotNull, lte } from "drizzle-orm";
+import { checkHealth, checkReadiness } from "@store-stamp/contract/http/health";
+import { commonRefusals } from "@store-stamp/contract/http/refusal";
+import { and, eq, isNotNull, lte, sql } from "drizzle-orm";
 
 import { maskQuotes } from "../account/quotes";
 import type { Module } from "../module";
@@ -8,7 +9,14 @@ import { route } from "./route";
 import { idempotencyKeys } from "./tables";
 
 export const httpModule: Module = {
-  routes: [route(checkHealth, async () => {})],
+  routes: [
+    route(checkHealth, async () => {}),
+
+    route(checkReadiness, async ({ db, database }) => {
+      await db.execute(sql`select`);
+      if (!database.hasRoom()) throw commonRefusals.disk_full();
+    }),
+  ],
   routines: ["http/idempotency.sql"],
   chores: [sweep("old keys", idempotencyKeys, (now) => lte(idempotencyKeys.expiresAt, now))],
   async erase({ db }, userId, phone) {

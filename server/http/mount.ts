@@ -1,5 +1,7 @@
 import type { Endpoint } from "@store-stamp/contract/http/endpoint";
+import { checkHealth } from "@store-stamp/contract/http/health";
 import { commonRefusals, refusalReply } from "@store-stamp/contract/http/refusal";
+import { getMetrics } from "@store-stamp/contract/operator/endpoints";
 import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from "fastify";
 import { z } from "zod";
 
@@ -8,6 +10,7 @@ import type { Caller } from "../auth/caller";
 import { holdUser } from "../auth/users";
 import { type Context, type Scope, openScope } from "../context";
 import { inTransaction } from "../db/query";
+import { capacityOf } from "./capacity";
 import { once, requestKeyOf } from "./idempotency";
 import { languageOf } from "./language";
 import type { Download, Route, Upload } from "./route";
@@ -67,43 +70,63 @@ function sendDownload(reply: FastifyReply, mediaType: string, download: Download
   return reply.type(mediaType).send(content);
 }
 
+function run(
+  route: Route,
+  context: Context,
+  request: FastifyRequest,
+  file?: Upload,
+): Promise<unknown> {
+  const { endpoint } = route;
+  const handle = route.handle as (call: Scope) => Promise<unknown>;
+  const isWrite = endpoint.method !== "GET";
+  if (isWrite && !context.database.hasRoom()) throw commonRefusals.disk_full();
+
+  const requestKey = isWrite ? requestKeyOf(request, file) : null;
+  const { caller, params, query, body } = request;
+  const call = Object.assign(openScope(context), {
+    ...{ caller, params, query, body, file, requestKey, request },
+    language: languageOf(request),
+  });
+  if (!isWrite || route.ownTransactions) return handle(call);
+
+  return inTransaction(call, (within) =>
+    once(within, requestKey, route, async () => {
+      if (caller.kind === "member") await holdUser(within, caller.userId);
+      const result = await handle(within);
+      // Parsed before it is stored, so that a record holds no more than the reply does.
+      return endpoint.reply?.parse(result);
+    }),
+  );
+}
+
 /** The one way in which an API route reaches Fastify: admitted, validated, then handled. */
 export function mount(app: FastifyInstance, context: Context, route: Route): void {
   const { endpoint } = route;
-  const isWrite = endpoint.method !== "GET";
-  const handle = route.handle as (call: Scope) => Promise<unknown>;
+  const { upload, download } = endpoint;
+  const capacity = capacityOf(context);
+  // The operator has to be able to see into a server that is overloaded.
+  const isNeverShed = endpoint === checkHealth || endpoint === getMetrics;
+  const withinCapacity: typeof capacity.requests = isNeverShed
+    ? (work) => work()
+    : capacity.requests;
 
   app.route({
     method: endpoint.method,
     url: `/api${endpoint.path}`,
     schema: schemaOf(endpoint),
-    config: { json: !endpoint.download },
+    config: { json: !download },
     async onRequest(request) {
-      request.caller = await admit(context, endpoint, request);
+      request.caller = await withinCapacity(() => admit(context, endpoint, request));
     },
     async handler(request, reply) {
-      const file = endpoint.upload && (await readUpload(request, endpoint.upload.maxBytes));
-      const requestKey = isWrite ? requestKeyOf(request, file) : null;
-      const { caller, params, query, body } = request;
-      const call = Object.assign(openScope(context), {
-        ...{ caller, params, query, body, file, requestKey, request },
-        language: languageOf(request),
-      });
-
-      const result =
-        isWrite && !route.ownTransactions
-          ? await inTransaction(call, (within) =>
-              // Parsed before it is stored, so that a record holds no more than the reply does.
-              once(within, requestKey, route, async () => {
-                if (caller.kind === "member") await holdUser(within, caller.userId);
-                const raw = await handle(within);
-                return endpoint.reply?.parse(raw);
-              }),
-            )
-          : await handle(call);
+      const result = await (upload
+        ? capacity.uploads(async () =>
+            run(route, context, request, await readUpload(request, upload.maxBytes)),
+          )
+        : withinCapacity(() => run(route, context, request)));
 
       reply.header("cache-control", "no-store");
-      if (endpoint.download) return sendDownload(reply, endpoint.download, result as Download);
+      if (download) return sendDownload(reply, download, result as Download);
       return endpoint.reply ? reply.send(result) : reply.code(204).send();
     },
   });

@@ -6,6 +6,7 @@ import { and, eq, lte, sql } from "drizzle-orm";
 import { linkTo } from "../auth/links";
 import { users } from "../auth/tables";
 import type { Scope } from "../context";
+import { metricsOf } from "../operator/metrics";
 import { stores } from "../stores/tables";
 import { backgroundChore } from "../work/backgroundChore";
 import type { RelayMessage } from "./relay";
@@ -92,8 +93,9 @@ async function attempt(scope: Scope, claim: Claim): Promise<Outcome> {
     return scope.now < collectBy ? { dueAt: collectBy } : fallBackFrom(channel, scope.now);
   }
 
-  if (await scope.relay?.send(messageFor(scope, claim, channel)))
-    return { channel, ...ended("sent") };
+  const isSent = await scope.relay?.send(messageFor(scope, claim, channel));
+  metricsOf(scope).sends.inc({ channel, outcome: isSent ? "sent" : "failed" });
+  if (isSent) return { channel, ...ended("sent") };
   const failedAt = scope.clock.now();
   const wasRetry = channel === notice.channel && notice.failures > 0;
   return wasRetry

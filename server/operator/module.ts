@@ -1,10 +1,11 @@
-import { audit, getServerInfo } from "@store-stamp/contract/operator/endpoints";
+import { audit, getMetrics, getServerInfo } from "@store-stamp/contract/operator/endpoints";
 import { sql } from "drizzle-orm";
 
 import type { Scope } from "../context";
 import { rows } from "../db/query";
 import { route } from "../http/route";
 import type { Module } from "../module";
+import { readMetrics } from "./metrics";
 
 const mostPerRule = 100;
 
@@ -25,6 +26,8 @@ export async function findProblems({ db, modules }: Scope) {
 
 export const operatorModule: Module = {
   routes: [
+    route(getMetrics, async (call) => ({ content: await readMetrics(call) })),
+
     route(audit, async (call) => ({ problems: await findProblems(call) })),
 
     route(getServerInfo, async ({ demo, publicUrl, relay, gateway }) => ({

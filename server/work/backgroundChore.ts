@@ -1,5 +1,6 @@
 import { type Scope, openScope, perServer } from "../context";
 import type { Chore } from "./chore";
+import { reportFailure } from "./reportFailure";
 
 interface BackgroundWork<Claim> extends Pick<Chore, "name" | "everyMs"> {
   mostUnderWay: number;
@@ -23,7 +24,7 @@ export function backgroundChore<Claim>(work: BackgroundWork<Claim>): Chore {
       for (const claim of claims) {
         const call = work
           .handle(scope, claim)
-          .catch((err: unknown) => scope.log.error({ err, chore: name }, "A chore failed"))
+          .catch((err: unknown) => reportFailure(scope, name, err))
           .finally(() => calls.delete(call));
         calls.add(call);
       }

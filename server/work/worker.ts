@@ -4,6 +4,7 @@ import { setTimeout as pause } from "node:timers/promises";
 import { type Context, openScope } from "../context";
 import { embeddedUpkeep } from "../db/upkeep";
 import type { Chore } from "./chore";
+import { reportFailure } from "./reportFailure";
 
 export interface Worker {
   /** Runs every chore on its own timer, so that a slow one delays no other. */
@@ -32,7 +33,7 @@ export function createWorker(context: Context): Worker {
   async function repeat(chore: Chore): Promise<void> {
     while (!stopping.signal.aborted) {
       const outcome = await chore.run(openScope(context)).catch((err: unknown) => {
-        context.log.error({ err, chore: chore.name }, "A chore failed");
+        reportFailure(context, chore.name, err);
         return "failed";
       });
       const waitMs = { more: 0, done: chore.everyMs }[outcome] ?? 5_000;

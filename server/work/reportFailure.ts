@@ -1,0 +1,7 @@
+import type { Context } from "../context";
+import { metricsOf } from "../operator/metrics";
+
+export function reportFailure(context: Context, chore: string, err: unknown): void {
+  context.log.error({ err, chore }, "A chore failed");
+  metricsOf(context).choreFailures.inc({ chore });
+}
