@@ -4,6 +4,9 @@ import { version } from "./package.json";
 
 const applicationId = "app.storestamp";
 
+/** The operator's own key. Without one, Android draws stores on an outline of Korea. */
+const androidGoogleMapsApiKey = process.env.ANDROID_MAPS_KEY;
+
 /** The app's name, and why iOS is asked for each permission. */
 const systemTexts = {
   ko: {
@@ -57,6 +60,7 @@ const config: ExpoConfig = {
   },
   plugins: [
     ["expo-router", { asyncRoutes: { web: true, default: false }, sitemap: false }],
+    ["react-native-maps", { androidGoogleMapsApiKey }],
     ["expo-splash-screen", { image: "./assets/mark.png", imageWidth: 120 }],
     ["expo-localization", { supportedLocales: ["ko", "en"] }],
     ["expo-secure-store", { faceIDPermission: false, configureAndroidBackup: false }],
@@ -78,6 +82,7 @@ const config: ExpoConfig = {
       },
     ],
   ],
+  extra: { hasAndroidMapsKey: Boolean(androidGoogleMapsApiKey) },
   experiments: { typedRoutes: true },
 };
 

@@ -1,6 +1,7 @@
 import type { SQL } from "drizzle-orm";
 
 import type { Scope } from "./context";
+import type { Page } from "./http/page";
 import type { Route } from "./http/route";
 import type { NoticeTemplate } from "./notices/template";
 import type { Chore } from "./work/chore";
@@ -8,6 +9,7 @@ import type { Chore } from "./work/chore";
 /** Everything that one domain adds to the server. */
 export interface Module {
   routes: Route[];
+  pages?: Page[];
   /** `.sql` files under `server/` that define functions in the schema `app`. */
   routines?: string[];
   chores?: Chore[];

@@ -67,4 +67,7 @@ export const storeScreenPath = (storeId: string) => `/store/${storeId}` as const
 /** The page that search engines and link previews read. */
 export const storePagePath = (storeId: string) => `/s/${storeId}`;
 
+/** A page with the QR code, to print. */
+export const storePosterPath = (storeId: string) => `${storePagePath(storeId)}/qr`;
+
 export const storeQrPath = (storeId: string) => `${storeScreenPath(storeId)}?from=qr`;

@@ -54,6 +54,18 @@ export const storeDetails = z.object({
   avgSeatMinutes: wholeNumber({ ko: "입장 간격(분)", en: "Minutes between seatings" }, 1, 240),
 });
 
+/** The part that the store editor's details form holds. */
+export const storeProfile = storeDetails.pick({
+  name: true,
+  category: true,
+  address: true,
+  region: true,
+  lat: true,
+  lng: true,
+  photos: true,
+});
+export type StoreProfile = z.infer<typeof storeProfile>;
+
 export const store = z.object({
   id,
   name: z.string(),

@@ -9,10 +9,10 @@ export interface FormBinding<Values extends FieldValues, Output> {
 }
 
 /** One field of a `useSchemaForm`, with its error in the app's language. */
-export function useFormField<Values extends FieldValues, Output>(
-  binding: FormBinding<Values, Output>,
+export function useFormField<Values extends FieldValues, Output, Name extends FieldPath<Values>>(
+  binding: FormBinding<Values, Output> & { name: Name },
 ) {
-  const { field, fieldState } = useController(binding);
+  const { field, fieldState } = useController<Values, Name, Output>(binding);
   const language = useLanguage();
   const message = fieldState.error?.message;
   const { value, onChange, onBlur, ref } = field;

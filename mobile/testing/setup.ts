@@ -15,7 +15,12 @@ jest.mock("@react-native-community/netinfo", () =>
 );
 jest.mock("react-native-maps", () => {
   const { View } = jest.requireActual("react-native");
-  return { __esModule: true, default: View, Marker: View };
+  const { Component, createElement } = jest.requireActual("react");
+  class MapView extends Component {
+    animateToRegion() {}
+    render = () => createElement(View, this.props);
+  }
+  return { __esModule: true, default: MapView, Marker: View };
 });
 jest.mock("expo-localization", () => ({ getLocales: () => [{ languageCode: "ko" }] }));
 jest.mock("expo-crypto", () => ({

@@ -44,3 +44,11 @@ export function formatMoment(moment: Moment, now: Moment = Date.now()): string {
   if (day === addDays(today, -1)) return i18n.t("common.yesterday", { time });
   return `${formatDay(day, now)} ${time}`;
 }
+
+/** `450m`, `1.2km` or `325km`. */
+export function formatDistance(meters: number): string {
+  const roughly = Math.round(meters / 10) * 10;
+  if (roughly < 1_000) return `${roughly}m`;
+  const kilometers = meters / 1_000;
+  return `${kilometers < 9.95 ? kilometers.toFixed(1) : groupDigits(Math.round(kilometers))}km`;
+}

@@ -5,6 +5,7 @@ import { holdUser } from "../auth/users";
 import { route } from "../http/route";
 import type { Module } from "../module";
 import { readStore } from "../stores/stores";
+import { directoryPages } from "./pages";
 import { findRegions, findStores } from "./search";
 import { storeScans } from "./tables";
 
@@ -27,6 +28,7 @@ export const directoryModule: Module = {
         .onConflictDoUpdate({ target: storeScans.userId, set: scan });
     }),
   ],
+  pages: directoryPages,
   async erase({ db }, userId) {
     await db.delete(storeScans).where(eq(storeScans.userId, userId));
   },

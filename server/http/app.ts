@@ -6,6 +6,7 @@ import { measureRequests } from "../operator/metrics";
 import { maxJsonKilobytes, sendError } from "./errors";
 import { mount } from "./mount";
 import { serveOpenApi } from "./openapi";
+import { mountPage } from "./page";
 import { sendSecurityHeaders } from "./securityHeaders";
 import { useContractSchemas } from "./validation";
 import { serveWebApp } from "./webApp";
@@ -33,6 +34,8 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
   await serveOpenApi(app);
   for (const route of context.modules.flatMap((module) => module.routes))
     mount(app, context, route);
+  for (const page of context.modules.flatMap((module) => module.pages ?? []))
+    mountPage(app, context, page);
   await serveWebApp(app);
   return app;
 }

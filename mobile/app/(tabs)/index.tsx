@@ -1,9 +1,13 @@
 import DemoCard from "@/components/demo/DemoCard";
 import CardsPreview from "@/components/home/CardsPreview";
+import EditorModeCard from "@/components/home/EditorModeCard";
+import EditorPicksPreview from "@/components/home/EditorPicksPreview";
+import NearbyStores from "@/components/home/NearbyStores";
 import StaffModeCard from "@/components/home/StaffModeCard";
 import WelcomeHeader from "@/components/home/WelcomeHeader";
 import ActiveOrders from "@/components/orders/ActiveOrders";
 import Screen from "@/components/ui/Screen";
+import { adSlot } from "@/services/ads/adSlot";
 import { useUser } from "@/store/session";
 
 export default function HomeRoute() {
@@ -13,7 +17,11 @@ export default function HomeRoute() {
       {isGuest && <DemoCard />}
       <ActiveOrders />
       <StaffModeCard />
+      <EditorModeCard />
       <CardsPreview />
+      <adSlot.Banner />
+      <NearbyStores />
+      <EditorPicksPreview />
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import StaffScreen from "@/components/staff/StaffScreen";
+import StorePageRows from "@/components/store-editor/StorePageRows";
 import Row from "@/components/ui/Row";
 import RowsCard from "@/components/ui/RowsCard";
 
@@ -9,6 +10,7 @@ export default function StaffStoreRoute() {
   const { t } = useTranslation();
   return (
     <StaffScreen section="store">
+      <StorePageRows />
       <RowsCard>
         <Row icon="home-outline" title={t("staff.leave")} onPress={() => router.dismissTo("/")} />
       </RowsCard>

@@ -29,9 +29,9 @@ export default function Photo({
       {...(label
         ? { accessible: true, role: "img", "aria-label": label }
         : { "aria-hidden": true })}
-      className={`items-center justify-center overflow-hidden bg-brand-soft ${className}`}
+      className={`items-center justify-center overflow-hidden bg-fill ${className}`}
     >
-      <Icon name={icon} size={24} color="brand-bright" />
+      <Icon name={icon} size={24} color="faint" />
       {id ? (
         <Image
           source={{ uri: serverAddress + photoPath(id, size) }}

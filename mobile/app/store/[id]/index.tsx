@@ -3,20 +3,28 @@ import { useLocalSearchParams } from "expo-router";
 
 import OrderButton from "@/components/orders/OrderButton";
 import PhotoStrip from "@/components/photos/PhotoStrip";
+import StoreHoursCard from "@/components/store/StoreHoursCard";
+import StorePlaceCard from "@/components/store/StorePlaceCard";
+import StoreSummaryCard from "@/components/store/StoreSummaryCard";
 import BackHeader from "@/components/ui/BackHeader";
 import QueryState from "@/components/ui/QueryState";
 import Screen from "@/components/ui/Screen";
 import { useApiQuery } from "@/hooks/useApiQuery";
+import { useStoreScan } from "@/hooks/useStoreScan";
 
 export default function StoreRoute() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useApiQuery(getStore, { params: { storeId: id } });
+  useStoreScan(id);
   return (
     <Screen header={<BackHeader title={query.data?.name} fallback="/stores" />}>
       <QueryState query={query}>
         {(store) => (
           <>
             <PhotoStrip photoIds={store.photos} large />
+            <StoreSummaryCard store={store} />
+            <StoreHoursCard store={store} />
+            <StorePlaceCard store={store} />
             <OrderButton store={store} />
           </>
         )}

@@ -1,0 +1,43 @@
+import type { Store } from "@store-stamp/contract/stores/store";
+import { hasHours, openStateWords, servicesOffered } from "@store-stamp/contract/stores/wording";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import Badge from "@/components/ui/Badge";
+import Card from "@/components/ui/Card";
+import Text from "@/components/ui/Text";
+import { useLanguage } from "@/hooks/useLanguage";
+
+import RatingLabel from "./RatingLabel";
+
+const openStateColors = { open: "brand", break: "warn", closed: "muted" } as const;
+
+interface StoreSummaryCardProps {
+  store: Store;
+}
+
+export default function StoreSummaryCard({ store }: StoreSummaryCardProps) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const about = [store.category, store.region].filter(Boolean).join(" · ");
+  return (
+    <Card>
+      <View className="flex-row flex-wrap items-center gap-x-2">
+        {hasHours(store) && (
+          <Text variant="strong" color={openStateColors[store.openState]}>
+            {openStateWords[store.openState][language]}
+          </Text>
+        )}
+        <Text color="muted" className="shrink grow">
+          {about}
+        </Text>
+        <RatingLabel store={store} />
+      </View>
+      <View role="group" aria-label={t("store.services")} className="flex-row flex-wrap gap-1.5">
+        {servicesOffered(store.services, language).map((service) => (
+          <Badge key={service} label={service} />
+        ))}
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,31 @@
+import { recordScan } from "@store-stamp/contract/stores/directoryEndpoints";
+import { router, useLocalSearchParams } from "expo-router";
+import { useEffect } from "react";
+
+import { callApi } from "@/services/api/client";
+import { useSession } from "@/store/session";
+
+let unsentStoreId: string | null = null;
+
+function sendScan(): void {
+  if (!unsentStoreId || !useSession.getState().user) return;
+  const params = { storeId: unsentStoreId };
+  unsentStoreId = null;
+  // Nothing on screen depends on it, and a visit to the store has the same effect.
+  callApi(recordScan, { params }, { idempotencyKey: null }).catch(() => {});
+}
+
+// Whoever scans as a guest usually signs in next.
+useSession.subscribe(sendScan);
+
+/** On a store's screen: tells the server when the screen was opened by the store's QR code. */
+export function useStoreScan(storeId: string): void {
+  const { from } = useLocalSearchParams<{ from?: string }>();
+  useEffect(() => {
+    if (from !== "qr") return;
+    unsentStoreId = storeId;
+    sendScan();
+    // Reloading the page next week, or sharing its address, is no scan.
+    router.setParams({ from: undefined });
+  }, [from, storeId]);
+}
