@@ -51,6 +51,8 @@ export const ledgerEntry = z.object({
   purchaseAmount: z.int().nullable(),
   /** The owner's reason for a correction. */
   note: z.string().nullable(),
+  /** An earn, made here or moved here from another number. It can be undone or moved. */
+  isEarn: z.boolean(),
   /** A later entry undid this one or moved it to another number. */
   undone: z.boolean(),
   createdAt: instant,

@@ -134,6 +134,8 @@ export const getCounter = endpoint({
   summary: "The store's latest earns and redemptions, and the vouchers waiting to be handed over",
   access: ["staff"],
   reply: z.object({
+    /** The server's time, against which to read `undoableUntil`. */
+    now: instant,
     recent: z.array(counterEntry),
     waitingVouchers: z.array(voucher.extend({ maskedPhone: z.string() })),
   }),

@@ -80,6 +80,7 @@ export const counterRoutes = [
   ),
 
   route(api.getCounter, async (call) => ({
+    now: call.now,
     recent: await recentAtCounter(call, call.caller.storeId),
     waitingVouchers: await waitingVouchers(call, eq(vouchers.storeId, call.caller.storeId)),
   })),

@@ -27,6 +27,7 @@ export async function readLedger(
     .limit(limit);
   return entries.map((entry) => ({
     ...entry,
+    isEarn: entry.visitDay !== null,
     reason: entryReasons.find((reason) => reason === entry.kind) ?? ("adjust" as const),
   }));
 }

@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
+import RuleRow from "@/components/rule/RuleRow";
 import StaffScreen from "@/components/staff/StaffScreen";
 import StorePageRows from "@/components/store-editor/StorePageRows";
 import Row from "@/components/ui/Row";
@@ -12,6 +13,7 @@ export default function StaffStoreRoute() {
     <StaffScreen section="store">
       <StorePageRows />
       <RowsCard>
+        <RuleRow />
         <Row icon="home-outline" title={t("staff.leave")} onPress={() => router.dismissTo("/")} />
       </RowsCard>
     </StaffScreen>

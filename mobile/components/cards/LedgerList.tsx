@@ -12,11 +12,13 @@ import LedgerRow from "./LedgerRow";
 interface LedgerListProps {
   ledger: PagesQuery<LedgerEntry>;
   type: CardType;
+  /** What a tap on an entry does, if anything. */
+  actionOf?: (entry: LedgerEntry) => (() => void) | undefined;
   /** The cards above the history, which scroll with it. */
   children: ReactNode;
 }
 
-export default function LedgerList({ ledger, type, children }: LedgerListProps) {
+export default function LedgerList({ ledger, type, actionOf, children }: LedgerListProps) {
   const { t } = useTranslation();
   return (
     <PagedList
@@ -24,7 +26,7 @@ export default function LedgerList({ ledger, type, children }: LedgerListProps) 
       query={ledger}
       header={children}
       inCard={t("cards.ledger")}
-      renderItem={(entry) => <LedgerRow entry={entry} type={type} />}
+      renderItem={(entry) => <LedgerRow entry={entry} type={type} onPress={actionOf?.(entry)} />}
       empty={<EmptyState icon="receipt-outline" title={t("cards.emptyLedger")} />}
     />
   );

@@ -15,7 +15,7 @@ import type { RedeemSheetProps } from "./RedeemStampsSheet";
 
 const roundAmounts = [1_000, 5_000];
 
-export default function RedeemPointsSheet({ card, request, ...sheet }: RedeemSheetProps) {
+export default function RedeemPointsSheet({ card, request, wording, ...sheet }: RedeemSheetProps) {
   const { t } = useTranslation();
   const most = Math.min(card.balance, maxPurchaseWon);
   const tooMany = t("cards.redeem.tooMany", { points: formatPoints(most) });
@@ -35,6 +35,7 @@ export default function RedeemPointsSheet({ card, request, ...sheet }: RedeemShe
       title={t("cards.redeem.point")}
       message={t("cards.redeem.pointHelp")}
       confirmLabel={t("cards.redeem.confirm")}
+      {...wording}
       loading={request.isPending}
       error={request.error?.message}
       onConfirm={isFixed && request.variables ? () => request.mutate(request.variables) : submit}

@@ -8,13 +8,15 @@ import type { ApiMutation } from "@/hooks/useApiMutation";
 import { formatBalance } from "@/utils/format";
 
 export interface RedeemSheetProps {
-  card: Card;
+  card: Pick<Card, "id" | "type" | "balance" | "threshold" | "rewardText">;
+  /** In place of the customer's texts, for staff. */
+  wording?: Record<"title" | "subtitle" | "message" | "confirmLabel", string>;
   open: boolean;
   request: ApiMutation<typeof redeem>;
   onClose: () => void;
 }
 
-export default function RedeemStampsSheet({ card, request, ...sheet }: RedeemSheetProps) {
+export default function RedeemStampsSheet({ card, request, wording, ...sheet }: RedeemSheetProps) {
   const { t } = useTranslation();
   return (
     <ConfirmSheet
@@ -22,6 +24,7 @@ export default function RedeemStampsSheet({ card, request, ...sheet }: RedeemShe
       title={t("cards.redeem.stampTitle")}
       message={t("cards.redeem.stampHelp")}
       confirmLabel={t("cards.redeem.confirm")}
+      {...wording}
       loading={request.isPending}
       error={request.error?.message}
       onConfirm={() => request.mutate({ params: { id: card.id } })}

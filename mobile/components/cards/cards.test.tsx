@@ -73,6 +73,7 @@ test("the history names every kind of entry", async () => {
     balanceAfter: 1,
     purchaseAmount: null,
     note: null,
+    isEarn: false,
     undone: false,
     createdAt,
   };

@@ -4,10 +4,12 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import PinPad from "@/components/pad/PinPad";
+import Button from "@/components/ui/Button";
 import Sheet from "@/components/ui/Sheet";
 import Text from "@/components/ui/Text";
 import { useApiMutation } from "@/hooks/useApiMutation";
 import { useSwapObstacle } from "@/hooks/useSwapObstacle";
+import { lastPin } from "@/store/lastPin";
 import { startLockedSession } from "@/store/session";
 
 function NewPin({ destination }: { destination: Href }) {
@@ -24,13 +26,24 @@ function NewPin({ destination }: { destination: Href }) {
     if (pin === first) lock.mutate({ body: { pin } });
   }
 
+  const samePin = lastPin();
+  const disabled = obstacle !== undefined || lock.isPending;
   return (
-    <PinPad
-      label={t(first || lock.isPending ? "locked.pinAgain" : "locked.newPin")}
-      error={obstacle ?? lock.error?.message ?? (differed ? t("locked.pinsDiffer") : undefined)}
-      disabled={obstacle !== undefined || lock.isPending}
-      onEntered={take}
-    />
+    <>
+      {samePin && (
+        <Button
+          label={t("locked.samePin")}
+          disabled={disabled}
+          onPress={() => lock.mutate({ body: { pin: samePin } })}
+        />
+      )}
+      <PinPad
+        label={t(first || lock.isPending ? "locked.pinAgain" : "locked.newPin")}
+        error={obstacle ?? lock.error?.message ?? (differed ? t("locked.pinsDiffer") : undefined)}
+        disabled={disabled}
+        onEntered={take}
+      />
+    </>
   );
 }
 

@@ -9,6 +9,7 @@ import ConfirmSheet from "@/components/ui/ConfirmSheet";
 import Sheet from "@/components/ui/Sheet";
 import { useApiMutation } from "@/hooks/useApiMutation";
 import { useSwapObstacle } from "@/hooks/useSwapObstacle";
+import { rememberPin } from "@/store/lastPin";
 import { endSession, startSession } from "@/store/session";
 
 interface UnlockSheetProps {
@@ -19,7 +20,12 @@ export default function UnlockSheet({ onClose }: UnlockSheetProps) {
   const { t } = useTranslation();
   const [forgot, setForgot] = useState(false);
   const obstacle = useSwapObstacle();
-  const unlock = useApiMutation(unlockTablet, { onSuccess: startSession });
+  const unlock = useApiMutation(unlockTablet, {
+    onSuccess(signedIn, { body }) {
+      startSession(signedIn);
+      rememberPin(body.pin);
+    },
+  });
   const leave = useApiMutation(signOut, { onSuccess: endSession, onError: endSession });
 
   if (forgot) {

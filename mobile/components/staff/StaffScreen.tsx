@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -13,10 +14,12 @@ const sections = ["earn", "waitlist", "orders", "customers", "store"] as const;
 
 interface StaffScreenProps extends Omit<ScreenProps, "header" | "wide"> {
   section: (typeof sections)[number];
+  /** A button of this section's own, in the header. */
+  action?: ReactNode;
 }
 
 /** A `Screen` under the store's name and the five sections of staff mode. */
-export default function StaffScreen({ section, ...screen }: StaffScreenProps) {
+export default function StaffScreen({ section, action, ...screen }: StaffScreenProps) {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const store = useOwnStore().data;
@@ -43,6 +46,7 @@ export default function StaffScreen({ section, ...screen }: StaffScreenProps) {
         >
           {store?.name ?? t("staff.mode")}
         </Text>
+        {action}
         {isWide && pills}
         <IconButton
           icon="home-outline"

@@ -2,6 +2,10 @@ import type ko from "../ko/locked";
 import type { Translation } from "../translation";
 
 export default {
+  faceCustomers: "Face customers",
+  samePin: "Lock with the same PIN",
+  earningOff: "This store is not giving stamps or points right now.",
+  askForReward: "You have a reward to use. Just ask the staff.",
   lockTitle: "Lock to face customers",
   lockHelp: "While locked, it shows no other screen and nobody's details. Leaving takes the PIN.",
   newPin: "Choose a four-digit PIN",
@@ -19,10 +23,8 @@ export default {
   start: "Staff: start an earn",
   staffStep: "For staff",
   staffHelp: "The PIN lets one customer earn this amount, once.",
-  next: "Next",
   changeAmount: "Change the amount",
   yourNumber: "Enter your mobile number",
   agree: "Agree and earn",
   decline: "No, thanks",
-  done: "Done",
 } satisfies Translation<typeof ko>;

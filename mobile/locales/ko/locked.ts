@@ -1,4 +1,8 @@
 export default {
+  faceCustomers: "손님용 화면",
+  samePin: "같은 PIN으로 다시 잠그기",
+  earningOff: "지금은 적립을 받지 않아요.",
+  askForReward: "혜택을 쓸 수 있어요. 직원에게 말씀해 주세요.",
   lockTitle: "손님용 화면으로 잠그기",
   lockHelp: "잠근 동안에는 다른 화면과 고객 정보를 볼 수 없어요. 풀려면 PIN이 필요해요.",
   newPin: "새 PIN 4자리를 정해 주세요",
@@ -16,10 +20,8 @@ export default {
   start: "직원용 · 적립 시작",
   staffStep: "직원 확인",
   staffHelp: "PIN을 입력하면 손님이 이 수량으로 한 번 적립할 수 있어요.",
-  next: "다음",
   changeAmount: "금액 고치기",
   yourNumber: "휴대폰 번호를 입력해 주세요",
   agree: "동의하고 적립",
-  decline: "적립하지 않기",
-  done: "확인",
+  decline: "안 할래요",
 };

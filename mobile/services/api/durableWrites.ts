@@ -52,6 +52,10 @@ export function acknowledgeWrite(key: string): void {
   update(key, { settledAt: 0 });
 }
 
+export function acknowledgeWrites(): void {
+  for (const { key } of allWrites()) acknowledgeWrite(key);
+}
+
 export function isSameWrite(write: DurableWrite, endpoint: Endpoint, input: unknown): boolean {
   return (
     hashKey([endpointName(write.endpoint), write.input]) ===

@@ -1,0 +1,71 @@
+import { redeem } from "@store-stamp/contract/loyalty/cardEndpoints";
+import { adjustCard, moveCard } from "@store-stamp/contract/loyalty/correctionEndpoints";
+import {
+  handOverVoucher,
+  lookUpCustomer,
+  undoEntry,
+} from "@store-stamp/contract/loyalty/counterEndpoints";
+import type { CardType } from "@store-stamp/contract/loyalty/rule";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { lastVisit } from "@/components/keypad/keypadText";
+import WaitingVouchersCard from "@/components/keypad/WaitingVouchersCard";
+import BackHeader from "@/components/ui/BackHeader";
+import PillSelector from "@/components/ui/PillSelector";
+import QueryState, { usableData } from "@/components/ui/QueryState";
+import Screen from "@/components/ui/Screen";
+import Text from "@/components/ui/Text";
+import UnsettledWrites from "@/components/ui/UnsettledWrites";
+import { useApiQuery } from "@/hooks/useApiQuery";
+
+import CardHistory from "./CardHistory";
+
+interface CustomerDetailProps {
+  customerId: string;
+}
+
+export default function CustomerDetail({ customerId }: CustomerDetailProps) {
+  const { t } = useTranslation();
+  const query = useApiQuery(lookUpCustomer, { body: { customerId } });
+  const [chosenType, setChosenType] = useState<CardType | null>(null);
+  const title = usableData(query)?.maskedPhone ?? t("keypad.customer");
+
+  return (
+    <Screen scroll={false} header={<BackHeader title={title} fallback="/staff/customers" />}>
+      <UnsettledWrites endpoints={[redeem, undoEntry, adjustCard, moveCard, handOverVoucher]} />
+      <QueryState query={query}>
+        {(customer) => {
+          const { maskedPhone, visits, waitingVouchers } = customer;
+          const cards = [...customer.cards].sort((a, b) => a.type.localeCompare(b.type));
+          const card =
+            cards.find(({ type }) => type === chosenType) ??
+            cards.find(({ stillEarning }) => stillEarning) ??
+            cards[0];
+          if (!card) return null;
+          return (
+            <CardHistory key={card.id} card={{ ...card, maskedPhone }}>
+              <Text color="muted">
+                {[t("customers.visits", { count: visits }), lastVisit(customer)]
+                  .filter(Boolean)
+                  .join(" · ")}
+              </Text>
+              {cards.length > 1 && (
+                <PillSelector
+                  layout="fill"
+                  label={t("customers.cards")}
+                  options={cards.map(({ type }) => ({ value: type, label: t(`rule.${type}`) }))}
+                  value={card.type}
+                  onChange={setChosenType}
+                />
+              )}
+              <WaitingVouchersCard
+                vouchers={waitingVouchers.map((voucher) => ({ ...voucher, maskedPhone }))}
+              />
+            </CardHistory>
+          );
+        }}
+      </QueryState>
+    </Screen>
+  );
+}

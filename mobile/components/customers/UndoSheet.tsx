@@ -1,0 +1,70 @@
+import type { EntryKind } from "@store-stamp/contract/loyalty/card";
+import { correctionReason, undoEntry } from "@store-stamp/contract/loyalty/counterEndpoints";
+import type { CardType } from "@store-stamp/contract/loyalty/rule";
+import { useTranslation } from "react-i18next";
+import { z } from "zod";
+
+import FormTextField from "@/components/form/FormTextField";
+import { namedAmount } from "@/components/keypad/keypadText";
+import ConfirmSheet from "@/components/ui/ConfirmSheet";
+import { useCounterWrite } from "@/hooks/useCounterWrite";
+import { useSchemaForm } from "@/hooks/useSchemaForm";
+import { announce } from "@/utils/announce";
+import { formatMoment } from "@/utils/format";
+
+export const optionalReason = z
+  .string()
+  .transform((typed) => typed.trim() || undefined)
+  .pipe(correctionReason.optional());
+
+const undoForm = z.object({ reason: optionalReason });
+
+interface UndoSheetProps {
+  entry: {
+    id: string;
+    kind: EntryKind;
+    type: CardType;
+    delta: number;
+    maskedPhone: string;
+    createdAt: string;
+  };
+  /** For the owner, who needs one for an older entry. */
+  asksReason?: boolean;
+  onClose: () => void;
+}
+
+export default function UndoSheet({ entry, asksReason, onClose }: UndoSheetProps) {
+  const { t } = useTranslation();
+  const kind = entry.kind === "redeem" ? "redeem" : "earn";
+  const action = t(`cards.entry.undo_${kind}`);
+  const { control, handleSubmit } = useSchemaForm(undoForm, { reason: "" });
+  const request = useCounterWrite(undoEntry, `${entry.maskedPhone} ${action}`, () => {
+    announce(action);
+    onClose();
+  });
+  return (
+    <ConfirmSheet
+      open
+      destructive
+      title={t(`customers.undo.${kind}.title`)}
+      subtitle={`${entry.maskedPhone} · ${formatMoment(entry.createdAt)}`}
+      message={t(`customers.undo.${kind}.message`, {
+        amount: namedAmount(entry.type, Math.abs(entry.delta)),
+      })}
+      confirmLabel={t(`customers.undo.${kind}.confirm`)}
+      loading={request.isPending}
+      error={request.error?.message}
+      onConfirm={handleSubmit((body) => request.mutate({ params: { id: entry.id }, body }))}
+      onClose={onClose}
+    >
+      {(asksReason || request.error?.code === "reason_required") && (
+        <FormTextField
+          control={control}
+          name="reason"
+          label={t("customers.reason")}
+          hint={t("customers.undo.reasonHelp")}
+        />
+      )}
+    </ConfirmSheet>
+  );
+}

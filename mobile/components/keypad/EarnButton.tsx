@@ -1,0 +1,29 @@
+import { earnedBy, type Rule } from "@store-stamp/contract/loyalty/rule";
+import { useTranslation } from "react-i18next";
+
+import Button from "@/components/ui/Button";
+import { useDraftAmount } from "@/hooks/useDraftAmount";
+import type { EarnDraft } from "@/store/earnDraft";
+
+import { namedAmount } from "./keypadText";
+
+interface EarnButtonProps {
+  draft: EarnDraft;
+  rule: Rule;
+  disabled: boolean;
+  onPress: () => void;
+}
+
+export default function EarnButton({ draft, rule, disabled, onPress }: EarnButtonProps) {
+  const { t } = useTranslation();
+  const amount = useDraftAmount(draft);
+  const delta = earnedBy(rule, amount);
+  const whyNot = t(amount === 0 ? "keypad.earnPoints" : "keypad.tooSmall");
+  return (
+    <Button
+      label={delta > 0 ? t("keypad.earn", { amount: namedAmount(rule.type, delta) }) : whyNot}
+      disabled={disabled || delta === 0}
+      onPress={onPress}
+    />
+  );
+}

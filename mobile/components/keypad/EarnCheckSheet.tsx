@@ -1,0 +1,39 @@
+import {
+  type CounterCustomer,
+  repeatEarnMinutes,
+} from "@store-stamp/contract/loyalty/counterEndpoints";
+import { useTranslation } from "react-i18next";
+
+import PrivacyText from "@/components/pad/PrivacyText";
+import ConfirmSheet from "@/components/ui/ConfirmSheet";
+import { formatTime } from "@/utils/format";
+
+interface EarnCheckSheetProps {
+  customer: CounterCustomer;
+  /** What would be earned, in words. */
+  amount: string;
+  onConfirm: () => void;
+  onClose: () => void;
+}
+
+/** Asks before a repeat earn, or shows the privacy text before a first one. */
+export default function EarnCheckSheet({ customer, amount, ...sheet }: EarnCheckSheetProps) {
+  const { t } = useTranslation();
+  const { maskedPhone, lastEarnAt } = customer;
+  const kind = lastEarnAt ? "repeat" : "consent";
+  return (
+    <ConfirmSheet
+      {...sheet}
+      open
+      title={t(`keypad.${kind}.title`)}
+      subtitle={maskedPhone}
+      message={t(`keypad.${kind}.message`, {
+        minutes: repeatEarnMinutes,
+        time: lastEarnAt && formatTime(lastEarnAt),
+      })}
+      confirmLabel={t(`keypad.${kind}.confirm`, { amount })}
+    >
+      {kind === "consent" && <PrivacyText />}
+    </ConfirmSheet>
+  );
+}

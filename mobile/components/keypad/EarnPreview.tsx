@@ -1,0 +1,115 @@
+import { groupDigits } from "@store-stamp/contract/language";
+import type { CounterCustomer } from "@store-stamp/contract/loyalty/counterEndpoints";
+import { earnedBy, reachesReward } from "@store-stamp/contract/loyalty/rule";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import StampGrid from "@/components/cards/StampGrid";
+import PrivacyText from "@/components/pad/PrivacyText";
+import Badge from "@/components/ui/Badge";
+import Button from "@/components/ui/Button";
+import Text from "@/components/ui/Text";
+import { useDraftAmount } from "@/hooks/useDraftAmount";
+import { formatBalance, formatDay, formatPoints } from "@/utils/format";
+
+import type { CustomerViewProps } from "./CustomerCard";
+import { ruleSummary, visitLine } from "./keypadText";
+import RedeemButton from "./RedeemButton";
+
+interface EarnPreviewProps extends CustomerViewProps {
+  customer: CounterCustomer;
+}
+
+/** The customer's card as it is, and as this earn would leave it. */
+export default function EarnPreview({
+  customer,
+  draft,
+  rule,
+  category,
+  compact,
+  isEarning,
+  receipt,
+  onRedeem,
+  onHandOver,
+}: EarnPreviewProps) {
+  const { t } = useTranslation();
+  const amount = useDraftAmount(draft);
+  const { type } = rule;
+  const { cards, maskedPhone, waitingVouchers } = customer;
+  const card = cards.find((held) => held.type === type);
+  const goal = card?.threshold ?? (type === "stamp" ? rule.stampsForReward : rule.minRedeemPoints);
+  const before = card?.balance ?? 0;
+  const adding = isEarning ? earnedBy(rule, amount) : 0;
+  const after = type === "stamp" ? String(before + adding) : formatPoints(before + adding);
+
+  const isNew = customer.customerId === null;
+  const redeemable = cards.filter((held) => held.redeemable);
+  const justRedeemed =
+    receipt && "message" in receipt && cards.some(({ id }) => id === receipt.cardId) && receipt;
+  const badge = customer.justEarned ? (
+    <Badge tone="warn" label={t("keypad.justEarned")} />
+  ) : (
+    reachesReward(type, goal, before, before + adding) && (
+      <Badge label={t(`keypad.reaches.${type}`)} />
+    )
+  );
+  const actions = (
+    <>
+      {redeemable.map((held) => (
+        <RedeemButton key={held.id} card={{ ...held, maskedPhone }} {...{ compact, onRedeem }} />
+      ))}
+      {waitingVouchers.map((voucher) => (
+        <Button
+          key={voucher.id}
+          variant="soft"
+          size={compact ? "small" : "medium"}
+          icon={compact ? undefined : "ticket-outline"}
+          label={t("keypad.voucher.named", { code: voucher.code })}
+          onPress={() => onHandOver({ ...voucher, maskedPhone })}
+        />
+      ))}
+    </>
+  );
+  const hasActions = redeemable.length + waitingVouchers.length > 0;
+
+  return (
+    <>
+      <View aria-live="polite">
+        <Text variant={justRedeemed ? "label" : "caption"} color={justRedeemed ? "brand" : "muted"}>
+          {justRedeemed ? justRedeemed.message : visitLine(customer)}
+        </Text>
+        <View className="min-h-11 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+          <Text variant={compact ? "heading" : "figure"} color="brand">
+            {adding > 0 ? `${groupDigits(before)} → ${after}` : formatBalance(type, before)}
+          </Text>
+          {compact && hasActions ? actions : badge}
+        </View>
+      </View>
+      {!compact && (
+        <View className="grow justify-center gap-3">
+          {isNew && isEarning && <PrivacyText />}
+          {!isNew && type === "stamp" && (
+            <StampGrid filled={before} adding={adding} goal={goal} category={category} />
+          )}
+          {!isNew && type === "point" && (
+            <View className="gap-1 rounded-2xl bg-ground p-4">
+              <Text>{ruleSummary(rule)}</Text>
+              <Text color="muted">
+                {t("cards.usableFrom", { points: formatPoints(Math.max(goal, 1)) })}
+              </Text>
+              {card?.nextExpiry && (
+                <Text color="warn">
+                  {t("keypad.nextExpiry", {
+                    points: formatPoints(card.nextExpiry.points),
+                    day: formatDay(card.nextExpiry.validThrough),
+                  })}
+                </Text>
+              )}
+            </View>
+          )}
+          {actions}
+        </View>
+      )}
+    </>
+  );
+}

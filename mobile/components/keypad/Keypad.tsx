@@ -1,0 +1,140 @@
+import { earn, handOverVoucher, undoEntry } from "@store-stamp/contract/loyalty/counterEndpoints";
+import { redeem } from "@store-stamp/contract/loyalty/cardEndpoints";
+import { earnedBy, type VersionedRule } from "@store-stamp/contract/loyalty/rule";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import Banner from "@/components/ui/Banner";
+import Card from "@/components/ui/Card";
+import OfflineBanner from "@/components/ui/OfflineBanner";
+import UnsettledWrites from "@/components/ui/UnsettledWrites";
+import { type FoundCustomer, useCounterEarn } from "@/hooks/useCounterEarn";
+import { useCounterLayout } from "@/hooks/useCounterLayout";
+import { useCustomerLookup } from "@/hooks/useCustomerLookup";
+import { useFleeting } from "@/hooks/useFleeting";
+import { useOnline } from "@/hooks/useOnline";
+import { useOwnStore } from "@/hooks/useOwnStore";
+import { createEarnDraft } from "@/store/earnDraft";
+import { announce } from "@/utils/announce";
+
+import CounterActivity from "./CounterActivity";
+import CounterRedeemSheet, { type Redeemable } from "./CounterRedeemSheet";
+import CustomerCard from "./CustomerCard";
+import EarnCheckSheet from "./EarnCheckSheet";
+import HandOverSheet, { type WaitingVoucher } from "./HandOverSheet";
+import KeypadLayout from "./KeypadLayout";
+import { namedAmount } from "./keypadText";
+import PadCard from "./PadCard";
+import { type Receipt, receiptMs } from "./ReceiptView";
+import StampsStepper from "./StampsStepper";
+
+interface KeypadProps {
+  /** Give the keypad the rule's type as its `key`: a draft is for stamps or for points. */
+  rule: VersionedRule;
+}
+
+export default function Keypad({ rule }: KeypadProps) {
+  const { t } = useTranslation();
+  const layout = useCounterLayout();
+  const online = useOnline();
+  const store = useOwnStore().data;
+  const isEarning = store?.services.stamps !== false;
+
+  const [draft] = useState(() => createEarnDraft(rule.type));
+  const lookup = useCustomerLookup(draft);
+  const [receipt, showReceipt] = useFleeting<Receipt>(receiptMs);
+  const [checking, setChecking] = useState<FoundCustomer | null>(null);
+  const [redeeming, setRedeeming] = useState<Redeemable | null>(null);
+  const [handing, setHanding] = useState<WaitingVoucher | null>(null);
+  const earning = useCounterEarn(draft, rule, (earned, maskedPhone) => {
+    showReceipt({ earned, maskedPhone });
+    announce(t("keypad.earned", { amount: namedAmount(earned.type, earned.delta) }));
+  });
+
+  const found = lookup.state === "found" ? lookup : null;
+  const compact = layout === "phone";
+
+  function send(customer: FoundCustomer) {
+    setChecking(null);
+    showReceipt(null);
+    // A double tap finds the draft already handed off.
+    if (draft.phone.digits()) void earning.send(customer);
+  }
+
+  function submit() {
+    if (lookup.state === "offered") return draft.choose(lookup.customerId);
+    if (!found) return draft.store.setState({ field: "phone" });
+    if (draft.amount() === 0) return draft.store.setState({ field: "won" });
+    if (!isEarning || earnedBy(rule, draft.amount()) === 0) return;
+    // A tablet has the privacy text on screen already. A phone has no room for it.
+    const needsPrivacyText = compact && found.customer.customerId === null;
+    if (found.customer.justEarned || needsPrivacyText) setChecking(found);
+    else send(found);
+  }
+
+  const alerts = (
+    <>
+      <OfflineBanner message={t("keypad.offline")} />
+      {!isEarning && <Banner tone="neutral" message={t("keypad.earningOff")} />}
+      <Banner
+        tone="danger"
+        title={earning.refusal ? t("keypad.notEarned", { label: earning.refusal.label }) : ""}
+        message={earning.refusal?.message}
+        onDismiss={earning.dismissRefusal}
+      />
+      <UnsettledWrites endpoints={[earn, redeem, undoEntry, handOverVoucher]} />
+    </>
+  );
+
+  return (
+    <>
+      <KeypadLayout
+        layout={layout}
+        alerts={alerts}
+        pad={
+          <PadCard
+            {...{ draft, rule, compact }}
+            standIn={found && "customerId" in found.who ? found.customer.maskedPhone : undefined}
+            canEarn={found !== null && isEarning}
+            disabled={!online}
+            onSubmit={submit}
+          />
+        }
+        customer={
+          <CustomerCard
+            {...{ draft, rule, lookup, receipt, compact, isEarning }}
+            category={store?.category ?? ""}
+            isSending={earning.isSending}
+            onRedeem={setRedeeming}
+            onHandOver={setHanding}
+          />
+        }
+        amount={
+          rule.type === "stamp" &&
+          !compact && (
+            <Card>
+              <StampsStepper draft={draft} />
+            </Card>
+          )
+        }
+        activity={<CounterActivity />}
+      />
+      {checking && (
+        <EarnCheckSheet
+          customer={checking.customer}
+          amount={namedAmount(rule.type, earnedBy(rule, draft.amount()))}
+          onConfirm={() => send(checking)}
+          onClose={() => setChecking(null)}
+        />
+      )}
+      {handing && <HandOverSheet voucher={handing} onClose={() => setHanding(null)} />}
+      {redeeming && (
+        <CounterRedeemSheet
+          card={redeeming}
+          onRedeemed={(message) => showReceipt({ message, cardId: redeeming.id })}
+          onClose={() => setRedeeming(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,42 @@
+import type { CounterCustomer } from "@store-stamp/contract/loyalty/counterEndpoints";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import Icon from "@/components/ui/Icon";
+import Text from "@/components/ui/Text";
+import Touchable from "@/components/ui/Touchable";
+
+import { cardProgress, lastVisit } from "./keypadText";
+
+interface OfferedCustomerProps {
+  customer: CounterCustomer;
+  compact: boolean;
+  onChoose: () => void;
+}
+
+/** The one regular with these last four digits. They may as well be the start of a new number. */
+export default function OfferedCustomer({ customer, compact, onChoose }: OfferedCustomerProps) {
+  const { t } = useTranslation();
+  const facts = [...customer.cards.map(cardProgress), lastVisit(customer)].filter(Boolean);
+  return (
+    <>
+      {!compact && <Text variant="section">{t("keypad.offered")}</Text>}
+      <Touchable
+        onPress={onChoose}
+        className={`grow flex-row items-center gap-2 rounded-2xl border-2 border-brand-bright bg-brand-soft ${compact ? "px-3 py-1" : "p-4"}`}
+      >
+        <View className="flex-1">
+          <Text variant={compact ? "large" : "heading"}>{customer.maskedPhone}</Text>
+          <Text variant={compact ? "caption" : "body"} color="muted">
+            {facts.join(" · ")}
+          </Text>
+        </View>
+        <Text variant={compact ? "strong" : "large"} color="brand">
+          {t("keypad.choose")}
+        </Text>
+        <Icon name="arrow-forward" color="brand" />
+      </Touchable>
+      {!compact && <Text variant="caption">{t("keypad.offeredHelp")}</Text>}
+    </>
+  );
+}

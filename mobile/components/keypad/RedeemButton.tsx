@@ -1,0 +1,27 @@
+import { useTranslation } from "react-i18next";
+
+import Button from "@/components/ui/Button";
+import { useOnline } from "@/hooks/useOnline";
+
+import type { Redeemable } from "./CounterRedeemSheet";
+
+interface RedeemButtonProps {
+  card: Redeemable;
+  compact?: boolean;
+  onRedeem: (card: Redeemable) => void;
+}
+
+export default function RedeemButton({ card, compact, onRedeem }: RedeemButtonProps) {
+  const { t } = useTranslation();
+  const action = t(`keypad.redeem.${card.type}`);
+  return (
+    <Button
+      variant="soft"
+      size={compact ? "small" : "medium"}
+      icon={compact ? undefined : "gift-outline"}
+      label={compact || card.type === "point" ? action : `${action} · ${card.rewardText}`}
+      disabled={!useOnline()}
+      onPress={() => onRedeem(card)}
+    />
+  );
+}

@@ -1,0 +1,23 @@
+import { maxStampsPerEarn } from "@store-stamp/contract/loyalty/rule";
+import { useTranslation } from "react-i18next";
+
+import Stepper from "@/components/ui/Stepper";
+import { useDraftAmount } from "@/hooks/useDraftAmount";
+import type { EarnDraft } from "@/store/earnDraft";
+
+interface StampsStepperProps {
+  draft: EarnDraft;
+}
+
+export default function StampsStepper({ draft }: StampsStepperProps) {
+  const { t } = useTranslation();
+  return (
+    <Stepper
+      label={t("keypad.stampsToEarn")}
+      value={useDraftAmount(draft)}
+      min={1}
+      max={maxStampsPerEarn}
+      onChange={(stamps) => draft.store.setState({ stamps })}
+    />
+  );
+}

@@ -1,0 +1,77 @@
+import { approveEarn } from "@store-stamp/contract/auth/lockedTablet";
+import { earnedBy, type Rule } from "@store-stamp/contract/loyalty/rule";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import EarnButton from "@/components/keypad/EarnButton";
+import StampsStepper from "@/components/keypad/StampsStepper";
+import WonDigits from "@/components/keypad/WonDigits";
+import DigitPad from "@/components/pad/DigitPad";
+import PinPad from "@/components/pad/PinPad";
+import Button from "@/components/ui/Button";
+import SectionHeader from "@/components/ui/SectionHeader";
+import Text from "@/components/ui/Text";
+import { useApiMutation } from "@/hooks/useApiMutation";
+import { useCounterLayout } from "@/hooks/useCounterLayout";
+import { useOnline } from "@/hooks/useOnline";
+import { createEarnDraft } from "@/store/earnDraft";
+
+import StepLayout from "./StepLayout";
+
+interface ApprovalStepProps {
+  rule: Rule;
+  onApproved: (amount: number) => void;
+  onCancel: () => void;
+}
+
+/** Staff set the amount, and their PIN has the server allow that one earn. */
+export default function ApprovalStep({ rule, onApproved, onCancel }: ApprovalStepProps) {
+  const { t } = useTranslation();
+  const compact = useCounterLayout() === "phone";
+  const online = useOnline();
+  const [draft] = useState(() => createEarnDraft(rule.type));
+  const isPoints = rule.type === "point";
+  const [typingWon, setTypingWon] = useState(isPoints);
+  const approve = useApiMutation(approveEarn, {
+    onSuccess: (_, { body }) => onApproved(body.amount),
+  });
+  const toPin = () => setTypingWon(earnedBy(rule, draft.amount()) === 0);
+  const ghost = { variant: "ghost", size: "medium" } as const;
+
+  const about = (
+    <>
+      <SectionHeader
+        title={t("locked.staffStep")}
+        action={<Button {...ghost} label={t("common.cancel")} onPress={onCancel} />}
+      />
+      {!compact && <Text color="muted">{t("locked.staffHelp")}</Text>}
+      {isPoints ? (
+        <WonDigits entry={draft.won} compact={compact} />
+      ) : (
+        <StampsStepper draft={draft} />
+      )}
+      {isPoints && !typingWon && (
+        <Button {...ghost} label={t("locked.changeAmount")} onPress={() => setTypingWon(true)} />
+      )}
+    </>
+  );
+
+  return (
+    <StepLayout about={about}>
+      {typingWon ? (
+        <>
+          <DigitPad entry={draft.won} thousands large={!compact} onSubmit={toPin} />
+          <EarnButton draft={draft} rule={rule} disabled={false} onPress={toPin} />
+        </>
+      ) : (
+        <PinPad
+          label={t("locked.enterPin")}
+          large={!compact}
+          error={approve.error?.message}
+          disabled={!online || approve.isPending}
+          onEntered={(pin) => approve.mutate({ body: { pin, amount: draft.amount() } })}
+        />
+      )}
+    </StepLayout>
+  );
+}

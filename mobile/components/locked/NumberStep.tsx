@@ -1,0 +1,80 @@
+import { earnedBy, type Rule } from "@store-stamp/contract/loyalty/rule";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { namedAmount } from "@/components/keypad/keypadText";
+import DigitPad from "@/components/pad/DigitPad";
+import PhoneDigits from "@/components/pad/PhoneDigits";
+import PrivacyText from "@/components/pad/PrivacyText";
+import Button from "@/components/ui/Button";
+import Text from "@/components/ui/Text";
+import { useCounterLayout } from "@/hooks/useCounterLayout";
+import { usePhoneEntry } from "@/hooks/useDigitEntry";
+import { useOnline } from "@/hooks/useOnline";
+import { formatWon } from "@/utils/format";
+
+import StepLayout from "./StepLayout";
+
+interface NumberStepProps {
+  rule: Rule;
+  /** The stamps or won that staff approved. */
+  amount: number;
+  isSending: boolean;
+  onAgree: (phone: string) => void;
+  onDecline: () => void;
+}
+
+/** The customer's part. Nothing is looked up, so no number typed here reveals anything. */
+export default function NumberStep({
+  rule,
+  amount,
+  isSending,
+  onAgree,
+  onDecline,
+}: NumberStepProps) {
+  const { t } = useTranslation();
+  const compact = useCounterLayout() === "phone";
+  const online = useOnline();
+  const { entry, phone } = usePhoneEntry();
+  const agree = () => phone && onAgree(phone);
+
+  const about = (
+    <>
+      <View>
+        {rule.type === "point" && (
+          <Text color="muted">{t("cards.entry.paid", { amount: formatWon(amount) })}</Text>
+        )}
+        <Text variant={compact ? "section" : "figure"} color="brand" role="heading" aria-level={2}>
+          {namedAmount(rule.type, earnedBy(rule, amount))}
+        </Text>
+      </View>
+      <PrivacyText />
+    </>
+  );
+
+  return (
+    <StepLayout about={about}>
+      <PhoneDigits
+        entry={entry}
+        label={t("locked.yourNumber")}
+        size={compact ? "regular" : "large"}
+      />
+      <DigitPad entry={entry} large={!compact} disabled={!online || isSending} onSubmit={agree} />
+      <View className="flex-row gap-2">
+        <Button
+          variant="secondary"
+          label={t("locked.decline")}
+          disabled={isSending}
+          onPress={onDecline}
+        />
+        <Button
+          label={t("locked.agree")}
+          loading={isSending}
+          disabled={!phone || !online}
+          onPress={agree}
+          className="flex-1"
+        />
+      </View>
+    </StepLayout>
+  );
+}

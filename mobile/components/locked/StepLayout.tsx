@@ -1,0 +1,25 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import PadSurface from "@/components/pad/PadSurface";
+import Card from "@/components/ui/Card";
+import { useCounterLayout } from "@/hooks/useCounterLayout";
+
+interface StepLayoutProps {
+  /** What the step is about: beside the keys, or above them. */
+  about: ReactNode;
+  children: ReactNode;
+}
+
+export default function StepLayout({ about, children }: StepLayoutProps) {
+  const layout = useCounterLayout();
+  const isBeside = layout === "sideways";
+  return (
+    <View className={`grow gap-3 ${isBeside ? "flex-row" : ""}`}>
+      <Card className={isBeside ? "flex-1 justify-center" : ""}>{about}</Card>
+      <View className={isBeside ? "w-[57%]" : "grow"}>
+        <PadSurface compact={layout === "phone"}>{children}</PadSurface>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,41 @@
+import {
+  type CounterCustomer,
+  lookUpCustomer,
+  matchLastFour,
+} from "@store-stamp/contract/loyalty/counterEndpoints";
+import { useStore } from "zustand";
+
+import type { EarnDraft } from "@/store/earnDraft";
+import { wholePhone } from "@/utils/digitFormats";
+
+import { useApiQuery } from "./useApiQuery";
+
+export type Lookup =
+  | { state: "typing" | "loading" | "noMatch" }
+  | { state: "failed"; message: string; retry: () => void }
+  | { state: "tie"; matches: number }
+  | { state: "offered"; customer: CounterCustomer; customerId: string }
+  | { state: "found"; customer: CounterCustomer; who: { phone: string } | { customerId: string } };
+
+/** Who the typed digits name. Only the fourth and the eighth digit redraw the caller. */
+export function useCustomerLookup(draft: EarnDraft): Lookup {
+  const phone = useStore(draft.phone.store, ({ digits }) => wholePhone(digits));
+  const lastFour = useStore(draft.phone.store, ({ digits }) => (digits.length === 4 ? digits : ""));
+  const chosenId = useStore(draft.store, (choices) => choices.chosenId);
+  const byPhone = useApiQuery(lookUpCustomer, phone ? { body: { phone } } : null);
+  const byLastFour = useApiQuery(matchLastFour, lastFour ? { body: { lastFour } } : null);
+
+  if (!phone && !lastFour) return { state: "typing" };
+  const { error, isFetchedAfterMount, refetch } = phone ? byPhone : byLastFour;
+  // A reply kept from this customer's last turn would show an old balance, and miss a repeat.
+  if (!isFetchedAfterMount) return { state: "loading" };
+  if (error) return { state: "failed", message: error.message, retry: () => void refetch() };
+  if (phone && byPhone.data) return { state: "found", customer: byPhone.data, who: { phone } };
+
+  const { matches = 0, customer } = byLastFour.data ?? {};
+  const customerId = customer?.customerId;
+  if (!customerId) return matches > 1 ? { state: "tie", matches } : { state: "noMatch" };
+  return customerId === chosenId
+    ? { state: "found", customer, who: { customerId } }
+    : { state: "offered", customer, customerId };
+}

@@ -1,0 +1,56 @@
+import type ko from "../ko/customers";
+import type { Translation } from "../translation";
+
+export default {
+  search: "Find a customer",
+  searchHelp: "Last four digits or whole number",
+  incomplete: "Type the last four digits or the whole number to search.",
+  newest: "Newest first",
+  matches: "Matches",
+  since: "Since {{day}}",
+  none: "No customers yet",
+  noneHelp: "They appear here after their first earn.",
+  noMatch: "No such customer",
+  noMatchHelp: "Check the number. Only this store's customers are listed.",
+  visits: "{{count}} visits",
+  visits_one: "1 visit",
+  cards: "The customer's cards",
+  ownerHelp: "Tap an earn or a redemption to undo it.",
+  staffHelp: "Tap an entry to undo it within 10 minutes. After that, only the owner can.",
+  reason: "Reason",
+  reasonShown: "The customer sees it in their history.",
+  undo: {
+    earn: {
+      title: "Undo this earn?",
+      message: "This takes back {{amount}} and tells the customer.",
+      confirm: "Undo the earn",
+    },
+    redeem: {
+      title: "Undo this redemption?",
+      message: "This returns {{amount}}, cancels the voucher and tells the customer.",
+      confirm: "Undo the redemption",
+    },
+    reasonHelp: "Needed after 10 minutes. The customer sees it in their history.",
+  },
+  adjust: {
+    title: "Adjust balance",
+    add: "Add",
+    take: "Take off",
+    notASize: "Enter a whole number of 1 or more.",
+    tooMany: "You can take off up to {{amount}}.",
+    after: "Balance afterwards",
+    confirm: "Adjust",
+  },
+  move: {
+    title: "Move to another number",
+    to: "Number to move to",
+    known: "A customer of this store, who has {{balance}}.",
+    unknown: "This number is new to the store. Check it once more.",
+    reason: "Reason (optional)",
+    reasonHelp: "Both customers see it, so leave phone numbers out.",
+    what: "Choose what to move",
+    whole: "The whole card",
+    confirm: "Move",
+    done: "Moved {{amount}}. The other number now has {{balance}}.",
+  },
+} satisfies Translation<typeof ko>;
