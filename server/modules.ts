@@ -1,5 +1,6 @@
 import { accountModule } from "./account/module";
 import { authModule } from "./auth/module";
+import { couponsModule } from "./coupons/module";
 import { directoryModule } from "./directory/module";
 import { editorPicksModule } from "./editor-picks/module";
 import { backupModule } from "./backup/module";
@@ -11,6 +12,7 @@ import { noticesModule } from "./notices/module";
 import { operatorModule } from "./operator/module";
 import { ordersModule } from "./orders/module";
 import { photosModule } from "./photos/module";
+import { reviewsModule } from "./reviews/module";
 import { storesModule } from "./stores/module";
 import { waitlistModule } from "./waitlist/module";
 
@@ -30,4 +32,6 @@ export const modules: Module[] = [
   loyaltyModule,
   waitlistModule,
   menuModule,
+  couponsModule,
+  reviewsModule,
 ];

@@ -31,7 +31,7 @@ export const setRule = endpoint({
 });
 
 /** A number, or the id of a customer of this store whom staff chose from a search. */
-const customerReference = z
+export const customerReference = z
   .object({ phone: phone.optional(), customerId: id.optional() })
   .refine((who) => (who.phone === undefined) !== (who.customerId === undefined), {
     path: ["phone"],

@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import { id, instant, text, wholeNumber } from "../http/fields";
-import { problem } from "../http/inputProblems";
+import { photoList } from "../photos/photo";
 
 export const reviewWithinDays = 30;
 export const maxRating = 5;
@@ -11,16 +11,7 @@ export const maxReviewPhotos = 5;
 export const reviewInput = z.object({
   rating: wholeNumber({ ko: "별점", en: "The rating" }, 1, maxRating),
   text: text({ ko: "리뷰", en: "The review" }, reviewLength.most, reviewLength.least),
-  photos: z
-    .array(text({ ko: "사진", en: "A photo" }, 200))
-    .max(
-      maxReviewPhotos,
-      problem({
-        ko: `사진은 ${maxReviewPhotos}장까지 올릴 수 있어요.`,
-        en: `A review takes up to ${maxReviewPhotos} photos.`,
-      }),
-    )
-    .optional(),
+  photos: photoList(maxReviewPhotos).optional(),
 });
 export type ReviewInput = z.output<typeof reviewInput>;
 

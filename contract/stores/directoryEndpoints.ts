@@ -8,7 +8,7 @@ import { latitude, longitude, serviceNames, store, storeDetails } from "./store"
 export const maxSearchLength = 60;
 
 /** In a query, a blank value is the same as none. */
-function degrees(range: typeof latitude) {
+export function degrees(range: typeof latitude) {
   return z
     .union([z.string().trim(), z.number()])
     .transform((given) => (given === "" ? undefined : Number(given)))

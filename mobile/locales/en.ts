@@ -1,8 +1,10 @@
+export { default as account } from "./en/account";
 export { default as auth } from "./en/auth";
 export { default as cards } from "./en/cards";
 export { default as cart } from "./en/cart";
 export { default as common } from "./en/common";
 export { default as customers } from "./en/customers";
+export { default as coupons } from "./en/coupons";
 export { default as demo } from "./en/demo";
 export { default as directory } from "./en/directory";
 export { default as editorPicks } from "./en/editorPicks";
@@ -15,6 +17,7 @@ export { default as notices } from "./en/notices";
 export { default as orders } from "./en/orders";
 export { default as pad } from "./en/pad";
 export { default as photos } from "./en/photos";
+export { default as reviews } from "./en/reviews";
 export { default as rule } from "./en/rule";
 export { default as ruleEditor } from "./en/ruleEditor";
 export { default as settings } from "./en/settings";

@@ -1,8 +1,10 @@
+export { default as account } from "./ko/account";
 export { default as auth } from "./ko/auth";
 export { default as cards } from "./ko/cards";
 export { default as cart } from "./ko/cart";
 export { default as common } from "./ko/common";
 export { default as customers } from "./ko/customers";
+export { default as coupons } from "./ko/coupons";
 export { default as demo } from "./ko/demo";
 export { default as directory } from "./ko/directory";
 export { default as editorPicks } from "./ko/editorPicks";
@@ -15,6 +17,7 @@ export { default as notices } from "./ko/notices";
 export { default as orders } from "./ko/orders";
 export { default as pad } from "./ko/pad";
 export { default as photos } from "./ko/photos";
+export { default as reviews } from "./ko/reviews";
 export { default as rule } from "./ko/rule";
 export { default as ruleEditor } from "./ko/ruleEditor";
 export { default as settings } from "./ko/settings";

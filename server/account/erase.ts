@@ -33,6 +33,5 @@ export async function eraseAccount(scope: Scope, userId: string): Promise<void> 
       ...{ role: "customer", storeId: null, isOwner: false, deletedAt: now },
     })
     .where(eq(users.id, userId));
-  // Last to first, so that stored replies and notices go after whatever might add one.
-  for (const module of [...modules].reverse()) await module.erase?.(scope, userId, user.phone);
+  for (const module of modules) await module.erase?.(scope, userId, user.phone);
 }

@@ -138,13 +138,7 @@ export async function markSeen(
     .where(and(eq(carts.waitId, waitId), lte(carts.changedIn, version)));
 }
 
-/** For the 30-day forgetting: erases the picks and notes of these waits. */
-export async function erasePicks({ db }: Scope, waitIds: string[] | SQLWrapper): Promise<void> {
+/** For the 30-day forgetting and account deletion: erases the picks and notes of these waits. */
+export async function erasePicks({ db }: Scope, waitIds: string[]): Promise<void> {
   await db.delete(carts).where(inArray(carts.waitId, waitIds));
-}
-
-/** For account deletion. Call it while the user's waits still name them. */
-export function erasePicksOf(scope: Scope, userId: string): Promise<void> {
-  const own = scope.db.select({ id: waits.id }).from(waits).where(eq(waits.userId, userId));
-  return erasePicks(scope, own);
 }

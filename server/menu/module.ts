@@ -2,15 +2,17 @@ import * as cartApi from "@store-stamp/contract/menu/cartEndpoints";
 import * as menuApi from "@store-stamp/contract/menu/menuEndpoints";
 import { sql } from "drizzle-orm";
 
+import { maskQuotes } from "../account/quotes";
 import { toPage } from "../http/paging";
 import { route } from "../http/route";
 import type { Module } from "../module";
-import { erasePicksOf, markSeen, readCart, saveCart } from "./carts";
+import { markSeen, readCart, saveCart } from "./carts";
 import { listContent, readArticle } from "./content";
 import { addItem, arrangeMenu, changeItem, removeItem, renameCategory } from "./editing";
 import { lastPicks, upcomingPicks } from "./lookups";
 import { previewMenu, readMenu } from "./menus";
 import { addPost, changePost, latestPosts, removePost } from "./posts";
+import { carts, menuItems, posts } from "./tables";
 
 const menuRoutes = [
   route(menuApi.getMenu, (call) => readMenu(call, call.params.storeId, call.query.since)),
@@ -51,7 +53,11 @@ const cartRoutes = [
 
 export const menuModule: Module = {
   routes: [...menuRoutes, ...contentRoutes, ...cartRoutes],
-  erase: erasePicksOf,
+  async erase({ db }, _, phone) {
+    for (const column of [carts.note, menuItems.description, posts.title, posts.body]) {
+      await maskQuotes(db, column, phone);
+    }
+  },
   invariants: {
     "an item's category is on its menu": sql`
       select i.id from menu_items i left join menus m using (store_id)

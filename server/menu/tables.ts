@@ -2,6 +2,7 @@ import type { EditorMark, SavedLine } from "@store-stamp/contract/menu/cart";
 import type { OptionGroup } from "@store-stamp/contract/menu/item";
 import { boolean, index, integer, jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
 
+import { hasEightDigits } from "../account/quotes";
 import { moment, randomId, serialRef } from "../db/columns";
 import { stores } from "../stores/tables";
 import { waits } from "../waitlist/tables";
@@ -39,7 +40,7 @@ export const menuItems = pgTable(
     /** The menu's version at this item's last change. */
     changedIn: integer().notNull(),
   },
-  (table) => [index().on(table.storeId, table.changedIn)],
+  (table) => [index().on(table.storeId, table.changedIn), index("menu_items_with_digits").on(table.id).where(hasEightDigits(table.description))],
 );
 
 export const posts = pgTable(
@@ -53,7 +54,7 @@ export const posts = pgTable(
     photo: text(),
     createdAt: moment().notNull(),
   },
-  (table) => [index().on(table.storeId, table.sequence)],
+  (table) => [index().on(table.storeId, table.sequence), index("post_titles_with_digits").on(table.id).where(hasEightDigits(table.title)), index("posts_with_digits").on(table.id).where(hasEightDigits(table.body))],
 );
 
 /** A wait's picks. A wait with none has no row, and its cart is at version 0. */
@@ -75,6 +76,6 @@ export const carts = pgTable("carts", {
   unseen: boolean().notNull(),
   /** The order that the picks became. While it is set they cannot change. */
   orderId: uuid(),
-});
+}, (table) => [index("cart_notes_with_digits").on(table.waitId).where(hasEightDigits(table.note))]);
 
 export type CartRow = typeof carts.$inferSelect;

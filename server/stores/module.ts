@@ -1,11 +1,13 @@
 import * as api from "@store-stamp/contract/stores/endpoints";
 import { sql } from "drizzle-orm";
 
+import { maskQuotes } from "../account/quotes";
 import { route } from "../http/route";
 import type { Module } from "../module";
 import { attachPhotos } from "../photos/photos";
 import { setUpFirstStore } from "./setup";
 import { changeStore, createStore, describeStore, readStore } from "./stores";
+import { stores } from "./tables";
 
 export const storesModule: Module = {
   routes: [
@@ -34,4 +36,5 @@ export const storesModule: Module = {
       select id from stores s, jsonb_array_elements_text(photos) photo where not exists (
         select from photo_uses where (holder_kind, holder_id, photo_id) = ('store', s.id::text, photo::uuid))`,
   },
+  erase: ({ db }, _, phone) => maskQuotes(db, stores.address, phone),
 };

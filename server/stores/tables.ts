@@ -3,6 +3,7 @@ import type { Services } from "@store-stamp/contract/stores/store";
 import { sql } from "drizzle-orm";
 import { check, doublePrecision, index, integer, jsonb, pgTable, text } from "drizzle-orm/pg-core";
 
+import { hasEightDigits } from "../account/quotes";
 import { moment, randomId } from "../db/columns";
 import { storePoint } from "./distance";
 import { nameCharacters, nameInOrder, regionInOrder } from "./nameSearch";
@@ -28,6 +29,7 @@ export const stores = pgTable(
   },
   (table) => [
     check("position_is_whole", sql`(${table.lat} is null) = (${table.lng} is null)`),
+    index("addresses_with_digits").on(table.id).where(hasEightDigits(table.address)),
     index("stores_by_point").using("gist", storePoint),
     index("stores_by_name_characters").using("gin", nameCharacters).with({ fastupdate: "off" }),
     index("stores_by_name").on(nameInOrder, table.id),

@@ -3,6 +3,7 @@ import { eq } from "drizzle-orm";
 
 import type { Scope } from "../context";
 import { only } from "../db/query";
+import { erasePicks } from "../menu/carts";
 import { lockStore } from "../stores/stores";
 import { cancel } from "./actions";
 import { activeWaitsOf } from "./status";
@@ -16,5 +17,7 @@ export async function eraseWaitsOf(scope: Scope, userId: string): Promise<void> 
     const wait = only(await db.select().from(waits).where(eq(waits.id, id)));
     if (isActive(wait.state)) await cancel(scope, { wait, store }, "party");
   }
-  await db.update(waits).set({ userId: null }).where(eq(waits.userId, userId));
+  const released = await db.update(waits).set({ userId: null }).where(eq(waits.userId, userId)).returning({ id: waits.id });
+  // Only now, with the waits locked, can no companion save a cart again.
+  await erasePicks(scope, released.map(({ id }) => id));
 }

@@ -1,3 +1,4 @@
+import RecommendedCoupons from "@/components/coupons/RecommendedCoupons";
 import DemoCard from "@/components/demo/DemoCard";
 import CardsPreview from "@/components/home/CardsPreview";
 import EditorModeCard from "@/components/home/EditorModeCard";
@@ -19,6 +20,7 @@ export default function HomeRoute() {
       <StaffModeCard />
       <EditorModeCard />
       <CardsPreview />
+      <RecommendedCoupons />
       <adSlot.Banner />
       <NearbyStores />
       <EditorPicksPreview />

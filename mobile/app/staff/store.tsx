@@ -14,6 +14,12 @@ export default function StaffStoreRoute() {
       <StorePageRows />
       <RowsCard>
         <RuleRow />
+        <Row
+          icon="ticket-outline"
+          title={t("coupons.editor.title")}
+          subtitle={t("coupons.editor.help")}
+          onPress={() => router.push("/staff/coupons")}
+        />
         <Row icon="home-outline" title={t("staff.leave")} onPress={() => router.dismissTo("/")} />
       </RowsCard>
     </StaffScreen>

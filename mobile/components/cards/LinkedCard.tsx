@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
+import DeleteByLinkButton from "@/components/account/DeleteByLinkButton";
 import Button from "@/components/ui/Button";
 import QueryState from "@/components/ui/QueryState";
 import Screen from "@/components/ui/Screen";
@@ -35,10 +36,13 @@ export default function LinkedCard({ id }: LinkedCardProps) {
         )
       }
       footer={
-        <Button
-          label={t(user ? "cards.link.open" : "cards.link.signIn")}
-          onPress={() => router.push(`/cards/${id}`)}
-        />
+        <>
+          <Button
+            label={t(user ? "cards.link.open" : "cards.link.signIn")}
+            onPress={() => router.push(`/cards/${id}`)}
+          />
+          {card.data && <DeleteByLinkButton cardId={id} maskedPhone={card.data.maskedPhone} />}
+        </>
       }
     >
       <QueryState query={card}>

@@ -6,11 +6,13 @@ import Button from "@/components/ui/Button";
 import EmptyState from "@/components/ui/EmptyState";
 import type { IconName } from "@/components/ui/Icon";
 import Screen from "@/components/ui/Screen";
+import type { Tone } from "@/constants/tones";
 
 interface DeadEndProps {
   icon: IconName;
   title: string;
   message: string;
+  tone?: Tone;
 }
 
 /** A whole screen that says why there is nothing here, and leads Home. */

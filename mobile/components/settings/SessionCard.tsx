@@ -2,6 +2,7 @@ import type { User } from "@store-stamp/contract/auth/user";
 import { displayPhone } from "@store-stamp/contract/phone";
 import { useTranslation } from "react-i18next";
 
+import DeleteAccountRow from "@/components/account/DeleteAccountRow";
 import Row from "@/components/ui/Row";
 import RowsCard from "@/components/ui/RowsCard";
 
@@ -17,6 +18,7 @@ export default function SessionCard({ user }: SessionCardProps) {
     <RowsCard title={t("settings.account")}>
       <Row icon="call-outline" title={displayPhone(user.phone)} subtitle={t("common.phone")} />
       <SignOutRow />
+      <DeleteAccountRow />
     </RowsCard>
   );
 }

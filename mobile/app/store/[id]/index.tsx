@@ -1,8 +1,10 @@
 import { getStore } from "@store-stamp/contract/stores/endpoints";
 import { useLocalSearchParams } from "expo-router";
 
+import StoreCouponsCard from "@/components/coupons/StoreCouponsCard";
 import OrderButton from "@/components/orders/OrderButton";
 import PhotoStrip from "@/components/photos/PhotoStrip";
+import ReviewsCard from "@/components/reviews/ReviewsCard";
 import StoreHoursCard from "@/components/store/StoreHoursCard";
 import StorePlaceCard from "@/components/store/StorePlaceCard";
 import StoreSummaryCard from "@/components/store/StoreSummaryCard";
@@ -23,9 +25,11 @@ export default function StoreRoute() {
           <>
             <PhotoStrip photoIds={store.photos} large />
             <StoreSummaryCard store={store} />
+            <StoreCouponsCard store={store} />
             <StoreHoursCard store={store} />
             <StorePlaceCard store={store} />
             <OrderButton store={store} />
+            <ReviewsCard store={store} />
           </>
         )}
       </QueryState>

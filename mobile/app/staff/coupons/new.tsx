@@ -1,0 +1,5 @@
+import CouponForm from "@/components/coupons/CouponForm";
+
+export default function NewCouponRoute() {
+  return <CouponForm />;
+}

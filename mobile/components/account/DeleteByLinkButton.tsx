@@ -1,0 +1,89 @@
+import { deleteCardHolder, requestDeletionCode } from "@store-stamp/contract/account/endpoints";
+import { getMe } from "@store-stamp/contract/auth/endpoints";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import FormTextField from "@/components/form/FormTextField";
+import Button from "@/components/ui/Button";
+import ConfirmSheet from "@/components/ui/ConfirmSheet";
+import { useApiMutation } from "@/hooks/useApiMutation";
+import { useSchemaForm } from "@/hooks/useSchemaForm";
+
+import DeletionEffects from "./DeletionEffects";
+import { leaveAfterDeletion } from "./leaveAfterDeletion";
+
+interface DeleteByLinkButtonProps {
+  cardId: string;
+  maskedPhone: string;
+}
+
+/** The card link's offer of deletion. A link can be forwarded, so it takes a code too. */
+export default function DeleteByLinkButton({ cardId, maskedPhone }: DeleteByLinkButtonProps) {
+  const { t } = useTranslation();
+  const [asking, setAsking] = useState(false);
+  const [hasCode, setHasCode] = useState(false);
+  const form = useSchemaForm(deleteCardHolder.body, { code: "" });
+  const params = { id: cardId };
+  const deletion = useApiMutation(deleteCardHolder, {
+    // If this device is signed in with that number, the 401 clears it.
+    refreshes: [getMe],
+    onSuccess: leaveAfterDeletion,
+  });
+  const request = useApiMutation(requestDeletionCode, {
+    onSuccess: () => setHasCode(true),
+    // After these a code may have been sent already, or may come from the operator.
+    onError: ({ status }) => (status === 429 || status === 503) && setHasCode(true),
+  });
+
+  function sendCode() {
+    deletion.reset();
+    request.mutate({ params });
+  }
+  const submit = form.handleSubmit((body) => deletion.mutate({ params, body }));
+
+  return (
+    <>
+      <Button
+        variant="ghost"
+        size="small"
+        className="-my-2"
+        label={t("account.fromLink")}
+        onPress={() => setAsking(true)}
+      />
+      <ConfirmSheet
+        open={asking}
+        destructive={hasCode}
+        title={t("account.fromLinkTitle")}
+        message={t(request.isSuccess ? "auth.codeSentTo" : "account.fromLinkHelp", {
+          phone: maskedPhone,
+        })}
+        confirmLabel={t(hasCode ? "account.confirm" : "auth.sendCode")}
+        loading={hasCode ? deletion.isPending : request.isPending}
+        error={(deletion.error ?? request.error)?.message}
+        onConfirm={hasCode ? submit : sendCode}
+        onClose={() => setAsking(false)}
+      >
+        {hasCode ? (
+          <>
+            <FormTextField
+              control={form.control}
+              name="code"
+              label={t("auth.code")}
+              inputMode="numeric"
+              autoComplete="one-time-code"
+            />
+            <Button
+              variant="ghost"
+              size="small"
+              label={t("auth.resend")}
+              loading={request.isPending}
+              onPress={sendCode}
+            />
+          </>
+        ) : (
+          <DeletionEffects />
+        )}
+      </ConfirmSheet>
+    </>
+  );
+}

@@ -1,0 +1,45 @@
+import type { Offer } from "@store-stamp/contract/coupons/coupon";
+import { useTranslation } from "react-i18next";
+
+import Badge from "@/components/ui/Badge";
+import Button from "@/components/ui/Button";
+import type { Claim } from "@/hooks/useCoupons";
+import { useOnline } from "@/hooks/useOnline";
+import { formatDistance } from "@/utils/format";
+
+import CouponRow from "./CouponRow";
+
+interface OfferRowProps {
+  offer: Offer;
+  /** The list's, which also shows its error: a refused coupon leaves the list. */
+  claim: Claim;
+}
+
+export default function OfferRow({ offer, claim }: OfferRowProps) {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const { id, title, storeName, distanceMeters } = offer;
+  const isChosen = claim.variables?.params.id === id;
+  return (
+    <CouponRow
+      coupon={offer}
+      caption={
+        distanceMeters === null ? undefined : `${storeName} · ${formatDistance(distanceMeters)}`
+      }
+    >
+      {offer.held || (isChosen && claim.isSuccess) ? (
+        <Badge label={t("coupons.held")} />
+      ) : (
+        <Button
+          variant="soft"
+          size="medium"
+          label={t("coupons.claim")}
+          aria-label={t("coupons.claimLabel", { title })}
+          loading={isChosen && claim.isPending}
+          disabled={!online}
+          onPress={() => claim.mutate({ params: { id } })}
+        />
+      )}
+    </CouponRow>
+  );
+}

@@ -1,0 +1,28 @@
+import { nearbyCouponMeters } from "@store-stamp/contract/coupons/coupon";
+import type { Position } from "@store-stamp/contract/stores/store";
+import { type SQL, and, eq, sql } from "drizzle-orm";
+
+import type { Scope } from "../context";
+import { isWithin, metersFrom } from "../stores/distance";
+import { stores } from "../stores/tables";
+import { coupons, userCoupons } from "./tables";
+import { couponColumns, isOnOffer } from "./terms";
+
+function selectOffers({ db, now }: Scope, userId: string, where: SQL, meters: SQL<number | null>) {
+  const held = sql<boolean>`exists (select from ${userCoupons}
+    where ${userCoupons.userId} = ${userId} and ${userCoupons.couponId} = ${coupons.id})`;
+  return db
+    .select({ ...couponColumns(now), held, distanceMeters: meters })
+    .from(coupons)
+    .innerJoin(stores, eq(stores.id, coupons.storeId))
+    .where(and(where, isOnOffer(now), sql`(${stores.services} -> 'coupons')::boolean`))
+    .orderBy(meters, coupons.validTo, coupons.serial);
+}
+
+export function offersOfStore(scope: Scope, userId: string, storeId: string) {
+  return selectOffers(scope, userId, eq(coupons.storeId, storeId), sql`null::int`);
+}
+
+export function offersNear(scope: Scope, userId: string, origin: Position) {
+  return selectOffers(scope, userId, isWithin(origin, nearbyCouponMeters), metersFrom(origin));
+}
