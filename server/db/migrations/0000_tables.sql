@@ -468,8 +468,12 @@ CREATE INDEX "lots_card_id_valid_through_id_index" ON "lots" USING btree ("card_
 CREATE INDEX "lots_reminded_valid_through_index" ON "lots" USING btree ("reminded","valid_through") WHERE "lots"."remaining" > 0 and "lots"."valid_through" is not null;--> statement-breakpoint
 CREATE INDEX "vouchers_card_id_entry_id_index" ON "vouchers" USING btree ("card_id","entry_id");--> statement-breakpoint
 CREATE INDEX "vouchers_store_id_entry_id_index" ON "vouchers" USING btree ("store_id","entry_id") WHERE "vouchers"."state" = 'waiting';--> statement-breakpoint
+CREATE INDEX "cart_notes_with_digits" ON "carts" USING btree ("wait_id") WHERE "carts"."note"::text ~ '([0-9\uff10-\uff19][\s.()/_~\u00a0\u00ad\u00b7\u200b-\u2015\u202a-\u202e\u2066-\u2069\u2212\u3000\uff08-\uff0e-]{0,3}){7}[0-9\uff10-\uff19]';--> statement-breakpoint
 CREATE INDEX "menu_items_store_id_changed_in_index" ON "menu_items" USING btree ("store_id","changed_in");--> statement-breakpoint
+CREATE INDEX "menu_items_with_digits" ON "menu_items" USING btree ("id") WHERE "menu_items"."description"::text ~ '([0-9\uff10-\uff19][\s.()/_~\u00a0\u00ad\u00b7\u200b-\u2015\u202a-\u202e\u2066-\u2069\u2212\u3000\uff08-\uff0e-]{0,3}){7}[0-9\uff10-\uff19]';--> statement-breakpoint
 CREATE INDEX "posts_store_id_sequence_index" ON "posts" USING btree ("store_id","sequence");--> statement-breakpoint
+CREATE INDEX "post_titles_with_digits" ON "posts" USING btree ("id") WHERE "posts"."title"::text ~ '([0-9\uff10-\uff19][\s.()/_~\u00a0\u00ad\u00b7\u200b-\u2015\u202a-\u202e\u2066-\u2069\u2212\u3000\uff08-\uff0e-]{0,3}){7}[0-9\uff10-\uff19]';--> statement-breakpoint
+CREATE INDEX "posts_with_digits" ON "posts" USING btree ("id") WHERE "posts"."body"::text ~ '([0-9\uff10-\uff19][\s.()/_~\u00a0\u00ad\u00b7\u200b-\u2015\u202a-\u202e\u2066-\u2069\u2212\u3000\uff08-\uff0e-]{0,3}){7}[0-9\uff10-\uff19]';--> statement-breakpoint
 CREATE INDEX "notices_user_id_id_index" ON "notices" USING btree ("user_id","id");--> statement-breakpoint
 CREATE INDEX "notices_due_at_index" ON "notices" USING btree ("due_at") WHERE "notices"."due_at" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "orders_store_id_business_day_order_no_index" ON "orders" USING btree ("store_id","business_day","order_no");--> statement-breakpoint
@@ -486,6 +490,7 @@ CREATE INDEX "photos_unused_since_index" ON "photos" USING btree ("unused_since"
 CREATE UNIQUE INDEX "reviews_user_id_store_id_visit_day_index" ON "reviews" USING btree ("user_id","store_id","visit_day");--> statement-breakpoint
 CREATE INDEX "reviews_store_id_serial_index" ON "reviews" USING btree ("store_id","serial");--> statement-breakpoint
 CREATE INDEX "reviews_with_digits" ON "reviews" USING btree ("id") WHERE "reviews"."text"::text ~ '([0-9\uff10-\uff19][\s.()/_~\u00a0\u00ad\u00b7\u200b-\u2015\u202a-\u202e\u2066-\u2069\u2212\u3000\uff08-\uff0e-]{0,3}){7}[0-9\uff10-\uff19]';--> statement-breakpoint
+CREATE INDEX "addresses_with_digits" ON "stores" USING btree ("id") WHERE "stores"."address"::text ~ '([0-9\uff10-\uff19][\s.()/_~\u00a0\u00ad\u00b7\u200b-\u2015\u202a-\u202e\u2066-\u2069\u2212\u3000\uff08-\uff0e-]{0,3}){7}[0-9\uff10-\uff19]';--> statement-breakpoint
 CREATE INDEX "stores_by_point" ON "stores" USING gist (point(12742018 / (1.000000001 + sind(36) * sind(lat) + cosd(36) * cosd(lat) * cosd(lng - 128)) * cosd(lat) * sind(lng - 128), 12742018 / (1.000000001 + sind(36) * sind(lat) + cosd(36) * cosd(lat) * cosd(lng - 128)) * (cosd(36) * sind(lat) - sind(36) * cosd(lat) * cosd(lng - 128))));--> statement-breakpoint
 CREATE INDEX "stores_by_name_characters" ON "stores" USING gin (string_to_array(lower(replace(name, ' ', '')), null)) WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "stores_by_name" ON "stores" USING btree (name collate "C","id");--> statement-breakpoint
