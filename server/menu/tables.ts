@@ -40,7 +40,10 @@ export const menuItems = pgTable(
     /** The menu's version at this item's last change. */
     changedIn: integer().notNull(),
   },
-  (table) => [index().on(table.storeId, table.changedIn), index("menu_items_with_digits").on(table.id).where(hasEightDigits(table.description))],
+  (table) => [
+    index().on(table.storeId, table.changedIn),
+    index("menu_items_with_digits").on(table.id).where(hasEightDigits(table.description)),
+  ],
 );
 
 export const posts = pgTable(
@@ -54,28 +57,36 @@ export const posts = pgTable(
     photo: text(),
     createdAt: moment().notNull(),
   },
-  (table) => [index().on(table.storeId, table.sequence), index("post_titles_with_digits").on(table.id).where(hasEightDigits(table.title)), index("posts_with_digits").on(table.id).where(hasEightDigits(table.body))],
+  (table) => [
+    index().on(table.storeId, table.sequence),
+    index("post_titles_with_digits").on(table.id).where(hasEightDigits(table.title)),
+    index("posts_with_digits").on(table.id).where(hasEightDigits(table.body)),
+  ],
 );
 
 /** A wait's picks. A wait with none has no row, and its cart is at version 0. */
-export const carts = pgTable("carts", {
-  waitId: uuid()
-    .primaryKey()
-    .references(() => waits.id, { onDelete: "cascade" }),
-  version: integer().notNull(),
-  lines: jsonb().$type<SavedLine[]>().notNull(),
-  /** The sum of the lines' quantities, for the staff board. */
-  pickCount: integer().notNull(),
-  note: text().notNull(),
-  contentIds: jsonb().$type<string[]>().notNull(),
-  marks: jsonb().$type<EditorMark[]>().notNull(),
-  /** The version in which the lines or the note last changed, and when. */
-  changedIn: integer().notNull(),
-  changedAt: moment(),
-  /** Staff have not marked that change as seen. */
-  unseen: boolean().notNull(),
-  /** The order that the picks became. While it is set they cannot change. */
-  orderId: uuid(),
-}, (table) => [index("cart_notes_with_digits").on(table.waitId).where(hasEightDigits(table.note))]);
+export const carts = pgTable(
+  "carts",
+  {
+    waitId: uuid()
+      .primaryKey()
+      .references(() => waits.id, { onDelete: "cascade" }),
+    version: integer().notNull(),
+    lines: jsonb().$type<SavedLine[]>().notNull(),
+    /** The sum of the lines' quantities, for the staff board. */
+    pickCount: integer().notNull(),
+    note: text().notNull(),
+    contentIds: jsonb().$type<string[]>().notNull(),
+    marks: jsonb().$type<EditorMark[]>().notNull(),
+    /** The version in which the lines or the note last changed, and when. */
+    changedIn: integer().notNull(),
+    changedAt: moment(),
+    /** Staff have not marked that change as seen. */
+    unseen: boolean().notNull(),
+    /** The order that the picks became. While it is set they cannot change. */
+    orderId: uuid(),
+  },
+  (table) => [index("cart_notes_with_digits").on(table.waitId).where(hasEightDigits(table.note))],
+);
 
 export type CartRow = typeof carts.$inferSelect;

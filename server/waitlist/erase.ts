@@ -17,7 +17,14 @@ export async function eraseWaitsOf(scope: Scope, userId: string): Promise<void> 
     const wait = only(await db.select().from(waits).where(eq(waits.id, id)));
     if (isActive(wait.state)) await cancel(scope, { wait, store }, "party");
   }
-  const released = await db.update(waits).set({ userId: null }).where(eq(waits.userId, userId)).returning({ id: waits.id });
+  const released = await db
+    .update(waits)
+    .set({ userId: null })
+    .where(eq(waits.userId, userId))
+    .returning({ id: waits.id });
   // Only now, with the waits locked, can no companion save a cart again.
-  await erasePicks(scope, released.map(({ id }) => id));
+  await erasePicks(
+    scope,
+    released.map(({ id }) => id),
+  );
 }
