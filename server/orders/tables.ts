@@ -67,6 +67,9 @@ export const orders = pgTable(
       .on(table.waitId)
       .where(sql`${table.waitId} is not null and ${table.cancelReason} is null`),
     index().on(table.userId, table.serial),
+    index("orders_under_way")
+      .on(table.userId, table.serial)
+      .where(sql`${isQueued(table.state)} or ${table.state} = 'pending_payment'`),
     index().on(table.storeId, table.serial).where(isQueued(table.state)),
     index()
       .on(table.payBy)

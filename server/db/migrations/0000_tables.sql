@@ -479,6 +479,7 @@ CREATE INDEX "notices_due_at_index" ON "notices" USING btree ("due_at") WHERE "n
 CREATE UNIQUE INDEX "orders_store_id_business_day_order_no_index" ON "orders" USING btree ("store_id","business_day","order_no");--> statement-breakpoint
 CREATE UNIQUE INDEX "orders_wait_id_index" ON "orders" USING btree ("wait_id") WHERE "orders"."wait_id" is not null and "orders"."cancel_reason" is null;--> statement-breakpoint
 CREATE INDEX "orders_user_id_serial_index" ON "orders" USING btree ("user_id","serial");--> statement-breakpoint
+CREATE INDEX "orders_under_way" ON "orders" USING btree ("user_id","serial") WHERE "orders"."state" in ('paid', 'accepted', 'preparing', 'ready') or "orders"."state" = 'pending_payment';--> statement-breakpoint
 CREATE INDEX "orders_store_id_serial_index" ON "orders" USING btree ("store_id","serial") WHERE "orders"."state" in ('paid', 'accepted', 'preparing', 'ready');--> statement-breakpoint
 CREATE INDEX "orders_pay_by_index" ON "orders" USING btree ("pay_by") WHERE "orders"."state" = 'pending_payment';--> statement-breakpoint
 CREATE INDEX "orders_charge_due_at_index" ON "orders" USING btree ("charge_due_at") WHERE "orders"."charge_due_at" is not null;--> statement-breakpoint
