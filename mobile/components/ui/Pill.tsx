@@ -8,6 +8,8 @@ interface PillProps {
   onPress: () => void;
   /** A lone pill is a filter chip that turns on and off. */
   role?: "checkbox" | "radio" | "tab";
+  /** For a label that needs its row to make sense. */
+  "aria-label"?: string;
   icon?: IconName;
   className?: string;
 }
@@ -18,14 +20,14 @@ export default function Pill({
   role = "checkbox",
   icon,
   className = "px-4",
-  onPress,
+  ...rest
 }: PillProps) {
   const color = selected ? "surface" : "ink";
   return (
     <Touchable
       role={role}
       {...(role === "tab" ? { "aria-selected": selected } : { "aria-checked": selected })}
-      onPress={onPress}
+      {...rest}
       className={`flex-row items-center justify-center gap-1.5 rounded-full border ${selected ? "border-ink bg-ink" : "border-line bg-surface"} ${className}`}
     >
       {icon && <Icon name={icon} size={16} color={color} />}
