@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import RuleRow from "@/components/rule/RuleRow";
+import MenuEditorRows from "@/components/menuEditor/MenuEditorRows";
 import StaffScreen from "@/components/staff/StaffScreen";
 import StorePageRows from "@/components/store-editor/StorePageRows";
 import Row from "@/components/ui/Row";
@@ -12,6 +13,7 @@ export default function StaffStoreRoute() {
   return (
     <StaffScreen section="store">
       <StorePageRows />
+      <MenuEditorRows />
       <RowsCard>
         <RuleRow />
         <Row

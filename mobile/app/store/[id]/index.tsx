@@ -2,6 +2,8 @@ import { getStore } from "@store-stamp/contract/stores/endpoints";
 import { useLocalSearchParams } from "expo-router";
 
 import StoreCouponsCard from "@/components/coupons/StoreCouponsCard";
+import MenuPreviewCard from "@/components/menu/MenuPreviewCard";
+import PostsCard from "@/components/menu/PostsCard";
 import OrderButton from "@/components/orders/OrderButton";
 import PhotoStrip from "@/components/photos/PhotoStrip";
 import ReviewsCard from "@/components/reviews/ReviewsCard";
@@ -26,6 +28,8 @@ export default function StoreRoute() {
             <PhotoStrip photoIds={store.photos} large />
             <StoreSummaryCard store={store} />
             <StoreCouponsCard store={store} />
+            <MenuPreviewCard storeId={store.id} />
+            <PostsCard storeId={store.id} />
             <StoreHoursCard store={store} />
             <StorePlaceCard store={store} />
             <OrderButton store={store} />
