@@ -84,7 +84,7 @@ test("acceptance 8: a cart paid by card shows ready, with a push, once staff mar
   });
 
   await page.goto("/");
-  await expect(button(page, /모퉁이 커피 · 1번.*준비 완료/)).toBeVisible();
+  await expect(button(page, /준비 완료 모퉁이 커피 · 1번/)).toBeVisible();
   await button(tablet, "1번 픽업 완료").click();
   await expect(heading(tablet, "들어온 주문이 없어요")).toBeVisible();
   await page.goto("/inbox");

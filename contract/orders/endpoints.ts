@@ -13,7 +13,7 @@ import {
   wholeNumber,
 } from "../http/fields";
 import { problem } from "../http/inputProblems";
-import { lineInputs } from "../menu/cart";
+import { cartNote, lineInputs } from "../menu/cart";
 import { order, orderStates, paymentMethods, queuedOrder } from "./order";
 
 const newOrder = z
@@ -29,6 +29,8 @@ const newOrder = z
       }),
     ),
     waitId: id.toLowerCase().nullish(),
+    /** A wait's own note takes its place. */
+    note: cartNote.optional(),
     /** The total that the customer was shown. It sets no price: any other total is refused. */
     expectedTotal: z.int().optional(),
   })

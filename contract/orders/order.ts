@@ -60,6 +60,8 @@ export const order = z.object({
   state: z.enum(orderStates),
   cancelReason: z.enum(cancelReasons).nullable(),
   items: z.array(orderLine),
+  /** The cart's note to the store. It is erased once the order has ended. */
+  note: z.string(),
   total: z.int(),
   method: z.enum(paymentMethods),
   /** Null until the gateway has answered. */

@@ -19,7 +19,7 @@ import { markPicksOrdered, picksToOrder } from "./waitPicks";
 /** Food that is confirmed as paid later than this is no longer wanted. */
 const confirmWithinMs = 10 * minuteMs;
 
-async function priceOrder(scope: Scope, request: NewOrder, picks: SavedLine[] | null) {
+async function priceOrder(scope: Scope, request: NewOrder, picks?: SavedLine[]) {
   const { storeId, items, expectedTotal } = request;
   const menu = await itemsNamedBy(scope, storeId, picks ?? items);
   const { items: lines, total } = priceCart(picks ?? acceptLines(items, menu), menu);
@@ -43,7 +43,7 @@ export async function createOrder(scope: Scope, caller: Member, request: NewOrde
   if (!store.services.order || !scope.gateway) throw orderRefusals.ordering_off();
 
   const picks = waitId ? await picksToOrder(scope, caller, waitId, request) : null;
-  const { lines, total } = await priceOrder(scope, request, picks);
+  const { lines, total } = await priceOrder(scope, request, picks?.lines);
   const businessDay = businessDayAt(store, now);
   const { id } = only(
     await db
@@ -53,6 +53,7 @@ export async function createOrder(scope: Scope, caller: Member, request: NewOrde
         orderNo: sql`(select coalesce(max(order_no), 0) + 1 from ${orders}
                       where store_id = ${storeId} and business_day = ${businessDay})`,
         items: orderLine.array().parse(lines),
+        note: picks?.note || request.note,
         state: "pending_payment",
         payBy: after(now, confirmWithinMs),
         chargeDueAt: now,

@@ -51,7 +51,7 @@ export async function cancelOrder(scope: Scope, order: OrderRow, reason: CancelR
       .where(and(eq(carts.waitId, order.waitId), eq(carts.orderId, order.id)));
   }
   await tellCustomer(scope, order, calledOff, { reason });
-  return updateOrder(scope, order.id, { state: "cancelled", cancelReason: reason });
+  return updateOrder(scope, order.id, { state: "cancelled", cancelReason: reason, note: "" });
 }
 
 /** Every change to an order or its payments starts here, so none acts on a lapsed order. */
@@ -67,6 +67,7 @@ async function moveForward(scope: Scope, order: OrderRow, wanted: OrderState): P
   const step = stepsAfter(order.state).find((later) => later === wanted);
   if (!step) throw orderRefusals.step_passed();
   const pickup = step === "picked_up" && {
+    note: "",
     pickedUpAt: scope.now,
     pickupDay: businessDayAt(await readStore(scope, order.storeId), scope.now),
   };

@@ -91,6 +91,18 @@ describe("checkout", () => {
   });
 });
 
+test("the cart's note reaches the queue, and is erased once the order ends", async () => {
+  const cafe = await openCafe(server);
+  const note = "땅콩 알레르기";
+  const wait = await cafe.customer.ok.post("/waitlist", { storeId: cafe.id, partySize: 2 });
+  await cafe.customer.ok.put(`/waitlist/${wait.id}/cart`, { version: 0, ...cafe.request(), note });
+  const [direct, picked] = [await cafe.order({ note }), await cafe.order({ waitId: wait.id })];
+  const queue = await cafe.owner.ok.get(`/stores/${cafe.id}/orders`);
+  expect(queue.items).toMatchObject([{ note }, { note }]);
+  expect((await cafe.move(direct, "picked_up")).body.note).toBe("");
+  expect((await cafe.move(picked, "cancelled")).body.note).toBe("");
+});
+
 describe("steps", () => {
   test("each step sends a notice", async () => {
     const cafe = await openCafe(server);
@@ -211,15 +223,24 @@ test("the queue holds paid orders oldest first, and a customer's list all, newes
 test("deleting an account refunds what is unaccepted, and leaves amounts tied to nobody", async () => {
   const cafe = await openCafe(server);
   const paid = await cafe.customer.ok.post("/orders", cafe.request(), withKey("k"));
-  const [unpaid, accepted] = [await cafe.order({ method: "vaccount" }), await cafe.order()];
+  const [unpaid, accepted] = [
+    await cafe.order({ method: "vaccount" }),
+    await cafe.order({ note: "당뇨" }),
+  ];
   await cafe.move(accepted, "accepted");
+  const friends = await openCafe(server);
+  await friends.order({ note: `${cafe.customer.phone}로 연락 주세요` });
 
   await cafe.customer.ok.delete("/me");
 
   expect(await server.messagesTo(cafe.customer.phone)).toEqual([]);
   expect(await cafe.read(paid)).toMatchObject({ state: "refunded", refunded: 9_000 });
   expect(await cafe.read(unpaid)).toMatchObject({ state: "cancelled", refunded: 0 });
-  expect((await cafe.move(accepted, "ready")).body).toMatchObject({ state: "ready", total: 9_000 });
+  expect((await cafe.move(accepted, "ready")).body).toMatchObject({
+    state: "ready",
+    total: 9_000,
+    note: "",
+  });
   expect(
     await server.query(sql`select distinct user_id from orders where store_id = ${cafe.id}`),
   ).toEqual([{ user_id: null }]);

@@ -18,6 +18,7 @@ import {
   uuid,
 } from "drizzle-orm/pg-core";
 
+import { hasEightDigits } from "../account/quotes";
 import { users } from "../auth/tables";
 import { moment, randomId, serialRef } from "../db/columns";
 import { stores } from "../stores/tables";
@@ -44,6 +45,8 @@ export const orders = pgTable(
     orderNo: integer().notNull(),
     /** Names and prices as they were at checkout. */
     items: jsonb().$type<OrderLine[]>().notNull(),
+    /** It may tell of an allergy, so it is kept only while the order is under way. */
+    note: text().notNull().default(""),
     total: integer().notNull(),
     method: text({ enum: paymentMethods }).notNull(),
     state: text({ enum: orderStates }).notNull(),
@@ -75,6 +78,7 @@ export const orders = pgTable(
       .on(table.payBy)
       .where(sql`${table.state} = 'pending_payment'`),
     index().on(table.chargeDueAt).where(isNotNull(table.chargeDueAt)),
+    index("order_notes_with_digits").on(table.id).where(hasEightDigits(table.note)),
     check(
       "cancelled_orders_say_why",
       sql`(${table.state} in ('cancelled', 'refunded')) = (${table.cancelReason} is not null)`,

@@ -29,7 +29,7 @@ export async function picksToOrder(
   caller: Member,
   waitId: string,
   { storeId, items }: NewOrder,
-): Promise<SavedLine[]> {
+): Promise<{ lines: SavedLine[]; note: string }> {
   const [earlier] = await scope.db
     .select({ id: orders.id })
     .from(orders)
@@ -41,12 +41,12 @@ export async function picksToOrder(
   if (wait.storeId !== storeId) throw commonRefusals.not_found();
   if (!isActive(wait.state) && wait.state !== "seated") throw menuRefusals.cart_closed();
   if (cart.lines.length === 0) {
-    return (await saveCart(scope, caller, waitId, { version: cart.version, items, marks: [] }))
-      .items;
+    const write = { version: cart.version, items, marks: [] };
+    return { lines: (await saveCart(scope, caller, waitId, write)).items, note: cart.note };
   }
   // A companion may have changed the picks after the customer last saw them.
   if (items.length > 0 && !samePicks(items, cart.lines)) throw menuRefusals.cart_stale();
-  return cart.lines;
+  return cart;
 }
 
 export async function markPicksOrdered({ db }: Scope, waitId: string, orderId: string) {

@@ -97,7 +97,7 @@ export default function Checkout({ storeId, waitId }: CheckoutProps) {
       )}
       <Sections>
         <Card title={store.name}>
-          <OrderLines items={cart.items.filter(isAvailable)} total={cart.total} />
+          <OrderLines items={cart.items.filter(isAvailable)} note={cart.note} total={cart.total} />
         </Card>
         <MethodSelector value={method} onChange={setMethod} />
       </Sections>

@@ -28,9 +28,9 @@ interface PayFooterProps {
   method: PayMethod;
 }
 
-function orderFor({ id, storeId, saved, items, total }: Cart, method: PayMethod): NewOrder {
+function orderFor({ id, storeId, saved, items, note, total }: Cart, method: PayMethod): NewOrder {
   return {
-    ...{ storeId, method, expectedTotal: total, waitId: saved && id },
+    ...{ storeId, method, note, expectedTotal: total, waitId: saved && id },
     items: items.map(({ menuItemId, qty, options, price }) => ({
       ...{ menuItemId, qty, options },
       seenPrice: price,

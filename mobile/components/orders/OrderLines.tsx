@@ -3,15 +3,17 @@ import type { OrderLine } from "@store-stamp/contract/orders/order";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import Banner from "@/components/ui/Banner";
 import Text from "@/components/ui/Text";
 import { formatWon } from "@/utils/format";
 
 interface OrderLinesProps {
   items: OrderLine[];
+  note: string;
   total: number;
 }
 
-export default function OrderLines({ items, total }: OrderLinesProps) {
+export default function OrderLines({ items, note, total }: OrderLinesProps) {
   const { t } = useTranslation();
   return (
     <View className="gap-2.5">
@@ -26,6 +28,7 @@ export default function OrderLines({ items, total }: OrderLinesProps) {
           <Text>{formatWon(line.price * line.qty)}</Text>
         </View>
       ))}
+      <Banner tone="warn" message={note && t("cart.noteIs", { note })} />
       <View className="flex-row items-center gap-4 border-t border-fill pt-2.5">
         <Text color="muted" className="flex-1">
           {t("orders.total")}

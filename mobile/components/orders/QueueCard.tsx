@@ -29,8 +29,8 @@ export default function QueueCard({ order, disabled, onMove, onReject }: QueueCa
   });
 
   return (
-    <Card className="md:flex-row md:gap-8">
-      <View className="gap-1 md:w-44">
+    <Card className="md:flex-row md:gap-6">
+      <View className="gap-1 md:w-40">
         <View className="flex-row flex-wrap items-center gap-2">
           <Text variant="heading" role="heading" aria-level={2}>
             {number}
@@ -40,13 +40,15 @@ export default function QueueCard({ order, disabled, onMove, onReject }: QueueCa
             tone={order.state === "paid" ? "warn" : "brand"}
           />
         </View>
-        <Text variant="caption">{order.maskedPhone}</Text>
-        <Text variant="caption">
-          {formatMoment(order.paidAt ?? order.createdAt, order.serverTime)}
-        </Text>
+        <View className="flex-row flex-wrap gap-x-3">
+          <Text variant="caption">{order.maskedPhone}</Text>
+          <Text variant="caption">
+            {formatMoment(order.paidAt ?? order.createdAt, order.serverTime)}
+          </Text>
+        </View>
       </View>
       <View className="md:flex-1">
-        <OrderLines items={order.items} total={order.total} />
+        <OrderLines items={order.items} note={order.note} total={order.total} />
       </View>
       <View className="gap-2 md:w-56">
         {next && <Button {...move(next)} />}

@@ -22,8 +22,8 @@ export default function ReceiptCard({ order }: ReceiptCardProps) {
     [t("orders.receipt.ref"), order.paymentRef ?? ""],
   ];
   return (
-    <Card title={t("orders.receipt.title")}>
-      <OrderLines items={order.items} total={order.total} />
+    <Card title={t(paidAt ? "orders.receipt.title" : "orders.checkout.items")}>
+      <OrderLines items={order.items} note={order.note} total={order.total} />
       <Summary lines={facts.filter(([, value]) => value !== "")} />
     </Card>
   );

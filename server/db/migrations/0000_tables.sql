@@ -287,6 +287,7 @@ CREATE TABLE "orders" (
 	"business_day" date NOT NULL,
 	"order_no" integer NOT NULL,
 	"items" jsonb NOT NULL,
+	"note" text DEFAULT '' NOT NULL,
 	"total" integer NOT NULL,
 	"method" text NOT NULL,
 	"state" text NOT NULL,
@@ -483,6 +484,7 @@ CREATE INDEX "orders_under_way" ON "orders" USING btree ("user_id","serial") WHE
 CREATE INDEX "orders_store_id_serial_index" ON "orders" USING btree ("store_id","serial") WHERE "orders"."state" in ('paid', 'accepted', 'preparing', 'ready');--> statement-breakpoint
 CREATE INDEX "orders_pay_by_index" ON "orders" USING btree ("pay_by") WHERE "orders"."state" = 'pending_payment';--> statement-breakpoint
 CREATE INDEX "orders_charge_due_at_index" ON "orders" USING btree ("charge_due_at") WHERE "orders"."charge_due_at" is not null;--> statement-breakpoint
+CREATE INDEX "order_notes_with_digits" ON "orders" USING btree ("id") WHERE "orders"."note"::text ~ '([0-9\uff10-\uff19][\s.()/_~\u00a0\u00ad\u00b7\u200b-\u2015\u202a-\u202e\u2066-\u2069\u2212\u3000\uff08-\uff0e-]{0,3}){7}[0-9\uff10-\uff19]';--> statement-breakpoint
 CREATE UNIQUE INDEX "payments_order_id_ref_index" ON "payments" USING btree ("order_id","ref");--> statement-breakpoint
 CREATE INDEX "payments_refund_due_at_index" ON "payments" USING btree ("refund_due_at") WHERE "payments"."refund_due_at" is not null;--> statement-breakpoint
 CREATE INDEX "photo_uses_photo_id_index" ON "photo_uses" USING btree ("photo_id");--> statement-breakpoint
