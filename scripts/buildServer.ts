@@ -1,4 +1,4 @@
-import { rm } from "node:fs/promises";
+import { mkdir, rm } from "node:fs/promises";
 
 import { build } from "esbuild";
 import { glob } from "tinyglobby";
@@ -8,6 +8,8 @@ import manifest from "../package.json";
 /** Bundles the server with the contract. Its dependencies are installed beside it. */
 export async function buildServer(): Promise<void> {
   for (const stale of await glob("dist/server-*.js")) await rm(stale);
+  // The server warns when the folder is missing, as it is until the app is first exported.
+  await mkdir("dist/web", { recursive: true });
   await build({
     entryPoints: { "store-stamp": "server/cli/main.ts" },
     outdir: "dist",

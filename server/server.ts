@@ -6,8 +6,6 @@ import { migrate } from "./db/migrate";
 import { buildApp } from "./http/app";
 import { type Worker, createWorker } from "./work/worker";
 
-const closingGraceMs = 15_000;
-
 export interface Server {
   context: Context;
   app: FastifyInstance;
@@ -27,9 +25,7 @@ export async function assembleServer(parts: Parts): Promise<Server> {
     app,
     worker,
     async close() {
-      const impatience = setTimeout(() => app.server.closeAllConnections(), closingGraceMs);
       await app.close();
-      clearTimeout(impatience);
       await worker.stop();
       await parts.database.close();
     },

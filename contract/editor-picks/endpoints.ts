@@ -13,7 +13,7 @@ const editorPickFields = z.object({
   body: text({ ko: "본문", en: "The body" }, 10_000),
   cover: photoId.nullable(),
   storeIds: z
-    .array(id.toLowerCase())
+    .array(id)
     .max(
       maxLinkedStores,
       problem({

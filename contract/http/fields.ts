@@ -3,7 +3,7 @@ import { z } from "zod";
 import { type Bilingual, groupDigits } from "../language";
 import { problem } from "./inputProblems";
 
-export const id = z.uuid();
+export const id = z.uuid().toLowerCase();
 
 /** The id of a row that is numbered in order, such as a ledger entry. Text on the wire. */
 export const serialId = z

@@ -11,7 +11,7 @@ export const maxNoteLength = 200;
 export const maxCartEditors = 100;
 
 export const lineInput = z.object({
-  menuItemId: id.toLowerCase(),
+  menuItemId: id,
   qty: wholeNumber({ ko: "수량", en: "A quantity" }, 1, maxLineQty),
   /** The ids of the chosen options. */
   options: z
@@ -96,7 +96,7 @@ export const cartWrite = z.object({
   /** Left out, the note and the saved content stay as they are. */
   note: cartNote.optional(),
   contentIds: z
-    .array(id.toLowerCase())
+    .array(id)
     .max(
       maxSavedContent,
       problem({

@@ -65,7 +65,7 @@ export const arrangeMenu = endpoint({
   params: storeParams,
   body: z.object({
     categories: z.array(categoryName).max(maxMenuItems).default([]),
-    itemIds: z.array(id.toLowerCase()).max(maxMenuItems).default([]),
+    itemIds: z.array(id).max(maxMenuItems).default([]),
   }),
 });
 

@@ -18,7 +18,7 @@ import { order, orderStates, paymentMethods, queuedOrder } from "./order";
 
 const newOrder = z
   .object({
-    storeId: id.toLowerCase(),
+    storeId: id,
     /** With `waitId` they must be that wait's picks, and may be left out. */
     items: lineInputs.default([]),
     method: z.enum(
@@ -28,7 +28,7 @@ const newOrder = z
         en: "The method must be card, vaccount or mobile.",
       }),
     ),
-    waitId: id.toLowerCase().nullish(),
+    waitId: id.nullish(),
     /** A wait's own note takes its place. */
     note: cartNote.optional(),
     /** The total that the customer was shown. It sets no price: any other total is refused. */

@@ -10,7 +10,7 @@ import { openLink } from "./links";
 import { findSignIn } from "./signIns";
 
 const guest: Caller = { kind: "guest" };
-const storeAudiences: Audience[] = ["staff", "owner", "lockedTablet"];
+const storeAudiences: Audience[] = ["staff", "owner", "lockedTablet", "operator"];
 
 async function identify(context: Context, token: string): Promise<Caller> {
   const isLink = token.startsWith(linkTokenPrefix);

@@ -1,20 +1,12 @@
-import { execFile } from "node:child_process";
 import fs from "node:fs";
 import { join } from "node:path";
-import { promisify } from "node:util";
 
-import { expect, onTestFinished, test } from "vitest";
+import { expect, test } from "vitest";
 
-import { startServerProcess } from "../../scripts/serverProcess";
-import { httpClient, times, withKey } from "../testing/client";
+import { times, withKey } from "../testing/client";
 import { scratchFolder } from "../testing/databases";
 import { adminToken, people } from "../testing/people";
-
-async function serve(settings) {
-  const server = await startServerProcess("serve", settings);
-  onTestFinished(() => server.stop());
-  return server;
-}
+import { serve } from "../testing/processes";
 
 test(
   "twenty SIGKILLs during writes lose no acknowledged earn, and repeat none",
@@ -22,13 +14,11 @@ test(
   async () => {
     const settings = { DATA_DIR: scratchFolder(), ADMIN_TOKEN: adminToken };
     let server = await serve(settings);
-    const { owner } = await people((token) => httpClient(server.url, token)).openStore();
+    const { owner } = await people(server.clientFor).openStore();
     const earn = (sale) =>
-      httpClient(server.url, owner.token).post(
-        "/earn",
-        { phone: "010-0000-5678", amount: 1 },
-        withKey(`sale-${sale}`),
-      );
+      server
+        .clientFor(owner.token)
+        .post("/earn", { phone: "010-0000-5678", amount: 1 }, withKey(`sale-${sale}`));
     const acknowledged = new Map();
     let sales = 0;
 
@@ -48,14 +38,14 @@ test(
 
     const { cardId } = acknowledged.values().next().value;
     const balance = async () =>
-      (await httpClient(server.url, owner.token).ok.get(`/cards/${cardId}`)).balance;
+      (await server.clientFor(owner.token).ok.get(`/cards/${cardId}`)).balance;
     const survived = await balance();
     for (const [sale, reply] of acknowledged) expect((await earn(sale)).body).toEqual(reply);
     expect(await balance()).toBe(survived);
 
     for (let sale = 1; sale <= sales; sale += 1) if (!acknowledged.has(sale)) await earn(sale);
     expect(await balance()).toBe(sales);
-    expect(await httpClient(server.url, adminToken).ok.get("/admin/audit")).toEqual({
+    expect(await server.clientFor(adminToken).ok.get("/admin/audit")).toEqual({
       problems: [],
     });
   },
@@ -64,25 +54,19 @@ test(
 test("an operator's first day: the link, the commands, one process, and private files", async () => {
   const DATA_DIR = join(scratchFolder(), "data");
   const server = await serve({ DATA_DIR });
-  const run = (...words) =>
-    promisify(execFile)(process.execPath, ["dist/store-stamp.js", ...words], {
-      env: { DATA_DIR, PORT: new URL(server.url).port },
-    }).then(
-      ({ stdout }) => stdout.trim(),
-      ({ code, stderr }) => `exit ${code}: ${stderr.trim()}`,
-    );
+  const run = server.cli;
   expect(server.output()).toContain(`${server.url}/setup#`);
   await expect(serve({ DATA_DIR })).rejects.toThrow(
     /DATA_DIR .* is in use by another store-stamp process/,
   );
-  expect((await httpClient(server.url).get("/demo/messages")).status).toBe(404);
+  expect((await server.clientFor().get("/demo/messages")).status).toBe(404);
 
   expect(await run("create-store", "골목 국수", "--owner", "02-000-1002", "--rate", "3")).toBe(
     "exit 1: A mobile number is 010 followed by eight digits.",
   );
   const storeId = await run("create-store", "골목 국수", "--owner", "010-0000-1111", "--rate", "3");
   const code = await run("code", "010-0000-1111");
-  const { user } = await httpClient(server.url).ok.post("/auth/verify", {
+  const { user } = await server.clientFor().ok.post("/auth/verify", {
     phone: "010-0000-1111",
     code,
   });

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import { drizzle } from "drizzle-orm/node-postgres";
+import { type NodePgDatabase, drizzle } from "drizzle-orm/node-postgres";
 import { migrate } from "drizzle-orm/node-postgres/migrator";
 import pg from "pg";
 
@@ -39,6 +39,15 @@ export async function openPostgres(connectionString: string, log: Log): Promise<
   }
 
   const db = drizzle(pool, drizzleOptions);
+  // drizzle's own never returns a connection whose BEGIN failed, so restarts would drain the pool.
+  const onClient = new WeakMap<pg.PoolClient, NodePgDatabase>();
+  db.transaction = async (work, config) => {
+    const client = await pool.connect();
+    const single = onClient.get(client) ?? drizzle(client, drizzleOptions);
+    onClient.set(client, single);
+    return single.transaction(work, config).finally(() => client.release());
+  };
+
   return {
     kind: "postgres",
     db,

@@ -3,6 +3,7 @@ import Fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } 
 
 import type { Context } from "../context";
 import { measureRequests } from "../operator/metrics";
+import { closePromptly } from "./closing";
 import { maxJsonKilobytes, sendError } from "./errors";
 import { mount } from "./mount";
 import { serveOpenApi } from "./openapi";
@@ -27,6 +28,7 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
 
   app.decorateRequest("caller");
   app.setErrorHandler(sendError);
+  closePromptly(app);
   useContractSchemas(app);
   sendSecurityHeaders(app, context.publicUrl);
   measureRequests(app, context);

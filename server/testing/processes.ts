@@ -1,0 +1,28 @@
+import { execFile } from "node:child_process";
+import { promisify } from "node:util";
+
+import { onTestFinished } from "vitest";
+
+import { startServerProcess } from "../../scripts/serverProcess";
+import { httpClient } from "./client";
+
+/** The built server as its own process, stopped when the test ends. */
+export async function serve(settings) {
+  const server = await startServerProcess("serve", settings);
+  onTestFinished(() => server.stop());
+  return {
+    ...server,
+    clientFor: (token) => httpClient(server.url, token),
+    cli: (...words) => cli({ ...settings, PORT: new URL(server.url).port }, ...words),
+  };
+}
+
+/** What a command prints, or `exit 1: …` with its complaint. */
+export function cli(settings, ...words) {
+  return promisify(execFile)(process.execPath, ["dist/store-stamp.js", ...words], {
+    env: settings,
+  }).then(
+    ({ stdout }) => stdout.trim(),
+    ({ code, stderr }) => `exit ${code}: ${stderr.trim()}`,
+  );
+}
