@@ -7,3 +7,8 @@ const tabletWidth = 768;
 export function useIsWide(): boolean {
   return useWindowDimensions().width >= tabletWidth;
 }
+
+/** Tailwind's `lg`: a tablet on its side. */
+export function useIsRoomy(): boolean {
+  return useWindowDimensions().width >= 1024;
+}

@@ -1,5 +1,6 @@
 export { default as account } from "./en/account";
 export { default as auth } from "./en/auth";
+export { default as board } from "./en/board";
 export { default as cards } from "./en/cards";
 export { default as cart } from "./en/cart";
 export { default as common } from "./en/common";
@@ -20,6 +21,7 @@ export { default as photos } from "./en/photos";
 export { default as reviews } from "./en/reviews";
 export { default as rule } from "./en/rule";
 export { default as ruleEditor } from "./en/ruleEditor";
+export { default as running } from "./en/running";
 export { default as settings } from "./en/settings";
 export { default as setup } from "./en/setup";
 export { default as staff } from "./en/staff";

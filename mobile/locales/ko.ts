@@ -1,5 +1,6 @@
 export { default as account } from "./ko/account";
 export { default as auth } from "./ko/auth";
+export { default as board } from "./ko/board";
 export { default as cards } from "./ko/cards";
 export { default as cart } from "./ko/cart";
 export { default as common } from "./ko/common";
@@ -20,6 +21,7 @@ export { default as photos } from "./ko/photos";
 export { default as reviews } from "./ko/reviews";
 export { default as rule } from "./ko/rule";
 export { default as ruleEditor } from "./ko/ruleEditor";
+export { default as running } from "./ko/running";
 export { default as settings } from "./ko/settings";
 export { default as setup } from "./ko/setup";
 export { default as staff } from "./ko/staff";

@@ -8,6 +8,7 @@ import StaffModeCard from "@/components/home/StaffModeCard";
 import WelcomeHeader from "@/components/home/WelcomeHeader";
 import ActiveOrders from "@/components/orders/ActiveOrders";
 import Screen from "@/components/ui/Screen";
+import ActiveWaits from "@/components/waitlist/ActiveWaits";
 import { adSlot } from "@/services/ads/adSlot";
 import { useUser } from "@/store/session";
 
@@ -16,6 +17,7 @@ export default function HomeRoute() {
   return (
     <Screen header={<WelcomeHeader />}>
       {isGuest && <DemoCard />}
+      <ActiveWaits />
       <ActiveOrders />
       <StaffModeCard />
       <EditorModeCard />

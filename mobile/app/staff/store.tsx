@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import RuleRow from "@/components/rule/RuleRow";
 import MenuEditorRows from "@/components/menuEditor/MenuEditorRows";
+import RunningCard from "@/components/services/RunningCard";
 import StaffScreen from "@/components/staff/StaffScreen";
 import StorePageRows from "@/components/store-editor/StorePageRows";
 import Row from "@/components/ui/Row";
@@ -12,6 +13,7 @@ export default function StaffStoreRoute() {
   const { t } = useTranslation();
   return (
     <StaffScreen section="store">
+      <RunningCard />
       <StorePageRows />
       <MenuEditorRows />
       <RowsCard>

@@ -1,5 +1,37 @@
+import { getBoard } from "@store-stamp/contract/waitlist/endpoints";
+
+import { HostContext } from "@/components/board/hostContext";
+import LineBoard from "@/components/board/LineBoard";
+import LineControls from "@/components/board/LineControls";
 import StaffScreen from "@/components/staff/StaffScreen";
+import QueryState, { usableData } from "@/components/ui/QueryState";
+import { useApiQuery } from "@/hooks/useApiQuery";
+import { useHostActions } from "@/hooks/useHostActions";
+import { useIsRoomy } from "@/hooks/useIsWide";
+import { useOwnStoreId } from "@/store/session";
 
 export default function StaffWaitlistRoute() {
-  return <StaffScreen section="waitlist" />;
+  const query = useApiQuery(getBoard, { params: { storeId: useOwnStoreId() } }, { poll: true });
+  const actions = useHostActions();
+  const isRoomy = useIsRoomy();
+  const loaded = usableData(query);
+  const controls = loaded && <LineControls board={loaded} fill={!isRoomy} />;
+
+  return (
+    <StaffScreen section="waitlist" scroll={false} footer={!isRoomy && controls}>
+      <QueryState query={query}>
+        {(board) => (
+          <HostContext
+            value={{
+              actions,
+              now: board.now,
+              clockOffsetMs: Date.parse(board.now) - query.dataUpdatedAt,
+            }}
+          >
+            <LineBoard board={board} controls={isRoomy && controls} />
+          </HostContext>
+        )}
+      </QueryState>
+    </StaffScreen>
+  );
 }

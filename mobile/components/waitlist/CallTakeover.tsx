@@ -1,4 +1,5 @@
 import { sayOnMyWay } from "@store-stamp/contract/waitlist/endpoints";
+import { noShowFrom } from "@store-stamp/contract/waitlist/wait";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Modal, ScrollView, View } from "react-native";
@@ -55,9 +56,11 @@ export default function CallTakeover({ waitId }: CallTakeoverProps) {
             <Text variant="plain" color="surface" className="text-9xl font-bold leading-tight">
               {wait.queueNo}
             </Text>
-            <Text variant="section" color="surface" className="text-center">
-              {t("wait.call.deadline", { time: spellDeadline(wait) })}
-            </Text>
+            {Date.parse(wait.now) < noShowFrom(wait.calledAt ?? wait.now) && (
+              <Text variant="section" color="surface" className="text-center">
+                {t("wait.call.deadline", { time: spellDeadline(wait) })}
+              </Text>
+            )}
             <Text color="surface" className="text-center">
               {t("wait.call.help", { store: wait.storeName })}
               {"\n"}

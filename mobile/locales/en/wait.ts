@@ -15,6 +15,7 @@ export default {
   ahead: "{{count}} ahead",
   next: "You're next",
   partySize: "Party size",
+  sizeShort: "{{value}}",
   states: {
     waiting: "Waiting",
     called: "Called",

@@ -10,6 +10,7 @@ export default {
   ahead: "내 앞 {{count}}팀",
   next: "다음 차례예요",
   partySize: "인원",
+  sizeShort: "{{value}}명",
   states: {
     waiting: "대기 중",
     called: "입장 호출",

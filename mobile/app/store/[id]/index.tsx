@@ -13,6 +13,7 @@ import StoreSummaryCard from "@/components/store/StoreSummaryCard";
 import BackHeader from "@/components/ui/BackHeader";
 import QueryState from "@/components/ui/QueryState";
 import Screen from "@/components/ui/Screen";
+import LineCard from "@/components/waitlist/LineCard";
 import { useApiQuery } from "@/hooks/useApiQuery";
 import { useStoreScan } from "@/hooks/useStoreScan";
 
@@ -27,6 +28,7 @@ export default function StoreRoute() {
           <>
             <PhotoStrip photoIds={store.photos} large />
             <StoreSummaryCard store={store} />
+            <LineCard storeId={id} />
             <StoreCouponsCard store={store} />
             <MenuPreviewCard storeId={store.id} />
             <PostsCard storeId={store.id} />

@@ -1,0 +1,48 @@
+import type { BoardParty } from "@store-stamp/contract/waitlist/line";
+import type { ComponentProps } from "react";
+import { useTranslation } from "react-i18next";
+
+import Button from "@/components/ui/Button";
+import type { HostAction } from "@/hooks/useHostActions";
+import { useOnline } from "@/hooks/useOnline";
+
+import { useHost } from "./hostContext";
+import { forParty } from "./partyText";
+
+type Look = Pick<ComponentProps<typeof Button>, "variant" | "size" | "className" | "disabled">;
+
+interface ActionButtonProps extends Look {
+  party: BoardParty;
+  action: HostAction;
+  label?: string;
+  onDone?: () => void;
+}
+
+export default function ActionButton({
+  party,
+  action,
+  label,
+  disabled,
+  onDone,
+  ...look
+}: ActionButtonProps) {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const { actions } = useHost();
+  const underWay =
+    actions.isPending && actions.variables.id === party.id && actions.variables.action;
+  const name = t(`board.actions.${action === "call" && party.calls > 0 ? "callAgain" : action}`);
+  return (
+    <Button
+      size="medium"
+      {...look}
+      label={label ?? name}
+      aria-label={forParty(party, label ?? name)}
+      loading={underWay === action}
+      disabled={disabled || !online}
+      onPress={() => {
+        if (!underWay) actions.mutate({ action, id: party.id }, { onSuccess: onDone });
+      }}
+    />
+  );
+}

@@ -1,0 +1,69 @@
+import { privacyVersion } from "@store-stamp/contract/privacy";
+import { getBoard, joinWaitlist } from "@store-stamp/contract/waitlist/endpoints";
+import { useTranslation } from "react-i18next";
+
+import FormPhoneField from "@/components/form/FormPhoneField";
+import PrivacyText from "@/components/pad/PrivacyText";
+import Banner from "@/components/ui/Banner";
+import ConfirmSheet from "@/components/ui/ConfirmSheet";
+import OfflineBanner from "@/components/ui/OfflineBanner";
+import JoinedTicket from "@/components/waitlist/JoinedTicket";
+import PartySizeSelector, { usualPartySize } from "@/components/waitlist/PartySizeSelector";
+import { useApiMutation } from "@/hooks/useApiMutation";
+import { useFormField } from "@/hooks/useFormField";
+import { useOnline } from "@/hooks/useOnline";
+import { useSchemaForm } from "@/hooks/useSchemaForm";
+import { useOwnStoreId } from "@/store/session";
+
+interface AddPartySheetProps {
+  onClose: () => void;
+}
+
+/** Staff add a party by its number, then show it the QR code of its link. */
+export default function AddPartySheet({ onClose }: AddPartySheetProps) {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const { control, handleSubmit } = useSchemaForm(joinWaitlist.body, {
+    storeId: useOwnStoreId(),
+    partySize: usualPartySize,
+    phone: "",
+    privacyVersion,
+  });
+  const size = useFormField({ control, name: "partySize" });
+  const join = useApiMutation(joinWaitlist, { refreshes: [getBoard] });
+  const submit = handleSubmit((body) => {
+    if (!join.isPending) join.mutate({ body });
+  });
+
+  if (join.data) {
+    return (
+      <ConfirmSheet
+        open
+        title={t("board.add.done")}
+        confirmLabel={t("common.confirm")}
+        onConfirm={onClose}
+        onClose={onClose}
+      >
+        <JoinedTicket wait={join.data} />
+        {!join.data.link && <Banner tone="neutral" message={t("board.add.noLinks")} />}
+      </ConfirmSheet>
+    );
+  }
+  return (
+    <ConfirmSheet
+      open
+      title={t("board.add.action")}
+      confirmLabel={t("board.add.submit")}
+      loading={join.isPending}
+      disabled={!online}
+      error={join.error?.message}
+      onConfirm={submit}
+      onClose={onClose}
+    >
+      <OfflineBanner />
+      <FormPhoneField control={control} name="phone" onSubmitEditing={submit} />
+      <PartySizeSelector value={Number(size.value)} onChange={size.onChange} />
+      <PrivacyText />
+    </ConfirmSheet>
+  );
+}

@@ -1,0 +1,122 @@
+import { FlashList } from "@shopify/flash-list";
+import type { Board, BoardParty } from "@store-stamp/contract/waitlist/line";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, View } from "react-native";
+
+import PartyPicks from "@/components/cart/PartyPicks";
+import Banner from "@/components/ui/Banner";
+import Card from "@/components/ui/Card";
+import IconButton from "@/components/ui/IconButton";
+import PillSelector from "@/components/ui/PillSelector";
+import Sheet from "@/components/ui/Sheet";
+import { useIsWide } from "@/hooks/useIsWide";
+
+import BoardOverview from "./BoardOverview";
+import { type BoardView, boardViews, findParty, partiesIn } from "./boardViews";
+import EmptyBoard from "./EmptyBoard";
+import { useHost } from "./hostContext";
+import PartyRow from "./PartyRow";
+import PartySheet from "./PartySheet";
+
+interface LineBoardProps {
+  board: Board;
+  /** At the right of the filters, on a screen with room for them. */
+  controls?: ReactNode;
+}
+
+export default function LineBoard({ board, controls }: LineBoardProps) {
+  const { t } = useTranslation();
+  const isWide = useIsWide();
+  const { actions } = useHost();
+  const [view, setView] = useState<BoardView>("all");
+  const [selectedId, select] = useState<string | null>(null);
+  const [sheet, setSheet] = useState<"party" | "overview" | null>(null);
+  const closeSheet = () => setSheet(null);
+
+  const chosen = findParty(board, selectedId);
+  const selected = isWide ? (chosen ?? board.active[0]) : undefined;
+  const { state } = board;
+  const isExplainedByEmptyBoard =
+    board.active.length === 0 && (state === "off" || state === "closed");
+  const picksOf = ({ id, queueNo }: BoardParty) => (
+    <Card title={t("board.picksOf", { number: queueNo })}>
+      <PartyPicks key={id} waitId={id} />
+    </Card>
+  );
+
+  return (
+    <View className="flex-1 flex-row gap-4">
+      <View className="flex-1 gap-3">
+        <View className="flex-row items-end gap-2">
+          <View className="flex-1">
+            <PillSelector
+              label={t("board.filter")}
+              options={boardViews.map((value) => ({
+                value,
+                label: t(`board.views.${value}`, { count: board.active.length }),
+              }))}
+              value={view}
+              onChange={setView}
+            />
+          </View>
+          {controls}
+          {!isWide && (
+            <IconButton
+              icon="stats-chart-outline"
+              label={t("board.overview")}
+              onPress={() => setSheet("overview")}
+            />
+          )}
+        </View>
+        {state !== "open" && !isExplainedByEmptyBoard && (
+          <Banner tone="warn" icon="pause-circle-outline" message={t(`board.states.${state}`)} />
+        )}
+        {!sheet && (
+          <Banner tone="danger" message={actions.error?.message} onDismiss={actions.reset} />
+        )}
+        <FlashList
+          key={view}
+          data={partiesIn(board, view)}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => (
+            <View className="pb-3">
+              <PartyRow
+                party={item}
+                selected={item.id === selected?.id}
+                onSelect={() => select(item.id)}
+                onMore={() => {
+                  actions.reset();
+                  select(item.id);
+                  setSheet("party");
+                }}
+              />
+            </View>
+          )}
+          ListEmptyComponent={<EmptyBoard board={board} view={view} />}
+          maintainVisibleContentPosition={{ disabled: true }}
+          showsVerticalScrollIndicator={false}
+          tabIndex={0}
+        />
+      </View>
+      {isWide && (
+        <View className="w-72 lg:w-[360px]">
+          <ScrollView tabIndex={0} showsVerticalScrollIndicator={false}>
+            <View className="gap-3 pb-5">
+              {selected && picksOf(selected)}
+              <BoardOverview board={board} />
+            </View>
+          </ScrollView>
+        </View>
+      )}
+      {sheet === "party" && chosen && (
+        <PartySheet party={chosen} onClose={closeSheet}>
+          {!isWide && picksOf(chosen)}
+        </PartySheet>
+      )}
+      <Sheet open={sheet === "overview"} title={t("board.overview")} onClose={closeSheet}>
+        <BoardOverview board={board} />
+      </Sheet>
+    </View>
+  );
+}

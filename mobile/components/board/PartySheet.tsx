@@ -1,0 +1,101 @@
+import { getBoard, resizeParty } from "@store-stamp/contract/waitlist/endpoints";
+import type { BoardParty } from "@store-stamp/contract/waitlist/line";
+import { maxPartySize, noShowFrom } from "@store-stamp/contract/waitlist/wait";
+import type { ComponentProps, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import Banner from "@/components/ui/Banner";
+import Sheet from "@/components/ui/Sheet";
+import Stepper from "@/components/ui/Stepper";
+import { useApiMutation } from "@/hooks/useApiMutation";
+
+import ActionButton from "./ActionButton";
+import { isCallUnheard } from "./boardViews";
+import { useHost, useServerNow } from "./hostContext";
+import { spellClock, spellStay } from "./partyText";
+
+type NoShowButtonProps = Omit<ComponentProps<typeof ActionButton>, "action"> & { calledAt: string };
+
+function NoShowButton({ calledAt, ...button }: NoShowButtonProps) {
+  const { t } = useTranslation();
+  const leftMs = noShowFrom(calledAt) - useServerNow();
+  const countdown = leftMs > 0 ? t("board.noShowIn", { time: spellClock(leftMs) }) : undefined;
+  return (
+    <ActionButton
+      {...button}
+      action="noshow"
+      variant="danger"
+      label={countdown}
+      disabled={leftMs > 0}
+    />
+  );
+}
+
+interface PartySheetProps {
+  party: BoardParty;
+  onClose: () => void;
+  /** The party's picks, where the board has no room to show them beside the line. */
+  children?: ReactNode;
+}
+
+/** Everything a host can do to one party. */
+export default function PartySheet({ party, onClose, children }: PartySheetProps) {
+  const { t } = useTranslation();
+  const { actions, now } = useHost();
+  const resize = useApiMutation(resizeParty, { refreshes: [getBoard] });
+  const on = { party, onDone: onClose };
+  const half = { ...on, className: "flex-1" };
+  const isCalled = party.state === "called";
+
+  const buttons = party.endedAt ? (
+    <ActionButton {...on} action="restore" variant="secondary" size="large" />
+  ) : (
+    <View className="flex-row gap-2">
+      <ActionButton
+        {...half}
+        action={isCalled ? "call" : "seat"}
+        variant="secondary"
+        size="large"
+      />
+      <ActionButton {...half} action={isCalled ? "seat" : "call"} size="large" />
+    </View>
+  );
+
+  return (
+    <Sheet
+      open
+      title={`${t("wait.number", { number: party.queueNo })} · ${party.maskedPhone}`}
+      subtitle={spellStay(party, now)}
+      onClose={onClose}
+      footer={
+        <>
+          <Banner tone="danger" message={(actions.error ?? resize.error)?.message} />
+          {buttons}
+        </>
+      }
+    >
+      {isCallUnheard(party) && <Banner tone="warn" message={t("board.undeliveredHelp")} />}
+      {children}
+      {!party.endedAt && (
+        <>
+          <Stepper
+            label={t("wait.partySize")}
+            min={1}
+            max={maxPartySize}
+            value={resize.data?.partySize ?? party.partySize}
+            disabled={resize.isPending}
+            onChange={(partySize) =>
+              resize.mutate({ params: { id: party.id }, body: { partySize } })
+            }
+          />
+          <View className="flex-row gap-2">
+            <ActionButton {...half} action="postpone" variant="secondary" />
+            <ActionButton {...half} action="cancel" variant="danger" />
+          </View>
+          {isCalled && party.calledAt && <NoShowButton {...on} calledAt={party.calledAt} />}
+        </>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,34 @@
+import { minuteMs } from "@store-stamp/contract/time/seoul";
+import type { BoardParty } from "@store-stamp/contract/waitlist/line";
+
+import { spellMinutes } from "@/components/waitlist/waitText";
+import { i18n } from "@/services/i18n";
+import { formatTime } from "@/utils/format";
+
+/** `3:12`. */
+export function spellClock(ms: number): string {
+  const seconds = Math.max(0, Math.round(ms / 1_000));
+  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, "0")}`;
+}
+
+/** `4명 · 5678`. */
+export function spellParty({ partySize, maskedPhone }: BoardParty): string {
+  return `${i18n.t("wait.people", { count: partySize })} · ${maskedPhone.slice(-4)}`;
+}
+
+/** `18분째 · 고른 메뉴 4개`. An ended wait gives the time at which it ended. */
+export function spellStay({ createdAt, endedAt, pickCount }: BoardParty, now: string): string {
+  const minutes = Math.floor((Date.parse(now) - Date.parse(createdAt)) / minuteMs);
+  const waited =
+    minutes < 1
+      ? i18n.t("board.justJoined")
+      : i18n.t("board.waited", { time: spellMinutes(minutes) });
+  const picks =
+    pickCount > 0 ? i18n.t("board.picks", { count: pickCount }) : i18n.t("board.noPicks");
+  return `${endedAt ? formatTime(endedAt) : waited} · ${picks}`;
+}
+
+/** A control's name with its party's number, for a screen reader. */
+export function forParty({ queueNo }: BoardParty, label: string): string {
+  return `${i18n.t("wait.number", { number: queueNo })} ${label}`;
+}

@@ -1,0 +1,100 @@
+import { privacyVersion } from "@store-stamp/contract/privacy";
+import { getLine, joinWaitlist } from "@store-stamp/contract/waitlist/endpoints";
+import { useEffect, useEffectEvent, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import LockedScreen from "@/components/locked/LockedScreen";
+import DigitPad from "@/components/pad/DigitPad";
+import PhoneDigits from "@/components/pad/PhoneDigits";
+import PrivacyText from "@/components/pad/PrivacyText";
+import Banner from "@/components/ui/Banner";
+import Button from "@/components/ui/Button";
+import Card from "@/components/ui/Card";
+import OfflineBanner from "@/components/ui/OfflineBanner";
+import QueryState from "@/components/ui/QueryState";
+import Text from "@/components/ui/Text";
+import LineSummaryCard from "@/components/waitlist/LineSummaryCard";
+import PartySizeSelector, { usualPartySize } from "@/components/waitlist/PartySizeSelector";
+import { useApiMutation } from "@/hooks/useApiMutation";
+import { useApiQuery } from "@/hooks/useApiQuery";
+import { usePhoneEntry } from "@/hooks/useDigitEntry";
+import { useIsWide } from "@/hooks/useIsWide";
+import { useOnline } from "@/hooks/useOnline";
+import { useOwnStoreId } from "@/store/session";
+
+import DoorTicket from "./DoorTicket";
+
+const walkedAwayMs = 45_000;
+
+interface DoorVisitProps {
+  onOver: () => void;
+}
+
+/** One party at the door tablet, from its first touch to its number. */
+export default function DoorVisit({ onOver }: DoorVisitProps) {
+  const { t } = useTranslation();
+  const isWide = useIsWide();
+  const online = useOnline();
+  const storeId = useOwnStoreId();
+  const line = useApiQuery(getLine, { params: { storeId } }, { poll: true });
+  const { entry, phone } = usePhoneEntry();
+  const [partySize, setPartySize] = useState(usualPartySize);
+  const join = useApiMutation(joinWaitlist, { refreshes: [getLine] });
+
+  const forgetIfTouched = useEffectEvent(() => {
+    const isTouched = entry.digits() !== "" || partySize !== usualPartySize || join.isError;
+    if (isTouched && !join.isPending && !join.isSuccess) onOver();
+  });
+  useEffect(() => {
+    let timer = setTimeout(() => forgetIfTouched(), walkedAwayMs);
+    const unsubscribe = entry.store.subscribe(() => {
+      clearTimeout(timer);
+      timer = setTimeout(() => forgetIfTouched(), walkedAwayMs);
+    });
+    return () => {
+      clearTimeout(timer);
+      unsubscribe();
+    };
+  }, [entry, partySize, join.status]);
+
+  if (join.data) return <DoorTicket wait={join.data} onOver={onOver} />;
+
+  const isOpen = online && line.data?.state === "open";
+  const submit = () => {
+    if (phone && isOpen && !join.isPending)
+      join.mutate({ body: { storeId, partySize, phone, privacyVersion } });
+  };
+  const refusal = join.variables?.body.phone === phone ? join.error?.message : undefined;
+
+  return (
+    <LockedScreen>
+      <View className={`grow gap-3 ${isWide ? "flex-row" : ""}`}>
+        <View className={`gap-3 ${isWide ? "flex-1" : ""}`}>
+          <OfflineBanner />
+          <QueryState compact query={line}>
+            {(loaded) => <LineSummaryCard line={loaded} />}
+          </QueryState>
+          <Card className="grow">
+            <Text variant="section">{t("board.door.prompt")}</Text>
+            <PartySizeSelector value={partySize} onChange={setPartySize} />
+            <View className="grow justify-end">
+              <PrivacyText />
+            </View>
+          </Card>
+        </View>
+        <Card className={isWide ? "flex-1" : ""}>
+          <PhoneDigits entry={entry} />
+          <DigitPad entry={entry} large={isWide} disabled={!isOpen} onSubmit={submit} />
+          <Banner tone="danger" message={refusal} />
+          <Button
+            label={t("board.door.submit")}
+            disabled={!phone || !isOpen}
+            loading={join.isPending}
+            onPress={submit}
+          />
+        </Card>
+      </View>
+    </LockedScreen>
+  );
+}

@@ -1,0 +1,57 @@
+import { getStore, updateStore } from "@store-stamp/contract/stores/endpoints";
+import type { Store } from "@store-stamp/contract/stores/store";
+import { useTranslation } from "react-i18next";
+
+import Banner from "@/components/ui/Banner";
+import RowsCard from "@/components/ui/RowsCard";
+import ToggleRow from "@/components/ui/ToggleRow";
+import { useApiMutation } from "@/hooks/useApiMutation";
+import { useSetApiData } from "@/hooks/useApiQuery";
+import { useServerInfo } from "@/hooks/useServerInfo";
+
+const switches = [
+  { service: "stamps", icon: "albums-outline" },
+  { service: "waitlist", icon: "time-outline" },
+  { service: "order", icon: "receipt-outline" },
+  { service: "coupons", icon: "ticket-outline" },
+] as const;
+
+interface ServiceSwitchesProps {
+  store: Store;
+}
+
+/** Each switch saves as it is turned. */
+export default function ServiceSwitches({ store }: ServiceSwitchesProps) {
+  const { t } = useTranslation();
+  const server = useServerInfo();
+  const params = { storeId: store.id };
+  const save = useApiMutation(updateStore, { onSuccess: useSetApiData(getStore, { params }) });
+  const services = { ...store.services, ...(save.isPending && save.variables.body?.services) };
+
+  return (
+    <>
+      <RowsCard>
+        {switches.map(({ service, icon }) => {
+          const isComing = service === "order" && server?.canTakePayments === false;
+          return (
+            <ToggleRow
+              key={service}
+              icon={icon}
+              title={t(`running.services.${service}`)}
+              subtitle={t(
+                isComing ? "running.services.comingSoon" : `running.services.${service}Help`,
+              )}
+              value={services[service]}
+              disabled={isComing && !services.order}
+              onChange={(isOn) => save.mutate({ params, body: { services: { [service]: isOn } } })}
+            />
+          );
+        })}
+      </RowsCard>
+      <Banner tone="danger" message={save.error?.message} />
+      {services.waitlist && server?.publicUrl === null && (
+        <Banner tone="warn" message={t("board.add.noLinks")} />
+      )}
+    </>
+  );
+}
