@@ -11,7 +11,14 @@ const sourcesStamp = "dist/web-sources.sha256";
 
 async function hashSources(): Promise<string> {
   const paths = await glob(["mobile/**", "contract/**", "package-lock.json"], {
-    ignore: ["**/node_modules/**", "**/*.test.*", "**/*.tsbuildinfo", "**/expo-env.d.ts"],
+    ignore: [
+      "**/node_modules/**",
+      "**/*.test.*",
+      "**/testing/**",
+      "**/*.md",
+      "**/*.tsbuildinfo",
+      "**/expo-env.d.ts",
+    ],
   });
   const hash = createHash("sha256");
   for (const path of paths.sort()) hash.update(path).update(await readFile(path));
