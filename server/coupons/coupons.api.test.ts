@@ -37,6 +37,7 @@ describe("claiming", () => {
     const third = await server.signIn();
     expect(await claim(third, coupon)).toMatchObject(refused(409, "coupon_gone"));
     expect(await itemsAt(third, offers)).toEqual([]);
+    expect(await itemsAt(second, offers)).toMatchObject([{ held: true }]);
     expect(await itemsAt(third, "/me/coupons")).toEqual([]);
     expect((await claim(server.guest, coupon)).status).toBe(401);
   });

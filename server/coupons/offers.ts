@@ -1,21 +1,23 @@
 import { nearbyCouponMeters } from "@store-stamp/contract/coupons/coupon";
 import type { Position } from "@store-stamp/contract/stores/store";
-import { type SQL, and, eq, sql } from "drizzle-orm";
+import { type SQL, and, eq, not, or, sql } from "drizzle-orm";
 
 import type { Scope } from "../context";
 import { isWithin, metersFrom } from "../stores/distance";
 import { stores } from "../stores/tables";
 import { coupons, userCoupons } from "./tables";
-import { couponColumns, isOnOffer } from "./terms";
+import { couponColumns, isExpired, isOnOffer } from "./terms";
 
 function selectOffers({ db, now }: Scope, userId: string, where: SQL, meters: SQL<number | null>) {
   const held = sql<boolean>`exists (select from ${userCoupons}
     where ${userCoupons.userId} = ${userId} and ${userCoupons.couponId} = ${coupons.id})`;
+  // Whoever takes the last one should see it marked as theirs, not vanish.
+  const isListed = or(isOnOffer(now), and(not(isExpired(now)), held));
   return db
     .select({ ...couponColumns(now), held, distanceMeters: meters })
     .from(coupons)
     .innerJoin(stores, eq(stores.id, coupons.storeId))
-    .where(and(where, isOnOffer(now), sql`(${stores.services} -> 'coupons')::boolean`))
+    .where(and(where, isListed, sql`(${stores.services} -> 'coupons')::boolean`))
     .orderBy(meters, coupons.validTo, coupons.serial);
 }
 

@@ -15,7 +15,7 @@ import {
   servicesOffered,
 } from "@store-stamp/contract/stores/wording";
 import { seoulDay } from "@store-stamp/contract/time/seoul";
-import { desc, eq } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 import { Eta } from "eta";
 import { renderSVG } from "uqr";
 
@@ -23,7 +23,7 @@ import type { Page, PageCall } from "../http/page";
 import { previewMenu } from "../menu/menus";
 import { latestPosts } from "../menu/posts";
 import { packagePath } from "../paths";
-import { reviews } from "../reviews/tables";
+import { latestReviews } from "../reviews/reviews";
 import { describeStore } from "../stores/stores";
 import { stores } from "../stores/tables";
 import { pageTexts } from "./pageTexts";
@@ -55,7 +55,7 @@ function pageOfStore(
 }
 
 const storePage = pageOfStore(storePagePath(":id"), async (call, store) => {
-  const { db, now, language, publicUrl } = call;
+  const { now, language, publicUrl } = call;
   const [cover] = store.photos;
   return render(call, "store", {
     store,
@@ -71,12 +71,7 @@ const storePage = pageOfStore(storePagePath(":id"), async (call, store) => {
     datesOff: nextDatesOff(store, now),
     posts: await latestPosts(call, store.id, latestShown),
     menu: await previewMenu(call, store.id),
-    reviews: await db
-      .select()
-      .from(reviews)
-      .where(eq(reviews.storeId, store.id))
-      .orderBy(desc(reviews.serial))
-      .limit(latestShown),
+    reviews: await latestReviews(call, store.id, latestShown),
   });
 });
 

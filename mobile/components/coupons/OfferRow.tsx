@@ -31,7 +31,6 @@ export default function OfferRow({ offer, claim }: OfferRowProps) {
         <Badge label={t("coupons.held")} />
       ) : (
         <Button
-          variant="soft"
           size="medium"
           label={t("coupons.claim")}
           aria-label={t("coupons.claimLabel", { title })}

@@ -9,6 +9,7 @@ import type { CardType } from "@store-stamp/contract/loyalty/rule";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import CounterCoupons from "@/components/coupons/CounterCoupons";
 import { lastVisit } from "@/components/keypad/keypadText";
 import WaitingVouchersCard from "@/components/keypad/WaitingVouchersCard";
 import BackHeader from "@/components/ui/BackHeader";
@@ -62,6 +63,7 @@ export default function CustomerDetail({ customerId }: CustomerDetailProps) {
               <WaitingVouchersCard
                 vouchers={waitingVouchers.map((voucher) => ({ ...voucher, maskedPhone }))}
               />
+              <CounterCoupons of={{ customerId }} />
             </CardHistory>
           );
         }}

@@ -3,10 +3,10 @@ import { useTranslation } from "react-i18next";
 
 import { cardStatus } from "@/components/cards/cardStatus";
 import SignInPrompt from "@/components/navigation/SignInPrompt";
-import Button from "@/components/ui/Button";
 import QueryState from "@/components/ui/QueryState";
 import Row from "@/components/ui/Row";
 import RowsCard from "@/components/ui/RowsCard";
+import SeeAllButton from "@/components/ui/SeeAllButton";
 import Text from "@/components/ui/Text";
 import { useMyCards } from "@/hooks/useMyCards";
 import { useUser } from "@/store/session";
@@ -25,16 +25,7 @@ export default function CardsPreview() {
       {(loaded) => (
         <RowsCard
           title={t("tabs.cards")}
-          action={
-            <Button
-              variant="ghost"
-              size="small"
-              className="-my-2 -mr-2"
-              label={t("common.seeAll")}
-              aria-label={`${t("tabs.cards")} ${t("common.seeAll")}`}
-              onPress={() => router.navigate("/cards")}
-            />
-          }
+          action={<SeeAllButton of={t("tabs.cards")} onPress={() => router.navigate("/cards")} />}
         >
           {loaded.length === 0 && (
             <Row icon="albums-outline" title={t("cards.empty")} subtitle={t("cards.emptyHelp")} />

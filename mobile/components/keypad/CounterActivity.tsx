@@ -2,6 +2,7 @@ import { type CounterEntry, getCounter } from "@store-stamp/contract/loyalty/cou
 import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import CounterCouponsEntry from "@/components/coupons/CounterCouponsEntry";
 import UndoSheet from "@/components/customers/UndoSheet";
 import QueryState from "@/components/ui/QueryState";
 import RowsCard from "@/components/ui/RowsCard";
@@ -22,6 +23,7 @@ export default memo(function CounterActivity() {
 
   return (
     <>
+      <CounterCouponsEntry />
       <QueryState compact query={counter}>
         {({ recent, waitingVouchers, now }) => {
           const canUndo = ({ id, kind, undone, undoableUntil }: CounterEntry) =>

@@ -10,7 +10,7 @@ export default {
     number: "Your mobile number and your notices are erased.",
     cards: "You lose your stamps, points, vouchers and coupons at every store.",
     active: "Waits are cancelled. Orders not yet accepted are refunded.",
-    reviews: "Your reviews stay, tied to nobody.",
+    reviews: "Your reviews stay without their photos, tied to nobody.",
   },
   deleted: "Your data is deleted",
   deletedHelp: "If you earn or sign in with this number again, you start afresh.",

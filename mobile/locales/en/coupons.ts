@@ -43,7 +43,7 @@ export default {
     claimedOf: "{{claimed}} of {{quota}} claimed",
     gone: "Closed",
     name: "Title",
-    namePlaceholder: "Such as: Welcome coupon",
+    namePlaceholder: "e.g. Welcome coupon",
     type: "Discount type",
     types: { amount: "Amount", percent: "Percentage" },
     values: { amount: "Amount off", percent: "Percent off" },

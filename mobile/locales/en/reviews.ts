@@ -3,8 +3,6 @@ import type { Translation } from "../translation";
 
 export default {
   title: "Reviews",
-  count: "{{count}} reviews",
-  count_one: "{{count}} review",
   stars: "{{count}} stars",
   stars_one: "{{count}} star",
   none: "No reviews yet",

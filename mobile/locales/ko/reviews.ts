@@ -1,6 +1,5 @@
 export default {
   title: "리뷰",
-  count: "리뷰 {{count}}개",
   stars: "별 {{count}}개",
   none: "아직 리뷰가 없어요",
   noneHelp: "다녀온 뒤 첫 리뷰를 남겨 주세요.",
