@@ -42,7 +42,7 @@ export function servicesOffered(services: Services, language: Language): string[
   return serviceNames.filter((name) => services[name]).map((name) => serviceWords[name][language]);
 }
 
-function openingWords(day: DayHours | undefined): Bilingual {
+export function openingWords(day: DayHours | undefined): Bilingual {
   if (!day) return { ko: "휴무", en: "Closed" };
   const { open, close } = day;
   if (open === close || (open === "00:00" && close === "24:00")) {

@@ -1,4 +1,5 @@
 import { getStore, updateStore } from "@store-stamp/contract/stores/endpoints";
+import { hasHours } from "@store-stamp/contract/stores/wording";
 import { getBoard } from "@store-stamp/contract/waitlist/endpoints";
 import type { Board } from "@store-stamp/contract/waitlist/line";
 import { router } from "expo-router";
@@ -33,7 +34,7 @@ export default function EmptyBoard({ board, view }: EmptyBoardProps) {
   if (board.active.length > 0)
     return <EmptyState icon="people-outline" title={t("board.empty.size")} />;
 
-  const hasNoHours = store && Object.keys(store.hours).length === 0;
+  const hasNoHours = store && !hasHours(store);
   if (hasNoHours || board.state === "closed") {
     const kind = hasNoHours ? "hours" : "closed";
     return (

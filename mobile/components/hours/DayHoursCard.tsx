@@ -1,4 +1,5 @@
 import type { DayHours, Weekday } from "@store-stamp/contract/stores/hours";
+import { openingWords } from "@store-stamp/contract/stores/wording";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -7,7 +8,10 @@ import Button from "@/components/ui/Button";
 import RowsCard from "@/components/ui/RowsCard";
 import TextField from "@/components/ui/TextField";
 import ToggleRow from "@/components/ui/ToggleRow";
+import { useLanguage } from "@/hooks/useLanguage";
 import { completeTypedTime, spellTypedTime } from "@/utils/typedMoments";
+
+import { completeDay } from "./hoursDraft";
 
 const usualBreak = { start: "15:00", end: "17:00" };
 
@@ -32,13 +36,7 @@ export default function DayHoursCard({
 }: DayHoursCardProps) {
   const { t } = useTranslation();
   const name = t(`running.hours.days.${day}`);
-
-  function summary(): string | undefined {
-    if (!today) return t("running.hours.closed");
-    const [open, close] = [completeTypedTime(today.open), completeTypedTime(today.close)];
-    if (open === close) return t("running.hours.allDay");
-    return close < open ? t("running.hours.overnight", { open, close }) : `${open}–${close}`;
-  }
+  const summary = openingWords(today && completeDay(today))[useLanguage()];
 
   function timeFields<Key extends "open" | "close" | "start" | "end">(
     keys: Key[],
@@ -89,7 +87,7 @@ export default function DayHoursCard({
   const pause = today?.break;
   return (
     <RowsCard>
-      <ToggleRow title={name} subtitle={summary()} value={Boolean(today)} onChange={onToggle} />
+      <ToggleRow title={name} subtitle={summary} value={Boolean(today)} onChange={onToggle} />
       {today && (
         <View className="gap-3 py-3">
           {timeFields(["open", "close"], today, day, (change) => onChange({ ...today, ...change }))}

@@ -2,7 +2,7 @@ import { type DayHours, type Hours, hours } from "@store-stamp/contract/stores/h
 
 import { completeTypedTime } from "@/utils/typedMoments";
 
-function completeDay({ open, close, break: pause }: DayHours): DayHours {
+export function completeDay({ open, close, break: pause }: DayHours): DayHours {
   return {
     open: completeTypedTime(open),
     close: completeTypedTime(close),

@@ -1,5 +1,6 @@
 import { getStore, updateStore } from "@store-stamp/contract/stores/endpoints";
 import type { Store } from "@store-stamp/contract/stores/store";
+import { serviceWords } from "@store-stamp/contract/stores/wording";
 import { useTranslation } from "react-i18next";
 
 import Banner from "@/components/ui/Banner";
@@ -7,6 +8,7 @@ import RowsCard from "@/components/ui/RowsCard";
 import ToggleRow from "@/components/ui/ToggleRow";
 import { useApiMutation } from "@/hooks/useApiMutation";
 import { useSetApiData } from "@/hooks/useApiQuery";
+import { useLanguage } from "@/hooks/useLanguage";
 import { useServerInfo } from "@/hooks/useServerInfo";
 
 const switches = [
@@ -23,6 +25,7 @@ interface ServiceSwitchesProps {
 /** Each switch saves as it is turned. */
 export default function ServiceSwitches({ store }: ServiceSwitchesProps) {
   const { t } = useTranslation();
+  const language = useLanguage();
   const server = useServerInfo();
   const params = { storeId: store.id };
   const save = useApiMutation(updateStore, { onSuccess: useSetApiData(getStore, { params }) });
@@ -37,7 +40,7 @@ export default function ServiceSwitches({ store }: ServiceSwitchesProps) {
             <ToggleRow
               key={service}
               icon={icon}
-              title={t(`running.services.${service}`)}
+              title={serviceWords[service][language]}
               subtitle={t(
                 isComing ? "running.services.comingSoon" : `running.services.${service}Help`,
               )}

@@ -1,0 +1,301 @@
+import type { Page } from "@playwright/test";
+
+import { weekdays } from "../contract/stores/hours";
+import { addDays, seoulDay, seoulMoment } from "../contract/time/seoul";
+import * as waitlist from "../contract/waitlist/endpoints";
+import type { Api } from "./support/api";
+import { expect, expectAccessible, newPhone, test } from "./support/fixtures";
+
+const everyDay = (open: string, close: string) =>
+  Object.fromEntries(weekdays.map((day) => [day, { open, close }]));
+
+async function openLine(api: Api, hours = everyDay("00:00", "00:00")) {
+  const store = await api.createStore({
+    name: "연탄마당",
+    hours,
+    services: { waitlist: true },
+    avgSeatMinutes: 6,
+  });
+  async function add(partySize = 2, phone = newPhone()) {
+    const body = { storeId: store.id, partySize, phone };
+    const wait = await api.call(waitlist.joinWaitlist, { body }, store.owner);
+    return { ...wait, phone, link: wait.link ?? "" };
+  }
+  return { ...store, add };
+}
+
+const button = (page: Page, name: string | RegExp) =>
+  page.getByRole("button", { name, exact: true });
+const status = (page: Page, text: string | RegExp) =>
+  page.getByRole("status").filter({ hasText: text });
+const row = (page: Page, queueNo: number) => button(page, new RegExp(`^${queueNo} \\d+명`));
+
+/** A day to come, since a demo's clock only goes forward. */
+const someDay = addDays(seoulDay(new Date()), 2);
+
+test("acceptance 5: a customer joins behind two parties, and moves up without a refresh", async ({
+  api,
+  openPhone,
+  openTablet,
+}) => {
+  const line = await openLine(api);
+  await line.add();
+  await line.add();
+  const customer = await api.signIn();
+  const page = await openPhone({ as: customer });
+
+  await page.goto(`/store/${line.id}`);
+  await expect(page.getByText("현재 2팀 대기 · 약 12분")).toBeVisible();
+  await button(page, "웨이팅하기").click();
+  await expect(page.getByRole("textbox", { name: "휴대폰 번호" })).toHaveValue(customer.phone);
+  await page.getByRole("radio", { name: "4명" }).click();
+  await expectAccessible(page);
+  await button(page, "4명 웨이팅하기").click();
+  await expect(page.getByRole("heading", { name: "3번" })).toBeVisible();
+  await expect(status(page, /내 앞2팀예상약 12분인원4명/)).toBeVisible();
+  await expectAccessible(page);
+
+  const tablet = await openTablet({ as: line.owner });
+  await tablet.goto("/staff/waitlist");
+  await button(tablet, "1번 착석").click();
+  await expect(status(page, /내 앞1팀예상약 6분/)).toBeVisible();
+
+  await page.goto("/");
+  await button(page, /3번 · 내 앞 1팀/).click();
+  await button(page, "웨이팅 취소").click();
+  await button(page, "취소하기").click();
+  await expect(status(page, "웨이팅을 취소했어요.")).toBeVisible();
+});
+
+test("acceptance 6: joining again is blocked with “already waiting”", async ({
+  api,
+  openPhone,
+}) => {
+  const line = await openLine(api);
+  const customer = await api.signIn();
+  await line.add(2, customer.phone);
+  const page = await openPhone({ as: customer, locale: "en-US", failingRequests: true });
+
+  await page.goto(`/store/${line.id}/join`);
+  const join = button(page, "Join as a party of 2");
+  await join.click();
+  await expect(page.getByRole("alert")).toContainText("already waiting");
+
+  await page.context().setOffline(true);
+  await expect(status(page, /offline/i)).toBeVisible();
+  await expect(join).toBeDisabled();
+  await page.context().setOffline(false);
+  const pause = { params: { storeId: line.id }, body: { paused: true } };
+  await api.call(waitlist.pauseLine, pause, line.owner);
+  await expect(status(page, "paused its waitlist")).toBeVisible();
+  await expect(join).toBeDisabled();
+
+  await button(page, "See my place").click();
+  await expect(status(page, "You're next")).toBeVisible();
+});
+
+test("a wait link needs no sign-in, survives reloads, and gives way to a call", async ({
+  api,
+  openPhone,
+}) => {
+  const line = await openLine(api);
+  const wait = await line.add();
+  await line.add();
+  const page = await openPhone({ failingRequests: true });
+  const addresses: string[] = [];
+  page.on("request", (request) => addresses.push(request.url().replace(/#.*/, "")));
+
+  await page.goto(wait.link);
+  await button(page, "순서 미루기").click();
+  await button(page, "맨 뒤로 미루기").click();
+  await expect(page.getByRole("heading", { name: "3번" })).toBeVisible();
+
+  await page.context().grantPermissions(["clipboard-read", "clipboard-write"]);
+  await button(page, /일행과 함께 고르기/).click();
+  await button(page, "링크 보내기").click();
+  await expect(status(page, "링크를 복사했어요.")).toBeVisible();
+  const companion = await openPhone();
+  await companion.goto(await page.evaluate<string>("navigator.clipboard.readText()"));
+  await expect(companion.getByText(/일행 링크로 보고 있어요/)).toBeVisible();
+  await expect(button(companion, "웨이팅 취소")).toHaveCount(0);
+
+  await page.reload();
+  await button(page, "메뉴판 보기").click();
+  await expect(page).toHaveURL(`/wait/${wait.id}/menu`);
+  await page.reload();
+  await expect(status(page, "3번 · 내 앞 1팀")).toBeVisible();
+  await page.context().setOffline(true);
+  await expect(status(page, /3번.*기준/)).toBeVisible();
+  await page.context().setOffline(false);
+
+  await api.call(waitlist.callParty, { params: { id: wait.id } }, line.owner);
+  await expect(page.getByRole("dialog", { name: "입장할 차례예요" })).toBeVisible();
+  await expectAccessible(page);
+  await button(page, "지금 갈게요").click();
+  await expect(status(page, "3번 · 입장 호출")).toBeVisible();
+  await button(page, "뒤로").click();
+  await expect(status(page, "가는 중이라고 매장에 알렸어요")).toBeVisible();
+  expect(addresses.join()).not.toContain(new URL(wait.link).hash.slice(-20));
+
+  const stranger = await openPhone();
+  await stranger.goto(`/wait/${wait.id}`);
+  await expect(stranger.getByRole("heading", { name: "웨이팅 링크로 열어 주세요" })).toBeVisible();
+  await stranger.goto(wait.link.slice(0, -1));
+  await expect(stranger.getByRole("heading", { name: "열 수 없는 링크예요" })).toBeVisible();
+});
+
+test("a line runs across midnight, and closes an hour after the store", async ({
+  startServer,
+  openPhone,
+  openTablet,
+}) => {
+  const server = await startServer();
+  const { api } = server;
+  const nextDay = addDays(someDay, 1);
+  const line = await openLine(api, everyDay("17:00", "02:00"));
+  await api.setClock(seoulMoment(someDay, "23:58"));
+  await line.add();
+  await api.setClock(seoulMoment(nextDay, "00:03"));
+  const late = await line.add();
+
+  const [page, tablet] = [
+    await openPhone({ server }),
+    await openTablet({ server, as: line.owner }),
+  ];
+  await page.goto(late.link);
+  await tablet.goto("/staff/waitlist");
+  await expect(page.getByRole("heading", { name: "2번" })).toBeVisible();
+  await expect(status(page, "내 앞1팀")).toBeVisible();
+  await expect(row(tablet, 1)).toContainText("5분째");
+
+  await api.setClock(seoulMoment(nextDay, "02:00"));
+  await expect(button(tablet, "대기 등록")).toBeDisabled();
+  await button(tablet, "1번 착석").click();
+  await expect(row(tablet, 1)).toHaveCount(0);
+  await api.setClock(seoulMoment(nextDay, "03:00"));
+  await expect(status(page, "영업이 끝나 웨이팅이 취소됐어요.")).toBeVisible();
+
+  await api.setClock(seoulMoment(nextDay, "17:00"));
+  await line.add(5);
+  await expect(row(tablet, 1)).toContainText("5명");
+});
+
+test("the door tablet ends on a number and a QR code, and forgets each party", async ({
+  api,
+  openTablet,
+}) => {
+  const line = await openLine(api);
+  const tablet = await openTablet({ as: await api.signIn(line.owner.phone) });
+  await tablet.clock.install();
+  await tablet.goto("/staff/waitlist");
+  await button(tablet, /입구 태블릿으로 쓰기/).click();
+  await expect(tablet.getByRole("group", { name: "숫자 키패드" })).toBeVisible();
+  await tablet.keyboard.type("24682468", { delay: 50 });
+  await expect(tablet.getByText("대기 없음")).toBeVisible();
+  await expect(tablet.getByText(/수집 항목/)).toBeVisible();
+  await expectAccessible(tablet);
+
+  const phone = newPhone();
+  const readout = tablet.getByRole("group", { name: "휴대폰 번호" });
+  async function enter() {
+    for (const digit of phone.slice(4).replace("-", "")) await button(tablet, digit).click();
+    await button(tablet, "동의하고 웨이팅하기").click();
+  }
+  await tablet.getByRole("radio", { name: "3명" }).click();
+  await enter();
+  await expect(status(tablet, "1번3명 · 다음 차례예요")).toBeVisible();
+  await expect(tablet.getByRole("img", { name: "웨이팅 링크 QR 코드" })).toBeVisible();
+  await expectAccessible(tablet);
+  await expect.poll(async () => (await api.messagesTo(phone))[0]?.body).toContain("/w#");
+
+  await tablet.clock.fastForward(31_000);
+  await expect(readout).toContainText("010-____-____");
+  await expect(tablet.getByRole("radio", { name: "2명" })).toBeChecked();
+  await enter();
+  await expect(tablet.getByRole("alert")).toContainText("이미 대기 중");
+  await expect(tablet.getByRole("img", { name: "웨이팅 링크 QR 코드" })).toHaveCount(0);
+  await tablet.clock.fastForward(46_000);
+  await expect(readout).toContainText("010-____-____");
+
+  await tablet.goto("/staff/waitlist");
+  await expect(tablet).toHaveURL("/locked/door");
+});
+
+test("a host's night, from a new store to the day's figures", async ({
+  startServer,
+  openPhone,
+  openTablet,
+}) => {
+  const server = await startServer();
+  const { api } = server;
+  const store = await api.createStore();
+  const tablet = await openTablet({ server, as: store.owner });
+  const setTime = (time: string) => api.setClock(seoulMoment(someDay, time));
+  await setTime("18:00");
+
+  await tablet.goto("/staff/waitlist");
+  await button(tablet, "영업시간 정하기").click();
+  await tablet.getByRole("switch", { name: /월요일/ }).click();
+  await tablet.getByRole("textbox", { name: "월요일 여는 시각" }).fill("17");
+  await tablet.getByRole("textbox", { name: "월요일 닫는 시각" }).fill("2500");
+  await button(tablet, "저장").click();
+  await expect(tablet.getByText("시각은 17:00처럼 적어 주세요.")).toBeVisible();
+  await tablet.getByRole("textbox", { name: "월요일 닫는 시각" }).fill("200");
+  await button(tablet, "월요일 모든 요일에 적용").click();
+  await expect(tablet.getByRole("switch", { name: "일요일 17:00–다음 날 02:00" })).toBeChecked();
+  await tablet.getByRole("textbox", { name: "날짜" }).fill(addDays(someDay, 1).replaceAll("-", ""));
+  await expectAccessible(tablet);
+  await button(tablet, "저장").click();
+  await button(tablet, "웨이팅 켜기").click();
+
+  for (const partySize of [2, 4, 5]) {
+    await button(tablet, "대기 등록").click();
+    await tablet.getByRole("textbox", { name: "휴대폰 번호" }).fill(newPhone());
+    await tablet.getByRole("radio", { name: `${partySize}명` }).click();
+    await button(tablet, "등록하기").click();
+    await expect(tablet.getByRole("img", { name: "웨이팅 링크 QR 코드" })).toBeVisible();
+    await button(tablet, "확인").click();
+  }
+  await tablet.getByRole("tab", { name: "3–4명" }).click();
+  await expect(button(tablet, /^\d번 호출$/)).toHaveText(["호출"]);
+  await tablet.getByRole("tab", { name: "전체 3" }).click();
+  await button(tablet, "접수 멈춤").click();
+  await expect(button(tablet, "대기 등록")).toBeDisabled();
+  await button(tablet, "접수 재개").click();
+
+  await button(tablet, "1번 호출").click();
+  await expect(row(tablet, 1)).toContainText(/호출 0:0\d 전/);
+  await expectAccessible(tablet);
+  await button(tablet, "1번 더 보기").click();
+  await expect(button(tablet, /뒤 노쇼 처리 가능/)).toBeDisabled();
+  await expectAccessible(tablet);
+  await setTime("18:10");
+  await button(tablet, "1번 노쇼 처리").click();
+
+  const phone = await openPhone({ server, as: store.owner });
+  await phone.goto("/staff/waitlist");
+  await row(phone, 2).click();
+  await button(phone, "인원 늘리기").click();
+  await expect(row(tablet, 2)).toContainText("5명");
+  await phone.getByRole("dialog").getByRole("button", { name: "2번 착석" }).click();
+  await expect(row(tablet, 2)).toHaveCount(0);
+  await expectAccessible(phone);
+
+  await tablet.getByRole("tab", { name: "지난 대기" }).click();
+  await button(tablet, "1번 되돌리기").click();
+  await tablet.getByRole("tab", { name: "전체 2" }).click();
+  await setTime("18:14");
+  await button(tablet, "1번 착석").click();
+  await button(tablet, "3번 더 보기").click();
+  await button(tablet, "3번 대기에서 빼기").click();
+  await expect(tablet.getByText("착석2팀이탈1팀평균 대기12분")).toBeVisible();
+
+  await tablet.goto("/staff/services");
+  await button(tablet, "4분 넣기").click();
+  await button(tablet, "저장").click();
+  await expect(status(tablet, "저장했어요.")).toBeVisible();
+  await expectAccessible(tablet);
+  await api.setClock(seoulMoment(addDays(someDay, 1), "18:00"));
+  const line = await api.call(waitlist.getLine, { params: { storeId: store.id } });
+  expect(line.state).toBe("closed");
+});
