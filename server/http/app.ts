@@ -5,7 +5,7 @@ import type { Context } from "../context";
 import { measureRequests } from "../operator/metrics";
 import { closePromptly } from "./closing";
 import { maxJsonKilobytes, sendError } from "./errors";
-import { mount } from "./mount";
+import { mount, requireAccessRule } from "./mount";
 import { serveOpenApi } from "./openapi";
 import { mountPage } from "./page";
 import { sendSecurityHeaders } from "./securityHeaders";
@@ -34,6 +34,7 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
   measureRequests(app, context);
   await app.register(multipart);
   await serveOpenApi(app);
+  app.addHook("onRoute", requireAccessRule);
   for (const route of context.modules.flatMap((module) => module.routes))
     mount(app, context, route);
   for (const page of context.modules.flatMap((module) => module.pages ?? []))

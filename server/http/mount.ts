@@ -2,7 +2,13 @@ import type { Endpoint } from "@store-stamp/contract/http/endpoint";
 import { checkHealth } from "@store-stamp/contract/http/health";
 import { commonRefusals, refusalReply } from "@store-stamp/contract/http/refusal";
 import { getMetrics } from "@store-stamp/contract/operator/endpoints";
-import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from "fastify";
+import type {
+  FastifyInstance,
+  FastifyReply,
+  FastifyRequest,
+  FastifySchema,
+  RouteOptions,
+} from "fastify";
 import { z } from "zod";
 
 import { admit } from "../auth/admit";
@@ -19,6 +25,15 @@ declare module "fastify" {
   interface FastifyRequest {
     caller: Caller;
   }
+  interface FastifyContextConfig {
+    access?: Endpoint["access"];
+  }
+}
+
+/** Routes are closed by default: the server does not start with one that has no access rule. */
+export function requireAccessRule({ url, config }: Pick<RouteOptions, "url" | "config">): void {
+  if (url.startsWith("/api") && !config?.access?.length)
+    throw new Error(`${url} declares no access rule`);
 }
 
 function schemaOf(endpoint: Endpoint): FastifySchema {
@@ -114,7 +129,7 @@ export function mount(app: FastifyInstance, context: Context, route: Route): voi
     method: endpoint.method,
     url: `/api${endpoint.path}`,
     schema: schemaOf(endpoint),
-    config: { json: !download },
+    config: { json: !download, access: endpoint.access },
     async onRequest(request) {
       request.caller = await withinCapacity(() => admit(context, endpoint, request));
     },
