@@ -8,6 +8,8 @@ export function sqlState(error: unknown): unknown {
   return cause instanceof Error && "code" in cause ? cause.code : undefined;
 }
 
+export const deadlockState = "40P01";
+
 export function isDiskFull(error: unknown): boolean {
   return sqlState(error) === "53100";
 }

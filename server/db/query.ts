@@ -6,7 +6,7 @@ import { PgDialect } from "drizzle-orm/pg-core";
 
 import { type Context, type Scope, openScope, perServer } from "../context";
 import { type Db, drizzleOptions } from "./database";
-import { sqlState } from "./errors";
+import { deadlockState, sqlState } from "./errors";
 
 /** Rows of plain SQL. Timestamps and dates come as text, and counts and sums as numbers. */
 export async function rows<Row>(db: Db, query: SQL): Promise<Row[]> {
@@ -34,6 +34,12 @@ export function prepared<Values extends object, Row>(name: string, query: SQL) {
   };
 }
 
+/** DataLoader's options for batching all that arrives in one turn of the event loop. */
+export const eachTurn = {
+  cache: false,
+  batchScheduleFn: (dispatch: () => void) => setImmediate(dispatch),
+};
+
 /**
  * Look-ups by key that arrive in one turn of the event loop share one query. Nothing is cached.
  * Never call one inside a transaction: it reads outside it.
@@ -49,13 +55,12 @@ export function batched<Row extends { key: string }>(
           const byKey = new Map(found.map((row) => [row.key, row]));
           return keys.map((key) => byKey.get(key));
         },
-        { cache: false, maxBatchSize: 200, batchScheduleFn: (dispatch) => setImmediate(dispatch) },
+        { ...eachTurn, maxBatchSize: 200 },
       ),
   );
   return (context, key) => loaderOf(context).load(key);
 }
 
-const deadlockDetected = "40P01";
 const attemptsOnDeadlock = 3;
 
 /** Runs `work` in one transaction, and again if the database chose it as a deadlock's victim. */
@@ -67,7 +72,7 @@ export async function inTransaction<Within extends Scope, Result>(
     try {
       return await scope.db.transaction((db) => work({ ...scope, db }));
     } catch (error) {
-      if (sqlState(error) !== deadlockDetected || attempt === attemptsOnDeadlock) throw error;
+      if (sqlState(error) !== deadlockState || attempt === attemptsOnDeadlock) throw error;
     }
   }
 }

@@ -123,6 +123,24 @@ describe("retries", () => {
     );
   });
 
+  test("earns sent at once each get their own reply, and a refused one spoils no other", async () => {
+    const { owner } = await server.openStore();
+    await owner.ok.post("/earn", { phone: newPhone(), amount: 1 }, withKey("sale-4"));
+    const phones = Array.from({ length: 10 }, newPhone).reverse();
+    const earnAll = (prefix) =>
+      times(10, (index) =>
+        owner.post(
+          "/earn",
+          { phone: phones[index], amount: index + 1 },
+          withKey(`${prefix}-${index}`),
+        ),
+      );
+    const outcomes = async (prefix) =>
+      (await earnAll(prefix)).map(({ body }) => body.balance ?? body.code);
+    expect(await outcomes("sale")).toEqual([1, 2, 3, 4, "key_reused", 6, 7, 8, 9, 10]);
+    expect(await outcomes("next")).toEqual([2, 4, 6, 8, 5, 12, 14, 16, 18, 20]);
+  });
+
   test("a key of another write lasts a day", async () => {
     const { id, owner } = await server.openStore();
     const save = () => owner.ok.put(`/stores/${id}/rule`, stampRule, withKey("rule-1"));

@@ -1,29 +1,33 @@
--- A whole earn as one statement: the key, the customer, the card, the entry and the notice.
-create function app.earn(
-  p_key_hash uuid, p_request_hash uuid, p_store_id uuid, p_staff_id uuid, p_phone text, p_type text,
-  p_delta int, p_purchase_amount int, p_valid_through date, p_rule_version int, p_privacy_version int,
-  p_business_day date, p_today date, p_relay_channels text[], p_now timestamptz
-) returns json language plpgsql as $$
+-- As PricedEarn in earnBatch.ts.
+create type app.priced_earn as (
+  "keyHash" uuid, "requestHash" uuid, "storeId" uuid, "staffId" uuid, phone text, type text,
+  delta int, "purchaseAmount" int, "validThrough" date, "ruleVersion" int, "privacyVersion" int,
+  "businessDay" date, today date, "relayChannels" text[], now timestamptz
+);
+
+-- A whole earn: the key, the customer, the card, the entry and the notice.
+create function app.earn(earn app.priced_earn) returns json language plpgsql as $$
 declare
   reply json;
   card_id uuid;
   entry_id bigint;
 begin
-  if p_key_hash is not null then
-    reply := app.recall_reply(p_key_hash, p_request_hash);
+  if earn."keyHash" is not null then
+    reply := app.recall_reply(earn."keyHash", earn."requestHash");
     if reply is not null then
       return reply -> 'reply';
     end if;
   end if;
 
-  card_id := app.card_for(p_store_id, p_phone, p_type, p_now);
+  card_id := app.card_for(earn."storeId", earn.phone, earn.type, earn.now);
   entry_id := app.post_entry(
-    card_id, 'earn', p_delta, p_business_day, p_today, p_now, p_staff_id, p_valid_through,
-    p_purchase_amount, p_business_day, p_rule_version, p_privacy_version);
-  reply := app.announce_entry(card_id, entry_id, 'earn', p_delta, p_relay_channels, p_now);
+    card_id, 'earn', earn.delta, earn."businessDay", earn.today, earn.now, earn."staffId",
+    earn."validThrough", earn."purchaseAmount", earn."businessDay", earn."ruleVersion",
+    earn."privacyVersion");
+  reply := app.announce_entry(card_id, entry_id, 'earn', earn.delta, earn."relayChannels", earn.now);
 
-  if p_key_hash is not null then
-    perform app.remember_reply(p_key_hash, p_request_hash, p_staff_id, reply, null);
+  if earn."keyHash" is not null then
+    perform app.remember_reply(earn."keyHash", earn."requestHash", earn."staffId", reply, null);
   end if;
   return reply;
 end $$;

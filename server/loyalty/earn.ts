@@ -11,11 +11,12 @@ import { sql } from "drizzle-orm";
 import type { LockedTablet, Staff } from "../auth/caller";
 import { spendApproval } from "../auth/lockedTablet";
 import type { Scope } from "../context";
-import { batched, inTransaction, only, prepared } from "../db/query";
+import { batched, inTransaction, prepared } from "../db/query";
 import { found } from "../http/found";
 import { type RequestKey, recallReply } from "../http/idempotency";
 import { relayChannels } from "../notices/template";
 import { phoneOfCustomer } from "./customers";
+import { type PricedEarn, postEarn, postEarnWithOthers } from "./earnBatch";
 import type { CardChange } from "./notices";
 import { type RuleColumns, toRule, validThrough } from "./rules";
 
@@ -38,7 +39,11 @@ const selectTerms = prepared<
 
 const loadTerms = batched(({ db }, storeIds) => selectTerms(db, { storeIds }));
 
-async function priceEarn(scope: Scope, { storeId, userId }: Counter, input: EarnInput) {
+async function priceEarn(
+  scope: Scope,
+  { storeId, userId }: Counter,
+  input: EarnInput,
+): Promise<PricedEarn> {
   const terms = found(await loadTerms(scope, storeId));
   const { type, version } = terms;
   if (input.ruleVersion !== undefined && input.ruleVersion !== version)
@@ -57,42 +62,13 @@ async function priceEarn(scope: Scope, { storeId, userId }: Counter, input: Earn
     purchaseAmount: type === "point" ? input.amount : null,
     validThrough: validThrough(terms.expiryDays, today),
     ruleVersion: version,
-    privacyVersion: input.privacyVersion ?? null,
+    privacyVersion: input.privacyVersion,
     businessDay: businessDayAt(terms, scope.now),
     relayChannels: relayChannels(scope),
   };
 }
 
-type EarnValues = Awaited<ReturnType<typeof priceEarn>> &
-  Record<"keyHash" | "requestHash", string | null>;
-
-const earnParameters = [
-  "keyHash",
-  "requestHash",
-  "storeId",
-  "staffId",
-  "phone",
-  "type",
-  "delta",
-  "purchaseAmount",
-  "validThrough",
-  "ruleVersion",
-  "privacyVersion",
-  "businessDay",
-  "today",
-  "relayChannels",
-  "now",
-] satisfies (keyof EarnValues)[];
-
-const postEarn = prepared<EarnValues, { reply: CardChange }>(
-  "earn",
-  sql`select app.earn(${sql.join(
-    earnParameters.map((name) => sql.placeholder(name)),
-    sql`, `,
-  )}) as reply`,
-);
-
-/** Call it outside any transaction: for staff it is one statement, which commits by itself. */
+/** Call it outside any transaction: it commits by itself. */
 export async function earn(
   scope: Scope,
   counter: Counter,
@@ -100,15 +76,13 @@ export async function earn(
   key: RequestKey | null,
 ): Promise<CardChange> {
   try {
-    const values = await priceEarn(scope, counter, input);
-    const { keyHash = null, requestHash = null } = key ?? {};
-    const post = async ({ db }: Scope) =>
-      only(await postEarn(db, { ...values, keyHash, requestHash })).reply;
-    if (counter.kind !== "lockedTablet") return await post(scope);
+    const priced = await priceEarn(scope, counter, input);
+    Object.assign(priced, { keyHash: key?.keyHash, requestHash: key?.requestHash });
+    if (counter.kind !== "lockedTablet") return await postEarnWithOthers(scope, priced);
     return await inTransaction(scope, async (within) => {
       const isRetry = key && (await recallReply(within, key));
       if (!isRetry) await spendApproval(within, counter, input.amount);
-      return post(within);
+      return postEarn(within.db, priced);
     });
   } catch (error) {
     // A retry gets its first reply even if today's rule would refuse it.

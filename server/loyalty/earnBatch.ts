@@ -1,0 +1,66 @@
+import type { CardType } from "@store-stamp/contract/loyalty/rule";
+import type { Channel } from "@store-stamp/contract/notices/notice";
+import DataLoader from "dataloader";
+import { sql } from "drizzle-orm";
+
+import { type Context, perServer } from "../context";
+import type { Db } from "../db/database";
+import { deadlockState, sqlState } from "../db/errors";
+import { eachTurn, only, prepared } from "../db/query";
+import { keyReusedState } from "../http/idempotency";
+import type { CardChange } from "./notices";
+
+export interface PricedEarn {
+  keyHash?: string;
+  requestHash?: string;
+  storeId: string;
+  staffId: string;
+  phone: string;
+  type: CardType;
+  delta: number;
+  purchaseAmount: number | null;
+  validThrough: string | null;
+  ruleVersion: number;
+  privacyVersion?: number;
+  businessDay: string;
+  today: string;
+  relayChannels: Channel[];
+  now: Date;
+}
+
+const earnStatement = prepared<{ earns: string }, { reply: CardChange }>(
+  "earn",
+  sql`select app.earn(earn) as reply
+      from json_populate_recordset(null::app.priced_earn, ${sql.placeholder("earns")}::text::json) earn`,
+);
+
+export async function postEarn(db: Db, earn: PricedEarn): Promise<CardChange> {
+  return only(await earnStatement(db, { earns: JSON.stringify([earn]) })).reply;
+}
+
+async function postTogether(db: Db, earns: readonly PricedEarn[]): Promise<(CardChange | Error)[]> {
+  // Every batch locks its cards in one order, so that two cannot wait for each other.
+  const cardOf = ({ phone, storeId }: PricedEarn) => phone + storeId;
+  const ordered = earns.toSorted((a, b) => cardOf(a).localeCompare(cardOf(b)));
+  try {
+    const posted = await earnStatement(db, { earns: JSON.stringify(ordered) });
+    return earns.map((earn) => only(posted.slice(ordered.indexOf(earn))).reply);
+  } catch (error) {
+    // Only these say for certain that nothing was committed, and that one earn may be to blame.
+    if (sqlState(error) !== keyReusedState && sqlState(error) !== deadlockState) throw error;
+    return Promise.all(earns.map((earn) => postEarn(db, earn).catch((failure: Error) => failure)));
+  }
+}
+
+const batchOf = perServer(
+  ({ database }) =>
+    new DataLoader((earns: readonly PricedEarn[]) => postTogether(database.db, earns), {
+      ...eachTurn,
+      maxBatchSize: 16,
+    }),
+);
+
+/** Earns that arrive in one turn of the event loop share a statement, and so one flush to disk. */
+export function postEarnWithOthers(context: Context, earn: PricedEarn): Promise<CardChange> {
+  return batchOf(context).load(earn);
+}
