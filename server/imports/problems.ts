@@ -1,0 +1,98 @@
+import { importLimits } from "@store-stamp/contract/imports/endpoints";
+import { type Bilingual, groupDigits } from "@store-stamp/contract/language";
+import type { CardType } from "@store-stamp/contract/loyalty/rule";
+import { notAMobileNumber } from "@store-stamp/contract/phone";
+
+/** The most that an import may leave on one card. */
+export const maxBalance: Record<CardType, number> = { stamp: 9_999, point: 100_000_000 };
+
+const causes = {
+  sheet_unclear: () => ({
+    ko: "고객 목록이 든 시트가 여러 개예요. 가져올 시트를 골라 주세요.",
+    en: "Several sheets hold a list. Pick the one to import.",
+  }),
+  phone_column_unclear: () => ({
+    ko: "휴대폰 번호가 어느 열인지 골라 주세요.",
+    en: "It is unclear which column holds the mobile number. Pick it.",
+  }),
+  balance_column_unclear: () => ({
+    ko: "이 매장의 스탬프나 포인트로 가져올 열을 골라 주세요.",
+    en: "It is unclear which column holds the balance in this store's stamps or points. Pick it.",
+  }),
+  expiry_column_unclear: () => ({
+    ko: "유효기간이 어느 열인지 고르거나 '없음'을 골라 주세요.",
+    en: "It is unclear which column holds the expiry date. Pick it, or none.",
+  }),
+  extra_cells: () => ({
+    ko: "제목 줄보다 칸이 많아요. 숫자 안의 쉼표 때문에 칸이 나뉘었는지 확인해 주세요.",
+    en: "The row has more cells than the header. Check whether a comma split a number in two.",
+  }),
+  phone_missing: () => ({ ko: "휴대폰 번호가 비어 있어요.", en: "The mobile number is missing." }),
+  phone_not_mobile: () => notAMobileNumber,
+  rounded_by_excel: () => ({
+    ko: "엑셀이 숫자를 줄여 써서 뒷자리가 사라졌어요. 원본에서 그 열을 텍스트로 바꿔 다시 저장해 주세요.",
+    en: "Excel rounded this number and its last digits are lost. Format the column as text in the original and save it again.",
+  }),
+  balance_missing: () => ({
+    ko: "잔액이 비어 있어요. 없으면 0을 적어 주세요.",
+    en: "The balance is missing. Write 0 for none.",
+  }),
+  balance_negative: () => ({ ko: "잔액이 음수예요.", en: "The balance is negative." }),
+  balance_fraction: () => ({
+    ko: "잔액에 소수점이 있어요. 3200이나 3,200처럼 정수로 적어 주세요.",
+    en: "The balance is not a whole number. Write it as 3200 or 3,200.",
+  }),
+  balance_unreadable: () => ({ ko: "잔액이 숫자가 아니에요.", en: "The balance is not a number." }),
+  balance_other_unit: () => ({
+    ko: "스탬프와 포인트는 서로 바꿔 가져올 수 없어요. 매장의 적립 규칙을 확인해 주세요.",
+    en: "Stamps cannot be imported as points, nor points as stamps. Check the store's rule.",
+  }),
+  balance_too_large: (most: number) => ({
+    ko: `한 고객의 잔액은 ${groupDigits(most)}까지 가져올 수 있어요.`,
+    en: `An import may leave one customer with ${groupDigits(most)} at most.`,
+  }),
+  too_many_dates: (most: number) => ({
+    ko: `한 고객의 유효기간은 ${groupDigits(most)}가지까지 가져올 수 있어요.`,
+    en: `One customer may have ${groupDigits(most)} different expiry dates at most.`,
+  }),
+  date_ambiguous: () => ({
+    ko: "날짜의 연·월·일 순서가 분명하지 않아요. 2031-03-04처럼 적어 주세요.",
+    en: "The order of day, month and year is ambiguous. Write the date as 2031-03-04.",
+  }),
+  date_unreadable: () => ({
+    ko: "유효기간을 날짜로 읽을 수 없어요. 2031-03-04처럼 적어 주세요.",
+    en: "The expiry is not a date. Write it as 2031-03-04.",
+  }),
+  date_passed: () => ({ ko: "유효기간이 이미 지났어요.", en: "These points have already expired." }),
+  phone_twice: (otherRow: number) => ({
+    ko: `${otherRow}행에 같은 번호가 또 있어요. 유효기간이 다르지 않으면 한 줄만 남겨 주세요.`,
+    en: `Row ${otherRow} has the same number. Keep one row, unless their expiry dates differ.`,
+  }),
+  has_balance: (balance: number) => ({
+    ko: `이 번호에는 이미 잔액(${groupDigits(balance)})이 있어요. 더할지 덮어쓸지 골라 주세요.`,
+    en: `This number already has a balance of ${groupDigits(balance)} here. Choose to add to it or to replace it.`,
+  }),
+} satisfies Record<string, (detail: number) => Bilingual>;
+
+export type ProblemCode = keyof typeof causes;
+
+export interface Problem {
+  row: number;
+  code: ProblemCode;
+  /** The cell as the file has it. */
+  value?: string;
+  /** The figure that the cause names. */
+  detail?: number;
+}
+
+export function causeOf({ code, detail = 0 }: Problem): Bilingual {
+  return causes[code](detail);
+}
+
+/** Thrown by the readers of single cells. It is no Error, as a bad file throws one for every row. */
+export class BadCell {
+  constructor(readonly code: ProblemCode) {}
+}
+
+/** A header, a title and a total may stand around the rows of a full list. */
+export const maxSheetRows = importLimits.rows + 1_000;

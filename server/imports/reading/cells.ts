@@ -1,0 +1,66 @@
+import type { CardType } from "@store-stamp/contract/loyalty/rule";
+import { toE164 } from "@store-stamp/contract/phone";
+
+import { BadCell } from "../problems";
+
+const longestCell = 100;
+
+/** A cell without its spacing, and without the `="…"` or `'` that keep Excel from changing it. */
+export function tidy(cell: string): string {
+  return cell
+    .trim()
+    .slice(0, longestCell)
+    .normalize("NFKC")
+    .replace(/[\p{Cf}\p{Surrogate}]/gu, "")
+    .replace(/[\s\p{Cc}]+/gu, " ")
+    .replace(/^=?"(.*)"$|^'/, "$1")
+    .trim();
+}
+
+const scientific = /^(\d)(?:[.,](\d+))?e\+?(\d{1,2})$/i;
+
+/** Writes `1.2E+01` as `12`. One that is short of digits gives null: Excel has dropped them. */
+function inFull(text: string): string | null {
+  const [, first, rest = "", exponent] = scientific.exec(text) ?? [];
+  if (!first) return text;
+  const places = Number(exponent);
+  if (rest.length < places) return null;
+  return `${first}${rest.slice(0, places)}.${rest.slice(places)}`.replace(/\.0*$/, "");
+}
+
+/** Excel takes a number for a quantity: it drops the first 0 and may add commas or decimals. */
+export function phoneIn(text: string): string | null {
+  const digits = (inFull(text) ?? "").replace(/[.,]0{1,2}$/, "").replace(/[,']/g, "");
+  return toE164(digits) ?? toE164(`0${digits}`);
+}
+
+export function readPhone(text: string): string {
+  const phone = phoneIn(text);
+  if (phone) return phone;
+  if (!text) throw new BadCell("phone_missing");
+  throw new BadCell(inFull(text) === null ? "rounded_by_excel" : "phone_not_mobile");
+}
+
+const units: Record<CardType, RegExp> = {
+  point: /^(?:[₩\\]|krw) ?| ?(?:p|pts?|points?|포인트|점|원|won|krw|₩)$/gi,
+  stamp: / ?(?:개|회|장|stamps?|스탬프|도장)$/gi,
+};
+const otherType = { point: "stamp", stamp: "point" } as const;
+
+/** `12.000` is left out: a point before three digits may mean twelve or twelve thousand. */
+const wholeNumber = /^\+?(\d+|\d{1,3}(?:[, '’]\d{3})+|\d{1,3}(?:\.\d{3}){2,})(?:[.,]0{1,2})?$/;
+
+export function readAmount(cell: string, type: CardType): number {
+  if (!cell) throw new BadCell("balance_missing");
+  const text = inFull(cell.replace(units[type], ""));
+  if (text === null) throw new BadCell("rounded_by_excel");
+  // Excel's accounting format writes zero as a dash.
+  if (text === "-") return 0;
+  const digits = wholeNumber.exec(text)?.[1];
+  if (digits) return Number(digits.replace(/\D/g, ""));
+
+  if (/^[-−–△▲(].*\d|\d-$/.test(text)) throw new BadCell("balance_negative");
+  if (/^[\d, ]*[.,]\d+$/.test(text)) throw new BadCell("balance_fraction");
+  const inOtherUnit = wholeNumber.test(text.replace(units[otherType[type]], ""));
+  throw new BadCell(inOtherUnit ? "balance_other_unit" : "balance_unreadable");
+}

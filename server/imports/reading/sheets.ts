@@ -1,0 +1,88 @@
+import { importLimits } from "@store-stamp/contract/imports/endpoints";
+import { importRefusals } from "@store-stamp/contract/imports/refusals";
+import { CsvError, parse } from "csv-parse/sync";
+import { unzipSync, zipSync } from "fflate";
+import iconv from "iconv-lite";
+import { detect } from "jschardet";
+import readWorkbook from "read-excel-file/node";
+
+import { maxSheetRows } from "../problems";
+import { tidy } from "./cells";
+import { type Rows, type Sheet, listLikeness, topRows } from "./layout";
+
+const separators = [",", ";", "\t", "|"];
+
+function textOf(cell: unknown): string {
+  return cell instanceof Date ? (cell.toJSON()?.slice(0, 10) ?? "?") : tidy(String(cell ?? ""));
+}
+
+function toRows(cells: unknown[][]): Rows {
+  const length = cells.findLastIndex((row) => row.some((cell) => textOf(cell))) + 1;
+  if (length > maxSheetRows) throw importRefusals.too_many_rows();
+  return cells.slice(0, length).map((row) => {
+    if (row.findLastIndex(Boolean) >= importLimits.columns) throw importRefusals.too_many_rows();
+    return row.slice(0, importLimits.columns).map(textOf);
+  });
+}
+
+function split(text: string, delimiter: string, options: { to: number; lenient?: boolean }) {
+  return parse(text, {
+    delimiter,
+    to: options.to,
+    record_delimiter: ["\r\n", "\n", "\r"],
+    relax_column_count: true,
+    relax_quotes: true,
+    ltrim: true,
+    skip_records_with_error: options.lenient,
+  });
+}
+
+/** The separator is the one under which the file's top reads best as a list of customers. */
+function findSeparator(text: string): string {
+  const trials = separators.map((separator) => {
+    const rows = split(text.slice(0, 100_000), separator, { to: topRows, lenient: true });
+    const cells = rows.map((row) => row.map(tidy));
+    const splitRows = rows.filter((row) => row.length > 1).length;
+    return { separator, score: listLikeness(cells) * topRows + splitRows };
+  });
+  return trials.reduce((best, trial) => (trial.score > best.score ? trial : best)).separator;
+}
+
+function readText(bytes: Buffer): Sheet[] {
+  const { encoding } = detect(bytes, { detectEncodings: ["UTF-8", "CP949", "UTF-16"] });
+  if (!encoding || !iconv.encodingExists(encoding)) throw importRefusals.unreadable_file();
+  // Excel may write empty rows down to the sheet's end.
+  const whole = iconv.decode(bytes, encoding);
+  let end = whole.length;
+  while (end > 0 && ",;\t|\r\n \x1a".includes(whole.charAt(end - 1))) end -= 1;
+  const text = whole.slice(0, end);
+  try {
+    const cells = split(text, findSeparator(text), { to: maxSheetRows + 1 });
+    if (cells.length > maxSheetRows) throw importRefusals.too_many_rows();
+    return [{ name: "", rows: toRows(cells) }];
+  } catch (error) {
+    throw error instanceof CsvError ? importRefusals.broken_quotes(Number(error.records) + 1) : error;
+  }
+}
+
+/** The workbook's reader has no limit of its own, so it gets what was unpacked within ours. */
+function withinLimit(workbook: Buffer): Buffer {
+  let unpackedBytes = 0;
+  const parts = unzipSync(workbook, {
+    filter({ size, originalSize }) {
+      unpackedBytes += Math.max(size, originalSize);
+      if (unpackedBytes > importLimits.unpackedMegabytes * 2 ** 20)
+        throw importRefusals.too_large_unpacked();
+      return true;
+    },
+  });
+  return Buffer.from(zipSync(parts, { level: 0 }).buffer);
+}
+
+/** Every cell of a file as tidy text, in rows numbered as Excel numbers them. */
+export async function readSheets(bytes: Buffer): Promise<Sheet[]> {
+  if (bytes.length === 0) throw importRefusals.empty_file();
+  if (bytes.toString("latin1", 0, 4) !== "PK\x03\x04") return readText(bytes);
+  const sheets = await readWorkbook(withinLimit(bytes));
+  return sheets.map(({ sheet, data }) => ({ name: tidy(sheet), rows: toRows(data) }));
+}

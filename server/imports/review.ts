@@ -1,0 +1,94 @@
+import {
+  type ExistingChoice,
+  type ImportResult,
+  maxNamedProblems,
+} from "@store-stamp/contract/imports/endpoints";
+import type { CardType } from "@store-stamp/contract/loyalty/rule";
+import { maskPhone } from "@store-stamp/contract/phone";
+import { seoulDay } from "@store-stamp/contract/time/seoul";
+import { sql } from "drizzle-orm";
+
+import type { Scope } from "../context";
+import { rows } from "../db/query";
+import { type Problem, maxBalance } from "./problems";
+import type { ListedCustomer } from "./reading/list";
+import type { ListFile } from "./reading/thread";
+
+export interface Destination {
+  storeId: string;
+  type: CardType;
+  existing?: ExistingChoice;
+}
+
+const rowsShown = 5;
+
+/** The cards that these numbers hold here, and whether a standing import brought the same rows. */
+async function cardsOf({ db, now }: Scope, { storeId, type }: Destination, listed: ListedCustomer[]) {
+  const held = await rows<{ phone: string; balance: number; isUnchanged: boolean }>(
+    db,
+    sql`select listed.phone, app.live_balance(c.id, c.balance, ${seoulDay(now)}) as balance,
+               exists (select from imported_cards same
+                       where same.card_id = c.id and same.digest = listed.digest and not exists (
+                         select from imported_cards later join imports i on i.id = later.import_id
+                         where later.card_id = c.id and later.import_id > same.import_id and i.replaces)
+                      ) as "isUnchanged"
+        from unnest(${sql.param(listed.map(({ phone }) => phone))}::text[],
+                    ${sql.param(listed.map(({ digest }) => digest))}::text[]) listed (phone, digest),
+        lateral (select id, balance from cards
+                 where user_id = (select id from users where phone = listed.phone)
+                   and store_id = ${storeId} and type = ${type} limit 1) c`,
+  );
+  return new Map(held.map((card) => [card.phone, card]));
+}
+
+function conflictOf({ type, existing }: Destination, balance: number, total: number) {
+  if (balance > 0 && !existing) return { code: "has_balance", detail: balance } as const;
+  const isTooMuch = existing === "add" && balance + total > maxBalance[type];
+  return isTooMuch ? ({ code: "balance_too_large", detail: maxBalance[type] } as const) : null;
+}
+
+/** Holds a list against the store's cards. `onChanges` gets the customers that it would change. */
+export async function reviewList(
+  scope: Scope,
+  destination: Destination,
+  list: ListFile,
+  onChanges?: (customers: ListedCustomer[]) => Promise<void>,
+) {
+  const noOne = () => ({ customers: 0, total: 0 });
+  const [counted, unchanged, existing] = [noOne(), noOne(), noOne()];
+  const count = (tally: typeof counted, amount: number) => {
+    tally.customers += 1;
+    tally.total += amount;
+  };
+  const problems: Problem[] = [...list.problems];
+  let { problemCount } = list;
+  const firstRows: NonNullable<ImportResult["firstRows"]> = [];
+
+  for (const chunk of list.chunks) {
+    const listed = JSON.parse(chunk) as ListedCustomer[];
+    const cards = await cardsOf(scope, destination, listed);
+    const changes = [];
+    for (const customer of listed) {
+      const { phone, lots, total } = customer;
+      const { balance = 0, isUnchanged = false } = cards.get(phone) ?? {};
+      if (balance > 0 && !isUnchanged) count(existing, balance);
+      const conflict = !isUnchanged && conflictOf(destination, balance, total);
+      if (conflict) {
+        problemCount += lots.length;
+        for (const { row } of lots.slice(0, maxNamedProblems - problems.length))
+          problems.push({ row, value: maskPhone(phone), ...conflict });
+        continue;
+      }
+      count(counted, total);
+      if (isUnchanged) count(unchanged, total);
+      else changes.push(customer);
+      for (const lot of lots.slice(0, rowsShown - firstRows.length))
+        firstRows.push({ ...lot, maskedPhone: maskPhone(phone) });
+    }
+    await onChanges?.(changes);
+  }
+  problems.sort((a, b) => a.row - b.row);
+  return { ...counted, unchanged, existing, problems, problemCount, firstRows };
+}
+
+export type Review = Awaited<ReturnType<typeof reviewList>>;

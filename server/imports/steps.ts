@@ -1,0 +1,81 @@
+import { setTimeout as pause } from "node:timers/promises";
+
+import { businessDayAt } from "@store-stamp/contract/stores/hours";
+import { after, minuteMs, seoulDay } from "@store-stamp/contract/time/seoul";
+import { and, eq, inArray, lte, notInArray, sql } from "drizzle-orm";
+
+import { type Context, type Scope, openScope, perServer } from "../context";
+import { inTransaction, only, rows } from "../db/query";
+import { readStore } from "../stores/stores";
+import type { Chore } from "../work/chore";
+import { imports } from "./tables";
+
+const hasOneConnection = ({ database }: Context) => database.kind !== "postgres";
+
+/** On the embedded database every request waits for the step that is running. */
+export const lotsPerStep = (context: Context) => (hasOneConnection(context) ? 50 : 250);
+
+/** Long enough for the few queries of a waiting earn to follow one another. */
+const breatherMs = 4;
+const longestStagingMs = 10 * minuteMs;
+
+/** Applies or undoes the next few customers, and says whether any remain. */
+async function step(scope: Scope, importId: number, storeId: string): Promise<boolean> {
+  const { now } = scope;
+  const businessDay = businessDayAt(await readStore(scope, storeId), now);
+  const { more } = only(
+    await inTransaction(scope, ({ db }) =>
+      rows<{ more: boolean }>(
+        db,
+        sql`select app.advance_import(${importId}, ${lotsPerStep(scope)}, ${businessDay},
+                                      ${seoulDay(now)}, ${now}) as more`,
+      ),
+    ),
+  );
+  if (more && hasOneConnection(scope)) await pause(breatherMs);
+  return more;
+}
+
+/** Imports that a request here is finishing. The chore leaves them, or waits would double. */
+const inRequests = perServer(() => new Set<number>());
+
+export async function finishImport(context: Context, importId: number, storeId: string) {
+  inRequests(context).add(importId);
+  try {
+    while (await step(openScope(context), importId, storeId));
+  } finally {
+    inRequests(context).delete(importId);
+  }
+}
+
+/** Finishes imports and undos that run in the background, or that a crash cut short. */
+export const advanceImports: Chore = {
+  name: "advance imports",
+  everyMs: 1_000,
+  async run(scope) {
+    const underWay = await scope.db
+      .select()
+      .from(imports)
+      .where(
+        and(
+          inArray(imports.state, ["applying", "undoing"]),
+          notInArray(imports.id, [...inRequests(scope)]),
+        ),
+      )
+      .orderBy(imports.id)
+      .limit(10);
+    for (const { id, storeId } of underWay) await step(scope, id, storeId);
+    return underWay.length > 0 ? "more" : "done";
+  },
+};
+
+/** A crash before the commit leaves staged numbers, and a claim that holds up the next import. */
+export const dropAbandonedImports: Chore = {
+  name: "drop abandoned imports",
+  everyMs: minuteMs,
+  async run({ db, now }) {
+    const isOld = lte(imports.createdAt, after(now, -longestStagingMs));
+    await db.delete(imports).where(and(eq(imports.state, "staging"), isOld));
+    return "done";
+  },
+};

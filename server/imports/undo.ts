@@ -1,0 +1,67 @@
+import { isUnderWay } from "@store-stamp/contract/imports/endpoints";
+import { importRefusals } from "@store-stamp/contract/imports/refusals";
+import { seoulDay } from "@store-stamp/contract/time/seoul";
+import { type SQL, and, eq, gt, sql } from "drizzle-orm";
+
+import type { Scope } from "../context";
+import { sqlState } from "../db/errors";
+import { only, rows } from "../db/query";
+import { found } from "../http/found";
+import { type ImportRow, imports } from "./tables";
+
+const cardsPerCheck = 500;
+const uniqueViolation = "23505";
+
+export async function readImport({ db }: Scope, storeId: string, importId: number) {
+  const [row] = await db
+    .select()
+    .from(imports)
+    .where(and(eq(imports.id, importId), eq(imports.storeId, storeId)));
+  return found(row);
+}
+
+/** Counts in short statements: `test` is a condition on `r`, a row of `imported_cards`. */
+async function countCards({ db }: Scope, { id, customers }: ImportRow, test: SQL) {
+  let total = 0;
+  for (let from = 0; from < customers; from += cardsPerCheck) {
+    const counted = await rows<{ count: number }>(
+      db,
+      sql`select count(*) filter (where ${test}) as count from imported_cards r
+          where import_id = ${id} and position >= ${from} and position < ${from + cardsPerCheck}`,
+    );
+    total += only(counted).count;
+  }
+  return total;
+}
+
+/** Call it outside any transaction, before `beginUndo`. */
+export async function refuseUnsoundUndo(scope: Scope, row: ImportRow, evenIfSpent: boolean) {
+  if (row.state === "undone") throw importRefusals.import_already_undone();
+  if (isUnderWay(row)) throw importRefusals.import_under_way();
+
+  // What it gave is gone from those cards, so an undo would take the later import's instead.
+  const isLater = and(eq(imports.storeId, row.storeId), gt(imports.id, row.id), eq(imports.replaces, true));
+  const isReplaced = sql`exists (select from imported_cards later
+                                 where later.card_id = r.card_id and later.import_id > r.import_id
+                                   and later.clearing_id is not null)`;
+  if ((await scope.db.$count(imports, isLater)) > 0 && (await countCards(scope, row, isReplaced)) > 0)
+    throw importRefusals.import_replaced_since();
+
+  if (evenIfSpent) return;
+  const isSpent = sql`app.import_is_spent(r, ${seoulDay(scope.now)})`;
+  const spenders = await countCards(scope, row, isSpent);
+  if (spenders > 0) throw importRefusals.import_spent(spenders);
+}
+
+/** The moment from which the undo is certain to finish. */
+export async function beginUndo({ db }: Scope, importId: number, staffId: string | null) {
+  const begun = await db
+    .update(imports)
+    .set({ state: "undoing", progress: 0, staffId })
+    .where(and(eq(imports.id, importId), eq(imports.state, "applied")))
+    .returning({ id: imports.id })
+    .catch((error: unknown) => {
+      throw sqlState(error) === uniqueViolation ? importRefusals.import_under_way() : error;
+    });
+  if (begun.length === 0) throw importRefusals.import_already_undone();
+}

@@ -1,0 +1,45 @@
+import { repeatEarnMinutes } from "@store-stamp/contract/loyalty/counterEndpoints";
+import { maskPhone } from "@store-stamp/contract/phone";
+import type { MarkedEarn } from "@store-stamp/contract/report/endpoints";
+import { sql } from "drizzle-orm";
+
+import type { Scope } from "../context";
+import { rows } from "../db/query";
+import { found } from "../http/found";
+import { isUndone } from "../loyalty/history";
+import { readEmployees } from "./figures";
+
+type Row = Omit<MarkedEarn, "maskedPhone" | "employee"> & { phone: string | null; staffId: string };
+
+/** Newest first. A slip that was undone and entered again is not a repeat. */
+export async function readMarkedEarns(
+  scope: Scope,
+  storeId: string,
+  { from, cursor }: { from: string; cursor?: string },
+  limit: number,
+) {
+  const isOlder = sql`and (business_day, id) < (
+    select business_day, id from ledger_entries where id = ${cursor} and store_id = ${storeId})`;
+  const earns = await rows<Row>(
+    scope.db,
+    sql`select e.id, e.delta, e.created_at as "createdAt", e.staff_id as "staffId", c.type,
+               c.user_id as "customerId", (select phone from users where id = c.user_id),
+               previous.is_recent is true as "isRepeat", c.user_id = e.staff_id as "isOwnNumber"
+        from (select * from ledger_entries
+              where store_id = ${storeId} and business_day >= ${from} and kind = 'earn' and not ${isUndone}
+                ${cursor ? isOlder : undefined}) e
+        cross join lateral (select type, user_id from cards where id = e.card_id limit 1) c
+        left join lateral (
+          select created_at > e.created_at - make_interval(mins => ${repeatEarnMinutes}) as is_recent
+          from ledger_entries where card_id = e.card_id and id < e.id and kind = 'earn' and not ${isUndone}
+          order by card_id desc, id desc limit 1) previous on true
+        where previous.is_recent or c.user_id = e.staff_id
+        order by e.business_day desc, e.id desc limit ${limit}`,
+  );
+  const employees = await readEmployees(scope, earns.map(({ staffId }) => staffId));
+  return earns.map((earn) => ({
+    ...earn,
+    maskedPhone: maskPhone(earn.phone),
+    employee: found(employees.get(earn.staffId)),
+  }));
+}

@@ -1,0 +1,58 @@
+import * as api from "@store-stamp/contract/team/endpoints";
+import { lte, sql } from "drizzle-orm";
+
+import { readUser } from "../auth/users";
+import { inTransaction } from "../db/query";
+import { once, recallReply } from "../http/idempotency";
+import { toPage } from "../http/paging";
+import { route } from "../http/route";
+import type { Module } from "../module";
+import { sweep } from "../work/chore";
+import { acceptInvitation, countTry, invite } from "./invitations";
+import { changeMember, listMembers, removeMember } from "./members";
+import { invitations } from "./tables";
+
+const routes = [
+  route(api.listTeam, async (call) => {
+    const { cursor, limit } = call.query;
+    const members = await listMembers(call, call.caller.storeId, cursor, limit + 1);
+    return toPage(members, limit, ({ id }) => id);
+  }),
+
+  route(api.inviteEmployee, (call) => inTransaction(call, (within) => invite(within, call.caller)), {
+    ownTransactions: true,
+  }),
+
+  route(
+    api.joinStore,
+    async (call) => {
+      const { caller, requestKey } = call;
+      if (!(requestKey && (await recallReply(call, requestKey)))) {
+        await countTry(call, caller);
+        await inTransaction(call, (within) =>
+          once(within, requestKey, {}, () => acceptInvitation(within, caller.userId, call.body)),
+        );
+      }
+      return readUser(call, caller.userId);
+    },
+    { ownTransactions: true },
+  ),
+
+  route(api.changeTeamMember, (call) => changeMember(call, call.caller, call.params.userId, call.body)),
+
+  route(api.handOverStore, async (call) => {
+    await changeMember(call, call.caller, call.params.userId, { isOwner: true });
+    await changeMember(call, call.caller, call.caller.userId, { isOwner: false });
+  }),
+
+  route(api.removeTeamMember, (call) => removeMember(call, call.caller, call.params.userId)),
+];
+
+export const teamModule: Module = {
+  routes,
+  chores: [sweep("lapsed invitations", invitations, (now) => lte(invitations.expiresAt, now))],
+  invariants: {
+    "a store with staff has an owner": sql`
+      select store_id as id from users where store_id is not null group by store_id having not bool_or(is_owner)`,
+  },
+};
