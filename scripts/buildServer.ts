@@ -11,7 +11,10 @@ export async function buildServer(): Promise<void> {
   // The server warns when the folder is missing, as it is until the app is first exported.
   await mkdir("dist/web", { recursive: true });
   await build({
-    entryPoints: { "store-stamp": "server/cli/main.ts" },
+    entryPoints: {
+      "store-stamp": "server/cli/main.ts",
+      "import-reader": "server/imports/reading/thread.ts",
+    },
     outdir: "dist",
     bundle: true,
     splitting: true,

@@ -2,10 +2,14 @@
 // development server. Both reload on a change.
 import concurrently from "concurrently";
 
+import { buildServer } from "./buildServer";
+
 const { PORT = "4000", APP_PORT = "8081" } = process.env;
 const mode = process.argv[2] === "serve" ? "serve" : "demo";
 const appUrl = `http://localhost:${APP_PORT}`;
 
+// The thread that reads imported files runs from its bundle.
+await buildServer();
 console.log(`Open ${appUrl}`);
 
 const { result } = concurrently(

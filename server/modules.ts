@@ -5,6 +5,7 @@ import { directoryModule } from "./directory/module";
 import { editorPicksModule } from "./editor-picks/module";
 import { backupModule } from "./backup/module";
 import { httpModule } from "./http/module";
+import { importsModule } from "./imports/module";
 import { loyaltyModule } from "./loyalty/module";
 import { menuModule } from "./menu/module";
 import type { Module } from "./module";
@@ -12,8 +13,10 @@ import { noticesModule } from "./notices/module";
 import { operatorModule } from "./operator/module";
 import { ordersModule } from "./orders/module";
 import { photosModule } from "./photos/module";
+import { reportModule } from "./report/module";
 import { reviewsModule } from "./reviews/module";
 import { storesModule } from "./stores/module";
+import { teamModule } from "./team/module";
 import { waitlistModule } from "./waitlist/module";
 
 export const modules: Module[] = [
@@ -31,6 +34,9 @@ export const modules: Module[] = [
   noticesModule,
   loyaltyModule,
   waitlistModule,
+  importsModule,
+  reportModule,
+  teamModule,
   menuModule,
   couponsModule,
   reviewsModule,

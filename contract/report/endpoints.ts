@@ -63,7 +63,7 @@ const markedEarn = z.object({
   maskedPhone: z.string(),
   type: z.enum(cardTypes),
   delta: z.int(),
-  employee,
+  employee: employee.nullable(),
   isRepeat: z.boolean(),
   isOwnNumber: z.boolean(),
   createdAt: instant,

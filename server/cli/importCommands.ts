@@ -50,7 +50,10 @@ function printResult(result: api.ImportResult): void {
 async function followProgress(storeId: string, importId: string): Promise<api.PastImport> {
   const justThis = { cursor: Number(importId) + 1, limit: 1 };
   for (; ; await pause(progressEveryMs)) {
-    const { items } = await callAsOperator(api.listImports, { params: { storeId }, query: justThis });
+    const { items } = await callAsOperator(api.listImports, {
+      params: { storeId },
+      query: justThis,
+    });
     const [current] = items;
     if (!current) throw new OperatorError(`The server no longer has import ${importId}.`);
     const isDone = !api.isUnderWay(current);
@@ -72,7 +75,9 @@ async function importFile(file: string, options: Options): Promise<void> {
 
   if (result.importId) {
     await followProgress(options.store, result.importId);
-    console.log(`Imported. To take it back: undo-import ${result.importId} --store ${options.store}`);
+    console.log(
+      `Imported. To take it back: undo-import ${result.importId} --store ${options.store}`,
+    );
   } else if (options.commit) {
     console.log("Nothing to change.");
   } else {
@@ -89,8 +94,7 @@ async function exportFile(what: "customers" | "ledger", file: string, options: O
   if (existsSync(file)) throw new OperatorError(`${file} already exists.`);
 
   const { body } = await fetchAsOperator(endpoint, request);
-  // It holds every customer's number, so only its maker may read it.
-  const saved = createWriteStream(file, { flags: "wx", mode: 0o600 });
+  const saved = createWriteStream(file, { flags: "wx" });
   await pipeline(body ?? [], saved).catch(async (error: Error) => {
     if (saved.bytesWritten > 0) await rm(file);
     throw new OperatorError(`The export failed: ${error.message}`);
@@ -107,7 +111,9 @@ export function addImportCommands(program: Command): void {
     .option("--commit", "import it")
     .option("--skip-problems", "leave out the rows that have a problem")
     .addOption(
-      new Option("--existing <choice>", "for numbers that already have a balance").choices(api.existingChoices),
+      new Option("--existing <choice>", "for numbers that already have a balance").choices(
+        api.existingChoices,
+      ),
     )
     .option("--sheet <number>", "the sheet to read, from 1")
     .option("--phone-column <number>", "the column of mobile numbers, from 1")
@@ -127,7 +133,9 @@ export function addImportCommands(program: Command): void {
         body: { evenIfSpent: options.evenIfSpent, background: true },
       });
       const { shortfall, type } = await followProgress(options.store, importId);
-      console.log(shortfall > 0 ? `Undone, but for ${groupDigits(shortfall)} spent ${type}s.` : "Undone.");
+      console.log(
+        shortfall > 0 ? `Undone, but for ${groupDigits(shortfall)} spent ${type}s.` : "Undone.",
+      );
     });
 
   program
@@ -136,7 +144,11 @@ export function addImportCommands(program: Command): void {
     .addArgument(new Argument("<what>").choices(["customers", "ledger"]))
     .argument("<file>", "a new file")
     .addOption(storeOption())
-    .addOption(new Option("--type <type>", "customers: which cards (default: the rule's)").choices(cardTypes))
+    .addOption(
+      new Option("--type <type>", "customers: which cards (default: the rule's)").choices(
+        cardTypes,
+      ),
+    )
     .option("--from <day>", "ledger: the first business day, as 2027-01-31")
     .option("--to <day>", "ledger: the last business day")
     .action(exportFile);

@@ -4,6 +4,7 @@ import manifest from "../../package.json";
 import { OperatorError } from "../operatorError";
 import { readSettings } from "../settings";
 import { addBackupCommands } from "./backupCommands";
+import { addImportCommands } from "./importCommands";
 import { addOperatorCommands } from "./operatorCommands";
 
 // Whatever a command writes holds customers' numbers, so it is for its owner's eyes alone.
@@ -36,6 +37,7 @@ program
 
 addOperatorCommands(program);
 addBackupCommands(program);
+addImportCommands(program);
 
 await program.parseAsync().catch((error: unknown) => {
   // A system error, such as a folder that cannot be written, names its own cause.

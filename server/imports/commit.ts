@@ -33,7 +33,12 @@ export async function commitList(scope: Scope, commit: Commit, list: ListFile) {
   // Claimed before the review, so that two commits of one file cannot both find it new.
   const [claim] = await db
     .insert(imports)
-    .values({ ...commit, replaces: commit.existing === "replace", state: "staging", createdAt: now })
+    .values({
+      ...commit,
+      replaces: commit.existing === "replace",
+      state: "staging",
+      createdAt: now,
+    })
     .onConflictDoNothing()
     .returning({ id: imports.id });
   if (!claim) throw importRefusals.import_under_way();

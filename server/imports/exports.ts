@@ -34,8 +34,34 @@ const kinds: Record<EntryKind, Bilingual> = {
 };
 
 const ledgerHeader = {
-  ko: ["번호", "일시", "영업일", "휴대폰 번호", "카드", "구분", "증감", "잔액", "결제 금액", "직원", "취소 대상 번호", "사유"],
-  en: ["Entry", "Time", "Business day", "Phone", "Card", "Kind", "Change", "Balance", "Purchase", "Staff", "Undoes entry", "Reason"],
+  ko: [
+    "번호",
+    "일시",
+    "영업일",
+    "휴대폰 번호",
+    "카드",
+    "구분",
+    "증감",
+    "잔액",
+    "결제 금액",
+    "직원",
+    "취소 대상 번호",
+    "사유",
+  ],
+  en: [
+    "Entry",
+    "Time",
+    "Business day",
+    "Phone",
+    "Card",
+    "Kind",
+    "Change",
+    "Balance",
+    "Purchase",
+    "Staff",
+    "Undoes entry",
+    "Reason",
+  ],
 };
 
 /** The mark at the start makes Excel read UTF-8. A failure midway breaks the download off. */
@@ -55,7 +81,8 @@ export async function toCsv({ log }: Scope, lines: AsyncIterable<Cell[]>): Promi
 
 /** Reads a page at a time, holding no transaction open while the client takes its time. */
 async function* inPages<Row>(read: (after: Row | undefined) => Promise<Row[]>) {
-  for (let page = await read(undefined); page.length > 0; page = await read(page.at(-1))) yield* page;
+  for (let page = await read(undefined); page.length > 0; page = await read(page.at(-1)))
+    yield* page;
 }
 
 interface ExportedCard {
@@ -68,7 +95,12 @@ interface ExportedCard {
 }
 
 /** Lots that end on one day share a row, since an import takes a number once for each date. */
-export async function* customerLines({ db, now }: Scope, storeId: string, type: CardType, language: Language) {
+export async function* customerLines(
+  { db, now }: Scope,
+  storeId: string,
+  type: CardType,
+  language: Language,
+) {
   const phone = { ko: "휴대폰 번호", en: "Phone" }[language];
   const expiry = { ko: "유효기간", en: "Expires" }[language];
   yield [phone, units[type][language], ...(type === "point" ? [expiry] : [])];

@@ -13,9 +13,10 @@ returns int language sql stable as $$
 $$;
 
 -- Whether the card, with what the import replaced given back, cannot cover what the import gave.
+-- Null for a deleted account.
 create function app.import_is_spent(p_row imported_cards, p_today date)
 returns boolean language sql stable as $$
-  select (select app.live_balance(id, balance, p_today) from cards where id = p_row.card_id)
+  select (select app.live_balance(id, balance, p_today) from cards where id = p_row.card_id and last_four is not null)
        + coalesce((select -delta from ledger_entries where id = p_row.clearing_id), 0)
        - (select coalesce(sum(d.points), 0) from lot_debits d
           join lots l on l.card_id = p_row.card_id and l.id = d.lot_id

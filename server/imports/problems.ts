@@ -63,7 +63,10 @@ const causes = {
     ko: "유효기간을 날짜로 읽을 수 없어요. 2031-03-04처럼 적어 주세요.",
     en: "The expiry is not a date. Write it as 2031-03-04.",
   }),
-  date_passed: () => ({ ko: "유효기간이 이미 지났어요.", en: "These points have already expired." }),
+  date_passed: () => ({
+    ko: "유효기간이 이미 지났어요.",
+    en: "These points have already expired.",
+  }),
   phone_twice: (otherRow: number) => ({
     ko: `${otherRow}행에 같은 번호가 또 있어요. 유효기간이 다르지 않으면 한 줄만 남겨 주세요.`,
     en: `Row ${otherRow} has the same number. Keep one row, unless their expiry dates differ.`,

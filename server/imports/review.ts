@@ -23,7 +23,11 @@ export interface Destination {
 const rowsShown = 5;
 
 /** The cards that these numbers hold here, and whether a standing import brought the same rows. */
-async function cardsOf({ db, now }: Scope, { storeId, type }: Destination, listed: ListedCustomer[]) {
+async function cardsOf(
+  { db, now }: Scope,
+  { storeId, type }: Destination,
+  listed: ListedCustomer[],
+) {
   const held = await rows<{ phone: string; balance: number; isUnchanged: boolean }>(
     db,
     sql`select listed.phone, app.live_balance(c.id, c.balance, ${seoulDay(now)}) as balance,

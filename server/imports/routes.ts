@@ -34,7 +34,8 @@ async function storeOf(call: StoreCall) {
 async function importCustomers(call: Call<typeof api.importCustomers>) {
   const { query, file, requestKey, language } = call;
   const { storeId, rule, staffId } = await storeOf(call);
-  const stored = query.commit && requestKey && (await recallReply<api.ImportResult>(call, requestKey));
+  const stored =
+    query.commit && requestKey && (await recallReply<api.ImportResult>(call, requestKey));
   if (stored) return stored.reply;
 
   const { type } = rule;

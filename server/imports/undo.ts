@@ -40,11 +40,18 @@ export async function refuseUnsoundUndo(scope: Scope, row: ImportRow, evenIfSpen
   if (isUnderWay(row)) throw importRefusals.import_under_way();
 
   // What it gave is gone from those cards, so an undo would take the later import's instead.
-  const isLater = and(eq(imports.storeId, row.storeId), gt(imports.id, row.id), eq(imports.replaces, true));
+  const isLater = and(
+    eq(imports.storeId, row.storeId),
+    gt(imports.id, row.id),
+    eq(imports.replaces, true),
+  );
   const isReplaced = sql`exists (select from imported_cards later
                                  where later.card_id = r.card_id and later.import_id > r.import_id
                                    and later.clearing_id is not null)`;
-  if ((await scope.db.$count(imports, isLater)) > 0 && (await countCards(scope, row, isReplaced)) > 0)
+  if (
+    (await scope.db.$count(imports, isLater)) > 0 &&
+    (await countCards(scope, row, isReplaced)) > 0
+  )
     throw importRefusals.import_replaced_since();
 
   if (evenIfSpent) return;

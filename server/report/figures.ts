@@ -20,13 +20,26 @@ const inEveryGrouping = sql`group by grouping sets ((day), (staff_id), ())`;
 const grouping = sql`case when grouping(day) = 0 then 'day' when grouping(staff_id) = 0 then 'staff' else 'period' end as by,
                      day, staff_id as "staffId"`;
 
-const nothing: Figures = { earned: 0, redeemed: 0, expired: 0, adjusted: 0, newCustomers: 0, returningCustomers: 0 };
+const nothing: Figures = {
+  earned: 0,
+  redeemed: 0,
+  expired: 0,
+  adjusted: 0,
+  newCustomers: 0,
+  returningCustomers: 0,
+};
 
 /**
  * An undo counts against the entry that it undoes, on that entry's day and employee. Points that
  * have lapsed count as expired before they are written off. One statement, so that it all adds up.
  */
-async function readAmounts({ db }: Scope, storeId: string, type: CardType, from: string, today: string) {
+async function readAmounts(
+  { db }: Scope,
+  storeId: string,
+  type: CardType,
+  from: string,
+  today: string,
+) {
   const found = await rows<{ held: number; lines: Line[] }>(
     db,
     sql`with own as (select id, balance from cards where store_id = ${storeId} and type = ${type}),
@@ -84,14 +97,21 @@ function readVisitors({ db }: Scope, storeId: string, type: CardType, from: stri
 
 export async function readEmployees({ db }: Scope, ids: string[]) {
   const found = await db.select().from(users).where(inArray(users.id, ids));
-  return new Map(found.map(({ id, name, phone }) => [id, { id, name, maskedPhone: maskPhone(phone) }]));
+  return new Map(
+    found.map(({ id, name, phone }) => [id, { id, name, maskedPhone: maskPhone(phone) }]),
+  );
 }
 
 export function firstDayOf(now: Date, dayCount: number): string {
   return addDays(seoulDay(now), 1 - dayCount);
 }
 
-export async function readReport(scope: Scope, storeId: string, type: CardType, dayCount: number): Promise<Report> {
+export async function readReport(
+  scope: Scope,
+  storeId: string,
+  type: CardType,
+  dayCount: number,
+): Promise<Report> {
   const today = seoulDay(scope.now);
   const from = firstDayOf(scope.now, dayCount);
   const { held, lines: amounts } = await readAmounts(scope, storeId, type, from, today);
@@ -107,8 +127,13 @@ export async function readReport(scope: Scope, storeId: string, type: CardType, 
     outstanding -= figures.earned - figures.redeemed - figures.expired + figures.adjusted;
   }
 
-  const staffIds = [...new Set(lines.filter(({ by }) => by === "staff").map(({ staffId }) => staffId))];
-  const employees = await readEmployees(scope, staffIds.flatMap((id) => id ?? []));
+  const staffIds = [
+    ...new Set(lines.filter(({ by }) => by === "staff").map(({ staffId }) => staffId)),
+  ];
+  const employees = await readEmployees(
+    scope,
+    staffIds.flatMap((id) => id ?? []),
+  );
   const staff = staffIds.map((id) => ({
     ...figuresOf(({ by, staffId }) => by === "staff" && staffId === id),
     employee: employees.get(id ?? "") ?? null,

@@ -5,7 +5,6 @@ import { sql } from "drizzle-orm";
 
 import type { Scope } from "../context";
 import { rows } from "../db/query";
-import { found } from "../http/found";
 import { isUndone } from "../loyalty/history";
 import { readEmployees } from "./figures";
 
@@ -24,7 +23,7 @@ export async function readMarkedEarns(
     scope.db,
     sql`select e.id, e.delta, e.created_at as "createdAt", e.staff_id as "staffId", c.type,
                c.user_id as "customerId", (select phone from users where id = c.user_id),
-               previous.is_recent is true as "isRepeat", c.user_id = e.staff_id as "isOwnNumber"
+               previous.is_recent is true as "isRepeat", (c.user_id = e.staff_id) is true as "isOwnNumber"
         from (select * from ledger_entries
               where store_id = ${storeId} and business_day >= ${from} and kind = 'earn' and not ${isUndone}
                 ${cursor ? isOlder : undefined}) e
@@ -36,10 +35,13 @@ export async function readMarkedEarns(
         where previous.is_recent or c.user_id = e.staff_id
         order by e.business_day desc, e.id desc limit ${limit}`,
   );
-  const employees = await readEmployees(scope, earns.map(({ staffId }) => staffId));
+  const employees = await readEmployees(
+    scope,
+    earns.map(({ staffId }) => staffId),
+  );
   return earns.map((earn) => ({
     ...earn,
     maskedPhone: maskPhone(earn.phone),
-    employee: found(employees.get(earn.staffId)),
+    employee: employees.get(earn.staffId) ?? null,
   }));
 }

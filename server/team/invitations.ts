@@ -27,7 +27,12 @@ export async function invite(scope: Scope, owner: Staff) {
     const code = String(randomInt(10 ** invitationDigits)).padStart(invitationDigits, "0");
     const made = await scope.db
       .insert(invitations)
-      .values({ ownerId: owner.userId, storeId: owner.storeId, codeHash: hashOf(scope, code), expiresAt })
+      .values({
+        ownerId: owner.userId,
+        storeId: owner.storeId,
+        codeHash: hashOf(scope, code),
+        expiresAt,
+      })
       .onConflictDoNothing()
       .returning();
     if (made.length > 0) return { code, expiresAt };
@@ -56,7 +61,11 @@ export async function acceptInvitation(
   if (!invitation) throw teamRefusals.invitation_invalid();
   // An invitation is only as good as its maker, who may have left or deleted their account since.
   const { ownerId, storeId } = invitation;
-  const isStillOwner = and(eq(users.id, ownerId), eq(users.storeId, storeId), eq(users.isOwner, true));
+  const isStillOwner = and(
+    eq(users.id, ownerId),
+    eq(users.storeId, storeId),
+    eq(users.isOwner, true),
+  );
   if ((await db.$count(users, isStillOwner)) === 0) throw teamRefusals.invitation_invalid();
 
   await grantRole(scope, userId, { role: "staff", storeId });

@@ -10,7 +10,12 @@ import type { Scope } from "../context";
 import { found } from "../http/found";
 import { lockStore } from "../stores/stores";
 
-export async function listMembers({ db }: Scope, storeId: string, after: string | undefined, limit: number) {
+export async function listMembers(
+  { db }: Scope,
+  storeId: string,
+  after: string | undefined,
+  limit: number,
+) {
   const members = await db
     .select()
     .from(users)

@@ -19,9 +19,13 @@ const routes = [
     return toPage(members, limit, ({ id }) => id);
   }),
 
-  route(api.inviteEmployee, (call) => inTransaction(call, (within) => invite(within, call.caller)), {
-    ownTransactions: true,
-  }),
+  route(
+    api.inviteEmployee,
+    (call) => inTransaction(call, (within) => invite(within, call.caller)),
+    {
+      ownTransactions: true,
+    },
+  ),
 
   route(
     api.joinStore,
@@ -38,7 +42,9 @@ const routes = [
     { ownTransactions: true },
   ),
 
-  route(api.changeTeamMember, (call) => changeMember(call, call.caller, call.params.userId, call.body)),
+  route(api.changeTeamMember, (call) =>
+    changeMember(call, call.caller, call.params.userId, call.body),
+  ),
 
   route(api.handOverStore, async (call) => {
     await changeMember(call, call.caller, call.params.userId, { isOwner: true });

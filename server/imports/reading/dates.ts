@@ -4,16 +4,21 @@ import { BadCell } from "../problems";
 
 export type DayOrder = "dayFirst" | "monthFirst";
 
-const never = /^(?:|-|없음|해당 ?없음|무기한|무제한|영구|never|none|null|n\/?a|no expiry|unlimited)$/i;
+const never =
+  /^(?:|-|없음|해당 ?없음|무기한|무제한|영구|never|none|null|n\/?a|no expiry|unlimited)$/i;
 const zonedMoment = /^\d{4}-\d\d-\d\d[T ]\d\d:\d\d[\d:.]*(?:Z|[+-]\d\d:?\d\d)$/;
 const timeOfDay = /[T ,] ?(?:오[전후] ?)?\d{1,2}:\d\d.*$/;
-const decoration = /\(?[월화수목금토일]요일\)?|\([월화수목금토일]\)|까지|\b(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*/gi;
-const yearFirst = /^(\d{4}) ?[-/.년 ] ?(\d{1,2}) ?[-/.월 ] ?(\d{1,2}) ?[.일]?$|^(\d{4})(\d\d)(\d\d)$/;
+const decoration =
+  /\(?[월화수목금토일]요일\)?|\([월화수목금토일]\)|까지|\b(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*/gi;
+const yearFirst =
+  /^(\d{4}) ?[-/.년 ] ?(\d{1,2}) ?[-/.월 ] ?(\d{1,2}) ?[.일]?$|^(\d{4})(\d\d)(\d\d)$/;
 const shortKoreanYear = /^(?=\d\d ?년)/;
 const yearLast = /^(\d{1,2}) ?[-/. ] ?(\d{1,2}) ?[-/. ] ?(\d{4}|\d\d)\.?$/;
 const monthNames = "jan feb mar apr may jun jul aug sep oct nov dec".split(" ");
-const dayThenName = /^(?<day>\d{1,2})(?:st|nd|rd|th|\.)?[- ]?(?<name>[a-z]{3})[a-z]*[-., ]*(?<year>\d{4}|\d\d)$/;
-const nameThenDay = /^(?<name>[a-z]{3})[a-z]*[-. ]+(?<day>\d{1,2})(?:st|nd|rd|th)?[-, ]+(?<year>\d{4})$/;
+const dayThenName =
+  /^(?<day>\d{1,2})(?:st|nd|rd|th|\.)?[- ]?(?<name>[a-z]{3})[a-z]*[-., ]*(?<year>\d{4}|\d\d)$/;
+const nameThenDay =
+  /^(?<name>[a-z]{3})[a-z]*[-. ]+(?<day>\d{1,2})(?:st|nd|rd|th)?[-, ]+(?<year>\d{4})$/;
 /** Days since Excel's day zero, which is what a date shows in a cell formatted as a number. */
 const excelSerial = /^([3-7]\d{4})(?:\.\d+)?$/;
 const excelDayZero = "1899-12-30";
@@ -21,7 +26,10 @@ const excelDayZero = "1899-12-30";
 const lastYear = 2999;
 
 function withoutTime(cell: string): string {
-  return cell.replace(timeOfDay, "").replace(decoration, "").replace(/^[ ,]+|[ ,]+$/g, "");
+  return cell
+    .replace(timeOfDay, "")
+    .replace(decoration, "")
+    .replace(/^[ ,]+|[ ,]+$/g, "");
 }
 
 function toDay(...parts: (string | number | undefined)[]): string | null {
@@ -48,7 +56,8 @@ export function orderOfColumn(cells: Iterable<string>): DayOrder | null {
 /** The last day that a cell gives, or null for never. */
 export function readLastDay(cell: string, columnOrder: DayOrder | null): string | null {
   if (never.test(cell)) return null;
-  if (zonedMoment.test(cell) && Date.parse(cell)) return toDay(...seoulDay(Date.parse(cell)).split("-"));
+  if (zonedMoment.test(cell) && Date.parse(cell))
+    return toDay(...seoulDay(Date.parse(cell)).split("-"));
   const text = withoutTime(cell).toLowerCase().replace(shortKoreanYear, "20");
 
   const inOrder = yearFirst.exec(text);

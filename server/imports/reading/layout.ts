@@ -72,7 +72,8 @@ function bestNamed(columns: Column[], role: ColumnRole, type: CardType): Column[
   return columns.filter((_, index) => fits[index] === best);
 }
 
-const theOnly = (columns: Column[]) => (columns.length === 1 ? (columns[0]?.position ?? null) : null);
+const theOnly = (columns: Column[]) =>
+  columns.length === 1 ? (columns[0]?.position ?? null) : null;
 
 function findColumns(columns: Column[], terms: ListTerms) {
   const { type, today } = terms;
@@ -116,7 +117,10 @@ export function findLayout(sheets: Sheet[], terms: ListTerms) {
   const rows = sheets[(sheet ?? 0) - 1]?.rows ?? [];
   const headerIndex = findHeader(rows, terms.type);
   const header = rows[headerIndex] ?? [];
-  const sample = rows.slice(headerIndex + 1).filter(isFilled).slice(0, topRows);
+  const sample = rows
+    .slice(headerIndex + 1)
+    .filter(isFilled)
+    .slice(0, topRows);
   if (sheet !== null && sample.length === 0) throw importRefusals.empty_file();
 
   const width = Math.max(...[header, ...sample].map((row) => row.findLastIndex(Boolean) + 1));

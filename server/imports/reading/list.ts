@@ -30,7 +30,8 @@ type Line = ListedLot & { phone: string };
 
 /** A day each for ten years, which is the longest that a rule lets points last. */
 const maxLotsPerCustomer = 3_660;
-const totalLabel = /^(?:총 ?합 ?계?|합 ?계|총 ?계|소 ?계|계|(?:grand |sub ?)?totals?|sum)(?!\p{L})/iu;
+const totalLabel =
+  /^(?:총 ?합 ?계?|합 ?계|총 ?계|소 ?계|계|(?:grand |sub ?)?totals?|sum)(?!\p{L})/iu;
 
 /** A total, or the header again at the top of a page. */
 function isAboutTheList(row: string[], header: string[], phoneCell: string): boolean {
@@ -41,8 +42,13 @@ function isAboutTheList(row: string[], header: string[], phoneCell: string): boo
 /** An unquoted `3,200` would otherwise be read as 3. */
 function spillsOver(row: string[], header: string[], balanceColumn: number): boolean {
   if (header.length === 0) return false;
-  const isSplitNumber = /^\d{1,3},\d{3}\D*$/.test(row.slice(balanceColumn - 1, balanceColumn + 1).join());
-  return isFilled(row.slice(header.length)) || (isSplitNumber && (row.length > header.length || !header[balanceColumn]));
+  const isSplitNumber = /^\d{1,3},\d{3}\D*$/.test(
+    row.slice(balanceColumn - 1, balanceColumn + 1).join(),
+  );
+  return (
+    isFilled(row.slice(header.length)) ||
+    (isSplitNumber && (row.length > header.length || !header[balanceColumn]))
+  );
 }
 
 function readLines(rows: Rows, headerIndex: number, layout: ImportLayout, terms: ListTerms) {

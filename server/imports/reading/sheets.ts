@@ -61,7 +61,9 @@ function readText(bytes: Buffer): Sheet[] {
     if (cells.length > maxSheetRows) throw importRefusals.too_many_rows();
     return [{ name: "", rows: toRows(cells) }];
   } catch (error) {
-    throw error instanceof CsvError ? importRefusals.broken_quotes(Number(error.records) + 1) : error;
+    throw error instanceof CsvError
+      ? importRefusals.broken_quotes(Number(error.records) + 1)
+      : error;
   }
 }
 

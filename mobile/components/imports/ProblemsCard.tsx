@@ -1,0 +1,40 @@
+import type { ImportResult } from "@store-stamp/contract/imports/endpoints";
+import { groupDigits } from "@store-stamp/contract/language";
+import { useTranslation } from "react-i18next";
+
+import MoreButton from "@/components/ui/MoreButton";
+import Row from "@/components/ui/Row";
+import RowsCard from "@/components/ui/RowsCard";
+import Text from "@/components/ui/Text";
+import { useFirstFew } from "@/hooks/useFirstFew";
+
+interface ProblemsCardProps {
+  preview: ImportResult;
+}
+
+export default function ProblemsCard({ preview: { problems, problemCount } }: ProblemsCardProps) {
+  const { t } = useTranslation();
+  const shown = useFirstFew(problems, 10);
+  const unnamed = problemCount - problems.length;
+  return (
+    <>
+      <RowsCard title={t("imports.problems", { amount: groupDigits(problemCount) })}>
+        {shown.items.map(({ row, value, message }) => (
+          <Row
+            key={row}
+            icon="alert-circle-outline"
+            tone="warn"
+            title={[t("imports.row", { row }), value].filter(Boolean).join(" · ")}
+            subtitle={message}
+          />
+        ))}
+        {unnamed > 0 && !shown.hasNextPage && (
+          <Text variant="caption" className="py-3">
+            {t("imports.unnamedProblems", { amount: groupDigits(unnamed) })}
+          </Text>
+        )}
+      </RowsCard>
+      <MoreButton query={shown} />
+    </>
+  );
+}

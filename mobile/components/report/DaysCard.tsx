@@ -1,0 +1,35 @@
+import type { Report } from "@store-stamp/contract/report/endpoints";
+import { calendarDay } from "@store-stamp/contract/time/seoul";
+import { useTranslation } from "react-i18next";
+
+import MoreButton from "@/components/ui/MoreButton";
+import RowsCard from "@/components/ui/RowsCard";
+import { useFirstFew } from "@/hooks/useFirstFew";
+import { formatDay } from "@/utils/format";
+
+import FiguresRow from "./FiguresRow";
+
+interface DaysCardProps {
+  report: Report;
+}
+
+export default function DaysCard({ report }: DaysCardProps) {
+  const { t } = useTranslation();
+  const days = useFirstFew([...report.days].reverse(), 10);
+  const weekdays = t("report.weekdays").split(",");
+  return (
+    <>
+      <RowsCard title={t("report.byDay")}>
+        {days.items.map((figures) => (
+          <FiguresRow
+            key={figures.day}
+            title={`${formatDay(figures.day)} (${weekdays[calendarDay(figures.day).day()]})`}
+            figures={figures}
+            amounts={["earned", "redeemed", "expired", "outstanding", ...(figures.adjusted ? (["adjusted"] as const) : [])]}
+          />
+        ))}
+      </RowsCard>
+      <MoreButton query={days} />
+    </>
+  );
+}

@@ -1,0 +1,10 @@
+import { listCardTypes } from "@store-stamp/contract/imports/endpoints";
+
+import { useOwnStoreId } from "@/store/session";
+
+import { useApiQuery } from "./useApiQuery";
+
+/** Stamps, points or both: what the owner's store has ever given, the current type first. */
+export function useCardTypes() {
+  return useApiQuery(listCardTypes, { params: { storeId: useOwnStoreId() } });
+}
