@@ -6,6 +6,7 @@ import ChannelsCard from "@/components/settings/ChannelsCard";
 import LanguageCard from "@/components/settings/LanguageCard";
 import PermissionsCard from "@/components/settings/PermissionsCard";
 import SessionCard from "@/components/settings/SessionCard";
+import JoinStoreCard from "@/components/team/JoinStoreCard";
 import BackHeader from "@/components/ui/BackHeader";
 import Screen from "@/components/ui/Screen";
 import Sections from "@/components/ui/Sections";
@@ -21,6 +22,7 @@ export default function SettingsRoute() {
         {user && <ChannelsCard user={user} />}
         <LanguageCard />
         <PermissionsCard />
+        {user?.role === "customer" && <JoinStoreCard user={user} />}
         {user && <SessionCard user={user} />}
       </Sections>
       <DemoCard />

@@ -217,16 +217,14 @@ describe("an import that is cut short", () => {
   test("before its commit it is dropped, and holds up no later one", async () => {
     const store = await openStore();
     const { db, now } = server.scope();
-    await db
-      .insert(imports)
-      .values({
-        storeId: store.id,
-        fileName: "",
-        type: "point",
-        replaces: false,
-        state: "staging",
-        createdAt: now,
-      });
+    await db.insert(imports).values({
+      storeId: store.id,
+      fileName: "",
+      type: "point",
+      replaces: false,
+      state: "staging",
+      createdAt: now,
+    });
     server.advance(10 * minuteMs);
     await server.work();
     expect(await store.commit(listOf([newNumber(), 5]))).toMatchObject({ status: 200 });

@@ -8,7 +8,8 @@ import { useServer } from "../testing/useServer";
 
 const server = useServer();
 
-const invite = async (store, owner = store.owner) => (await owner.ok.post(`/stores/${store.id}/invitations`)).code;
+const invite = async (store, owner = store.owner) =>
+  (await owner.ok.post(`/stores/${store.id}/invitations`)).code;
 const join = (client, code, headers) => client.post("/me/store", { code }, headers);
 const memberPath = (store, member) => `/stores/${store.id}/staff/${member.id}`;
 const tryEarning = (client) => client.post("/earn", { phone: newPhone(), amount: 1 });
@@ -27,7 +28,12 @@ describe("invitations", () => {
     expect((await tryEarning(employee)).status).toBe(200);
     const { items } = await store.owner.ok.get(`/stores/${store.id}/staff`);
     expect(items).toHaveLength(2);
-    expect(items).toContainEqual({ id: employee.id, name: "오전 근무", maskedPhone: maskPhone(employee.phone), isOwner: false });
+    expect(items).toContainEqual({
+      id: employee.id,
+      name: "오전 근무",
+      maskedPhone: maskPhone(employee.phone),
+      isOwner: false,
+    });
   });
 
   test("a code works once, for ten minutes, until its maker makes another or steps down", async () => {
@@ -45,7 +51,9 @@ describe("invitations", () => {
     expect(await join(late, lapsed)).toMatchObject(invalid);
 
     const orphaned = await invite(store);
-    await store.owner.ok.post(`${memberPath(store, replies.find(({ status }) => status === 200).body)}/hand-over`);
+    await store.owner.ok.post(
+      `${memberPath(store, replies.find(({ status }) => status === 200).body)}/hand-over`,
+    );
     expect(await join(late, orphaned)).toMatchObject(invalid);
   });
 
@@ -73,7 +81,9 @@ describe("changing the team", () => {
     const [store, nextJob] = [await server.openStore(), await server.openStore()];
     const employee = await server.hire(store);
     await store.earn(employee.phone, 2);
-    const { token } = await (await server.signIn(employee.phone)).ok.post("/tablet/lock", { pin: "2580" });
+    const { token } = await (
+      await server.signIn(employee.phone)
+    ).ok.post("/tablet/lock", { pin: "2580" });
 
     await store.owner.ok.delete(memberPath(store, employee));
     expect((await tryEarning(employee)).status).toBe(403);
@@ -88,7 +98,9 @@ describe("changing the team", () => {
     const heir = await server.hire(store);
     const needsOwner = refused(409, "store_needs_owner");
     expect(await owner.delete(memberPath(store, owner))).toMatchObject(needsOwner);
-    expect(await owner.patch(memberPath(store, owner), { isOwner: false })).toMatchObject(needsOwner);
+    expect(await owner.patch(memberPath(store, owner), { isOwner: false })).toMatchObject(
+      needsOwner,
+    );
     expect(await owner.post(`${memberPath(store, owner)}/hand-over`)).toMatchObject(needsOwner);
 
     await owner.ok.post(`${memberPath(store, heir)}/hand-over`);
@@ -100,7 +112,9 @@ describe("changing the team", () => {
     const store = await server.openStore();
     const owners = [store.owner, await server.hire(store)];
     await store.owner.ok.patch(memberPath(store, owners[1]), { isOwner: true });
-    const replies = await times(2, (index) => owners[index].delete(memberPath(store, owners[1 - index])));
+    const replies = await times(2, (index) =>
+      owners[index].delete(memberPath(store, owners[1 - index])),
+    );
     expect(tally(replies)).toEqual({ 204: 1, 403: 1 });
   });
 

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import RuleRow from "@/components/rule/RuleRow";
 import MenuEditorRows from "@/components/menuEditor/MenuEditorRows";
 import RunningCard from "@/components/services/RunningCard";
+import OwnerToolsCard from "@/components/staff/OwnerToolsCard";
 import StaffScreen from "@/components/staff/StaffScreen";
 import StorePageRows from "@/components/store-editor/StorePageRows";
 import Row from "@/components/ui/Row";
@@ -14,6 +15,7 @@ export default function StaffStoreRoute() {
   return (
     <StaffScreen section="store">
       <RunningCard />
+      <OwnerToolsCard />
       <StorePageRows />
       <MenuEditorRows />
       <RowsCard>

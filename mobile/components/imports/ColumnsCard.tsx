@@ -42,18 +42,23 @@ export default function ColumnsCard({ type, layout, choices, onChoose }: Columns
   }));
   const columnQuestions = columnRoles
     .filter((role) => role !== "expiry" || type === "point")
-    .map(
-      (role): Question => ({
-        title: t(`imports.roles.${role}`),
-        answer: layout[`${role}Column`],
-        options: role === "expiry" ? [...columns, { position: noColumn, label: t("imports.noColumn") }] : columns,
-        choicesFor(position) {
-          // A column has one purpose, so an earlier pick of it gives way.
-          const taken = columnRoles.find((other) => choices[`${other}Column`] === position);
-          return { ...choices, ...(taken && { [`${taken}Column`]: undefined }), [`${role}Column`]: position };
-        },
-      }),
-    );
+    .map((role): Question => ({
+      title: t(`imports.roles.${role}`),
+      answer: layout[`${role}Column`],
+      options:
+        role === "expiry"
+          ? [...columns, { position: noColumn, label: t("imports.noColumn") }]
+          : columns,
+      choicesFor(position) {
+        // A column has one purpose, so an earlier pick of it gives way.
+        const taken = columnRoles.find((other) => choices[`${other}Column`] === position);
+        return {
+          ...choices,
+          ...(taken && { [`${taken}Column`]: undefined }),
+          [`${role}Column`]: position,
+        };
+      },
+    }));
   const questions = [
     ...(layout.sheets.length > 1 ? [sheetQuestion] : []),
     ...(layout.sheet === null ? [] : columnQuestions),
@@ -67,7 +72,9 @@ export default function ColumnsCard({ type, layout, choices, onChoose }: Columns
             key={question.title}
             title={question.title}
             subtitle={question.options.find(({ position }) => position === question.answer)?.label}
-            trailing={question.answer === null && <Badge tone="warn" label={t("imports.notPicked")} />}
+            trailing={
+              question.answer === null && <Badge tone="warn" label={t("imports.notPicked")} />
+            }
             onPress={() => setAsked(question)}
           />
         ))}

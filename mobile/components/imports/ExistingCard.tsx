@@ -22,7 +22,9 @@ export default function ExistingCard({ preview, choices, onChoose }: ExistingCar
   const title = t("imports.existing", { customers: countCustomers(customers) });
   return (
     <Card title={title}>
-      <Text color="muted">{t("imports.existingHelp", { total: formatBalance(preview.type, total) })}</Text>
+      <Text color="muted">
+        {t("imports.existingHelp", { total: formatBalance(preview.type, total) })}
+      </Text>
       <View role="radiogroup" aria-label={title} className="gap-2">
         {[undefined, ...existingChoices].map((existing) => (
           <ChoiceTile

@@ -32,7 +32,8 @@ export default function ExportRow({ endpoint, type, ...row }: ExportRowProps) {
       setSavedAs(name);
     },
   });
-  const outcome = download.error?.message ?? (download.isSuccess && t("imports.downloaded", { name: savedAs }));
+  const outcome =
+    download.error?.message ?? (download.isSuccess && t("imports.downloaded", { name: savedAs }));
   return (
     <View className={outcome ? "pb-3" : ""}>
       <Row

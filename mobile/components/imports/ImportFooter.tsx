@@ -1,4 +1,8 @@
-import { importCustomers, type ImportResult, listImports } from "@store-stamp/contract/imports/endpoints";
+import {
+  importCustomers,
+  type ImportResult,
+  listImports,
+} from "@store-stamp/contract/imports/endpoints";
 import { groupDigits } from "@store-stamp/contract/language";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -23,7 +27,13 @@ interface ImportFooterProps {
   onCommitted: (importId: string | null) => void;
 }
 
-export default function ImportFooter({ file, choices, preview, isCurrent, onCommitted }: ImportFooterProps) {
+export default function ImportFooter({
+  file,
+  choices,
+  preview,
+  isCurrent,
+  onCommitted,
+}: ImportFooterProps) {
   const { t } = useTranslation();
   const params = { storeId: useOwnStoreId() };
   const online = useOnline();
@@ -40,7 +50,12 @@ export default function ImportFooter({ file, choices, preview, isCurrent, onComm
   const count = preview.customers - unchanged.customers;
   const label = t("imports.commit", { customers: countCustomers(count) });
   const total = formatBalance(preview.type, preview.total - unchanged.total);
-  const query = { ...choices, commit: "true", background: "true", skipProblems: String(skipProblems) };
+  const query = {
+    ...choices,
+    commit: "true",
+    background: "true",
+    skipProblems: String(skipProblems),
+  };
   return (
     <>
       <OfflineBanner />

@@ -35,7 +35,8 @@ export default function ImportScreen() {
   const made = past.data?.find(({ id, state }) => id === madeId && state === "applied");
   const preview = draft?.preview;
   const layout = preview?.layout;
-  const isClear = layout && ![layout.phoneColumn, layout.balanceColumn, layout.expiryColumn].includes(null);
+  const isClear =
+    layout && ![layout.phoneColumn, layout.balanceColumn, layout.expiryColumn].includes(null);
   const footer = draft && preview && isClear && (
     <ImportFooter
       {...{ ...draft, preview }}
@@ -59,11 +60,22 @@ export default function ImportScreen() {
       <Card>
         {!draft && <Text color="muted">{t("imports.intro")}</Text>}
         <FileField chosenName={draft?.file.name} onChoose={drafting.chooseFile} />
-        {drafting.isReading && <Banner tone="neutral" icon="hourglass-outline" message={t("imports.reading")} />}
+        {drafting.isReading && (
+          <Banner tone="neutral" icon="hourglass-outline" message={t("imports.reading")} />
+        )}
         <Banner
           tone="danger"
           message={drafting.error}
-          action={drafting.retry && <Button variant="ghost" size="small" label={t("common.retry")} onPress={drafting.retry} />}
+          action={
+            drafting.retry && (
+              <Button
+                variant="ghost"
+                size="small"
+                label={t("common.retry")}
+                onPress={drafting.retry}
+              />
+            )
+          }
         />
       </Card>
       {draft && preview && layout ? (
@@ -73,7 +85,12 @@ export default function ImportScreen() {
             <ExistingCard preview={preview} choices={draft.choices} onChoose={drafting.choose} />
           )}
           {isClear && preview.problemCount > 0 && <ProblemsCard preview={preview} />}
-          <ColumnsCard type={preview.type} layout={layout} choices={draft.choices} onChoose={drafting.choose} />
+          <ColumnsCard
+            type={preview.type}
+            layout={layout}
+            choices={draft.choices}
+            onChoose={drafting.choose}
+          />
         </>
       ) : (
         <PastImportsCard query={past} />

@@ -68,7 +68,13 @@ export default function PastImportsCard({ query }: PastImportsCardProps) {
   return (
     <Card title={t("imports.history")}>
       <QueryState query={query} compact>
-        {(imports) => (imports.length === 0 ? <Text color="muted">{t("imports.noHistory")}</Text> : imports.map(rowOf))}
+        {(imports) =>
+          imports.length === 0 ? (
+            <Text color="muted">{t("imports.noHistory")}</Text>
+          ) : (
+            imports.map(rowOf)
+          )
+        }
       </QueryState>
       <MoreButton query={query} />
       {undoing && <UndoImportSheet past={undoing} onClose={() => setUndoing(null)} />}

@@ -21,24 +21,39 @@ export default function PreviewCard({ preview }: PreviewCardProps) {
     day ? t("imports.lastsThrough", { day: formatDay(day) }) : t("imports.lastsForEver");
 
   return (
-    <Card title={t("imports.preview")} action={<Badge tone="neutral" label={t("imports.notYet")} />}>
+    <Card
+      title={t("imports.preview")}
+      action={<Badge tone="neutral" label={t("imports.notYet")} />}
+    >
       <View role="status">
         <Text variant="figure">{countCustomers(preview.customers)}</Text>
         <Text variant="large">{formatBalance(type, preview.total)}</Text>
       </View>
       {unchanged.customers > 0 && (
-        <Banner tone="neutral" message={t("imports.unchanged", { customers: countCustomers(unchanged.customers) })} />
+        <Banner
+          tone="neutral"
+          message={t("imports.unchanged", { customers: countCustomers(unchanged.customers) })}
+        />
       )}
       {defaultValidThrough && (
-        <Banner tone="warn" message={t("imports.rulesDate", { day: formatDay(defaultValidThrough) })} />
+        <Banner
+          tone="warn"
+          message={t("imports.rulesDate", { day: formatDay(defaultValidThrough) })}
+        />
       )}
       {firstRows.length > 0 && (
         <View>
           {firstRows.map(({ row, maskedPhone, amount, validThrough }) => (
-            <View key={row} accessible className="flex-row items-center gap-3 border-t border-fill py-2">
+            <View
+              key={row}
+              accessible
+              className="flex-row items-center gap-3 border-t border-fill py-2"
+            >
               <View className="flex-1">
                 <Text>{maskedPhone}</Text>
-                {type === "point" && <Text variant="caption">{lasting(validThrough ?? defaultValidThrough)}</Text>}
+                {type === "point" && (
+                  <Text variant="caption">{lasting(validThrough ?? defaultValidThrough)}</Text>
+                )}
               </View>
               <Text variant="strong">{formatBalance(type, amount)}</Text>
             </View>

@@ -42,7 +42,9 @@ export default function UndoImportSheet({ past, onClose }: UndoImportSheetProps)
       confirmLabel={t(spent ? "imports.undoWhatIsLeft" : "imports.undo")}
       loading={undo.isPending}
       error={undo.error?.code === "import_spent" ? undefined : undo.error?.message}
-      onConfirm={() => undo.mutate({ params, body: { evenIfSpent: spent !== null, background: true } })}
+      onConfirm={() =>
+        undo.mutate({ params, body: { evenIfSpent: spent !== null, background: true } })
+      }
       onClose={onClose}
     >
       <Banner tone="warn" message={spent && `${spent} ${t("imports.undoSpentHelp")}`} />

@@ -53,7 +53,15 @@ export default function ChartCard({ report: { type, days, total } }: ChartCardPr
       const barHeight = (Math.max(day[figure], 0) / top) * height;
       const x = slot * (index + 0.5) + (side - 1) * barWidth;
       return (
-        <Rect key={day.day + figure} x={x} y={height - barHeight} width={barWidth * 0.9} height={barHeight} rx={Math.min(barWidth / 4, 3)} fill={color} />
+        <Rect
+          key={day.day + figure}
+          x={x}
+          y={height - barHeight}
+          width={barWidth * 0.9}
+          height={barHeight}
+          rx={Math.min(barWidth / 4, 3)}
+          fill={color}
+        />
       );
     }),
   );
@@ -68,7 +76,10 @@ export default function ChartCard({ report: { type, days, total } }: ChartCardPr
             </Text>
           ))}
         </View>
-        <View className="flex-1 gap-1" onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+        <View
+          className="flex-1 gap-1"
+          onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        >
           <Svg width="100%" height={height}>
             {[0.5, height / 2, height - 0.5].map((y) => (
               <Line key={y} x1={0} x2={width} y1={y} y2={y} stroke={colors.line} />

@@ -25,7 +25,13 @@ export default function DaysCard({ report }: DaysCardProps) {
             key={figures.day}
             title={`${formatDay(figures.day)} (${weekdays[calendarDay(figures.day).day()]})`}
             figures={figures}
-            amounts={["earned", "redeemed", "expired", "outstanding", ...(figures.adjusted ? (["adjusted"] as const) : [])]}
+            amounts={[
+              "earned",
+              "redeemed",
+              "expired",
+              "outstanding",
+              ...(figures.adjusted ? (["adjusted"] as const) : []),
+            ]}
           />
         ))}
       </RowsCard>

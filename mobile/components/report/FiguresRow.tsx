@@ -24,7 +24,10 @@ export default function FiguresRow({ title, figures, amounts }: FiguresRowProps)
         </Text>
         {newCustomers + returningCustomers > 0 && (
           <Text variant="caption">
-            {t("report.visitors", { fresh: groupDigits(newCustomers), back: groupDigits(returningCustomers) })}
+            {t("report.visitors", {
+              fresh: groupDigits(newCustomers),
+              back: groupDigits(returningCustomers),
+            })}
           </Text>
         )}
       </View>
@@ -34,7 +37,9 @@ export default function FiguresRow({ title, figures, amounts }: FiguresRowProps)
             <Text variant="plain" color="muted" className="text-xs">
               {t(`report.figures.${amount}`)}
             </Text>
-            <Text color={figures[amount] ? "ink" : "faint"}>{groupDigits(figures[amount] ?? 0)}</Text>
+            <Text color={figures[amount] ? "ink" : "faint"}>
+              {groupDigits(figures[amount] ?? 0)}
+            </Text>
           </View>
         ))}
       </View>

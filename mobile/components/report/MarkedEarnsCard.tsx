@@ -28,7 +28,9 @@ export default function MarkedEarnsCard({ days }: MarkedEarnsCardProps) {
     <View key={earn.id} className="border-t border-fill">
       <Row
         title={`${earn.maskedPhone} +${formatBalance(earn.type, earn.delta)}`}
-        subtitle={[formatMoment(earn.createdAt), earn.employee && employeeName(earn.employee)].filter(Boolean).join(" · ")}
+        subtitle={[formatMoment(earn.createdAt), earn.employee && employeeName(earn.employee)]
+          .filter(Boolean)
+          .join(" · ")}
         trailing={
           <View className="items-end gap-1">
             {earn.isRepeat && <Badge tone="warn" label={t("report.repeat")} />}

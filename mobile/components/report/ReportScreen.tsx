@@ -55,7 +55,10 @@ export default function ReportScreen() {
       </View>
       <QueryState query={query}>
         {(report) => (
-          <View aria-busy={query.isPlaceholderData} className={isWide ? "flex-row items-start gap-3" : "gap-3"}>
+          <View
+            aria-busy={query.isPlaceholderData}
+            className={isWide ? "flex-row items-start gap-3" : "gap-3"}
+          >
             <View className={column}>
               <TotalsCard report={report} />
               {report.days.length > 1 && <ChartCard report={report} />}

@@ -26,12 +26,18 @@ export default function TotalsCard({ report: { type, total } }: TotalsCardProps)
   return (
     <Card>
       <View accessible>
-        <Text variant="caption">{t("report.outstandingNow", { type: t(`report.types.${type}`) })}</Text>
+        <Text variant="caption">
+          {t("report.outstandingNow", { type: t(`report.types.${type}`) })}
+        </Text>
         <Text variant="figure">{formatBalance(type, total.outstanding)}</Text>
       </View>
       <View className="flex-row flex-wrap gap-2">
         {tiles.map(([figure, value]) => (
-          <View key={figure} accessible className="grow basis-2/5 rounded-2xl bg-ground px-3.5 py-2.5">
+          <View
+            key={figure}
+            accessible
+            className="grow basis-2/5 rounded-2xl bg-ground px-3.5 py-2.5"
+          >
             <Text variant="caption">{t(`report.figures.${figure}`)}</Text>
             <Text variant="large">{value}</Text>
           </View>

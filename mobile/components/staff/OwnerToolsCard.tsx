@@ -8,8 +8,18 @@ import { useUser } from "@/store/session";
 const tools = [
   { href: "/staff/report", icon: "bar-chart-outline", title: "report.title", help: "report.help" },
   { href: "/staff/team", icon: "people-outline", title: "team.title", help: "team.help" },
-  { href: "/staff/import", icon: "cloud-upload-outline", title: "imports.title", help: "imports.help" },
-  { href: "/staff/export", icon: "download-outline", title: "imports.exportTitle", help: "imports.exportHelp" },
+  {
+    href: "/staff/import",
+    icon: "cloud-upload-outline",
+    title: "imports.title",
+    help: "imports.help",
+  },
+  {
+    href: "/staff/export",
+    icon: "download-outline",
+    title: "imports.exportTitle",
+    help: "imports.exportHelp",
+  },
 ] as const;
 
 export default function OwnerToolsCard() {
@@ -18,7 +28,13 @@ export default function OwnerToolsCard() {
   return (
     <RowsCard title={t("team.ownerTools")}>
       {tools.map(({ href, icon, title, help }) => (
-        <Row key={href} icon={icon} title={t(title)} subtitle={t(help)} onPress={() => router.push(href)} />
+        <Row
+          key={href}
+          icon={icon}
+          title={t(title)}
+          subtitle={t(help)}
+          onPress={() => router.push(href)}
+        />
       ))}
     </RowsCard>
   );

@@ -29,15 +29,23 @@ export default function InvitationCard({ members }: InvitationCardProps) {
     <Card title={t("team.invite")}>
       <Text color="muted">{t("team.inviteHelp")}</Text>
       {invitation && (
-        <View role="status" className="items-center rounded-2xl border border-brand-line bg-brand-soft p-4">
+        <View
+          role="status"
+          className="items-center rounded-2xl border border-brand-line bg-brand-soft p-4"
+        >
           <Text variant="caption">{t("team.code")}</Text>
           <Text variant="figure" selectable className="text-center tracking-widest">
             {invitation.code.replace(/^\d{4}/, "$& ")}
           </Text>
-          <Text variant="caption">{t("team.codeLasts", { time: formatTime(invitation.expiresAt) })}</Text>
+          <Text variant="caption">
+            {t("team.codeLasts", { time: formatTime(invitation.expiresAt) })}
+          </Text>
         </View>
       )}
-      <Banner icon="checkmark-circle" message={newcomer && t("team.joined", { name: employeeName(newcomer) })} />
+      <Banner
+        icon="checkmark-circle"
+        message={newcomer && t("team.joined", { name: employeeName(newcomer) })}
+      />
       <Banner tone="danger" message={invite.error?.message} />
       <Button
         variant={invitation ? "secondary" : "primary"}

@@ -9,7 +9,7 @@ import FormTextField from "@/components/form/FormTextField";
 import ConfirmSheet from "@/components/ui/ConfirmSheet";
 import Row from "@/components/ui/Row";
 import RowsCard from "@/components/ui/RowsCard";
-import { useApiMutation, } from "@/hooks/useApiMutation";
+import { useApiMutation } from "@/hooks/useApiMutation";
 import { useSetApiData } from "@/hooks/useApiQuery";
 import { useSchemaForm } from "@/hooks/useSchemaForm";
 import { refreshSessionUser } from "@/store/session";
@@ -21,7 +21,10 @@ interface JoinStoreCardProps {
 export default function JoinStoreCard({ user }: JoinStoreCardProps) {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
-  const { control, handleSubmit } = useSchemaForm(joinStore.body, { code: "", name: user.name ?? "" });
+  const { control, handleSubmit } = useSchemaForm(joinStore.body, {
+    code: "",
+    name: user.name ?? "",
+  });
   const setMe = useSetApiData(getMe, {});
   const join = useApiMutation(joinStore, {
     onSuccess(employee) {
@@ -35,7 +38,12 @@ export default function JoinStoreCard({ user }: JoinStoreCardProps) {
   return (
     <>
       <RowsCard>
-        <Row icon="storefront-outline" title={t("team.join")} subtitle={t("team.joinHelp")} onPress={() => setOpen(true)} />
+        <Row
+          icon="storefront-outline"
+          title={t("team.join")}
+          subtitle={t("team.joinHelp")}
+          onPress={() => setOpen(true)}
+        />
       </RowsCard>
       <ConfirmSheet
         open={open}
@@ -46,8 +54,23 @@ export default function JoinStoreCard({ user }: JoinStoreCardProps) {
         onConfirm={() => void submit()}
         onClose={() => setOpen(false)}
       >
-        <FormTextField control={control} name="code" label={t("team.code")} hint={t("team.joinHelp")} inputMode="numeric" autoComplete="off" placeholder="0000 0000" />
-        <FormTextField control={control} name="name" label={t("team.yourName")} hint={t("team.yourNameHelp")} autoComplete="name" onSubmitEditing={() => void submit()} />
+        <FormTextField
+          control={control}
+          name="code"
+          label={t("team.code")}
+          hint={t("team.joinHelp")}
+          inputMode="numeric"
+          autoComplete="off"
+          placeholder="0000 0000"
+        />
+        <FormTextField
+          control={control}
+          name="name"
+          label={t("team.yourName")}
+          hint={t("team.yourNameHelp")}
+          autoComplete="name"
+          onSubmitEditing={() => void submit()}
+        />
       </ConfirmSheet>
     </>
   );

@@ -39,7 +39,8 @@ export default function MemberSheet({ member, isMe, hasOtherOwner, onClose }: Me
     onSuccess() {
       onClose();
       // This screen is for owners, which the caller no longer is.
-      if (isMe || action === "handOver") router.dismissTo(action === "leave" ? "/" : "/staff/store");
+      if (isMe || action === "handOver")
+        router.dismissTo(action === "leave" ? "/" : "/staff/store");
     },
   };
   const change = useApiMutation(changeTeamMember, afterwards);

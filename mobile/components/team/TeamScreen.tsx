@@ -37,7 +37,11 @@ export default function TeamScreen() {
                 <Row
                   key={member.id}
                   icon={member.isOwner ? "key-outline" : "person-outline"}
-                  title={member.id === myId ? t("team.me", { name: employeeName(member) }) : employeeName(member)}
+                  title={
+                    member.id === myId
+                      ? t("team.me", { name: employeeName(member) })
+                      : employeeName(member)
+                  }
                   subtitle={member.name ? member.maskedPhone : undefined}
                   trailing={
                     <Badge

@@ -4,12 +4,14 @@ import type { Translation } from "../translation";
 export default {
   title: "Import customers",
   help: "Bring a list from another service or Excel",
-  intro: "Choose an Excel (.xlsx) or CSV file with mobile numbers and balances. You see a preview first, and can undo the import later.",
+  intro:
+    "Choose an Excel (.xlsx) or CSV file with mobile numbers and balances. You see a preview first, and can undo the import later.",
   chooseFile: "Choose a file",
   chooseAnother: "Press to choose another file",
   limits: "Up to {{megabytes}} MB and {{rows}} rows",
   browserOnly: "Files are handled in a web browser",
-  browserOnlyHelp: "On a computer, open {{address}}, sign in with this number and go to Store in staff mode.",
+  browserOnlyHelp:
+    "On a computer, open {{address}}, sign in with this number and go to Store in staff mode.",
   reading: "Reading the file…",
   preview: "Preview",
   notYet: "Nothing changed yet",
@@ -18,7 +20,8 @@ export default {
   andMore: "These are the first {{count}} rows.",
   lastsThrough: "Through {{day}}",
   lastsForEver: "Never expires",
-  rulesDate: "The file has no expiry dates, so by the store's rule its points last through {{day}}.",
+  rulesDate:
+    "The file has no expiry dates, so by the store's rule its points last through {{day}}.",
   unchanged: "Already imported with the same rows, and left alone: {{customers}}.",
   columns: "Columns",
   sheet: "Sheet",
@@ -58,7 +61,8 @@ export default {
   undo: "Undo",
   undoOf: "Undo {{name}}",
   undoTitle: "Undo this import?",
-  undoHelp: "It takes {{total}} back from {{customers}} and restores any balance that was replaced. Later earns stay.",
+  undoHelp:
+    "It takes {{total}} back from {{customers}} and restores any balance that was replaced. Later earns stay.",
   undoSpentHelp: "If you go on, their balances stop at 0.",
   undoWhatIsLeft: "Take back what is left",
   exportTitle: "Export",
@@ -67,7 +71,8 @@ export default {
   exportCustomersHelp: "Numbers and balances, ready to import again.",
   exportLedger: "Ledger",
   exportLedgerHelp: "Every earn, redemption, expiry and correction.",
-  exportPrivacy: "These files hold your customers' full numbers. Keep them safe, and delete them when you are done.",
+  exportPrivacy:
+    "These files hold your customers' full numbers. Keep them safe, and delete them when you are done.",
   download: "Save",
   downloadOf: "Save {{name}}",
   downloaded: "Saved {{name}}.",

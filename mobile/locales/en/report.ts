@@ -22,7 +22,8 @@ export default {
   outstandingNow: "{{type}} that customers hold now",
   netted: "An undone entry is taken off the day on which it was made. Adjusted includes imports.",
   chart: "Earned and redeemed",
-  chartSummary: "Chart by day. Earned {{earned}}, redeemed {{redeemed}}. The most was earned on {{day}}: {{most}}. The list by day has every figure.",
+  chartSummary:
+    "Chart by day. Earned {{earned}}, redeemed {{redeemed}}. The most was earned on {{day}}: {{most}}. The list by day has every figure.",
   quiet: "Nothing was earned or redeemed in this period.",
   byDay: "By day",
   weekdays: "Sun,Mon,Tue,Wed,Thu,Fri,Sat",
@@ -31,7 +32,8 @@ export default {
   noStaff: "Staff appear here once they give an earn.",
   withoutStaff: "By customers, or automatic",
   marked: "Earns to check",
-  markedHelp: "A second earn for one number within {{minutes}} minutes, or an earn on the employee's own number.",
+  markedHelp:
+    "A second earn for one number within {{minutes}} minutes, or an earn on the employee's own number.",
   noneMarked: "There is nothing to check in this period.",
   repeat: "Repeat",
   ownNumber: "Own number",

@@ -10,13 +10,15 @@ export default {
   employee: "Staff",
   me: "{{name}} (you)",
   invite: "Invite an employee",
-  inviteHelp: "They sign in on their own phone, then enter the code under “Join a store” in Settings.",
+  inviteHelp:
+    "They sign in on their own phone, then enter the code under “Join a store” in Settings.",
   makeCode: "Make an invitation code",
   makeAnother: "Make a new code",
   code: "Invitation code",
   codeLasts: "For one person, until {{time}}",
   joined: "{{name}} has joined.",
-  onlyOwner: "A store needs an owner. To step down, first hand the store over to someone on the team.",
+  onlyOwner:
+    "A store needs an owner. To step down, first hand the store over to someone on the team.",
   actions: {
     promote: "Make a co-owner",
     handOver: "Hand the store over",
@@ -28,7 +30,8 @@ export default {
     promote: "They get the report, adjustments, customer lists and the team.",
     handOver: "They become the owner and you an employee. Only they can change it back.",
     demote: "Earning, the waitlist and orders stay. The owner's screens close.",
-    remove: "Staff mode ends for them at once, and tablets they locked are signed out. Their entries stay.",
+    remove:
+      "Staff mode ends for them at once, and tablets they locked are signed out. Their entries stay.",
     leave: "Staff mode ends for you. Your own cards stay.",
   },
   join: "Join a store",

@@ -1,12 +1,14 @@
 export default {
   title: "고객 가져오기",
   help: "다른 서비스나 엑셀의 고객 목록을 옮겨요",
-  intro: "휴대폰 번호와 잔액이 든 엑셀(.xlsx)이나 CSV 파일을 올려 주세요. 먼저 미리 보고, 가져온 뒤에도 되돌릴 수 있어요.",
+  intro:
+    "휴대폰 번호와 잔액이 든 엑셀(.xlsx)이나 CSV 파일을 올려 주세요. 먼저 미리 보고, 가져온 뒤에도 되돌릴 수 있어요.",
   chooseFile: "파일 선택",
   chooseAnother: "눌러서 다른 파일 선택",
   limits: "{{megabytes}} MB, {{rows}}행까지",
   browserOnly: "파일은 웹 브라우저에서 다룰 수 있어요",
-  browserOnlyHelp: "컴퓨터에서 {{address}}에 접속해 같은 번호로 로그인한 뒤, 직원 모드의 매장 탭을 열어 주세요.",
+  browserOnlyHelp:
+    "컴퓨터에서 {{address}}에 접속해 같은 번호로 로그인한 뒤, 직원 모드의 매장 탭을 열어 주세요.",
   reading: "파일을 읽고 있어요…",
   preview: "미리 보기",
   notYet: "아직 반영 전",
@@ -37,7 +39,8 @@ export default {
   skip: "문제 있는 {{amount}}줄은 빼고 가져오기",
   commit: "{{customers}} 가져오기",
   nothingToImport: "새로 가져올 고객이 없어요",
-  confirmHelp: "고객 카드에 모두 {{total}}가 들어가요. 고객에게 알림은 가지 않고, 나중에 되돌릴 수 있어요.",
+  confirmHelp:
+    "고객 카드에 모두 {{total}}가 들어가요. 고객에게 알림은 가지 않고, 나중에 되돌릴 수 있어요.",
   confirm: "가져오기",
   history: "가져온 기록",
   noHistory: "아직 가져온 파일이 없어요.",
@@ -54,7 +57,8 @@ export default {
   undo: "되돌리기",
   undoOf: "{{name}} 되돌리기",
   undoTitle: "가져오기를 되돌릴까요?",
-  undoHelp: "{{customers}}에게서 {{total}}를 빼고, 덮어쓴 잔액은 되살려요. 그 뒤에 적립한 것은 그대로예요.",
+  undoHelp:
+    "{{customers}}에게서 {{total}}를 빼고, 덮어쓴 잔액은 되살려요. 그 뒤에 적립한 것은 그대로예요.",
   undoSpentHelp: "계속하면 그 고객의 잔액은 0까지만 빼요.",
   undoWhatIsLeft: "남은 만큼 되돌리기",
   exportTitle: "내보내기",

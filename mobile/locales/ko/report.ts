@@ -19,7 +19,8 @@ export default {
   outstandingNow: "지금 고객이 보유한 {{type}}",
   netted: "취소한 내역은 처음 적립하거나 사용한 날에서 뺐어요.",
   chart: "적립과 사용",
-  chartSummary: "날짜별 적립과 사용 그래프. 적립 {{earned}}, 사용 {{redeemed}}. 가장 많이 적립한 날은 {{day}}, {{most}}. 자세한 수치는 날짜별 목록에 있어요.",
+  chartSummary:
+    "날짜별 적립과 사용 그래프. 적립 {{earned}}, 사용 {{redeemed}}. 가장 많이 적립한 날은 {{day}}, {{most}}. 자세한 수치는 날짜별 목록에 있어요.",
   quiet: "이 기간에는 적립도 사용도 없었어요.",
   byDay: "날짜별",
   weekdays: "일,월,화,수,목,금,토",
@@ -28,7 +29,8 @@ export default {
   noStaff: "직원이 적립하면 여기에 보여요.",
   withoutStaff: "고객 직접 사용·자동 처리",
   marked: "확인할 적립",
-  markedHelp: "{{minutes}}분 안에 같은 번호로 다시 적립했거나, 직원이 자기 번호로 적립한 내역이에요.",
+  markedHelp:
+    "{{minutes}}분 안에 같은 번호로 다시 적립했거나, 직원이 자기 번호로 적립한 내역이에요.",
   noneMarked: "이 기간에는 확인할 적립이 없어요.",
   repeat: "연속 적립",
   ownNumber: "본인 번호",

@@ -224,7 +224,10 @@ describe("files that cannot be read", () => {
   });
 
   test("a workbook is refused by the size that it would unpack to", async () => {
-    const workbook = zipSync({ "xl/sharedStrings.xml": new Uint8Array(201 * 2 ** 20) }, { level: 1 });
+    const workbook = zipSync(
+      { "xl/sharedStrings.xml": new Uint8Array(201 * 2 ** 20) },
+      { level: 1 },
+    );
     await expect(read(workbook)).rejects.toMatchObject({ status: 413, code: "too_large_unpacked" });
   });
 });
