@@ -13,17 +13,26 @@ returns int language sql stable as $$
 $$;
 
 -- Whether the card, with what the import replaced given back, cannot cover what the import gave.
--- Null for a deleted account.
 create function app.import_is_spent(p_row imported_cards, p_today date)
-returns boolean language sql stable as $$
-  select (select app.live_balance(id, balance, p_today) from cards where id = p_row.card_id and last_four is not null)
-       + coalesce((select -delta from ledger_entries where id = p_row.clearing_id), 0)
-       - (select coalesce(sum(d.points), 0) from lot_debits d
-          join lots l on l.card_id = p_row.card_id and l.id = d.lot_id
-          where d.entry_id = p_row.clearing_id and l.valid_through < p_today)
-       < (select coalesce(sum(app.unexpired_credit(e, p_today)), 0) from ledger_entries e
-          where e.id = any (p_row.credit_ids))
-$$;
+returns boolean language plpgsql stable as $$
+declare
+  card cards;
+  credit_id bigint;
+  cover int;
+begin
+  select * into strict card from cards where id = p_row.card_id;
+  cover := app.live_balance(card.id, card.balance, p_today);
+  if p_row.clearing_id is not null then
+    cover := cover - (select delta from ledger_entries where id = p_row.clearing_id) - (
+      select coalesce(sum(d.points), 0) from lot_debits d join lots l on l.card_id = card.id and l.id = d.lot_id
+      where d.entry_id = p_row.clearing_id and l.valid_through < p_today);
+  end if;
+  foreach credit_id in array p_row.credit_ids loop
+    cover := cover - (select app.unexpired_credit(e, p_today) from ledger_entries e where id = credit_id);
+  end loop;
+  -- A deleted account's card is passed over.
+  return cover < 0 and card.last_four is not null;
+end $$;
 
 create function app.import_customer(
   p_import imports, p_position int, p_customer jsonb, p_business_day date, p_today date, p_now timestamptz
@@ -60,6 +69,7 @@ create function app.unimport_card(
   p_row imported_cards, p_staff_id uuid, p_business_day date, p_today date, p_now timestamptz
 ) returns int language plpgsql as $$
 declare
+  credit_id bigint;
   credit ledger_entries;
   owed int;
   taken int;
@@ -73,7 +83,8 @@ begin
   perform app.post_entry(p_row.card_id, 'undo_import', -delta, p_business_day, p_today, p_now, p_staff_id,
                          p_undoes_id => id, p_dates_from => id)
   from ledger_entries where id = p_row.clearing_id;
-  for credit in select * from ledger_entries where id = any (p_row.credit_ids) order by id loop
+  foreach credit_id in array p_row.credit_ids loop
+    select * into strict credit from ledger_entries where id = credit_id;
     taken := (app.settle_card(p_row.card_id, p_today, p_now)).balance;
     owed := app.unexpired_credit(credit, p_today);
     taken := least(taken, owed);
@@ -82,6 +93,21 @@ begin
                            p_undoes_id => credit.id);
   end loop;
   return shortfall;
+end $$;
+
+-- Plans made while a table was tiny read all of it, and are kept until it is next analyzed. Left
+-- to the usual timer, a new store's first import would slow with the square of its rows.
+create function app.analyze_outgrown(p_tables regclass[])
+returns void language plpgsql as $$
+declare
+  outgrown regclass;
+begin
+  for outgrown in
+    select oid from pg_class
+    where oid = any (p_tables) and relpages < 100 and pg_relation_size(oid) > 2 * relpages * 8192
+  loop
+    execute format('analyze (skip_locked) %s', outgrown);
+  end loop;
 end $$;
 
 -- One step of an import or of its undo, under the import's lock. It says whether more remain.
@@ -112,6 +138,7 @@ begin
     return false;
   end if;
 
+  perform app.analyze_outgrown('{users, cards, ledger_entries, lots, lot_debits, imported_cards}');
   update imports set progress = import.progress, shortfall = import.shortfall,
     state = case when import.progress < customers then state when state = 'applying' then 'applied' else 'undone' end
   where id = p_id;

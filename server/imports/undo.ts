@@ -9,7 +9,7 @@ import { only, rows } from "../db/query";
 import { found } from "../http/found";
 import { type ImportRow, imports } from "./tables";
 
-const cardsPerCheck = 500;
+const cardsPerCheck = 200;
 const uniqueViolation = "23505";
 
 export async function readImport({ db }: Scope, storeId: string, importId: number) {

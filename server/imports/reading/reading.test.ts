@@ -161,6 +161,18 @@ describe("columns", () => {
     expect((await read(two, { sheet: 2 })).lots[0][1]).toBe(7);
   });
 
+  test("a workbook's formula gives its value, and its error is no blank", async () => {
+    const rows = [
+      ["연락처", "포인트", "유효기간"],
+      [phone, { formula: "2+3", result: 5 }],
+      [phone, 7, { error: "#REF!" }],
+    ];
+    expect(await read(await workbookOf({ 회원: rows }))).toMatchObject({
+      lots: [["+821000001001", 5, null]],
+      problems: [{ row: 3, code: "date_unreadable", value: "#REF!" }],
+    });
+  });
+
   test("stamps take no dates", async () => {
     const { lots } = await read(`휴대폰,도장,유효기간\n${phone},3개,2020-01-01`, { type: "stamp" });
     expect(lots).toEqual([["+821000001001", 3, null]]);

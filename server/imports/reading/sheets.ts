@@ -67,6 +67,13 @@ function readText(bytes: Buffer): Sheet[] {
   }
 }
 
+/** The reader gives `#REF!` as a blank, and a blank date would mean never. */
+function withErrorsAsText(part: Uint8Array<ArrayBuffer>) {
+  const xml = Buffer.from(part.buffer, part.byteOffset, part.length);
+  if (!xml.includes(' t="e"')) return part;
+  return Buffer.from(xml.toString("latin1").replaceAll(' t="e"', ' t="str"'), "latin1");
+}
+
 /** The workbook's reader has no limit of its own, so it gets what was unpacked within ours. */
 function withinLimit(workbook: Buffer): Buffer {
   let unpackedBytes = 0;
@@ -78,6 +85,7 @@ function withinLimit(workbook: Buffer): Buffer {
       return true;
     },
   });
+  for (const [path, part] of Object.entries(parts)) parts[path] = withErrorsAsText(part);
   return Buffer.from(zipSync(parts, { level: 0 }).buffer);
 }
 
