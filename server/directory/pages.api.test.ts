@@ -1,5 +1,3 @@
-import { randomUUID } from "node:crypto";
-
 import { describe, expect, test } from "vitest";
 
 import { uploadPhoto } from "../testing/pictures";
@@ -81,11 +79,14 @@ describe("with a public address", () => {
     expect(body + poster.body).not.toContain("<i>");
   });
 
-  test.each([randomUUID(), "nothing"])("/s/%s is a page that says it is not found", async (id) => {
-    const { statusCode, body } = await open(server, `/s/${id}`);
-    expect(statusCode).toBe(404);
-    expect(body).toContain("<h1>페이지를 찾을 수 없어요</h1>");
-  });
+  test.each(["00000000-0000-4000-8000-000000000000", "nothing"])(
+    "/s/%s is a page that says it is not found",
+    async (id) => {
+      const { statusCode, body } = await open(server, `/s/${id}`);
+      expect(statusCode).toBe(404);
+      expect(body).toContain("<h1>페이지를 찾을 수 없어요</h1>");
+    },
+  );
 });
 
 describe("without one", () => {
