@@ -36,6 +36,11 @@ test("a photo is turned upright, shrunk, stripped of its location and served for
   }
 });
 
+test.each(["png", "webp", "gif", "avif"])("%s is taken too", async (format) => {
+  const file = fileForm(await blankPicture().toFormat(format).toBuffer());
+  expect((await (await server.signIn()).post("/photos", file)).status).toBe(200);
+});
+
 test("what is no picture, or too large, is refused with the reason", async () => {
   const customer = await server.signIn();
   const upload = (bytes) => customer.post("/photos", fileForm(bytes));

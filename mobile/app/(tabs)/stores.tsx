@@ -30,12 +30,13 @@ export default function StoresRoute() {
   return (
     <Screen scroll={false} header={<TitleHeader title={t("tabs.stores")} action={toggle} />}>
       <SearchControls search={search} />
-      {(!onMap || search.device.asked) && prompt}
+      {onMap && search.device.asked && prompt}
       {onMap ? (
         <ResultsMap search={search} />
       ) : (
         <PagedList
           inCard
+          header={search.device.position ? undefined : prompt}
           query={search.results}
           renderItem={(store) => <StoreRow store={store} />}
           empty={<NoStores search={search} />}

@@ -65,6 +65,13 @@ export default function OutlineMap({ pins, here, selectedIds = [], onSelect }: M
         return onSelect ? (
           <Touchable key={id} {...box} aria-expanded={selected} onPress={() => choose(group.pins)}>
             {mark}
+            {others.length === 0 && (
+              <View pointerEvents="none" className="absolute top-10 w-24">
+                <Text variant="tag" numberOfLines={1} className="text-center">
+                  {name}
+                </Text>
+              </View>
+            )}
           </Touchable>
         ) : (
           <View key={id} {...box} accessible role="img">

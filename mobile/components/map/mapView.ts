@@ -55,7 +55,7 @@ export function boundsOf(places: Position[], leastDegrees: number) {
 
 export function viewFitting(places: Position[], size: Size, leastDegrees: number): MapView {
   const { lat, lng, latSpan, lngSpan } = boundsOf(places, leastDegrees);
-  const room = (side: number) => Math.max(side - 2.5 * pinSize, pinSize);
+  const room = (side: number) => Math.max(side - 3 * pinSize, pinSize);
   const scale = Math.min(
     room(size.height) / latSpan,
     room(size.width) / (lngSpan * longitudeRatio),

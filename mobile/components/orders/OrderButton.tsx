@@ -17,7 +17,6 @@ export default function OrderButton({ store }: OrderButtonProps) {
     <Button
       icon="bag-handle-outline"
       label={t("orders.order")}
-      className="grow"
       onPress={() => router.push(`/store/${store.id}/menu`)}
     />
   );

@@ -52,7 +52,7 @@ export default function StoreDetailsForm({ store }: StoreDetailsFormProps) {
         <FormTextField
           control={control}
           name="category"
-          label={t("setup.category")}
+          label={t("store.editor.category")}
           placeholder={t("setup.categoryExample")}
         />
         <FormTextField control={control} name="address" label={t("store.editor.address")} />

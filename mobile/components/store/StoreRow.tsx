@@ -44,16 +44,14 @@ export default function StoreRow({ store }: StoreRowProps) {
             </Text>
           ) : null}
         </View>
-        <View className="flex-row flex-wrap gap-x-2">
+        <Text variant="caption">
           {hasHours(store) && (
             <Text variant="label" color={openState === "open" ? "brand" : "muted"}>
-              {openStateWords[openState][language]}
+              {`${openStateWords[openState][language]}\u2002`}
             </Text>
           )}
-          <Text variant="caption" className="shrink">
-            {servicesOffered(store.services, language).join(" · ")}
-          </Text>
-        </View>
+          {servicesOffered(store.services, language).join(" · ")}
+        </Text>
       </View>
     </Touchable>
   );

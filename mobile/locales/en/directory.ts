@@ -12,7 +12,7 @@ export default {
   showStores: "Show stores",
   showMap: "Map",
   showList: "List",
-  locationOff: "Location is off, so this list is nationwide.",
+  locationOff: "Showing stores nationwide.",
   noStores: "No stores yet",
   noMatch: "No store matches",
   noMatchHelp: "Try other words or fewer filters.",

@@ -2,8 +2,8 @@ import type ko from "../ko/photos";
 import type { Translation } from "../translation";
 
 export default {
-  camera: "Take a photo",
-  gallery: "Choose from gallery",
+  camera: "Camera",
+  gallery: "Gallery",
   numbered: "Photo {{number}}",
   remove: "Remove photo {{number}}",
   tooMany: "At most {{count}} photos can be added. The rest were left out.",

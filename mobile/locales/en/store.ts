@@ -15,6 +15,7 @@ export default {
     details: "Store details",
     detailsHelp: "Name, address, photos and location",
     preview: "See it as a customer",
+    category: "Category",
     address: "Address",
     regionHelp: "Such as 서울, 부산 or 경기. It shows in the region filter of Find stores.",
     photos: "Store photos",

@@ -11,6 +11,7 @@ export default {
     details: "매장 정보",
     detailsHelp: "이름, 주소, 사진, 위치",
     preview: "고객에게 보이는 화면",
+    category: "업종",
     address: "주소",
     regionHelp: "서울, 부산, 경기처럼 적어 주세요. 매장 찾기의 지역 필터에 나와요.",
     photos: "매장 사진",

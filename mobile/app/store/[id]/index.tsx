@@ -29,12 +29,12 @@ export default function StoreRoute() {
             <PhotoStrip photoIds={store.photos} large />
             <StoreSummaryCard store={store} />
             <LineCard storeId={id} />
+            <OrderButton store={store} />
             <StoreCouponsCard store={store} />
             <MenuPreviewCard storeId={store.id} />
             <PostsCard storeId={store.id} />
             <StoreHoursCard store={store} />
             <StorePlaceCard store={store} />
-            <OrderButton store={store} />
             <ReviewsCard store={store} />
           </>
         )}
