@@ -18,11 +18,14 @@ function sendScan(): void {
 // Whoever scans as a guest usually signs in next.
 useSession.subscribe(sendScan);
 
-/** On a store's screen: tells the server when the screen was opened by the store's QR code. */
-export function useStoreScan(storeId: string): void {
+/**
+ * Tells the server when a store's screen was opened by its QR code. Pass the id of the loaded store:
+ * on a cold start the router cannot change the address during the first render.
+ */
+export function useStoreScan(storeId: string | undefined): void {
   const { from } = useLocalSearchParams<{ from?: string }>();
   useEffect(() => {
-    if (from !== "qr") return;
+    if (from !== "qr" || !storeId) return;
     unsentStoreId = storeId;
     sendScan();
     // Reloading the page next week, or sharing its address, is no scan.

@@ -38,7 +38,9 @@ test("iOS has a street map, and Android without a key does not", async () => {
 });
 
 test("a guest's scan is sent once they have signed in", async () => {
-  await openApp(`/store/${storeId}?from=qr`);
+  const app = await openApp(`/store/${storeId}?from=qr`);
+  expect(screen.getByText("느린길 12")).toBeOnTheScreen();
+  expect(app.getSearchParams().from).toBeUndefined();
   expect(server.requestsTo(recordScan)).toHaveLength(0);
   await act(async () => startSession({ token: "token", user: customer }));
   await passTime();

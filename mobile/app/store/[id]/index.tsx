@@ -20,7 +20,7 @@ import { useStoreScan } from "@/hooks/useStoreScan";
 export default function StoreRoute() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useApiQuery(getStore, { params: { storeId: id } });
-  useStoreScan(id);
+  useStoreScan(query.data?.id);
   return (
     <Screen header={<BackHeader title={query.data?.name} fallback="/stores" />}>
       <QueryState query={query}>
