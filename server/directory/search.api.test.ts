@@ -57,6 +57,15 @@ test.each([
   expect(await names({ q })).toEqual(expected);
 });
 
+test("every part of a name finds it", async () => {
+  const name = "느린오후 커피";
+  for (let start = 0; start < name.length; start += 1) {
+    for (let end = start + 1; end <= name.length; end += 1) {
+      expect(await names({ q: name.slice(start, end) })).toContain(name);
+    }
+  }
+});
+
 test("regions and services narrow the list, and blank values do not", async () => {
   expect(await names({ region: "서울" })).toEqual(["느린오후 커피", "연탄마당"]);
   expect(await names({ services: "waitlist" })).toEqual(["골목 국수", "연탄마당"]);

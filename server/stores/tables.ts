@@ -6,7 +6,7 @@ import { check, doublePrecision, index, integer, jsonb, pgTable, text } from "dr
 import { hasEightDigits } from "../account/quotes";
 import { moment, randomId } from "../db/columns";
 import { storePoint } from "./distance";
-import { nameCharacters, nameInOrder, regionInOrder } from "./nameSearch";
+import { namePieces, nameInOrder, regionInOrder } from "./nameSearch";
 
 export const stores = pgTable(
   "stores",
@@ -31,7 +31,7 @@ export const stores = pgTable(
     check("position_is_whole", sql`(${table.lat} is null) = (${table.lng} is null)`),
     index("addresses_with_digits").on(table.id).where(hasEightDigits(table.address)),
     index("stores_by_point").using("gist", storePoint),
-    index("stores_by_name_characters").using("gin", nameCharacters).with({ fastupdate: "off" }),
+    index("stores_by_name_pieces").using("gin", namePieces).with({ fastupdate: "off" }),
     index("stores_by_name").on(nameInOrder, table.id),
     index("stores_by_region").on(regionInOrder, nameInOrder, table.id),
     index("stores_by_services")
