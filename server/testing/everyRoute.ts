@@ -1,4 +1,5 @@
 import { pathOf } from "@store-stamp/contract/http/endpoint";
+import { invitationDigits } from "@store-stamp/contract/team/endpoints";
 import { after, dayMs } from "@store-stamp/contract/time/seoul";
 
 import { linkToken } from "../auth/links";
@@ -26,7 +27,7 @@ const customerList = () => fileForm(`phone,balance\n${newPhone()},3\n`);
 
 /** A store with one of everything that a route can name, and someone in each role around it. */
 export async function storeWithEverything(server) {
-  const cafe = await openCafe(server);
+  const cafe = await openCafe(server, { services: { order: true, waitlist: true, coupons: true } });
   const { id: storeId, owner, customer } = cafe;
   const at = `/stores/${storeId}`;
   const [staff, editor, locker] = [
@@ -139,6 +140,7 @@ export async function storeWithEverything(server) {
         ([name]) => name in (endpoint.body.shape ?? {}),
       );
       const body = endpoint.path.endsWith("/rule") ? pointRule : Object.fromEntries(declared);
+      if (endpoint.path === "/me/store") body.code = "0".repeat(invitationDigits);
       endpoint.body.parse(body);
       return { ...request, body };
     },
