@@ -137,6 +137,11 @@ test("a wait link needs no sign-in, survives reloads, and gives way to a call", 
   await expect(status(page, "가는 중이라고 매장에 알렸어요")).toBeVisible();
   expect(addresses.join()).not.toContain(new URL(wait.link).hash.slice(-20));
 
+  const lapsed = await openPhone({ as: { ...line.owner, token: "a-sign-in-that-has-lapsed" } });
+  await lapsed.goto(wait.link);
+  await expect.poll(() => lapsed.evaluate("localStorage.session")).toContain('"token":null');
+  await expect(lapsed.getByRole("heading", { name: "3번" })).toBeVisible();
+
   const stranger = await openPhone();
   await stranger.goto(`/wait/${wait.id}`);
   await expect(stranger.getByRole("heading", { name: "웨이팅 링크로 열어 주세요" })).toBeVisible();
@@ -281,7 +286,7 @@ test("a host's night, from a new store to the day's figures", async ({
   await expect(row(tablet, 2)).toHaveCount(0);
   await expectAccessible(phone);
 
-  await tablet.getByRole("tab", { name: "지난 대기" }).click();
+  await tablet.getByRole("tab", { name: "지난 팀" }).click();
   await button(tablet, "1번 되돌리기").click();
   await tablet.getByRole("tab", { name: "전체 2" }).click();
   await setTime("18:14");

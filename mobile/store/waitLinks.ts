@@ -4,12 +4,13 @@ import { createJSONStorage, persist } from "zustand/middleware";
 
 import { onChangedElsewhere, secureStorage } from "@/services/secureStorage";
 
-import { onSessionEnd } from "./session";
-
 const storageName = "wait-links";
 const mostKept = 10;
 
-/** The links opened on this device, so that a wait's screens reload with no token in the address. */
+/**
+ * The links opened on this device, so that a wait's screens reload with no token in the address.
+ * They outlast a sign-in, which may turn out to have lapsed just as a link is opened.
+ */
 const useWaitLinks = create<{ tokens: string[] }>()(
   persist(() => ({ tokens: [] as string[] }), {
     name: storageName,
@@ -18,7 +19,6 @@ const useWaitLinks = create<{ tokens: string[] }>()(
 );
 
 onChangedElsewhere(storageName, () => void useWaitLinks.persist.rehydrate());
-onSessionEnd(() => useWaitLinks.setState({ tokens: [] }));
 
 const opens = (waitId: string | null) => (token: string) => linkSubjectId(token) === waitId;
 

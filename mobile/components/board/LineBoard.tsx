@@ -7,9 +7,7 @@ import { ScrollView, View } from "react-native";
 import PartyPicks from "@/components/cart/PartyPicks";
 import Banner from "@/components/ui/Banner";
 import Card from "@/components/ui/Card";
-import IconButton from "@/components/ui/IconButton";
 import PillSelector from "@/components/ui/PillSelector";
-import Sheet from "@/components/ui/Sheet";
 import { useIsWide } from "@/hooks/useIsWide";
 
 import BoardOverview from "./BoardOverview";
@@ -31,8 +29,7 @@ export default function LineBoard({ board, controls }: LineBoardProps) {
   const { actions } = useHost();
   const [view, setView] = useState<BoardView>("all");
   const [selectedId, select] = useState<string | null>(null);
-  const [sheet, setSheet] = useState<"party" | "overview" | null>(null);
-  const closeSheet = () => setSheet(null);
+  const [sheetOpen, setSheetOpen] = useState(false);
 
   const chosen = findParty(board, selectedId);
   const selected = isWide ? (chosen ?? board.active[0]) : undefined;
@@ -52,6 +49,7 @@ export default function LineBoard({ board, controls }: LineBoardProps) {
           <View className="flex-1">
             <PillSelector
               label={t("board.filter")}
+              layout={isWide ? "scroll" : "fill"}
               options={boardViews.map((value) => ({
                 value,
                 label: t(`board.views.${value}`, { count: board.active.length }),
@@ -61,18 +59,11 @@ export default function LineBoard({ board, controls }: LineBoardProps) {
             />
           </View>
           {controls}
-          {!isWide && (
-            <IconButton
-              icon="stats-chart-outline"
-              label={t("board.overview")}
-              onPress={() => setSheet("overview")}
-            />
-          )}
         </View>
         {state !== "open" && !isExplainedByEmptyBoard && (
           <Banner tone="warn" icon="pause-circle-outline" message={t(`board.states.${state}`)} />
         )}
-        {!sheet && (
+        {!sheetOpen && (
           <Banner tone="danger" message={actions.error?.message} onDismiss={actions.reset} />
         )}
         <FlashList
@@ -88,7 +79,7 @@ export default function LineBoard({ board, controls }: LineBoardProps) {
                 onMore={() => {
                   actions.reset();
                   select(item.id);
-                  setSheet("party");
+                  setSheetOpen(true);
                 }}
               />
             </View>
@@ -109,14 +100,11 @@ export default function LineBoard({ board, controls }: LineBoardProps) {
           </ScrollView>
         </View>
       )}
-      {sheet === "party" && chosen && (
-        <PartySheet party={chosen} onClose={closeSheet}>
+      {sheetOpen && chosen && (
+        <PartySheet party={chosen} onClose={() => setSheetOpen(false)}>
           {!isWide && picksOf(chosen)}
         </PartySheet>
       )}
-      <Sheet open={sheet === "overview"} title={t("board.overview")} onClose={closeSheet}>
-        <BoardOverview board={board} />
-      </Sheet>
     </View>
   );
 }

@@ -6,11 +6,15 @@ import { View } from "react-native";
 
 import Banner from "@/components/ui/Banner";
 import Button from "@/components/ui/Button";
+import IconButton from "@/components/ui/IconButton";
+import Sheet from "@/components/ui/Sheet";
 import { useApiMutation } from "@/hooks/useApiMutation";
+import { useIsWide } from "@/hooks/useIsWide";
 import { useOnline } from "@/hooks/useOnline";
 import { useOwnStoreId } from "@/store/session";
 
 import AddPartySheet from "./AddPartySheet";
+import BoardOverview from "./BoardOverview";
 
 interface LineControlsProps {
   board: Board;
@@ -18,20 +22,29 @@ interface LineControlsProps {
   fill?: boolean;
 }
 
-/** Pause or resume joining, and add a party. */
+/** Pause or resume joining, and add a party. A phone opens the overview from here too. */
 export default function LineControls({ board, fill }: LineControlsProps) {
   const { t } = useTranslation();
   const online = useOnline();
   const storeId = useOwnStoreId();
-  const [adding, setAdding] = useState(false);
+  const isWide = useIsWide();
+  const [sheet, setSheet] = useState<"add" | "overview" | null>(null);
+  const closeSheet = () => setSheet(null);
   const pause = useApiMutation(pauseLine, { refreshes: [getBoard] });
   const { state, paused } = board;
-  const size = fill ? "large" : "medium";
+  const size = fill && isWide ? "large" : "medium";
 
   return (
     <View className="gap-2">
       <Banner tone="danger" message={pause.error?.message} onDismiss={pause.reset} />
-      <View className="flex-row justify-end gap-2">
+      <View className="flex-row items-center justify-end gap-2">
+        {!isWide && (
+          <IconButton
+            icon="stats-chart-outline"
+            label={t("board.overview")}
+            onPress={() => setSheet("overview")}
+          />
+        )}
         <Button
           size={size}
           variant={paused ? "dark" : "secondary"}
@@ -46,10 +59,13 @@ export default function LineControls({ board, fill }: LineControlsProps) {
           label={t("board.add.action")}
           className={fill ? "flex-1" : ""}
           disabled={!online || state !== "open"}
-          onPress={() => setAdding(true)}
+          onPress={() => setSheet("add")}
         />
       </View>
-      {adding && <AddPartySheet onClose={() => setAdding(false)} />}
+      {sheet === "add" && <AddPartySheet onClose={closeSheet} />}
+      <Sheet open={sheet === "overview"} title={t("board.overview")} onClose={closeSheet}>
+        <BoardOverview board={board} />
+      </Sheet>
     </View>
   );
 }

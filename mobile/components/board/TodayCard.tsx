@@ -15,8 +15,8 @@ export default function TodayCard({ today: { seated, left, averageWaitMinutes } 
     <Card title={t("board.today.title")}>
       <Figures
         figures={[
-          { label: t("board.today.seated"), value: t("wait.parties", { count: seated }) },
-          { label: t("board.today.left"), value: t("wait.parties", { count: left }) },
+          { label: t("board.today.seated"), value: t("board.today.count", { count: seated }) },
+          { label: t("board.today.left"), value: t("board.today.count", { count: left }) },
           {
             label: t("board.today.average"),
             value: averageWaitMinutes === null ? "–" : spellMinutes(averageWaitMinutes),

@@ -13,17 +13,17 @@ import Button from "@/components/ui/Button";
 import Card from "@/components/ui/Card";
 import OfflineBanner from "@/components/ui/OfflineBanner";
 import QueryState from "@/components/ui/QueryState";
-import Text from "@/components/ui/Text";
 import LineSummaryCard from "@/components/waitlist/LineSummaryCard";
 import PartySizeSelector, { usualPartySize } from "@/components/waitlist/PartySizeSelector";
 import { useApiMutation } from "@/hooks/useApiMutation";
 import { useApiQuery } from "@/hooks/useApiQuery";
+import { useCounterLayout } from "@/hooks/useCounterLayout";
 import { usePhoneEntry } from "@/hooks/useDigitEntry";
-import { useIsWide } from "@/hooks/useIsWide";
 import { useOnline } from "@/hooks/useOnline";
 import { useOwnStoreId } from "@/store/session";
 
 import DoorTicket from "./DoorTicket";
+import PartySizeTiles from "./PartySizeTiles";
 
 const walkedAwayMs = 45_000;
 
@@ -34,7 +34,8 @@ interface DoorVisitProps {
 /** One party at the door tablet, from its first touch to its number. */
 export default function DoorVisit({ onOver }: DoorVisitProps) {
   const { t } = useTranslation();
-  const isWide = useIsWide();
+  const layout = useCounterLayout();
+  const [isTablet, sideBySide] = [layout !== "phone", layout === "sideways"];
   const online = useOnline();
   const storeId = useOwnStoreId();
   const line = useApiQuery(getLine, { params: { storeId } }, { poll: true });
@@ -69,23 +70,24 @@ export default function DoorVisit({ onOver }: DoorVisitProps) {
 
   return (
     <LockedScreen>
-      <View className={`grow gap-3 ${isWide ? "flex-row" : ""}`}>
-        <View className={`gap-3 ${isWide ? "flex-1" : ""}`}>
+      <View className={`grow gap-3 ${sideBySide ? "flex-row" : ""}`}>
+        <View className={`gap-3 ${sideBySide ? "flex-1" : ""}`}>
           <OfflineBanner />
           <QueryState compact query={line}>
             {(loaded) => <LineSummaryCard line={loaded} />}
           </QueryState>
-          <Card className="grow">
-            <Text variant="section">{t("board.door.prompt")}</Text>
-            <PartySizeSelector value={partySize} onChange={setPartySize} />
-            <View className="grow justify-end">
-              <PrivacyText />
-            </View>
+          <Card title={t("board.door.prompt")} className={sideBySide ? "grow" : ""}>
+            {isTablet ? (
+              <PartySizeTiles value={partySize} onChange={setPartySize} />
+            ) : (
+              <PartySizeSelector value={partySize} onChange={setPartySize} />
+            )}
+            <PrivacyText />
           </Card>
         </View>
-        <Card className={isWide ? "flex-1" : ""}>
-          <PhoneDigits entry={entry} />
-          <DigitPad entry={entry} large={isWide} disabled={!isOpen} onSubmit={submit} />
+        <Card className={sideBySide ? "flex-1" : "grow"}>
+          <PhoneDigits entry={entry} size={isTablet ? "large" : "regular"} />
+          <DigitPad entry={entry} large={isTablet} disabled={!isOpen} onSubmit={submit} />
           <Banner tone="danger" message={refusal} />
           <Button
             label={t("board.door.submit")}

@@ -64,7 +64,7 @@ export default {
   },
   companions: {
     action: "일행과 함께 고르기",
-    help: "링크를 받은 일행도 순서를 보고 메뉴를 담아요",
+    help: "각자 휴대폰으로 메뉴를 담아요",
     limits: "이 링크로는 웨이팅을 취소하거나 미룰 수 없어요.",
     qr: "일행 링크 QR 코드",
     share: "링크 보내기",
