@@ -3,7 +3,9 @@ import { expect, test } from "vitest";
 
 import { withKey } from "../testing/client";
 import { couponFields, reviewOf, seat } from "../testing/couponsAndReviews";
+import { listOf, listsOf } from "../testing/lists";
 import { openCafe, useServerWithGateway } from "../testing/ordering";
+import { pointRule } from "../testing/people";
 import { uploadPhoto } from "../testing/pictures";
 import { tracesOf } from "../testing/traces";
 import { linkIn } from "../testing/useServer";
@@ -72,7 +74,10 @@ test("a customer who has used every feature leaves no trace, and the amounts sta
   const review = await visitAndReview(cafe);
   await quoteEverywhere(cafe, "연락처는 010.0000.1357 입니다");
 
-  const [accepted, unaccepted] = [await cafe.order(), await cafe.order()];
+  const [accepted, unaccepted] = [
+    await customer.ok.post("/orders", cafe.request({ note: phone }), withKey("order")),
+    await cafe.order(),
+  ];
   await cafe.move(accepted, "accepted");
   const unpaid = await cafe.order({ method: "vaccount" });
   const wait = await customer.ok.post(
@@ -123,4 +128,38 @@ test("a number that has only ever waited is erased by signing in", async () => {
   await (await server.signIn(phone)).ok.delete("/me");
   expect(await tracesOf(server, phone)).toEqual([]);
   expect(await cafe.owner.ok.get(`/waitlist/${wait.id}`)).toMatchObject({ state: "cancelled" });
+});
+
+test("a number in an import that is under way is erased there too, and does not come back", async () => {
+  const store = await server.openStore({ rule: pointRule });
+  const lists = listsOf(store);
+  const customer = await server.signIn("+821000001359");
+  const list = listOf(["010-0000-1360", 100], ["010-0000-1359", 500], ["010-0000-1361", 20]);
+  await lists.commit(list, { background: true });
+  expect(await tracesOf(server, customer.phone)).toContain("import_batches.customers");
+
+  await customer.ok.delete("/me");
+  expect(await tracesOf(server, customer.phone)).toEqual([]);
+  await server.work();
+
+  expect(await tracesOf(server, customer.phone)).toEqual([]);
+  expect(await lists.history()).toMatchObject([{ state: "applied", customers: 3, total: 620 }]);
+  expect(await lists.lots()).toEqual(["010-0000-1360,100,", "010-0000-1361,20,"]);
+});
+
+test("an owner who hands the store over can leave, with their invitation and locked tablet", async () => {
+  const store = await server.openStore();
+  const { owner } = store;
+  const heir = await server.hire(store);
+  await owner.ok.post(`/stores/${store.id}/invitations`);
+  const tablet = await server.signIn(owner.phone);
+  const locked = server.clientFor((await tablet.ok.post("/tablet/lock", { pin: "2580" })).token);
+  await owner.ok.post(`/stores/${store.id}/staff/${heir.id}/hand-over`);
+
+  await owner.ok.delete("/me");
+
+  expect(await tracesOf(server, owner.phone)).toEqual([]);
+  expect(await tablesPointingAt(owner.id)).toEqual([]);
+  expect((await locked.post("/earn", { phone: heir.phone, amount: 1 })).status).toBe(401);
+  expect((await heir.ok.get(`/stores/${store.id}/staff`)).items).toMatchObject([{ id: heir.id }]);
 });

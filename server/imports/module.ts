@@ -1,6 +1,7 @@
 import { sql } from "drizzle-orm";
 
 import type { Module } from "../module";
+import { eraseStagedNumber } from "./erase";
 import { importRoutes } from "./routes";
 import { advanceImports, dropAbandonedImports } from "./steps";
 
@@ -8,6 +9,7 @@ export const importsModule: Module = {
   routes: importRoutes,
   routines: ["imports/imports.sql"],
   chores: [advanceImports, dropAbandonedImports],
+  erase: eraseStagedNumber,
   invariants: {
     "only an unfinished import has staged rows": sql`
       select distinct i.id from imports i join import_batches b on b.import_id = i.id

@@ -15,6 +15,7 @@ import {
   uuid,
 } from "drizzle-orm/pg-core";
 
+import { hasEightDigits } from "../account/quotes";
 import { moment, serialKey, serialRef } from "../db/columns";
 import { stores } from "../stores/tables";
 
@@ -42,6 +43,7 @@ export const imports = pgTable(
   },
   (table) => [
     index().on(table.storeId, table.id),
+    index("import_names_with_digits").on(table.id).where(hasEightDigits(table.fileName)),
     uniqueIndex("imports_one_under_way")
       .on(table.storeId)
       .where(sql`${table.state} in ('staging', 'applying', 'undoing')`),

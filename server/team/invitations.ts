@@ -9,7 +9,7 @@ import { and, eq, gt } from "drizzle-orm";
 import type { Member, Staff } from "../auth/caller";
 import { countEvent, resetCount } from "../auth/counters";
 import { users } from "../auth/tables";
-import { grantRole } from "../auth/users";
+import { grantRole, holdUser } from "../auth/users";
 import type { Scope } from "../context";
 import { lockTeam } from "./members";
 import { invitations } from "./tables";
@@ -54,6 +54,7 @@ export async function acceptInvitation(
   { code, name }: { code: string; name?: string },
 ): Promise<void> {
   const { db, now } = scope;
+  await holdUser(scope, userId);
   const [invitation] = await db
     .delete(invitations)
     .where(and(eq(invitations.codeHash, hashOf(scope, code)), gt(invitations.expiresAt, now)))

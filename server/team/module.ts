@@ -1,5 +1,5 @@
 import * as api from "@store-stamp/contract/team/endpoints";
-import { lte, sql } from "drizzle-orm";
+import { eq, lte, sql } from "drizzle-orm";
 
 import { readUser } from "../auth/users";
 import { inTransaction } from "../db/query";
@@ -57,6 +57,9 @@ const routes = [
 export const teamModule: Module = {
   routes,
   chores: [sweep("lapsed invitations", invitations, (now) => lte(invitations.expiresAt, now))],
+  async erase({ db }, userId) {
+    await db.delete(invitations).where(eq(invitations.ownerId, userId));
+  },
   invariants: {
     "a store with staff has an owner": sql`
       select store_id as id from users where store_id is not null group by store_id having not bool_or(is_owner)`,

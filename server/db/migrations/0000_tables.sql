@@ -457,6 +457,7 @@ CREATE INDEX "idempotency_keys_expires_at_index" ON "idempotency_keys" USING btr
 CREATE INDEX "idempotency_keys_actor_id_index" ON "idempotency_keys" USING btree ("actor_id") WHERE "idempotency_keys"."expires_at" is not null;--> statement-breakpoint
 CREATE INDEX "imported_cards_card_id_import_id_index" ON "imported_cards" USING btree ("card_id","import_id");--> statement-breakpoint
 CREATE INDEX "imports_store_id_id_index" ON "imports" USING btree ("store_id","id");--> statement-breakpoint
+CREATE INDEX "import_names_with_digits" ON "imports" USING btree ("id") WHERE "imports"."file_name"::text ~ '([0-9\uff10-\uff19][\s.()/_~\u00a0\u00ad\u00b7\u200b-\u2015\u202a-\u202e\u2066-\u2069\u2212\u3000\uff08-\uff0e-]{0,3}){7}[0-9\uff10-\uff19]';--> statement-breakpoint
 CREATE UNIQUE INDEX "imports_one_under_way" ON "imports" USING btree ("store_id") WHERE "imports"."state" in ('staging', 'applying', 'undoing');--> statement-breakpoint
 CREATE UNIQUE INDEX "cards_user_id_store_id_type_index" ON "cards" USING btree ("user_id","store_id","type");--> statement-breakpoint
 CREATE INDEX "cards_store_id_last_four_index" ON "cards" USING btree ("store_id","last_four");--> statement-breakpoint
