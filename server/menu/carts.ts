@@ -14,7 +14,7 @@ import {
 } from "@store-stamp/contract/menu/pricing";
 import { menuRefusals } from "@store-stamp/contract/menu/refusals";
 import { isActive } from "@store-stamp/contract/waitlist/wait";
-import { and, eq, inArray, lte, type SQLWrapper } from "drizzle-orm";
+import { and, eq, inArray, lte } from "drizzle-orm";
 
 import type { Caller } from "../auth/caller";
 import type { Scope } from "../context";
