@@ -11,7 +11,7 @@ import { refresh } from "@/services/api/queryClient";
 import type { EarnDraft } from "@/store/earnDraft";
 import { formatChange } from "@/utils/format";
 
-import type { Lookup } from "./useCustomerLookup";
+import { isFirstEarn, type Lookup } from "./useCustomerLookup";
 
 export type Earned = OutputOf<typeof earn>;
 export type FoundCustomer = Extract<Lookup, { state: "found" }>;
@@ -33,7 +33,7 @@ export function useCounterEarn(
     const label = `${customer.maskedPhone} ${formatChange(earnedBy(rule, amount))}`;
     const body = {
       ...{ ...who, amount, ruleVersion: rule.version },
-      ...(customer.customerId === null && { privacyVersion }),
+      ...(isFirstEarn(customer) && { privacyVersion }),
     };
     // Staff have confirmed a second earn, so it must not pass for a retry of the first.
     if (customer.justEarned) acknowledgeWrites();

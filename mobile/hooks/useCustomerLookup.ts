@@ -17,6 +17,11 @@ export type Lookup =
   | { state: "offered"; customer: CounterCustomer; customerId: string }
   | { state: "found"; customer: CounterCustomer; who: { phone: string } | { customerId: string } };
 
+/** It calls for the privacy text, even if the customer has a card that came from an import. */
+export function isFirstEarn({ lastEarnAt }: CounterCustomer): boolean {
+  return lastEarnAt === null;
+}
+
 /** Who the typed digits name. Only the fourth and the eighth digit redraw the caller. */
 export function useCustomerLookup(draft: EarnDraft): Lookup {
   const phone = useStore(draft.phone.store, ({ digits }) => wholePhone(digits));

@@ -17,10 +17,10 @@ interface StampGridProps {
   /** Stamps past this many land with an animation as they appear. */
   landingAfter?: number;
   /** `large` lets stamps grow on a tablet. */
-  size?: "regular" | "large";
+  size?: "small" | "regular" | "large";
 }
 
-const largestStamp = { regular: 72, large: 96 };
+const largestStamp = { small: 58, regular: 72, large: 96 };
 
 function columnsFor(goal: number): number {
   if (goal <= 6) return Math.max(goal, 5);

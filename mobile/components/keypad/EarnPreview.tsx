@@ -9,6 +9,7 @@ import PrivacyText from "@/components/pad/PrivacyText";
 import Badge from "@/components/ui/Badge";
 import Button from "@/components/ui/Button";
 import Text from "@/components/ui/Text";
+import { isFirstEarn } from "@/hooks/useCustomerLookup";
 import { useDraftAmount } from "@/hooks/useDraftAmount";
 import { formatBalance, formatDay, formatPoints } from "@/utils/format";
 
@@ -87,9 +88,15 @@ export default function EarnPreview({
       </View>
       {!compact && (
         <View className="grow justify-center gap-3">
-          {isNew && isEarning && <PrivacyText />}
+          {isFirstEarn(customer) && isEarning && <PrivacyText />}
           {!isNew && type === "stamp" && (
-            <StampGrid filled={before} adding={adding} goal={goal} category={category} />
+            <StampGrid
+              size="small"
+              filled={before}
+              adding={adding}
+              goal={goal}
+              category={category}
+            />
           )}
           {!isNew && type === "point" && (
             <View className="gap-1 rounded-2xl bg-ground p-4">

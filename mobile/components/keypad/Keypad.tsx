@@ -10,7 +10,7 @@ import OfflineBanner from "@/components/ui/OfflineBanner";
 import UnsettledWrites from "@/components/ui/UnsettledWrites";
 import { type FoundCustomer, useCounterEarn } from "@/hooks/useCounterEarn";
 import { useCounterLayout } from "@/hooks/useCounterLayout";
-import { useCustomerLookup } from "@/hooks/useCustomerLookup";
+import { isFirstEarn, useCustomerLookup } from "@/hooks/useCustomerLookup";
 import { useFleeting } from "@/hooks/useFleeting";
 import { useOnline } from "@/hooks/useOnline";
 import { useOwnStore } from "@/hooks/useOwnStore";
@@ -63,11 +63,12 @@ export default function Keypad({ rule }: KeypadProps) {
 
   function submit() {
     if (lookup.state === "offered") return draft.choose(lookup.customerId);
+    if (lookup.state === "loading") return;
     if (!found) return draft.store.setState({ field: "phone" });
     if (draft.amount() === 0) return draft.store.setState({ field: "won" });
     if (!isEarning || earnedBy(rule, draft.amount()) === 0) return;
     // A tablet has the privacy text on screen already. A phone has no room for it.
-    const needsPrivacyText = compact && found.customer.customerId === null;
+    const needsPrivacyText = compact && isFirstEarn(found.customer);
     if (found.customer.justEarned || needsPrivacyText) setChecking(found);
     else send(found);
   }

@@ -65,7 +65,7 @@ export default function KeypadLayout({
             {activity}
           </Column>
         </View>
-        <View className="min-h-[56%]">{pad}</View>
+        <View className="min-h-[60%]">{pad}</View>
       </View>
     );
   }

@@ -1,6 +1,9 @@
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import StampGrid from "@/components/cards/StampGrid";
+import Icon from "@/components/ui/Icon";
+import Text from "@/components/ui/Text";
 import type { Earned } from "@/hooks/useCounterEarn";
 
 import type { Redeemable } from "./CounterRedeemSheet";
@@ -29,29 +32,37 @@ export default function ReceiptView({ receipt, category, compact, onRedeem }: Re
 
   const { earned, maskedPhone } = receipt;
   const { type, balance, delta, threshold } = earned;
-  const showsGrid = type === "stamp" && !compact;
+  const title = t("keypad.earned", { amount: namedAmount(type, delta) });
+  const message = `${maskedPhone} · ${cardProgress(earned)}`;
   const redeemButton = onRedeem && balance >= threshold && (
     <RedeemButton card={{ ...earned, id: earned.cardId, maskedPhone }} {...{ compact, onRedeem }} />
   );
+  if (compact || type === "point") {
+    return (
+      <PadHint icon="checkmark" {...{ compact, title, message }}>
+        {redeemButton}
+      </PadHint>
+    );
+  }
   return (
     <>
-      <PadHint
-        icon="checkmark"
-        compact={compact || showsGrid}
-        title={t("keypad.earned", { amount: namedAmount(type, delta) })}
-        message={`${maskedPhone} · ${cardProgress(earned)}`}
-      >
-        {compact && redeemButton}
-      </PadHint>
-      {showsGrid && (
-        <StampGrid
-          filled={balance}
-          goal={threshold}
-          category={category}
-          landingAfter={balance - delta}
-        />
-      )}
-      {!compact && redeemButton}
+      <View>
+        <Text variant="caption">{message}</Text>
+        <View className="min-h-11 flex-row items-center gap-2">
+          <Icon name="checkmark-circle" size={30} color="brand-bright" />
+          <Text variant="heading" color="brand" className="flex-1">
+            {title}
+          </Text>
+        </View>
+      </View>
+      <StampGrid
+        size={onRedeem ? "small" : "large"}
+        filled={balance}
+        goal={threshold}
+        category={category}
+        landingAfter={balance - delta}
+      />
+      {redeemButton}
     </>
   );
 }

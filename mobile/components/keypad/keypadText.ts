@@ -3,7 +3,7 @@ import type { CardType, Rule } from "@store-stamp/contract/loyalty/rule";
 import { seoulDay } from "@store-stamp/contract/time/seoul";
 
 import { i18n } from "@/services/i18n";
-import { formatBalance, formatDay, formatPoints } from "@/utils/format";
+import { formatBalance, formatDay, formatPoints, formatTime } from "@/utils/format";
 
 /** `스탬프 2개` or `617P`, where a bare `2개` would not say of what. */
 export function namedAmount(type: CardType, amount: number): string {
@@ -22,7 +22,9 @@ export function ruleSummary(rule: Rule): string {
     : i18n.t("cards.rate", { rate: rule.pointRatePct });
 }
 
-export function lastVisit({ lastEarnAt }: CounterCustomer): string | null {
+export function lastVisit({ lastEarnAt, visitedToday }: CounterCustomer): string | null {
+  if (lastEarnAt && visitedToday)
+    return i18n.t("keypad.earnedAt", { time: formatTime(lastEarnAt) });
   return lastEarnAt && i18n.t("keypad.lastVisit", { day: formatDay(seoulDay(lastEarnAt)) });
 }
 
@@ -30,5 +32,7 @@ export function lastVisit({ lastEarnAt }: CounterCustomer): string | null {
 export function visitLine(customer: CounterCustomer): string {
   if (customer.customerId === null) return i18n.t("keypad.firstVisit");
   const visit = customer.visits + (customer.visitedToday ? 0 : 1);
-  return [i18n.t("keypad.visit", { visit }), lastVisit(customer)].filter(Boolean).join(" · ");
+  return [i18n.t(visit > 1 ? "keypad.visit" : "keypad.visitOne", { visit }), lastVisit(customer)]
+    .filter(Boolean)
+    .join(" · ");
 }

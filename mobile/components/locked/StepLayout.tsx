@@ -16,7 +16,7 @@ export default function StepLayout({ about, children }: StepLayoutProps) {
   const isBeside = layout === "sideways";
   return (
     <View className={`grow gap-3 ${isBeside ? "flex-row" : ""}`}>
-      <Card className={isBeside ? "flex-1 justify-center" : ""}>{about}</Card>
+      <Card className={isBeside ? "flex-1 justify-center px-8" : ""}>{about}</Card>
       <View className={isBeside ? "w-[57%]" : "grow"}>
         <PadSurface compact={layout === "phone"}>{children}</PadSurface>
       </View>

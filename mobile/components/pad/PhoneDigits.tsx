@@ -7,7 +7,7 @@ import { spellTypedPhone } from "@/utils/typedPhone";
 
 import Readout, { type ReadoutLook } from "./Readout";
 
-const blankNumber = "010-____-____";
+const blankNumber = "010-••••-••••";
 
 interface PhoneDigitsProps extends ReadoutLook {
   entry: DigitEntry;

@@ -1,14 +1,16 @@
 import { getRule, setRule } from "@store-stamp/contract/loyalty/counterEndpoints";
 import { type Rule, ruleInput } from "@store-stamp/contract/loyalty/rule";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { z } from "zod";
 
 import DiscardGuard from "@/components/form/DiscardGuard";
 import Banner from "@/components/ui/Banner";
 import Button from "@/components/ui/Button";
 import Card from "@/components/ui/Card";
+import ConfirmSheet from "@/components/ui/ConfirmSheet";
 import OfflineBanner from "@/components/ui/OfflineBanner";
 import Screen from "@/components/ui/Screen";
 import Text from "@/components/ui/Text";
@@ -35,23 +37,30 @@ export default function RuleEditor({ header, current }: RuleEditorProps) {
   const { control, handleSubmit } = useSchemaForm(ruleForm, {
     rule: { ...startingRule, ...current },
   });
-  const save = useApiMutation(setRule, { onSuccess: useSetApiData(getRule, { params }) });
+  const [confirming, setConfirming] = useState<Rule | null>(null);
+  const showRule = useSetApiData(getRule, { params });
+  const save = useApiMutation(setRule, {
+    onSuccess(saved) {
+      showRule(saved);
+      setConfirming(null);
+    },
+  });
 
   const typed = ruleInput.safeParse(useWatch({ control, name: "rule" })).data;
   const effects = typed ? effectsOnCards(current, typed) : [];
   const isUnchanged = typed !== undefined && effects.length === 0;
   const [example, ...details] = typed ? ruleExample(typed) : [t("ruleEditor.noExample")];
 
+  const effectLines = effects.map((effect) => <Text key={effect}>{effect}</Text>);
+
   const footer = (
     <>
       <OfflineBanner />
-      <Banner tone="danger" message={save.error?.message} />
       <Banner message={save.isSuccess && isUnchanged ? t("ruleEditor.saved") : null} />
       <Button
         label={t("common.save")}
-        loading={save.isPending}
         disabled={!online || isUnchanged}
-        onPress={handleSubmit(({ rule }) => save.mutate({ params, body: rule }))}
+        onPress={handleSubmit(({ rule }) => setConfirming(rule))}
       />
     </>
   );
@@ -59,22 +68,32 @@ export default function RuleEditor({ header, current }: RuleEditorProps) {
   return (
     <Screen header={header} footer={footer}>
       <DiscardGuard when={!isUnchanged} />
-      <Card>
-        <RuleFields control={control} />
-      </Card>
-      <Card title={t("ruleEditor.example")} aria-live="polite">
+      <View
+        aria-live="polite"
+        className="min-h-28 justify-center gap-0.5 rounded-3xl border border-brand-line bg-brand-soft p-4"
+      >
+        <Text variant="caption">{t("ruleEditor.example")}</Text>
         <Text variant={typed ? "large" : "body"} color={typed ? "brand" : "muted"}>
           {example}
         </Text>
-        {details.length > 0 && <Text color="muted">{details.join(" · ")}</Text>}
+        {details.length > 0 && <Text variant="caption">{details.join(" · ")}</Text>}
+      </View>
+      <Card>
+        <RuleFields control={control} />
       </Card>
-      {effects.length > 0 && (
-        <Card title={t("ruleEditor.existingCards")}>
-          {effects.map((effect) => (
-            <Text key={effect}>{effect}</Text>
-          ))}
-        </Card>
-      )}
+      {effects.length > 0 && <Card title={t("ruleEditor.existingCards")}>{effectLines}</Card>}
+      <ConfirmSheet
+        open={confirming !== null}
+        title={t("ruleEditor.confirmTitle")}
+        subtitle={example}
+        confirmLabel={t("ruleEditor.confirm")}
+        loading={save.isPending}
+        error={save.error?.message}
+        onConfirm={() => confirming && save.mutate({ params, body: confirming })}
+        onClose={() => setConfirming(null)}
+      >
+        {effectLines}
+      </ConfirmSheet>
     </Screen>
   );
 }

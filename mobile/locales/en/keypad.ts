@@ -17,6 +17,8 @@ export default {
   choose: "Choose",
   firstVisit: "A new customer",
   visit: "Visit {{visit}}",
+  visitOne: "First visit",
+  earnedAt: "Earned at {{time}}",
   lastVisit: "Last on {{day}}",
   justEarned: "Just earned",
   reaches: { stamp: "Reaches a reward", point: "Becomes usable" },
@@ -38,7 +40,7 @@ export default {
     confirm: "Give {{amount}} more",
   },
   consent: {
-    title: "A new customer",
+    title: "Their first earn",
     message: "Show the customer this before their first earn.",
     confirm: "They agree: give {{amount}}",
   },

@@ -25,5 +25,7 @@ export default {
     toStamps:
       "Points cards stop earning and are not converted. Their points can be used as before, and stamps go on a new card.",
   },
+  confirmTitle: "Change the rule?",
+  confirm: "Change it",
   saved: "Saved. The next earn follows the new rule.",
 } satisfies Translation<typeof ko>;

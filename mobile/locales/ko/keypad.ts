@@ -14,6 +14,8 @@ export default {
   choose: "선택",
   firstVisit: "처음 오신 고객이에요",
   visit: "{{visit}}번째 방문",
+  visitOne: "첫 방문",
+  earnedAt: "{{time}}에 적립",
   lastVisit: "지난 방문 {{day}}",
   justEarned: "방금 적립했어요",
   reaches: { stamp: "이번에 혜택 달성", point: "이제 사용 가능" },
@@ -34,7 +36,7 @@ export default {
     confirm: "{{amount}} 더 적립",
   },
   consent: {
-    title: "처음 오신 고객이에요",
+    title: "첫 적립이에요",
     message: "적립하기 전에 고객에게 아래 내용을 보여 주세요.",
     confirm: "동의받고 {{amount}} 적립",
   },
