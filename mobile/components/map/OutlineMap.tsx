@@ -21,7 +21,7 @@ import {
 import PinMark from "./PinMark";
 
 /** With no streets to show, a picture needs some coast in it to say where a store is. */
-const pictureDegrees = 1.2;
+const pictureDegrees = 0.6;
 const closestDegrees = 0.002;
 const scaleBarWidth = 48;
 
