@@ -119,6 +119,14 @@ export function priceCart(lines: SavedLine[], menu: MenuIndex) {
   return { items, total: totalOf(items) };
 }
 
+/** Lines that have been paid for, which no later change to the menu touches. */
+export function priceAsOrdered(lines: SavedLine[]) {
+  const items = lines.map((line) =>
+    withQty({ ...line, price: line.seenPrice, minQty: 1, flag: null }, line.qty),
+  );
+  return { items, total: totalOf(items) };
+}
+
 /** Rounded up, so that the shares cover the bill. */
 export function perPerson(total: number, partySize: number): number {
   return Math.ceil(total / partySize);

@@ -5,11 +5,12 @@ import { dayMs, hourMs } from "@store-stamp/contract/time/seoul";
 import { sql } from "drizzle-orm";
 import { describe, expect, test } from "vitest";
 
+import { localGateway } from "../orders/localGateway";
 import { refused, times } from "../testing/client";
 import { cartAt, lineOf, openGrill, stewOptions } from "../testing/grill";
 import { useServer } from "../testing/useServer";
 
-const server = useServer();
+const server = useServer({ gateway: localGateway({ now: () => server.clock.now() }) });
 
 async function waitingParty() {
   const grill = await openGrill(server);
@@ -135,6 +136,17 @@ describe("when the menu changes", () => {
     await editItem(neck, { soldOut: false });
     expect(await party.read()).toMatchObject({ items: [{ flag: null }], total: 18_000 });
   });
+});
+
+test("ordered picks stay as they were paid for", async () => {
+  const grill = await openGrill(server, { services: { waitlist: true, order: true } });
+  const customer = await server.signIn();
+  const party = await grill.addParty(customer.phone);
+  const { items } = await party.save([lineOf(grill.neck)]);
+  await customer.ok.post("/orders", { storeId: grill.id, waitId: party.id, items, method: "card" });
+  await grill.editItem(grill.neck, { soldOut: true, price: 1 });
+  expect(await party.read()).toMatchObject({ state: "ordered", items, total: 18_000 });
+  expect(await party.put([])).toMatchObject(refused(409, "cart_ordered"));
 });
 
 test("a companion edits the same picks, and a write on a stale version is refused", async () => {

@@ -10,6 +10,7 @@ import {
   countOf,
   lineKey,
   type MenuIndex,
+  priceAsOrdered,
   priceCart,
 } from "@store-stamp/contract/menu/pricing";
 import { menuRefusals } from "@store-stamp/contract/menu/refusals";
@@ -68,7 +69,7 @@ async function describeCart(
   const state = stateOf(wait, cart);
   return {
     ...cart,
-    ...priceCart(cart.lines, menu),
+    ...(cart.orderId ? priceAsOrdered(cart.lines) : priceCart(cart.lines, menu)),
     storeId: wait.storeId,
     partySize: wait.partySize,
     content: await readContent(scope, wait.storeId, cart.contentIds),

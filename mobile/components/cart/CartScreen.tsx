@@ -11,7 +11,7 @@ import Text from "@/components/ui/Text";
 import CompanionsCard from "@/components/waitlist/CompanionsCard";
 import PlaceBar from "@/components/waitlist/PlaceBar";
 import { useApiQuery } from "@/hooks/useApiQuery";
-import { type CartSource, useCart } from "@/hooks/useCart";
+import { type Cart, type CartSource, useCart } from "@/hooks/useCart";
 
 import CartFooter from "./CartFooter";
 import CartNotices from "./CartNotices";
@@ -21,6 +21,15 @@ import LinesCard from "./LinesCard";
 import NoteCard from "./NoteCard";
 import SavedContentCard from "./SavedContentCard";
 import Total from "./Total";
+
+/** A seated party can still pay for its picks, but can no longer settle a flagged one. */
+function mayOrder({ saved, items }: Cart, wait?: Wait): boolean {
+  if (!saved) return true;
+  if (wait?.viewer !== "party") return false;
+  return (
+    saved.state !== "waitEnded" || (wait.state === "seated" && !items.some(({ flag }) => flag))
+  );
+}
 
 interface CartScreenProps extends CartSource {
   wait?: Wait;
@@ -47,7 +56,7 @@ export default function CartScreen({ wait, ...source }: CartScreenProps) {
   }
 
   const next = {
-    order: Boolean(store?.services.order) && (!cart.saved || wait?.viewer === "party"),
+    order: Boolean(store?.services.order) && mayOrder(cart, wait),
     waitlist: Boolean(store?.services.waitlist) && !cart.saved,
   };
   const advice = next.order ? "notAnOrderYet" : next.waitlist ? "movesOntoWait" : "notAnOrder";

@@ -40,11 +40,11 @@ export default function MenuBoard(source: CartSource) {
     return items ? [...sectionsOf(items, typed ?? ""), ...toRead] : [];
   }, [items, content, typed, t]);
   const rows = useMemo(() => rowsOf(sections), [sections]);
-  const { list, section, jumpTo, onScroll } = useSectionInView(rows);
+  const { list, section, jumpTo, toTop, onScroll } = useSectionInView(rows);
 
   function search(next: string | null) {
     setTyped(next);
-    void jumpTo(0);
+    toTop();
   }
 
   const searchButton = (

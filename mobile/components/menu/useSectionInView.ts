@@ -13,17 +13,31 @@ export function useSectionInView(rows: BoardRow[]) {
   const [section, setSection] = useState(0);
   // A section near the end cannot reach the top, so a tapped tab holds until the list is moved.
   const heldAt = useRef<number | "jumping">(null);
+  const tapped = useRef(0);
+  const offset = useRef(0);
+
+  function toTop() {
+    setSection(0);
+    heldAt.current = null;
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }
 
   async function jumpTo(target: number) {
     setSection(target);
+    tapped.current = target;
     heldAt.current = "jumping";
-    await list.current?.scrollToIndex({ index: rows.findIndex((row) => row.section === target) });
-    heldAt.current = list.current?.getAbsoluteLastScrollOffset() ?? null;
+    const index = rows.findIndex((row) => row.section === target);
+    // The first jump goes by estimated heights, and has the rows there measured for the second.
+    for (let jump = 0; jump < 2; jump += 1) {
+      if (tapped.current === target) await list.current?.scrollToIndex({ index });
+    }
+    if (tapped.current === target) heldAt.current = offset.current;
   }
 
   const onScroll = useCallback(
     ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => {
       const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
+      offset.current = contentOffset.y;
       const held = heldAt.current;
       if (held === "jumping" || (held !== null && Math.abs(contentOffset.y - held) < slack)) return;
       heldAt.current = null;
@@ -34,5 +48,5 @@ export function useSectionInView(rows: BoardRow[]) {
     [rows],
   );
 
-  return { list, section, jumpTo, onScroll };
+  return { list, section, jumpTo, toTop, onScroll };
 }

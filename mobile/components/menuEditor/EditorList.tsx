@@ -66,6 +66,8 @@ export default function EditorList({ items, typed, arranging }: EditorListProps)
         <Pill
           label={label}
           aria-label={`${item.name} ${label}`}
+          icon={value ? "checkbox" : "square-outline"}
+          className="px-3"
           selected={value}
           onPress={() => onChange(!value)}
         />

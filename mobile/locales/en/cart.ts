@@ -62,7 +62,6 @@ export default {
   join: "Join the waitlist",
   done: "Done picking",
   host: {
-    title: "No. {{queueNo}}'s picks",
     party: "Party of {{count}}",
     changedAt: "{{party}} · changed at {{time}}",
     none: "Nothing picked yet.",

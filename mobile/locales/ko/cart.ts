@@ -52,7 +52,6 @@ export default {
   join: "웨이팅하기",
   done: "다 골랐어요",
   host: {
-    title: "{{queueNo}}번이 고른 메뉴",
     party: "{{count}}명",
     changedAt: "{{party}} · {{time}} 수정",
     none: "아직 고른 메뉴가 없어요.",
