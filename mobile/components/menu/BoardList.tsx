@@ -1,7 +1,7 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from "@shopify/flash-list";
 import type { Article } from "@store-stamp/contract/menu/content";
 import type { MenuItem } from "@store-stamp/contract/menu/item";
-import { countOf, pickLine, priceLine, withQty } from "@store-stamp/contract/menu/pricing";
+import { countOf, lineKey, pickLine, priceLine, withQty } from "@store-stamp/contract/menu/pricing";
 import { memo, type Ref, useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { ScrollViewProps } from "react-native";
@@ -42,8 +42,8 @@ function BoardList({ cart, items, rows, listRef, onScroll }: BoardListProps) {
     (item: MenuItem) => {
       if (item.options.length > 0) return setOpenItemId(item.id);
       const line = priceLine(pickLine(item, { qty: item.minQty, options: [] }), item);
-      // The cart raises a first tap to the minimum, and each later one adds one.
-      if (cart.change({ kind: "add", line: withQty(line, 1) })) {
+      const isPicked = cart.items.some((one) => lineKey(one) === lineKey(line));
+      if (cart.change({ kind: "add", line: isPicked ? withQty(line, 1) : line })) {
         announce(t("menu.added", { name: item.name }));
       }
     },
