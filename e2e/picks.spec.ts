@@ -100,11 +100,11 @@ test("a party and a companion pick at once, and the host has the right total at 
   // The call comes while the companion has a sheet open.
   await button(companion, "된장찌개 더 담기").click();
   await button(host, "1번 호출").click();
-  await button(party, "지금 갈게요").click();
   await companion
     .getByRole("dialog", { name: "입장할 차례예요" })
     .getByRole("button", { name: "확인" })
     .click();
+  await button(party, "지금 갈게요").click();
   await expect(button(companion, "8,000원 담기")).toBeVisible();
   await expect(total(party)).toContainText("78,000원");
 
