@@ -22,7 +22,10 @@ export interface Destination {
 
 const rowsShown = 5;
 
-/** The cards that these numbers hold here, and whether a standing import brought the same rows. */
+/**
+ * The cards that these numbers hold here, and whether a standing import brought the same rows.
+ * `offset 0` has them found by holder: statistics may still take the store for an empty one.
+ */
 async function cardsOf(
   { db, now }: Scope,
   { storeId, type }: Destination,
@@ -38,9 +41,8 @@ async function cardsOf(
                       ) as "isUnchanged"
         from unnest(${sql.param(listed.map(({ phone }) => phone))}::text[],
                     ${sql.param(listed.map(({ digest }) => digest))}::text[]) listed (phone, digest),
-        lateral (select id, balance from cards
-                 where user_id = (select id from users where phone = listed.phone)
-                   and store_id = ${storeId} and type = ${type} limit 1) c`,
+        lateral (select * from cards where user_id = (select id from users where phone = listed.phone) offset 0) c
+        where c.store_id = ${storeId} and c.type = ${type}`,
   );
   return new Map(held.map((card) => [card.phone, card]));
 }

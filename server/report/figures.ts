@@ -51,8 +51,9 @@ async function readAmounts(
           select business_day, staff_id, kind, sum(delta) as delta,
                  case when kind in ('undo_earn', 'undo_redeem') then undoes_id end as undone_id
           from ledger_entries
-          where store_id = ${storeId} and business_day >= ${from} and card_id not in (
-            select id from cards where store_id = ${storeId} and type <> ${type})
+          where store_id = ${storeId} and business_day >= ${from}
+            and (not exists (select from loyalty_rules where store_id = ${storeId} and type <> ${type})
+                 or (select type from cards where id = card_id) = ${type})
           group by 1, 2, 3, 5),
         netted as (
           select coalesce(undone.business_day, e.business_day) as day, e.kind, e.delta,
@@ -73,7 +74,10 @@ async function readAmounts(
   return only(found);
 }
 
-/** A visit is an earn that stands. It is a first unless an earlier one stands, or an import. */
+/**
+ * A visit is an earn that stands. It is a first unless an earlier one stands, or an import.
+ * `offset 0` keeps to look-ups by key, even while statistics take the store for an empty one.
+ */
 function readVisitors({ db }: Scope, storeId: string, type: CardType, from: string) {
   return rows<Line>(
     db,
@@ -83,11 +87,11 @@ function readVisitors({ db }: Scope, storeId: string, type: CardType, from: stri
           group by 1, 2, 3),
         judged as materialized (
           select v.card_id, v.day, v.staff_id, coalesce((
-            select true from cards held join ledger_entries on ledger_entries.card_id = held.id
-            where held.user_id = c.user_id and held.store_id = ${storeId}
-              and (visit_day < v.day or (kind = 'import' and ledger_entries.id < v.id)) and not ${isUndone}
-            limit 1), false) as is_back
-          from visits v join cards c on c.id = v.card_id where c.store_id = ${storeId} and c.type = ${type})
+            select true from (select * from cards where user_id = c.user_id offset 0) held,
+            lateral (select from ledger_entries where card_id = held.id and not ${isUndone}
+                       and (visit_day < v.day or (kind = 'import' and id < v.id)) limit 1) earlier
+            where held.store_id = ${storeId} limit 1), false) as is_back
+          from visits v, lateral (select * from cards where id = v.card_id offset 0) c where c.type = ${type})
         select ${grouping},
                count(distinct card_id) filter (where not is_back) as "newCustomers",
                count(distinct card_id) filter (where is_back) as "returningCustomers"

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import Button from "@/components/ui/Button";
+import MoreButton from "@/components/ui/MoreButton";
 import Pill from "@/components/ui/Pill";
 import PillSelector from "@/components/ui/PillSelector";
 import QueryState from "@/components/ui/QueryState";
@@ -13,8 +14,6 @@ import Text from "@/components/ui/Text";
 import { useApiPages } from "@/hooks/useApiPages";
 import { useLanguage } from "@/hooks/useLanguage";
 import { noFilters, type StoreFilters } from "@/hooks/useStoreSearch";
-
-import MoreButton from "./MoreButton";
 
 const serviceChips = ["stamps", "waitlist", "order"] as const;
 

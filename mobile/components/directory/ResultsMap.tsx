@@ -5,12 +5,12 @@ import { ScrollView, View } from "react-native";
 import { pinsOf } from "@/components/map/mapView";
 import StoreMap from "@/components/map/StoreMap";
 import StoreRow from "@/components/store/StoreRow";
+import MoreButton from "@/components/ui/MoreButton";
 import QueryState from "@/components/ui/QueryState";
 import RowsCard from "@/components/ui/RowsCard";
 import Text from "@/components/ui/Text";
 import type { StoreSearch } from "@/hooks/useStoreSearch";
 
-import MoreButton from "./MoreButton";
 import NoStores from "./NoStores";
 
 interface ResultsMapProps {

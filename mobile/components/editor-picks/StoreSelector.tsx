@@ -4,8 +4,8 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import MoreButton from "@/components/directory/MoreButton";
 import SearchField from "@/components/directory/SearchField";
+import MoreButton from "@/components/ui/MoreButton";
 import QueryState from "@/components/ui/QueryState";
 import Row from "@/components/ui/Row";
 import { useApiPages } from "@/hooks/useApiPages";

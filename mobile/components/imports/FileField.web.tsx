@@ -1,4 +1,4 @@
-import { importLimits } from "@store-stamp/contract/imports/endpoints";
+import { importLimits, maxImportBytes } from "@store-stamp/contract/imports/endpoints";
 import { groupDigits } from "@store-stamp/contract/language";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -7,6 +7,11 @@ import { View } from "react-native";
 import Row from "@/components/ui/Row";
 
 import type { FileFieldProps } from "./FileField";
+
+/** A browser refuses to send a file that has been saved again since it was chosen. */
+async function copyOf(file: File): Promise<File> {
+  return new File([await file.slice(0, maxImportBytes + 1).arrayBuffer()], file.name);
+}
 
 /** The browser's own field lies unseen over the tile, and so takes clicks, keys and drops. */
 export default function FileField({ chosenName, onChoose }: FileFieldProps) {
@@ -33,7 +38,7 @@ export default function FileField({ chosenName, onChoose }: FileFieldProps) {
           const file = target.files?.[0];
           // Emptied, so that the same file can be chosen again once it is fixed.
           target.value = "";
-          if (file) onChoose(file);
+          if (file) void copyOf(file).then(onChoose, () => onChoose(file));
         }}
       />
     </View>

@@ -6,13 +6,13 @@ interface MoreButtonProps {
   query: { hasNextPage: boolean; isFetchingNextPage?: boolean; fetchNextPage: () => unknown };
 }
 
-/** Ends a paged list that is one card among several, where `PagedList` cannot scroll by itself. */
+/** Loads the next page of something that does not scroll as a `PagedList` does. */
 export default function MoreButton({ query }: MoreButtonProps) {
   const { t } = useTranslation();
   if (!query.hasNextPage) return null;
   return (
     <Button
-      variant="soft"
+      variant="ghost"
       size="medium"
       label={t("common.loadMore")}
       loading={query.isFetchingNextPage}

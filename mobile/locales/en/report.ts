@@ -15,7 +15,7 @@ export default {
     expired: "Expired",
     adjusted: "Adjusted",
     outstanding: "Held",
-    newCustomers: "New",
+    newCustomers: "New customers",
     returningCustomers: "Returning",
   },
   people: "{{amount}}",

@@ -66,7 +66,7 @@ export default {
   exportCustomers: "고객 목록 ({{type}})",
   exportCustomersHelp: "번호와 잔액. 그대로 다시 가져올 수 있어요.",
   exportLedger: "전체 내역",
-  exportLedgerHelp: "적립, 사용, 소멸, 조정을 한 줄씩.",
+  exportLedgerHelp: "적립, 사용, 소멸, 조정이 모두 들어 있어요.",
   exportPrivacy: "파일에는 고객의 전체 번호가 들어 있어요. 안전하게 보관하고, 다 쓰면 지워 주세요.",
   download: "받기",
   downloadOf: "{{name}} 받기",

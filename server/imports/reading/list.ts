@@ -8,7 +8,7 @@ import {
 import { importRefusals } from "@store-stamp/contract/imports/refusals";
 
 import { BadCell, type Problem, maxBalance } from "../problems";
-import { readAmount, readPhone } from "./cells";
+import { phoneIn, readAmount, readPhone } from "./cells";
 import { orderOfColumn, readLastDay } from "./dates";
 import { type ListTerms, type Rows, type Sheet, findLayout, isFilled } from "./layout";
 
@@ -42,9 +42,8 @@ function isAboutTheList(row: string[], header: string[], phoneCell: string): boo
 /** An unquoted `3,200` would otherwise be read as 3. */
 function spillsOver(row: string[], header: string[], balanceColumn: number): boolean {
   if (header.length === 0) return false;
-  const isSplitNumber = /^\d{1,3},\d{3}\D*$/.test(
-    row.slice(balanceColumn - 1, balanceColumn + 1).join(),
-  );
+  const [balance = "", next = ""] = row.slice(balanceColumn - 1);
+  const isSplitNumber = /^\d{1,3}$/.test(balance) && /^\d{3}\D*$/.test(next);
   return (
     isFilled(row.slice(header.length)) ||
     (isSplitNumber && (row.length > header.length || !header[balanceColumn]))
@@ -67,7 +66,9 @@ function readLines(rows: Rows, headerIndex: number, layout: ImportLayout, terms:
   }
 
   for (const [index, cells] of rows.entries()) {
-    if (index <= headerIndex || !isFilled(cells)) continue;
+    // Templates number their empty rows, and notes stand in columns of their own.
+    const isBlank = columnRoles.every((role) => !cellOf(cells, layout[`${role}Column`]));
+    if (index <= headerIndex || (isBlank && !cells.some(phoneIn))) continue;
     if (isAboutTheList(cells, header, cellOf(cells, layout.phoneColumn))) continue;
     let value = "";
     const take = (column: number | null) => (value = cellOf(cells, column));

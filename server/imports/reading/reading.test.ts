@@ -107,6 +107,11 @@ describe("cells", () => {
     ]);
   });
 
+  test("a grouped amount in the last column, and a numbered empty row, are no problem", async () => {
+    const list = await read(`no,phone,points\n1,${phone},"3,200"\n2,,`);
+    expect(list).toMatchObject({ codes: [], lots: [["+821000001001", 3200, null]] });
+  });
+
   test("a number that its own comma split is not read short", async () => {
     expect((await read(`phone,points\n${phone},3,200`)).codes).toEqual(["extra_cells"]);
     expect((await read(`phone,points,memo\n${phone},3,200,\n010-0000-1002,5,x`)).codes).toEqual([
