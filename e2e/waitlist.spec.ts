@@ -304,3 +304,28 @@ test("a host's night, from a new store to the day's figures", async ({
   const line = await api.call(waitlist.getLine, { params: { storeId: store.id } });
   expect(line.state).toBe("closed");
 });
+
+test("a server with no relay, address or gateway tells the host what is missing", async ({
+  startServer,
+  openTablet,
+}) => {
+  const server = await startServer({ mode: "serve" });
+  const line = await openLine(server.api);
+  const tablet = await openTablet({ server, as: line.owner });
+
+  await tablet.goto("/staff/waitlist");
+  await button(tablet, "대기 등록").click();
+  await tablet.getByRole("textbox", { name: "휴대폰 번호" }).fill("02-000-0000");
+  await button(tablet, "등록하기").click();
+  await expect(tablet.getByRole("alert")).toContainText("010으로 시작하는");
+  await tablet.getByRole("textbox", { name: "휴대폰 번호" }).fill(newPhone());
+  await button(tablet, "등록하기").click();
+  await expect(status(tablet, "PUBLIC_URL")).toBeVisible();
+  await expect(tablet.getByRole("img", { name: "웨이팅 링크 QR 코드" })).toHaveCount(0);
+  await button(tablet, "확인").click();
+  await button(tablet, "1번 호출").click();
+  await expect(row(tablet, 1)).toContainText("알림 전달 안 됨");
+
+  await tablet.goto("/staff/services");
+  await expect(tablet.getByRole("switch", { name: /주문 준비 중/ })).toBeDisabled();
+});

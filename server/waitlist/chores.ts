@@ -1,5 +1,5 @@
 import { after, dayMs, hourMs, minuteMs } from "@store-stamp/contract/time/seoul";
-import { and, eq, inArray, isNotNull, isNull, lte, notExists } from "drizzle-orm";
+import { and, eq, inArray, isNotNull, isNull, lte, notExists, sql } from "drizzle-orm";
 
 import { users } from "../auth/tables";
 import type { Scope } from "../context";
@@ -7,13 +7,14 @@ import { inTransaction } from "../db/query";
 import { cards } from "../loyalty/tables";
 import { erasePicks } from "../menu/carts";
 import { stores } from "../stores/tables";
-import type { Chore } from "../work/chore";
+import { type Chore, sweep } from "../work/chore";
 import { takeOut } from "./actions";
 import { graceMs } from "./closingTime";
 import { moveLineUp } from "./line";
 import { waits } from "./tables";
 
 const numberKeptMs = 30 * dayMs;
+const rowKeptMs = 90 * dayMs;
 const rowsPerStep = 100;
 
 /** A chore whose step is one transaction that says how many rows it took. */
@@ -91,3 +92,9 @@ export const forgetNumbers = inSteps("forget waits' numbers", hourMs, async (sco
   );
   return old.length;
 });
+
+export const sweepOldWaits = sweep(
+  "old waits",
+  waits,
+  (now) => sql`user_id is null and ended_at <= ${after(now, -rowKeptMs)}`,
+);

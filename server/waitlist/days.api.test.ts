@@ -118,6 +118,11 @@ describe("forgetting", () => {
     const known = (await server.query(sql`select phone from users`)).map(({ phone }) => phone);
     expect(ended.map(({ phone }) => known.includes(phone))).toEqual([false, true, true, true]);
     expect((await line.owner.ok.get(`/waitlist/${stranger.id}/cart`)).note).toBe("");
+
+    server.advance(60 * dayMs);
+    await server.work();
+    const kept = await server.query(sql`select id from waits where store_id = ${line.id}`);
+    expect(kept).toEqual([{ id: back.id }]);
   });
 
   test("deleting an account cancels its waits, ends their links and moves the line up", async () => {

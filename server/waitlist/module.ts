@@ -6,14 +6,14 @@ import {
 import { sql } from "drizzle-orm";
 
 import type { Module } from "../module";
-import { closeLines, forgetNumbers } from "./chores";
+import { closeLines, forgetNumbers, sweepOldWaits } from "./chores";
 import { eraseWaitsOf } from "./erase";
 import { waitNotices } from "./notices";
 import { waitRoutes } from "./routes";
 
 export const waitlistModule: Module = {
   routes: waitRoutes,
-  chores: [closeLines, forgetNumbers],
+  chores: [closeLines, forgetNumbers, sweepOldWaits],
   notices: Object.values(waitNotices),
   erase: eraseWaitsOf,
   invariants: {

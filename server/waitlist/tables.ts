@@ -1,5 +1,5 @@
 import { cancellers, waitStates } from "@store-stamp/contract/waitlist/wait";
-import { isNotNull, sql } from "drizzle-orm";
+import { isNotNull, isNull, sql } from "drizzle-orm";
 import {
   boolean,
   check,
@@ -65,6 +65,7 @@ export const waits = pgTable(
       index()
         .on(table.endedAt)
         .where(sql`${table.endedAt} is not null and ${table.userId} is not null`),
+      index("waits_forgotten").on(table.endedAt).where(isNull(table.userId)),
       check(
         "active_waits_have_no_end",
         sql`(${table.state} in ('waiting', 'called')) = (${isActive})`,

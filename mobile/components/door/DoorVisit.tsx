@@ -78,7 +78,7 @@ export default function DoorVisit({ onOver }: DoorVisitProps) {
           </QueryState>
           <Card title={t("board.door.prompt")} className={sideBySide ? "grow" : ""}>
             {isTablet ? (
-              <PartySizeTiles value={partySize} onChange={setPartySize} />
+              <PartySizeTiles oneRow={!sideBySide} value={partySize} onChange={setPartySize} />
             ) : (
               <PartySizeSelector value={partySize} onChange={setPartySize} />
             )}

@@ -13,17 +13,19 @@ const sizeRows = [
 
 interface PartySizeTilesProps {
   value: number;
+  /** Leaves the height to the keys below. */
+  oneRow: boolean;
   onChange: (size: number) => void;
 }
 
 /** The party size on a tablet, large enough for someone standing at arm's length. */
-export default function PartySizeTiles({ value, onChange }: PartySizeTilesProps) {
+export default function PartySizeTiles({ value, oneRow, onChange }: PartySizeTilesProps) {
   const { t } = useTranslation();
   const label = t("wait.partySize");
   return (
     <>
       <View role="radiogroup" aria-label={label} className="grow gap-3">
-        {sizeRows.map((sizes, row) => (
+        {(oneRow ? [sizeRows.flat()] : sizeRows).map((sizes, row) => (
           <View key={row} className="grow flex-row gap-3">
             {sizes.map((size) => (
               <Touchable

@@ -507,4 +507,5 @@ CREATE INDEX "waits_in_line" ON "waits" USING btree ("store_id","state","busines
 CREATE INDEX "waits_closes_at_index" ON "waits" USING btree ("closes_at") WHERE "waits"."ended_at" is null;--> statement-breakpoint
 CREATE INDEX "waits_user_id_seated_at_index" ON "waits" USING btree ("user_id","seated_at") WHERE "waits"."user_id" is not null;--> statement-breakpoint
 CREATE INDEX "waits_store_id_ended_day_index" ON "waits" USING btree ("store_id","ended_day") WHERE "waits"."ended_day" is not null;--> statement-breakpoint
-CREATE INDEX "waits_ended_at_index" ON "waits" USING btree ("ended_at") WHERE "waits"."ended_at" is not null and "waits"."user_id" is not null;
+CREATE INDEX "waits_ended_at_index" ON "waits" USING btree ("ended_at") WHERE "waits"."ended_at" is not null and "waits"."user_id" is not null;--> statement-breakpoint
+CREATE INDEX "waits_forgotten" ON "waits" USING btree ("ended_at") WHERE "waits"."user_id" is null;
