@@ -5,7 +5,7 @@ export default {
   segments: { mine: "Mine", store: "This store", nearby: "Nearby" },
   signIn: "Sign in to claim coupons from your stores and those nearby.",
   off: "{{discount}} off",
-  minSpend: "On {{amount}} or more",
+  minSpend: "Min. {{amount}}",
   until: "Until {{day}}",
   period: "{{from}} to {{to}}",
   claim: "Claim",
