@@ -3,6 +3,7 @@ import {
   lookUpCustomer,
   matchLastFour,
 } from "@store-stamp/contract/loyalty/counterEndpoints";
+import { startTransition, useEffect, useState } from "react";
 import { useStore } from "zustand";
 
 import type { EarnDraft } from "@/store/earnDraft";
@@ -22,10 +23,29 @@ export function isFirstEarn({ lastEarnAt }: CounterCustomer): boolean {
   return lastEarnAt === null;
 }
 
-/** Who the typed digits name. Only the fourth and the eighth digit redraw the caller. */
-export function useCustomerLookup(draft: EarnDraft): Lookup {
-  const phone = useStore(draft.phone.store, ({ digits }) => wholePhone(digits));
-  const lastFour = useStore(draft.phone.store, ({ digits }) => (digits.length === 4 ? digits : ""));
+export function searchableDigits({ phone }: EarnDraft): string {
+  const digits = phone.digits();
+  return digits.length === 4 || wholePhone(digits) ? digits : "";
+}
+
+/** Follows the draft in a transition, so that a digit is drawn before what it sets off. */
+export function useSearchedDigits(draft: EarnDraft): string {
+  const [searched, setSearched] = useState("");
+  useEffect(() => {
+    let last = "";
+    return draft.phone.store.subscribe(() => {
+      const digits = searchableDigits(draft);
+      if (digits !== last) startTransition(() => setSearched(digits));
+      last = digits;
+    });
+  }, [draft]);
+  return searched;
+}
+
+/** Who the last four digits, or all eight, name. */
+export function useCustomerLookup(draft: EarnDraft, digits: string): Lookup {
+  const phone = wholePhone(digits);
+  const lastFour = phone ? "" : digits;
   const chosenId = useStore(draft.store, (choices) => choices.chosenId);
   const byPhone = useApiQuery(lookUpCustomer, phone ? { body: { phone } } : null);
   const byLastFour = useApiQuery(matchLastFour, lastFour ? { body: { lastFour } } : null);

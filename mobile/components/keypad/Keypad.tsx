@@ -10,7 +10,12 @@ import OfflineBanner from "@/components/ui/OfflineBanner";
 import UnsettledWrites from "@/components/ui/UnsettledWrites";
 import { type FoundCustomer, useCounterEarn } from "@/hooks/useCounterEarn";
 import { useCounterLayout } from "@/hooks/useCounterLayout";
-import { isFirstEarn, useCustomerLookup } from "@/hooks/useCustomerLookup";
+import {
+  isFirstEarn,
+  searchableDigits,
+  useCustomerLookup,
+  useSearchedDigits,
+} from "@/hooks/useCustomerLookup";
 import { useFleeting } from "@/hooks/useFleeting";
 import { useOnline } from "@/hooks/useOnline";
 import { useOwnStore } from "@/hooks/useOwnStore";
@@ -41,7 +46,8 @@ export default function Keypad({ rule }: KeypadProps) {
   const isEarning = store?.services.stamps !== false;
 
   const [draft] = useState(() => createEarnDraft(rule.type));
-  const lookup = useCustomerLookup(draft);
+  const searched = useSearchedDigits(draft);
+  const lookup = useCustomerLookup(draft, searched);
   const [receipt, showReceipt] = useFleeting<Receipt>(receiptMs);
   const [checking, setChecking] = useState<FoundCustomer | null>(null);
   const [redeeming, setRedeeming] = useState<Redeemable | null>(null);
@@ -62,8 +68,9 @@ export default function Keypad({ rule }: KeypadProps) {
   }
 
   function submit() {
+    // Never act on a preview of digits that have since changed.
+    if (searched !== searchableDigits(draft) || lookup.state === "loading") return;
     if (lookup.state === "offered") return draft.choose(lookup.customerId);
-    if (lookup.state === "loading") return;
     if (!found) return draft.store.setState({ field: "phone" });
     if (draft.amount() === 0) return draft.store.setState({ field: "won" });
     if (!isEarning || earnedBy(rule, draft.amount()) === 0) return;
