@@ -4,7 +4,13 @@ import { endpoint } from "../http/endpoint";
 import { day, flag, instant, pageOf, pageQuery, serialId, storeParams } from "../http/fields";
 import { cardTypes } from "../loyalty/rule";
 
-export const importLimits = { megabytes: 20, unpackedMegabytes: 200, rows: 200_000, columns: 200 };
+export const importLimits = {
+  megabytes: 20,
+  unpackedMegabytes: 200,
+  rows: 200_000,
+  columns: 200,
+  cells: 8_000_000,
+};
 export const maxImportBytes = importLimits.megabytes * 2 ** 20;
 /** A reply counts every problem, and names this many. */
 export const maxNamedProblems = 5_000;

@@ -23,6 +23,11 @@ export const importRefusals = defineRefusals({
     ko: `한 번에 ${groupDigits(importLimits.rows)}행, ${importLimits.columns}열까지 가져올 수 있어요. 파일을 나눠 주세요.`,
     en: `An import takes up to ${groupDigits(importLimits.rows)} rows and ${importLimits.columns} columns. Split the file.`,
   },
+  cell_too_far: (cell: string) => ({
+    status: 413,
+    ko: `${cell} 셀이 읽을 수 있는 범위(${groupDigits(importLimits.rows)}행, ${importLimits.columns}열, 빈칸 포함 ${groupDigits(importLimits.cells)}칸)를 벗어나요. 그 셀을 지우거나 파일을 나눠 주세요.`,
+    en: `Cell ${cell} lies beyond what an import reads: ${groupDigits(importLimits.rows)} rows, ${importLimits.columns} columns, and ${groupDigits(importLimits.cells)} cells with blanks. Delete it, or split the file.`,
+  }),
   too_large_unpacked: {
     status: 413,
     ko: `엑셀 파일은 압축을 풀었을 때 ${importLimits.unpackedMegabytes} MB까지 읽을 수 있어요. 고객 목록만 CSV로 저장해 주세요.`,

@@ -1,3 +1,4 @@
+import ExcelJS from "exceljs";
 import fc from "fast-check";
 import { zipSync } from "fflate";
 import iconv from "iconv-lite";
@@ -239,6 +240,29 @@ describe("files that cannot be read", () => {
       code: "too_many_rows",
     });
   });
+
+  test.each(["XFD2", "A1048576", "GR150000"])(
+    "a stray value in %s is refused by name, and a format there is not",
+    async (cell) => {
+      const workbookWith = (stray) => {
+        const workbook = new ExcelJS.Workbook();
+        const sheet = workbook.addWorksheet("list");
+        sheet.addRows([
+          ["phone", "balance"],
+          [phone, 5],
+        ]);
+        Object.assign(sheet.getCell(cell), stray);
+        return workbook.xlsx.writeBuffer();
+      };
+      await expect(read(await workbookWith({ value: "x" }))).rejects.toMatchObject({
+        status: 413,
+        message: expect.stringContaining(`Cell ${cell} `),
+      });
+      expect((await read(await workbookWith({ numFmt: "0.0" }))).lots).toEqual([
+        ["+821000001001", 5, null],
+      ]);
+    },
+  );
 
   test("a workbook is refused by the size that it would unpack to", async () => {
     const workbook = zipSync(

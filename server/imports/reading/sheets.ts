@@ -8,6 +8,7 @@ import readWorkbook from "read-excel-file/node";
 
 import { maxSheetRows } from "../problems";
 import { tidy } from "./cells";
+import { refuseSprawl } from "./extent";
 import { type Rows, type Sheet, listLikeness, topRows } from "./layout";
 
 const separators = [",", ";", "\t", "|"];
@@ -85,6 +86,7 @@ function withinLimit(workbook: Buffer): Buffer {
       return true;
     },
   });
+  refuseSprawl(Object.values(parts));
   for (const [path, part] of Object.entries(parts)) parts[path] = withErrorsAsText(part);
   return Buffer.from(zipSync(parts, { level: 0 }).buffer);
 }
