@@ -1,0 +1,52 @@
+import { getMenu } from "@store-stamp/contract/menu/menuEndpoints";
+import { pollMs } from "@store-stamp/contract/notices/endpoints";
+import { fireEvent, screen } from "expo-router/testing-library";
+
+import { openApp, passTime } from "@/testing/openApp";
+import { customer, storeId } from "@/testing/samples";
+import { reply, stubServer } from "@/testing/stubServer";
+
+const dish = (digit, name, price, more) => ({
+  ...{ id: `00000000-0000-4000-8000-00000000000${digit}`, name, price, category: "고기" },
+  ...{ description: "", photo: null, soldOut: false, minQty: 1, options: [], ...more },
+});
+const belly = dish(1, "삼겹살", 17_000, { minQty: 2 });
+const choices = ["소금", "쌈장", "멜젓"].map((name, n) => ({ id: `c${n}`, name, priceDelta: 500 }));
+const neck = dish(2, "목살", 18_000, { options: [{ name: "소스", min: 1, max: 2, choices }] });
+
+async function tap(name, role = "button") {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await passTime();
+}
+
+let server;
+beforeEach(async () => {
+  server = stubServer();
+  server.on(getMenu, () => reply({ version: 1, whole: true, items: [belly, neck] }));
+  await openApp(`/store/${storeId}/menu`, customer);
+});
+
+test("a first tap takes the minimum, and a poll of one item flags the pick", async () => {
+  await tap("삼겹살 담기");
+  await tap("삼겹살 더 담기, 지금 2개");
+  expect(screen.getByRole("button", { name: "고른 메뉴 3개" })).toHaveTextContent(/51,000원/);
+
+  server.on(getMenu, () =>
+    reply({ version: 2, whole: false, items: [{ ...belly, soldOut: true }] }),
+  );
+  await passTime(pollMs);
+  expect(server.requestsTo(getMenu).at(-1).params).toEqual({ since: 1 });
+  expect(screen.getByText("확인할 메뉴가 1개 있어요.")).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "목살 담기" })).toBeOnTheScreen();
+});
+
+test("the sheet asks for a required choice, and allows no more than the most", async () => {
+  await tap("목살 담기");
+  await tap("18,000원 담기");
+  expect(screen.getByText("목살: ‘소스’에서 1개 이상 골라 주세요.")).toBeOnTheScreen();
+  await tap(/소금/, "checkbox");
+  await tap(/쌈장/, "checkbox");
+  expect(screen.getByRole("checkbox", { name: /멜젓/ })).toBeDisabled();
+  await tap("19,000원 담기");
+  expect(screen.getByRole("button", { name: "고른 메뉴 1개" })).toHaveTextContent(/19,000원/);
+});
