@@ -4,7 +4,7 @@ import { after, dayMs, hourMs } from "@store-stamp/contract/time/seoul";
 import { eq, sql } from "drizzle-orm";
 
 import type { Context, Scope } from "../context";
-import { batched, prepared } from "../db/query";
+import { anyIn, batched, prepared } from "../db/query";
 import type { LockedTablet, Member } from "./caller";
 import { randomToken } from "./keyring";
 import { signIns, users } from "./tables";
@@ -23,7 +23,7 @@ const selectSignIns = prepared<{ tokenHashes: string[]; now: Date }, SignInRow>(
              extract(epoch from ${sql.placeholder("now")} - s.last_used_at)::float8 * 1000 as "idleMs",
              u.id as "userId", u.phone, u.role, u.store_id as "storeId", u.is_owner as "isOwner"
       from sign_ins s join users u on u.id = s.user_id
-      where s.token_hash = any (${sql.placeholder("tokenHashes")})`,
+      where s.token_hash = ${anyIn("tokenHashes", "text")}`,
 );
 
 const loadSignIn = batched(({ db, now }, tokenHashes) => selectSignIns(db, { tokenHashes, now }));

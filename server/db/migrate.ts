@@ -23,7 +23,7 @@ export async function appliedMigrations(db: Db): Promise<string[]> {
 
 /** Routines hold no data, so they are replaced as a whole whenever their text has changed. */
 async function installRoutines(database: Database, files: string[]): Promise<void> {
-  const script = files
+  const script = [...files, "db/useIndexes.sql"]
     .map((file) => readFileSync(packagePath(`server/${file}`), "utf8"))
     .join("\n");
   const fingerprint = hash("sha256", script);

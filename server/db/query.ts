@@ -1,7 +1,7 @@
 import { setImmediate } from "node:timers";
 
 import DataLoader from "dataloader";
-import type { SQL } from "drizzle-orm";
+import { type SQL, sql } from "drizzle-orm";
 import { PgDialect } from "drizzle-orm/pg-core";
 
 import { type Context, type Scope, openScope, perServer } from "../context";
@@ -32,6 +32,11 @@ export function prepared<Values extends object, Row>(name: string, query: SQL) {
     const statement = db._.session.prepareQuery(built, undefined, name, false);
     return ((await statement.execute(values as Record<string, unknown>)) as { rows: Row[] }).rows;
   };
+}
+
+/** `= any (…)` of a list parameter. Hiding the list's length lets one plan serve every call. */
+export function anyIn(placeholder: string, type: "text" | "uuid"): SQL {
+  return sql`any (array(select unnest(${sql.placeholder(placeholder)}::${sql.raw(type)}[])))`;
 }
 
 /** DataLoader's options for batching all that arrives in one turn of the event loop. */

@@ -1,9 +1,14 @@
+import { randomUUID } from "node:crypto";
+
 import { dayMs } from "@store-stamp/contract/time/seoul";
+import { sql } from "drizzle-orm";
 import { describe, expect, test } from "vitest";
 
+import { rows } from "../db/query";
 import { refused, times, withKey } from "../testing/client";
 import { newPhone, pointRule, stampRule } from "../testing/people";
 import { useServer } from "../testing/useServer";
+import { postEarn } from "./earnBatch";
 
 const server = useServer();
 
@@ -80,6 +85,26 @@ describe("a refused earn says why and changes nothing", () => {
     expect(reply).toMatchObject({ status, body: { message: expect.stringContaining(reason) } });
     expect((await owner.ok.post(`/stores/${id}/customers/search`)).items).toEqual([]);
     expect(await server.messagesTo(phone)).toEqual([]);
+  });
+});
+
+test("an earn scans no table, even one that was empty when it was last analysed", async () => {
+  const store = await server.openStore({ rule: pointRule });
+  await server.query(sql`analyze`);
+  const scans = sql`select sum(seq_scan) as scans from pg_stat_xact_user_tables`;
+  await server.scope().db.transaction(async (db) => {
+    const earn = {
+      storeId: store.id,
+      staffId: store.owner.id,
+      phone: newPhone(),
+      type: "point",
+      delta: 5,
+      relayChannels: [],
+    };
+    const when = { businessDay: "2027-01-08", today: "2027-01-08", now: server.clock.now() };
+    const before = await rows(db, scans);
+    await postEarn(db, { ...earn, ...when, keyHash: randomUUID(), requestHash: randomUUID() });
+    expect(await rows(db, scans)).toEqual(before);
   });
 });
 

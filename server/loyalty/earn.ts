@@ -11,7 +11,7 @@ import { sql } from "drizzle-orm";
 import type { LockedTablet, Staff } from "../auth/caller";
 import { spendApproval } from "../auth/lockedTablet";
 import type { Scope } from "../context";
-import { batched, inTransaction, prepared } from "../db/query";
+import { anyIn, batched, inTransaction, prepared } from "../db/query";
 import { found } from "../http/found";
 import { type RequestKey, recallReply } from "../http/idempotency";
 import { relayChannels } from "../notices/template";
@@ -34,7 +34,7 @@ const selectTerms = prepared<
              r.rate_basis_points as "rateBasisPoints", r.expiry_days as "expiryDays"
       from stores s,
            lateral (select * from loyalty_rules where store_id = s.id order by version desc limit 1) r
-      where s.id = any (${sql.placeholder("storeIds")})`,
+      where s.id = ${anyIn("storeIds", "uuid")}`,
 );
 
 const loadTerms = batched(({ db }, storeIds) => selectTerms(db, { storeIds }));

@@ -3,7 +3,7 @@ import { and, eq, isNull, sql } from "drizzle-orm";
 
 import type { Caller } from "../auth/caller";
 import type { Scope } from "../context";
-import { batched, only, prepared } from "../db/query";
+import { anyIn, batched, only, prepared } from "../db/query";
 import { found } from "../http/found";
 import { viewerOf } from "./access";
 import { waits } from "./tables";
@@ -28,7 +28,7 @@ const selectStatuses = prepared<{ ids: string[] }, Status>(
                  and (ahead.business_day, ahead.queue_no) < (w.business_day, w.queue_no)
              ) else 0 end as "partiesAhead"
       from waits w join stores s on s.id = w.store_id
-      where w.id = any (${sql.placeholder("ids")})`,
+      where w.id = ${anyIn("ids", "uuid")}`,
 );
 
 const loadStatus = batched(({ db }, ids) => selectStatuses(db, { ids }));
