@@ -1,5 +1,5 @@
 import { hourMs, minuteMs } from "@store-stamp/contract/time/seoul";
-import { describe, expect, test } from "vitest";
+import { describe, expect, test, vi } from "vitest";
 
 import { refused, withKey } from "../testing/client";
 import { openCafe, useServerWithGateway } from "../testing/ordering";
@@ -181,4 +181,23 @@ describe("a deposit", () => {
     expect((await deposit({ id: cafe.id, total: 1 })).status).toBe(404);
     expect((await cafe.read(order)).state).toBe("pending_payment");
   });
+});
+
+test("a reply tells of its own charge or refund, even if the chore runs just after the commit", async ({
+  onTestFinished,
+}) => {
+  const cafe = await openCafe(server);
+  const { db } = server.scope();
+  const transaction = db.transaction.bind(db);
+  const spy = vi.spyOn(db, "transaction").mockImplementation(async (work) => {
+    const result = await transaction(work);
+    await finishPayments.run(server.scope());
+    return result;
+  });
+  onTestFinished(() => spy.mockRestore());
+
+  const order = await cafe.order();
+  expect(order).toMatchObject({ state: "paid", paymentRef: expect.any(String) });
+  expect((await cafe.move(order, "cancelled")).body.state).toBe("refunded");
+  expect(callsFor(order).map(({ type }) => type)).toEqual(["pay", "refund"]);
 });

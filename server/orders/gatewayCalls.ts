@@ -68,29 +68,45 @@ async function claimRefunds(scope: Scope, limit: number, only?: SQL): Promise<Ca
   });
 }
 
-const callsByOrder = perServer(() => new Map<string, Promise<void>>());
+const chargesByOrder = perServer(() => new Map<string, Promise<void>>());
 
-async function make(calls: Call[]): Promise<void> {
-  await Promise.all(calls.map((call) => call()));
-}
-
-/** Charges an order that has committed. A twin request waits for the same call. */
-export function chargeNow(scope: Scope, orderId: string): Promise<void> {
-  const underWay = callsByOrder(scope);
-  const charging =
-    underWay.get(orderId) ??
-    claimCharges(openScope(scope), 1, eq(orders.id, orderId))
-      .then(make)
-      .finally(() => underWay.delete(orderId));
-  underWay.set(orderId, charging);
-  return charging;
+/**
+ * Commits `change`, which gives an order's id, and makes that order's due charge, so that the reply
+ * can tell of it. The call is claimed before the commit, or the chore could take it first.
+ */
+export async function commitThenCharge(
+  outside: Scope,
+  change: (scope: Scope) => Promise<string>,
+): Promise<string> {
+  const { orderId, charge } = await inTransaction(outside, async (scope) => {
+    const orderId = await change(scope);
+    const [charge] = await claimCharges(scope, 1, eq(orders.id, orderId));
+    return { orderId, charge };
+  });
+  const underWay = chargesByOrder(outside);
+  if (charge)
+    underWay.set(
+      orderId,
+      charge().finally(() => underWay.delete(orderId)),
+    );
+  // A twin request waits for the same call.
+  await underWay.get(orderId);
+  return orderId;
 }
 
 const refundsAtOnce = 10;
 
-/** Tries the refunds that a request has just made due, so that its reply can tell of them. */
-export async function refundNow(scope: Scope, orderId: string): Promise<void> {
-  await make(await claimRefunds(openScope(scope), refundsAtOnce, eq(payments.orderId, orderId)));
+/** The same for the refunds that `change` makes due on an order. */
+export async function commitThenRefund(
+  outside: Scope,
+  orderId: string,
+  change: (scope: Scope) => Promise<void>,
+): Promise<void> {
+  const refunds = await inTransaction(outside, async (scope) => {
+    await change(scope);
+    return claimRefunds(scope, refundsAtOnce, eq(payments.orderId, orderId));
+  });
+  await Promise.all(refunds.map((refund) => refund()));
 }
 
 /** Finishes whatever a failure, a timeout or a crash left. It never gives up. */

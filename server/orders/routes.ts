@@ -2,11 +2,12 @@ import * as api from "@store-stamp/contract/orders/endpoints";
 import { callsOff } from "@store-stamp/contract/orders/order";
 import { orderRefusals } from "@store-stamp/contract/orders/refusals";
 
+import type { Scope } from "../context";
 import { inTransaction } from "../db/query";
 import { once } from "../http/idempotency";
 import { route } from "../http/route";
 import { createOrder } from "./checkout";
-import { chargeNow, refundNow } from "./gatewayCalls";
+import { commitThenCharge, commitThenRefund } from "./gatewayCalls";
 import { changeState, requireOwnOrder } from "./lifecycle";
 import { recordDeposit } from "./money";
 import { ordersOf, queueOf, readOrder } from "./reading";
@@ -18,12 +19,11 @@ export const orderRoutes = [
   route(
     api.placeOrder,
     async (call) => {
-      const orderId = await inTransaction(call, (scope) =>
+      const orderId = await commitThenCharge(call, (scope) =>
         once(scope, call.requestKey, { keepKeyForGood: true }, () =>
           createOrder(scope, call.caller, call.body),
         ),
       );
-      await chargeNow(call, orderId);
       const order = await readOrder(call, orderId);
       if (order.cancelReason === "declined") throw orderRefusals.payment_declined();
       return order;
@@ -41,12 +41,10 @@ export const orderRoutes = [
     api.setOrderState,
     async (call) => {
       const { id } = call.params;
-      await inTransaction(call, (scope) =>
-        once(scope, call.requestKey, {}, () =>
-          changeState(scope, call.caller, id, call.body.state),
-        ),
-      );
-      if (callsOff(call.body.state)) await refundNow(call, id);
+      const { state } = call.body;
+      const change = (scope: Scope) =>
+        once(scope, call.requestKey, {}, () => changeState(scope, call.caller, id, state));
+      await (callsOff(state) ? commitThenRefund(call, id, change) : inTransaction(call, change));
       return readOrder(call, id);
     },
     { ownTransactions },
@@ -73,8 +71,7 @@ export const demoDepositRoute = route(
   async (call) => {
     const { id: orderId, total: amount } = await readOrder(call, call.params.id);
     const deposit = { orderId, amount, depositRef: "test_deposit" };
-    await inTransaction(call, (scope) => recordDeposit(scope, deposit));
-    await refundNow(call, orderId);
+    await commitThenRefund(call, orderId, (scope) => recordDeposit(scope, deposit));
   },
   { ownTransactions },
 );
