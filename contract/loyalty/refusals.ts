@@ -39,6 +39,11 @@ export const loyaltyRefusals = defineRefusals({
     ko: `잔액이 모자라요. 지금 잔액은 ${groupDigits(balance)}예요.`,
     en: `The balance of ${groupDigits(balance)} cannot cover that.`,
   }),
+  card_full: {
+    status: 409,
+    ko: "카드 한 장의 잔액은 1,000,000,000까지예요.",
+    en: "A card holds at most 1,000,000,000.",
+  },
   voucher_used: (usedAt: Date) => ({
     status: 409,
     ko: `${inSeoul(usedAt).format("M월 D일 HH:mm")}에 이미 사용한 교환권이에요.`,

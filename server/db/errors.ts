@@ -10,6 +10,9 @@ export function sqlState(error: unknown): unknown {
 
 export const deadlockState = "40P01";
 
+/** What `app.post_entry` raises for a balance past its limit. */
+export const cardFullState = "SS409";
+
 export function isDiskFull(error: unknown): boolean {
   return sqlState(error) === "53100";
 }

@@ -1,7 +1,8 @@
 import { Refusal, commonRefusals } from "@store-stamp/contract/http/refusal";
+import { loyaltyRefusals } from "@store-stamp/contract/loyalty/refusals";
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
 
-import { isDiskFull, isUnreachable, sqlState } from "../db/errors";
+import { cardFullState, isDiskFull, isUnreachable, sqlState } from "../db/errors";
 import { keyReusedState } from "./idempotency";
 import { languageOf } from "./language";
 
@@ -10,6 +11,7 @@ export const maxJsonKilobytes = 256;
 function refusalFor(error: FastifyError): Refusal | null {
   if (error instanceof Refusal) return error;
   if (sqlState(error) === keyReusedState) return commonRefusals.key_reused();
+  if (sqlState(error) === cardFullState) return loyaltyRefusals.card_full();
   if (error.code === "FST_ERR_CTP_INVALID_JSON_BODY") return commonRefusals.bad_json();
   if (error.code === "FST_ERR_MAX_PARAM_LENGTH") return commonRefusals.not_found();
   if (error.statusCode === 413) return commonRefusals.too_large(`${maxJsonKilobytes} KB`);

@@ -175,3 +175,20 @@ describe("retries", () => {
     expect((await save()).version).toBe(3);
   });
 });
+
+test("an earn that would overfill a card is refused, and spoils none sent with it", async () => {
+  const store = await server.openStore({ rule: { ...pointRule, pointRatePct: 100 } });
+  const [full, other] = [newPhone(), newPhone()];
+  const [{ cardId }] = await times(100, () => store.earn(full, 10_000_000));
+
+  const earn = (phone) => store.owner.post("/earn", { phone, amount: 1 });
+  expect(await Promise.all([earn(full), earn(other)])).toMatchObject([
+    refused(409, "card_full"),
+    { status: 200, body: { balance: 1 } },
+  ]);
+  const gift = { delta: 1, reason: "선물" };
+  expect(await store.owner.post(`/cards/${cardId}/adjust`, gift)).toMatchObject(
+    refused(409, "card_full"),
+  );
+  expect((await store.owner.ok.get(`/cards/${cardId}`)).balance).toBe(1_000_000_000);
+});

@@ -5,7 +5,7 @@ import { sql } from "drizzle-orm";
 
 import { type Context, perServer } from "../context";
 import type { Db } from "../db/database";
-import { deadlockState, sqlState } from "../db/errors";
+import { cardFullState, deadlockState, sqlState } from "../db/errors";
 import { eachTurn, only, prepared } from "../db/query";
 import { keyReusedState } from "../http/idempotency";
 import type { CardChange } from "./notices";
@@ -47,7 +47,8 @@ async function postTogether(db: Db, earns: readonly PricedEarn[]): Promise<(Card
     return earns.map((earn) => only(posted.slice(ordered.indexOf(earn))).reply);
   } catch (error) {
     // Only these say for certain that nothing was committed, and that one earn may be to blame.
-    if (sqlState(error) !== keyReusedState && sqlState(error) !== deadlockState) throw error;
+    const blamesOne: unknown[] = [keyReusedState, cardFullState, deadlockState];
+    if (!blamesOne.includes(sqlState(error))) throw error;
     return Promise.all(earns.map((earn) => postEarn(db, earn).catch((failure: Error) => failure)));
   }
 }

@@ -110,6 +110,10 @@ begin
       else rule_version end,
     updated_at = p_now
   where id = p_card_id returning * into strict card;
+  -- An undo may pass the limit, which leaves it room within an int.
+  if card.balance > 1000000000 and p_delta > 0 and p_kind in ('earn', 'adjust', 'move_in') then
+    raise 'Card full' using errcode = 'SS409';
+  end if;
 
   insert into ledger_entries (
     card_id, store_id, kind, delta, balance_after, staff_id, purchase_amount, undoes_id, note,
