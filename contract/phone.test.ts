@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 
-import { displayPhone, maskPhone, toE164 } from "./phone";
+import { displayPhone, maskPhone, maskPhonesIn, toE164 } from "./phone";
 
 test.each([
   "010-0000-5678",
@@ -15,6 +15,7 @@ test.each([
   "\u202d010\u20110000\u20115678\u202c",
 ])("%j is +821000005678", (spelling) => {
   expect(toE164(spelling)).toBe("+821000005678");
+  expect(maskPhonesIn(`${spelling}로 잘못 입력`)).toContain("010-****-5678");
 });
 
 test.each([

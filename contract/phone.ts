@@ -32,3 +32,16 @@ export function displayPhone(e164: string): string {
 export function maskPhone(e164: string | null): string {
   return `010-****-${e164?.slice(-4) ?? "****"}`;
 }
+
+const gap = `${punctuation.source}{0,3}`;
+const quotedNumber = new RegExp(
+  String.raw`(?<!\d)(?:(?:\+|00)?82${gap}(?:0${gap})?|0)10${gap}\d{4}${gap}\d{4}(?!\d)`,
+  "g",
+);
+
+/** Masks every mobile number that a typed text quotes. */
+export function maskPhonesIn(text: string): string {
+  return text
+    .replace(/[\uff08-\uff19]/g, (wide) => wide.normalize("NFKC"))
+    .replace(quotedNumber, (quote) => maskPhone(toE164(quote)));
+}

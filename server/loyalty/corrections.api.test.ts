@@ -154,6 +154,32 @@ describe("moving", () => {
     expect(await undo(store.owner, slip)).toMatchObject(refused(409, "already_undone"));
   });
 
+  test("a reason that quotes the two numbers shows neither in full", async () => {
+    const store = await server.openStore();
+    const { cardId } = await store.earn("010-0000-1234");
+    const reason = "01000001234 → 010-0000-5678, 2027-01-08 12,000원";
+    const { target } = await store.owner.ok.post(`/cards/${cardId}/move`, {
+      phone: "010-0000-5678",
+      reason,
+    });
+    for (const id of [cardId, target.cardId]) {
+      expect((await ledgerOf(store, id))[0].note).toBe(
+        "010-****-1234 → 010-****-5678, 2027-01-08 12,000원",
+      );
+    }
+  });
+
+  test("points that arrive after their last day are not in the notice's balance", async () => {
+    const store = await server.openStore({ rule: { ...pointRule, pointExpiryDays: 10 } });
+    const [wrong, right] = [newPhone(), newPhone()];
+    const { cardId, entryId } = await store.earn(wrong, 2_000);
+    await store.owner.ok.post(`/cards/${cardId}/redeem`, { points: 100 });
+    server.setTime("2027-01-20 12:00");
+    await store.earn(wrong, 2_000);
+    await store.owner.ok.post(`/cards/${cardId}/move`, { phone: right, entryIds: [entryId] });
+    expect(await server.messagesTo(right)).toMatchObject([{ variables: { balance: 0 } }]);
+  });
+
   test("a whole points card keeps its dates at the new number", async () => {
     const [store, oldPhone] = [
       await server.openStore({ rule: { ...pointRule, pointExpiryDays: 10 } }),

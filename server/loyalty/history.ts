@@ -1,4 +1,5 @@
 import { entryReasons } from "@store-stamp/contract/loyalty/card";
+import { maskPhonesIn } from "@store-stamp/contract/phone";
 import { and, desc, eq, getTableColumns, lt, sql } from "drizzle-orm";
 
 import type { Scope } from "../context";
@@ -27,6 +28,8 @@ export async function readLedger(
     .limit(limit);
   return entries.map((entry) => ({
     ...entry,
+    // The customer, a link's holder and all staff read it, and it may name someone else.
+    note: entry.note && maskPhonesIn(entry.note),
     isEarn: entry.visitDay !== null,
     reason: entryReasons.find((reason) => reason === entry.kind) ?? ("adjust" as const),
   }));

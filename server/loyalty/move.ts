@@ -83,8 +83,9 @@ export async function moveCard(
     kind: "move_out",
     delta: -moved,
   });
-  await announceEntry(scope, targetId, inId, { kind: "move_in", delta: moved });
+  // Points may arrive with a date that has passed, and the notice must not count those.
   const target = await settleCard(scope, targetId);
+  await announceEntry(scope, targetId, inId, { kind: "move_in", delta: moved });
   return {
     moved,
     balance,
