@@ -1,12 +1,15 @@
 import { dayMs } from "@store-stamp/contract/time/seoul";
+import { joinWaitlist } from "@store-stamp/contract/waitlist/endpoints";
 import { sql } from "drizzle-orm";
 import { describe, expect, test } from "vitest";
 
 import { grantRole } from "../auth/users";
+import { collectPushes } from "../notices/inbox";
 import { refused, withKey } from "../testing/client";
 import { newPhone, pointRule } from "../testing/people";
 import { tracesOf } from "../testing/traces";
 import { linkIn, useServer } from "../testing/useServer";
+import { waitRoutes } from "../waitlist/routes";
 
 const server = useServer();
 
@@ -35,6 +38,35 @@ describe("DELETE /me", () => {
       sql`select id from cards where user_id = ${customer.id}`,
     );
     expect((await linkIn(server, notice).get(`/cards/${oldCardId}`)).status).toBe(404);
+  });
+
+  test("a poll or a join that was admitted before it brings nothing back", async () => {
+    const store = await server.openStore({ services: { waitlist: true } });
+    const { id: userId, phone, ok } = await server.signIn();
+    await ok.delete("/me");
+
+    await collectPushes(server.scope(), userId, "local:device", "ko");
+    const join = waitRoutes.find(({ endpoint }) => endpoint === joinWaitlist);
+    const caller = { kind: "member", userId, phone, storeId: null };
+    await expect(
+      join.handle({ ...server.scope(), caller, body: { storeId: store.id, partySize: 2 } }),
+    ).rejects.toMatchObject({ status: 401 });
+
+    const erased = sql`select push_token from users where id = ${userId} or phone = ${phone}`;
+    expect(await server.query(erased)).toEqual([{ push_token: null }]);
+  });
+
+  test("a wait's link cannot read the erased note back by repeating its write", async () => {
+    const store = await server.openStore({ services: { waitlist: true } });
+    const customer = await server.signIn();
+    const wait = await customer.ok.post("/waitlist", { storeId: store.id, partySize: 2 });
+    const link = linkIn(server, { body: wait.link });
+    const cart = { version: 0, items: [], note: "땅콩 알레르기" };
+    const save = () => link.put(`/waitlist/${wait.id}/cart`, cart, withKey("k"));
+    expect((await save()).body.note).toBe(cart.note);
+
+    await customer.ok.delete("/me");
+    expect(await save()).toMatchObject(refused(401, "link_expired"));
   });
 
   test("cards are emptied, vouchers voided, and the amounts stay", async () => {

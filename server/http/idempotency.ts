@@ -2,13 +2,14 @@ import { createHmac, hash } from "node:crypto";
 
 import { commonRefusals } from "@store-stamp/contract/http/refusal";
 import { after, dayMs } from "@store-stamp/contract/time/seoul";
-import { sql } from "drizzle-orm";
+import { and, inArray, isNotNull, sql } from "drizzle-orm";
 import type { FastifyRequest } from "fastify";
 
 import { actorIdOf } from "../auth/caller";
 import type { Scope } from "../context";
 import { only, rows } from "../db/query";
 import type { Upload } from "./route";
+import { idempotencyKeys } from "./tables";
 
 /** An `Idempotency-Key` as it is stored. Neither the key nor the request can be read back. */
 export interface RequestKey {
@@ -73,4 +74,11 @@ export async function once<Reply>(
                                   ${JSON.stringify(reply ?? null)}::text::json, ${expiresAt})`,
   );
   return reply;
+}
+
+/** Deletes the replies kept for a day for these users, or for the links of these waits. */
+export async function forgetRepliesTo({ db }: Scope, actorIds: string[]): Promise<void> {
+  await db
+    .delete(idempotencyKeys)
+    .where(and(inArray(idempotencyKeys.actorId, actorIds), isNotNull(idempotencyKeys.expiresAt)));
 }

@@ -1,10 +1,11 @@
 import { checkHealth, checkReadiness } from "@store-stamp/contract/http/health";
 import { commonRefusals } from "@store-stamp/contract/http/refusal";
-import { and, eq, isNotNull, lte, sql } from "drizzle-orm";
+import { isNotNull, lte, sql } from "drizzle-orm";
 
 import { maskQuotes } from "../account/quotes";
 import type { Module } from "../module";
 import { sweep } from "../work/chore";
+import { forgetRepliesTo } from "./idempotency";
 import { route } from "./route";
 import { idempotencyKeys } from "./tables";
 
@@ -19,10 +20,9 @@ export const httpModule: Module = {
   ],
   routines: ["http/idempotency.sql"],
   chores: [sweep("old keys", idempotencyKeys, (now) => lte(idempotencyKeys.expiresAt, now))],
-  async erase({ db }, userId, phone) {
-    const isTemporary = isNotNull(idempotencyKeys.expiresAt);
-    await db.delete(idempotencyKeys).where(and(eq(idempotencyKeys.actorId, userId), isTemporary));
+  async erase(scope, userId, phone) {
+    await forgetRepliesTo(scope, [userId]);
     // Others' replies stay, since their retries depend on them.
-    await maskQuotes(db, idempotencyKeys.reply, phone, isTemporary);
+    await maskQuotes(scope.db, idempotencyKeys.reply, phone, isNotNull(idempotencyKeys.expiresAt));
   },
 };

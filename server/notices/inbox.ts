@@ -1,7 +1,7 @@
 import { pollMs } from "@store-stamp/contract/notices/endpoints";
 import type { Language } from "@store-stamp/contract/language";
 import { after } from "@store-stamp/contract/time/seoul";
-import { type SQL, and, desc, eq, inArray, isNull, lt, ne, or } from "drizzle-orm";
+import { type SQL, and, desc, eq, inArray, isNotNull, isNull, lt, ne, or } from "drizzle-orm";
 
 import { users } from "../auth/tables";
 import type { Scope } from "../context";
@@ -57,7 +57,8 @@ async function keepListening({ db, now }: Scope, userId: string, pushToken: stri
   await db
     .update(users)
     .set({ pushToken, listeningUntil: after(now, listeningMs) })
-    .where(and(eq(users.id, userId), isHalfSpent));
+    // The account may have been deleted since this poll was admitted.
+    .where(and(eq(users.id, userId), isNotNull(users.phone), isHalfSpent));
 }
 
 /** A local push counts as sent only here, once the app has come for it. Oldest first. */

@@ -6,6 +6,7 @@ import type { Scope } from "../context";
 import { inTransaction } from "../db/query";
 import { cards } from "../loyalty/tables";
 import { erasePicks } from "../menu/carts";
+import { notices } from "../notices/tables";
 import { stores } from "../stores/tables";
 import { type Chore, sweep } from "../work/chore";
 import { takeOut } from "./actions";
@@ -48,7 +49,7 @@ export const closeLines = inSteps("close lines", minuteMs, async (scope) => {
 });
 
 /** A number that was only ever given at a door goes with its last wait. */
-async function eraseBarePlaceholders({ db, now }: Scope, userIds: string[]): Promise<void> {
+async function eraseBarePlaceholders({ db }: Scope, userIds: string[]): Promise<void> {
   const isPlaceholder = and(
     inArray(users.id, userIds),
     isNull(users.registeredAt),
@@ -61,16 +62,15 @@ async function eraseBarePlaceholders({ db, now }: Scope, userIds: string[]): Pro
     .where(isPlaceholder)
     .orderBy(users.id)
     .for("update");
-  await db
-    .update(users)
-    .set({ phone: null, deletedAt: now })
-    .where(
-      and(
-        isPlaceholder,
-        notExists(db.select().from(cards).where(eq(cards.userId, users.id))),
-        notExists(db.select().from(waits).where(eq(waits.userId, users.id))),
-      ),
-    );
+  const isBare = and(
+    isPlaceholder,
+    notExists(db.select().from(cards).where(eq(cards.userId, users.id))),
+    notExists(db.select().from(waits).where(eq(waits.userId, users.id))),
+  );
+  // No amount points at it, so its row goes too, and a busy door leaves no blank users behind.
+  const bare = db.select({ id: users.id }).from(users).where(isBare);
+  await db.delete(notices).where(inArray(notices.userId, bare));
+  await db.delete(users).where(isBare);
 }
 
 export const forgetNumbers = inSteps("forget waits' numbers", hourMs, async (scope) => {

@@ -117,6 +117,7 @@ describe("forgetting", () => {
     expect(await attached()).toEqual([{ id: back.id }]);
     const known = (await server.query(sql`select phone from users`)).map(({ phone }) => phone);
     expect(ended.map(({ phone }) => known.includes(phone))).toEqual([false, true, true, true]);
+    expect(known).not.toContain(null);
     expect((await line.owner.ok.get(`/waitlist/${stranger.id}/cart`)).note).toBe("");
 
     server.advance(60 * dayMs);

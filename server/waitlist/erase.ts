@@ -3,6 +3,7 @@ import { eq } from "drizzle-orm";
 
 import type { Scope } from "../context";
 import { only } from "../db/query";
+import { forgetRepliesTo } from "../http/idempotency";
 import { erasePicks } from "../menu/carts";
 import { lockStore } from "../stores/stores";
 import { cancel } from "./actions";
@@ -23,8 +24,7 @@ export async function eraseWaitsOf(scope: Scope, userId: string): Promise<void> 
     .where(eq(waits.userId, userId))
     .returning({ id: waits.id });
   // Only now, with the waits locked, can no companion save a cart again.
-  await erasePicks(
-    scope,
-    released.map(({ id }) => id),
-  );
+  const waitIds = released.map(({ id }) => id);
+  await erasePicks(scope, waitIds);
+  await forgetRepliesTo(scope, waitIds);
 }

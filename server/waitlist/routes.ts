@@ -6,6 +6,7 @@ import { type Wait, wait as waitReply } from "@store-stamp/contract/waitlist/wai
 
 import { type Caller, worksAt } from "../auth/caller";
 import { linkTo } from "../auth/links";
+import { holdUser } from "../auth/users";
 import type { Scope } from "../context";
 import { inTransaction } from "../db/query";
 import { once } from "../http/idempotency";
@@ -54,11 +55,11 @@ const partyRoutes = [
       const viewer = caller.kind === "member" && caller.phone === phone ? "party" : "staff";
       // The link is added afterwards, so that no stored reply holds one.
       const wait = await inTransaction(call, (within) =>
-        once(within, call.requestKey, {}, async () =>
-          waitReply.parse(
-            describeWait(await joinLine(within, { ...body, phone }), viewer, call.now),
-          ),
-        ),
+        once(within, call.requestKey, {}, async () => {
+          await holdUser(within, caller.userId);
+          const status = await joinLine(within, { ...body, phone });
+          return waitReply.parse(describeWait(status, viewer, call.now));
+        }),
       );
       return { ...wait, link: linkFor(call, "waitLink", wait) };
     },
