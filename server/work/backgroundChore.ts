@@ -18,7 +18,7 @@ export function backgroundChore<Claim>(work: BackgroundWork<Claim>): Chore {
     everyMs,
     async run(scope) {
       const calls = callsUnderWay(scope);
-      if (calls.size >= mostUnderWay) await Promise.race(calls);
+      while (calls.size >= mostUnderWay) await Promise.race(calls);
       const room = mostUnderWay - calls.size;
       const claims = await work.claim(openScope(scope), room);
       for (const claim of claims) {

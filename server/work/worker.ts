@@ -25,6 +25,14 @@ export async function runDueWork(context: Context): Promise<void> {
   }
 }
 
+/** One step of each chore that calls the outside, to the end of its calls. */
+export async function sendWhatIsDue(context: Context): Promise<void> {
+  for (const chore of choresOf(context).filter(({ drain }) => drain)) {
+    await chore.run(openScope(context));
+    await chore.drain?.(context);
+  }
+}
+
 export function createWorker(context: Context): Worker {
   const stopping = new AbortController();
   setMaxListeners(0, stopping.signal);
