@@ -1,6 +1,7 @@
 import fs from "node:fs";
 import { join } from "node:path";
 
+import { sql } from "drizzle-orm";
 import { expect, test } from "vitest";
 
 import { scratchFolder } from "../testing/databases";
@@ -29,4 +30,20 @@ test("once there is a store, a backup falls due daily at 04:00, and a week of th
   const week = [12, 13, 14, 15, 16, 17, 18].map((day) => `2027-01-${day}.backup`);
   expect(fs.readdirSync(folder)).toEqual([...week, "before-upgrade.backup"]);
   expect((await checkBackup(join(folder, week.at(-1)))).createdAt).toBe("2027-01-17T19:00:00.000Z");
+});
+
+test("a backup that would fill the disk is given up, and the earlier ones stay", async () => {
+  const dataDir = scratchFolder();
+  const [chore] = dailyBackups(dataDir).chores;
+  await server.openStore();
+  await chore.run(server.scope());
+
+  server.setTime("2027-01-20 04:00");
+  const scope = server.scope();
+  await chore.run({ ...scope, database: { ...scope.database, hasRoom: () => false } });
+  expect(server.logged.splice(0)).toMatchObject([{ chore: "daily backup" }]);
+  expect(fs.readdirSync(join(dataDir, "backups"))).toEqual(["2027-01-08.backup"]);
+  await expect
+    .poll(() => server.query(sql`select name from pg_cursors where is_holdable`))
+    .toEqual([]);
 });

@@ -16,13 +16,21 @@ const keptDays = 7;
 const dueAfterMidnightMs = 4 * hourMs;
 const name = "daily backup";
 
+/** The backup shares the database's disk, and must not take the room that keeps the engine alive. */
+async function* whileThereIsRoom(scope: Scope) {
+  for await (const chunk of streamBackup(scope)) {
+    if (!scope.database.hasRoom()) throw new Error("The disk has no room for the daily backup");
+    yield chunk as Buffer;
+  }
+}
+
 async function backUpIfDue(scope: Scope, folder: string): Promise<void> {
   const day = seoulDay(after(scope.now, -dueAfterMidnightMs));
   const file = join(folder, `${day}.backup`);
   if (existsSync(file) || (await scope.db.$count(stores)) === 0) return;
 
   await mkdir(folder, { recursive: true, mode: 0o700 });
-  await saveBackup(streamBackup(scope), file);
+  await saveBackup(whileThereIsRoom(scope), file);
   for (const kept of await readdir(folder)) {
     const madeOn = /^(\d{4}-\d\d-\d\d)\.backup(\.partial)?$/.exec(kept)?.[1];
     if (madeOn && madeOn <= addDays(day, -keptDays)) await rm(join(folder, kept));
