@@ -1,4 +1,2 @@
 /** A phone's bundle already holds every screen. */
-export function preloadScreens(): () => void {
-  return () => {};
-}
+export const preloadScreens: (folder?: string) => () => void = () => () => {};

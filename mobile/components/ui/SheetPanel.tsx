@@ -1,13 +1,12 @@
-import BottomSheet, { BottomSheetView } from "@gorhom/bottom-sheet";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { colors } from "@/constants/colors";
 
 import IconButton from "./IconButton";
+import SheetSlide, { SlideArea } from "./SheetSlide";
 import Text from "./Text";
 
 export interface SheetPanelProps {
@@ -22,14 +21,6 @@ export interface SheetPanelProps {
 
 /** The handle, and a strip of the screen behind that shows this is a sheet. */
 const headroom = 56;
-
-function Handle() {
-  return (
-    <View className="items-center rounded-t-3xl bg-surface pb-2 pt-3">
-      <View className="h-1.5 w-14 rounded-full bg-outline" />
-    </View>
-  );
-}
 
 /** An open sheet. The modal around it holds the focus and takes Escape and Android's Back. */
 export default function SheetPanel({
@@ -53,7 +44,7 @@ export default function SheetPanel({
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: colors.scrim }}>
-        <GestureHandlerRootView style={{ flex: 1 }}>
+        <SlideArea style={{ flex: 1 }}>
           <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="absolute inset-0" />
           <View
             pointerEvents="box-none"
@@ -62,48 +53,37 @@ export default function SheetPanel({
               setRoom(nativeEvent.layout.height - insets.top - headroom)
             }
           >
-            <BottomSheet
-              accessible={false}
-              accessibilityRole={null}
-              accessibilityLabel={null}
-              enablePanDownToClose
-              enableContentPanningGesture={false}
-              handleComponent={Handle}
-              backgroundComponent={null}
-              onClose={onClose}
-            >
-              <BottomSheetView>
-                <View
-                  className="-mt-px bg-surface"
-                  style={{ maxHeight: room, paddingBottom: insets.bottom }}
-                >
-                  <View className="flex-row items-start gap-2 pb-2 pl-5 pr-3">
-                    <View className="flex-1 pt-1.5">
-                      <Text variant="heading" role="heading" aria-level={2}>
-                        {title}
-                      </Text>
-                      {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
-                    </View>
-                    <IconButton
-                      icon="close"
-                      variant="ghost"
-                      label={t("common.close")}
-                      onPress={onClose}
-                    />
+            <SheetSlide onClose={onClose}>
+              <View
+                className="-mt-px bg-surface"
+                style={{ maxHeight: room, paddingBottom: insets.bottom }}
+              >
+                <View className="flex-row items-start gap-2 pb-2 pl-5 pr-3">
+                  <View className="flex-1 pt-1.5">
+                    <Text variant="heading" role="heading" aria-level={2}>
+                      {title}
+                    </Text>
+                    {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
                   </View>
-                  <ScrollView
-                    tabIndex={0}
-                    keyboardShouldPersistTaps="handled"
-                    className="shrink grow-0"
-                  >
-                    <View className="gap-3 px-5 pb-4 pt-1">{children}</View>
-                  </ScrollView>
-                  {footer ? <View className="gap-2 px-5 pb-5 pt-1">{footer}</View> : null}
+                  <IconButton
+                    icon="close"
+                    variant="ghost"
+                    label={t("common.close")}
+                    onPress={onClose}
+                  />
                 </View>
-              </BottomSheetView>
-            </BottomSheet>
+                <ScrollView
+                  tabIndex={0}
+                  keyboardShouldPersistTaps="handled"
+                  className="shrink grow-0"
+                >
+                  <View className="gap-3 px-5 pb-4 pt-1">{children}</View>
+                </ScrollView>
+                {footer ? <View className="gap-2 px-5 pb-5 pt-1">{footer}</View> : null}
+              </View>
+            </SheetSlide>
           </View>
-        </GestureHandlerRootView>
+        </SlideArea>
       </KeyboardAvoidingView>
     </Modal>
   );
