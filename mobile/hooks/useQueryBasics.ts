@@ -6,7 +6,7 @@ import { use } from "react";
 import type { ApiError } from "@/services/api/apiError";
 import { endpointName } from "@/services/api/client";
 import { LinkTokenContext } from "@/services/api/linkToken";
-import { useSession } from "@/store/session";
+import { callerOf, useSession } from "@/store/session";
 
 import { useOnline } from "./useOnline";
 
@@ -28,7 +28,7 @@ interface Polled {
 /** What `useApiQuery` and `useApiPages` share: the key, and when to load. */
 export function useQueryBasics(endpoint: Endpoint, input: unknown, options: QueryOptions) {
   const linkToken = use(LinkTokenContext);
-  const caller = useSession(({ user, lockedStoreId }) => user?.id ?? lockedStoreId);
+  const caller = useSession(callerOf);
   const inView = useIsFocused();
   const online = useOnline();
   const offlineCopy = Boolean(options.offlineCopy && caller && !linkToken);

@@ -1,10 +1,13 @@
 import * as SecureStore from "expo-secure-store";
 import type { StateStorage } from "zustand/middleware";
 
+// An iPhone's backup would otherwise carry the sign-in to another device.
+const onThisDevice = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
 /** The keychain or keystore. It reads synchronously, so no screen waits to learn who is here. */
 export const secureStorage: StateStorage = {
   getItem: (name) => SecureStore.getItem(name),
-  setItem: (name, value) => SecureStore.setItem(name, value),
+  setItem: (name, value) => SecureStore.setItem(name, value, onThisDevice),
   removeItem: (name) => SecureStore.deleteItemAsync(name),
 };
 

@@ -52,6 +52,11 @@ export function onSessionEnd(listener: () => unknown): void {
   });
 }
 
+/** Whose data the device may hold: the user's id, a locked tablet's store, or null for a guest. */
+export function callerOf({ user, lockedStoreId }: Session = useSession.getState()): string | null {
+  return user?.id ?? lockedStoreId;
+}
+
 export function useUser(): User | null {
   return useSession((session) => session.user);
 }

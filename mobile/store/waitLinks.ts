@@ -32,6 +32,11 @@ export function dropWaitLink(token: string): void {
   useWaitLinks.setState(({ tokens }) => ({ tokens: tokens.filter((kept) => kept !== token) }));
 }
 
+/** For someone who leaves on purpose, since the next to hold the device could cancel their wait. */
+export function dropAllWaitLinks(): void {
+  useWaitLinks.setState({ tokens: [] });
+}
+
 /** The link last opened for a wait. A party that tries its companions' link keeps its own. */
 export function useWaitLink(waitId: string): string | null {
   return useWaitLinks(({ tokens }) => {

@@ -9,10 +9,12 @@ import Row from "@/components/ui/Row";
 import { useApiMutation } from "@/hooks/useApiMutation";
 import { useDurableWrites } from "@/services/api/durableWrites";
 import { endSession } from "@/store/session";
+import { dropAllWaitLinks } from "@/store/waitLinks";
 
 function leave(): void {
   router.dismissTo("/");
   endSession();
+  dropAllWaitLinks();
 }
 
 export default function SignOutRow() {

@@ -6,16 +6,16 @@ const input = { body: { phone: "010-0000-5678", amount: 1 } };
 const disk = new Map();
 
 /** Loads the app's modules afresh over the same storage, as a restart does. */
-function launch() {
+function launch(user = owner) {
   jest.resetModules();
-  Object.assign(jest.requireMock("@react-native-async-storage/async-storage"), {
+  const storage = Object.assign(jest.requireMock("@react-native-async-storage/async-storage"), {
     getItem: async (key) => disk.get(key) ?? null,
     setItem: async (key, value) => void disk.set(key, value),
     removeItem: async (key) => void disk.delete(key),
     getAllKeys: async () => [...disk.keys()],
   });
   const session = jest.requireActual("@/store/session");
-  session.startSession({ token: "token", user: owner });
+  session.startSession({ token: "token", user });
   const stubs = jest.requireActual("@/testing/stubServer");
   const writes = jest.requireActual("./durableWrites");
   const server = stubs.stubServer();
@@ -23,6 +23,7 @@ function launch() {
     ...session,
     ...writes,
     server,
+    storage,
     onlineManager: jest.requireActual("@tanstack/react-query").onlineManager,
     tap: (sent = input) => writes.sendDurably(earn, sent, "+1"),
     states: () => writes.useDurableWrites.getState().writes.map(({ state }) => state),
@@ -136,4 +137,33 @@ test("an unsettled write is never sent for the next user", async () => {
 
   expect(app.server.requestsTo(earn)).toHaveLength(1);
   expect(disk.size).toBe(0);
+});
+
+test("a write that outlived its sign-in on the device is dropped unsent", async () => {
+  await launchWithLostReply();
+  const next = launch({ ...owner, id: "the owner of another store" });
+  await next.settleWrites();
+
+  expect(next.server.requestsTo(earn)).toHaveLength(0);
+  expect(disk.size).toBe(0);
+});
+
+const diskFull = () => Promise.reject(new Error("The disk is full."));
+
+test("a write that the server took is a success even if the device cannot forget it", async () => {
+  const app = launch();
+  app.answer();
+  app.storage.removeItem = diskFull;
+  await expect(app.tap()).resolves.toEqual({ balance: 1 });
+});
+
+test("a retry that cannot be stored keeps its key", async () => {
+  const app = await launchWithLostReply();
+  app.answer();
+  jest.spyOn(app.storage, "setItem").mockImplementationOnce(diskFull);
+
+  await expect(app.tap()).rejects.toMatchObject({ code: "unsettled" });
+  await app.tap();
+
+  expect(app.distinctKeys()).toBe(1);
 });

@@ -4,7 +4,7 @@ import { hashKey, onlineManager } from "@tanstack/react-query";
 import { create } from "zustand";
 
 import { userStorage } from "@/services/userStorage";
-import { onSessionEnd } from "@/store/session";
+import { callerOf, onSessionEnd } from "@/store/session";
 import { randomId } from "@/utils/randomId";
 
 import { ApiError, toApiError } from "./apiError";
@@ -14,6 +14,7 @@ import { queryClient } from "./queryClient";
 /** A write that is on the device from before it is sent until the server has answered it. */
 export interface DurableWrite {
   key: string;
+  caller: string | null;
   endpoint: Pick<Endpoint, "method" | "path" | "access">;
   input: RawInput;
   /** What to call it on screen, such as "010-****-5678 +1". */
@@ -42,9 +43,14 @@ function update(key: string, change: Partial<DurableWrite>): void {
   useDurableWrites.setState({ writes });
 }
 
+// The answer stands even if this fails. What stays behind is sent again under the same key.
+function unstore(key: string): Promise<void> {
+  return userStorage.removeItem(storagePrefix + key).catch(() => {});
+}
+
 export async function forgetWrite(key: string): Promise<void> {
   useDurableWrites.setState({ writes: allWrites().filter((write) => write.key !== key) });
-  await userStorage.removeItem(storagePrefix + key);
+  await unstore(key);
 }
 
 /** A screen has moved on from a write that settled late, so the same tap again is a new one. */
@@ -68,10 +74,11 @@ function awaitsRetry({ state, settledAt = 0 }: DurableWrite): boolean {
 }
 
 /** Stores the write, then sends it. Callers that overlap share one request. */
-function attempt({ key, endpoint, input, label }: DurableWrite): Promise<unknown> {
+function attempt({ key, caller, endpoint, input, label }: DurableWrite): Promise<unknown> {
   const run = async () => {
     // One item each, so that two browser tabs never overwrite each other's writes.
-    await userStorage.setItem(storagePrefix + key, JSON.stringify({ key, endpoint, input, label }));
+    const json = JSON.stringify({ key, caller, endpoint, input, label });
+    await userStorage.setItem(storagePrefix + key, json);
     // The sign-in may have changed meanwhile, and the write is not the next user's.
     if (!allWrites().some((write) => write.key === key)) throw ApiError.failure("unexpected");
     return send({ ...endpoint, summary: label }, input, { idempotencyKey: key });
@@ -91,7 +98,10 @@ function restore(): Promise<void> {
     const writes = stored.flatMap((json) =>
       json ? [{ ...(JSON.parse(json) as DurableWrite), state: "unsettled" as const }] : [],
     );
-    useDurableWrites.setState({ writes });
+    // The app may have been closed between the end of a sign-in and the emptying of its storage.
+    const isOwn = ({ caller }: DurableWrite) => caller === callerOf();
+    useDurableWrites.setState({ writes: writes.filter(isOwn) });
+    await Promise.all(writes.filter((write) => !isOwn(write)).map(({ key }) => unstore(key)));
   })());
 }
 
@@ -103,10 +113,18 @@ export async function sendDurably(
 ): Promise<unknown> {
   await restore();
   let write = allWrites().find((one) => isSameWrite(one, endpoint, input) && awaitsRetry(one));
+  const isNew = !write;
   if (!write) {
     if (!onlineManager.isOnline()) throw ApiError.failure("unreachable");
     const { method, path, access } = endpoint;
-    write = { key: randomId(), endpoint: { method, path, access }, input, label, state: "sending" };
+    write = {
+      key: randomId(),
+      caller: callerOf(),
+      endpoint: { method, path, access },
+      input,
+      label,
+      state: "sending",
+    };
     useDurableWrites.setState({ writes: [...allWrites(), write] });
   }
   update(write.key, { state: "sending" });
@@ -116,8 +134,8 @@ export async function sendDurably(
     return reply;
   } catch (cause) {
     const error = toApiError(cause);
-    // A failure that is not the API's is the storage's, and then nothing was sent.
-    if (error.isFinal || error !== cause) {
+    // A failure that is not the API's is the storage's, and then a new write was never sent.
+    if (error.isFinal || (error !== cause && isNew)) {
       await forgetWrite(write.key);
       throw error;
     }
@@ -138,7 +156,7 @@ async function settle(write: DurableWrite): Promise<void> {
   if (allWrites().find(({ key }) => key === write.key)?.state !== "unsettled") return;
   update(write.key, outcome);
   if (outcome.state === "unsettled") return;
-  await userStorage.removeItem(storagePrefix + write.key);
+  await unstore(write.key);
   void queryClient.invalidateQueries();
 }
 

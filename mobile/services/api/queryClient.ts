@@ -9,7 +9,7 @@ import type {
 import Constants from "expo-constants";
 
 import { userStorage } from "@/services/userStorage";
-import { onSessionEnd } from "@/store/session";
+import { callerOf, onSessionEnd } from "@/store/session";
 
 import type { ApiError } from "./apiError";
 import { endpointName } from "./client";
@@ -69,7 +69,8 @@ export const offlineCopyOptions: Omit<PersistQueryClientOptions, "queryClient"> 
   maxAge: Infinity,
   hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
   dehydrateOptions: {
-    shouldDehydrateQuery: ({ meta, state }) =>
-      meta?.offlineCopy === true && state.data !== undefined,
+    // Emptying the cache saves it after each removal, with the last user's other replies still in.
+    shouldDehydrateQuery: ({ meta, state, queryKey }) =>
+      meta?.offlineCopy === true && queryKey.includes(callerOf()) && state.data !== undefined,
   },
 };
