@@ -11,4 +11,8 @@ function projectFor(platform) {
   };
 }
 
-module.exports = { projects: ["ios", "android"].map(projectFor), testTimeout: 120_000 };
+module.exports = {
+  projects: ["ios", "android"].map(projectFor),
+  globalSetup: "<rootDir>/testing/buildServer.js",
+  testTimeout: 120_000,
+};

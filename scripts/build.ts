@@ -2,4 +2,4 @@ import { buildServer } from "./buildServer";
 import { buildWebApp } from "./buildWebApp";
 
 await buildServer();
-await buildWebApp();
+if (!process.argv.includes("--server-only")) await buildWebApp();

@@ -13,8 +13,10 @@ export interface ServerProcess {
 export function startServerProcess(
   command: "serve" | "demo",
   settings: Record<string, string>,
+  repositoryRoot = ".",
 ): Promise<ServerProcess> {
   const child = spawn(process.execPath, ["dist/store-stamp.js", command], {
+    cwd: repositoryRoot,
     env: { PATH: process.env.PATH, PORT: "0", ...settings },
   });
   const ended = once(child, "close");

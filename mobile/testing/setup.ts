@@ -1,5 +1,17 @@
 import "react-native-gesture-handler/jestSetup";
 
+// Hermes has none of these, so code that leans on one must fail here as it would on a phone.
+for (const name of [
+  "PluralRules",
+  "RelativeTimeFormat",
+  "ListFormat",
+  "DisplayNames",
+  "Segmenter",
+  "Locale",
+]) {
+  delete Intl[name];
+}
+
 jest.mock("react-native-worklets", () =>
   jest.requireActual("react-native-worklets/lib/module/mock"),
 );
