@@ -9,7 +9,7 @@ import CrashScreen from "@/components/navigation/CrashScreen";
 import LockGuard from "@/components/navigation/LockGuard";
 import SessionUpkeep from "@/components/navigation/SessionUpkeep";
 import NoticeBanner from "@/components/notices/NoticeBanner";
-import { stackOptions } from "@/constants/navigation";
+import { isLockedRoute, stackOptions } from "@/constants/navigation";
 import { offlineCopyOptions, queryClient } from "@/services/api/queryClient";
 
 export const ErrorBoundary = CrashScreen;
@@ -19,7 +19,10 @@ export default function RootLayout() {
     <PersistQueryClientProvider client={queryClient} persistOptions={offlineCopyOptions}>
       <StatusBar style="dark" />
       <Stack
-        screenOptions={stackOptions}
+        screenOptions={({ route }) => ({
+          ...stackOptions,
+          gestureEnabled: !isLockedRoute(route.name),
+        })}
         screenLayout={({ route, children }) => (
           <LockGuard routeName={route.name}>{children}</LockGuard>
         )}

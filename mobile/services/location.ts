@@ -15,9 +15,14 @@ const fixWithinMs = 15_000;
 /** To about a metre. */
 const rounded = (degrees: number) => Number(degrees.toFixed(5));
 
-async function takeFix(accuracy: Accuracy): Promise<Whereabouts> {
-  // A browser otherwise answers with its last fix, however old.
-  const options = { accuracy, maximumAge: 0 };
+async function takeFix(accuracy: Accuracy, ask: boolean): Promise<Whereabouts> {
+  const options = {
+    accuracy,
+    // A browser otherwise answers with its last fix, however old.
+    maximumAge: 0,
+    // Android otherwise asks to turn location on, and again each time that dialog closes.
+    mayShowUserSettingsDialog: ask,
+  };
   const { coords } = await new Promise<Awaited<ReturnType<typeof getCurrentPositionAsync>>>(
     (resolve, reject) => {
       const timer = setTimeout(reject, fixWithinMs);
@@ -30,13 +35,14 @@ async function takeFix(accuracy: Accuracy): Promise<Whereabouts> {
   return { state: "found", position };
 }
 
-/** Where the device is. The system's permission dialog shows only with `ask`. */
+/** Where the device is. The system's dialogs show only with `ask`. */
 export async function locate({ ask = false, precise = false } = {}): Promise<Whereabouts> {
   try {
     const { status } = await (ask
       ? requestForegroundPermissionsAsync()
       : getForegroundPermissionsAsync());
-    if (status === "granted") return await takeFix(precise ? Accuracy.High : Accuracy.Balanced);
+    if (status === "granted")
+      return await takeFix(precise ? Accuracy.High : Accuracy.Balanced, ask);
     return { state: status === "denied" ? "denied" : "unasked", position: null };
   } catch {
     return { state: "unavailable", position: null };

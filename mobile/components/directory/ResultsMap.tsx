@@ -35,7 +35,7 @@ export default function ResultsMap({ search }: ResultsMapProps) {
         />
       </View>
       {selected.length > 0 && (
-        <ScrollView className="max-h-36 grow-0">
+        <ScrollView keyboardShouldPersistTaps="handled" className="max-h-36 grow-0">
           <RowsCard>
             {selected.map((store) => (
               <StoreRow key={store.id} store={store} />

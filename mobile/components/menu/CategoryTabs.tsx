@@ -24,7 +24,12 @@ export default function CategoryTabs({ titles, selected, onSelect }: CategoryTab
 
   return (
     <View className="-mx-5">
-      <ScrollView ref={scroller} horizontal showsHorizontalScrollIndicator={false}>
+      <ScrollView
+        ref={scroller}
+        horizontal
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+      >
         <View role="tablist" aria-label={t("menu.categories")} className="flex-row gap-2 px-5">
           {titles.map((title, index) => (
             <View

@@ -1,5 +1,6 @@
+import { router } from "expo-router";
 import { act, screen } from "expo-router/testing-library";
-import { Text } from "react-native";
+import { BackHandler, DeviceEventEmitter, Text } from "react-native";
 
 import RootLayout from "@/app/_layout";
 import { startLockedSession, startSession } from "@/store/session";
@@ -38,4 +39,21 @@ test("locking and unlocking move the tablet by themselves", async () => {
   act(() => startSession({ token: "unlocked", user: owner }));
   await passTime();
   expect(app.getPathname()).toBe("/staff");
+});
+
+test("Back leaves neither a locked tablet's screen nor the app", async () => {
+  const exitApp = jest.spyOn(BackHandler, "exitApp");
+  await openApp("/", owner, routes);
+  act(() => router.push("/staff"));
+  act(lock);
+  await passTime();
+  const keypad = screen.getByText("keypad");
+
+  for (const _press of [1, 2]) {
+    act(() => DeviceEventEmitter.emit("hardwareBackPress"));
+    await passTime();
+  }
+
+  expect(keypad).toBeOnTheScreen();
+  expect(exitApp).not.toHaveBeenCalled();
 });

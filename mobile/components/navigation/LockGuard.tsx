@@ -1,6 +1,8 @@
 import { Redirect } from "expo-router";
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect } from "react";
+import { BackHandler, Platform } from "react-native";
 
+import { isLockedRoute } from "@/constants/navigation";
 import { useSession } from "@/store/session";
 
 interface LockGuardProps {
@@ -13,7 +15,14 @@ interface LockGuardProps {
 export default function LockGuard({ routeName, children }: LockGuardProps) {
   const isLocked = useSession((session) => session.lockedStoreId !== null);
   const lockedHome = useSession((session) => session.lockedHome);
-  const isLockedRoute = routeName.split("/")[0] === "locked";
-  if (isLocked === isLockedRoute) return children;
+
+  // Back would end a customer's turn, and then leave the app for the tablet's home screen.
+  useEffect(() => {
+    if (!isLocked || Platform.OS !== "android") return;
+    const hold = BackHandler.addEventListener("hardwareBackPress", () => true);
+    return () => hold.remove();
+  }, [isLocked]);
+
+  if (isLocked === isLockedRoute(routeName)) return children;
   return <Redirect href={isLocked ? lockedHome : "/staff"} />;
 }

@@ -1,6 +1,8 @@
-import type { ReactNode } from "react";
+import { type ReactNode, use } from "react";
 import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { AboveTabBarContext } from "./aboveTabBar";
 
 export interface ScreenProps {
   /** Stays in place above the content. */
@@ -19,7 +21,8 @@ export default function Screen({ header, footer, scroll = true, wide, children }
   const insets = useSafeAreaInsets();
   const column = `w-full gap-3 self-center ${wide ? "max-w-7xl px-5 md:px-6" : "max-w-xl px-5"}`;
   const sides = { paddingLeft: insets.left, paddingRight: insets.right };
-  const bottomInset = footer ? 0 : insets.bottom;
+  const bottom = use(AboveTabBarContext) ? 0 : insets.bottom;
+  const bottomInset = footer ? 0 : bottom;
 
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
@@ -39,10 +42,7 @@ export default function Screen({ header, footer, scroll = true, wide, children }
           </View>
         )}
         {footer ? (
-          <View
-            className="border-t border-line bg-surface"
-            style={{ paddingBottom: insets.bottom }}
-          >
+          <View className="border-t border-line bg-surface" style={{ paddingBottom: bottom }}>
             <View className={`${column} py-3.5`}>{footer}</View>
           </View>
         ) : null}

@@ -2,7 +2,7 @@ import { sayOnMyWay } from "@store-stamp/contract/waitlist/endpoints";
 import { noShowFrom } from "@store-stamp/contract/waitlist/wait";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Modal, ScrollView, View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import Banner from "@/components/ui/Banner";
@@ -10,6 +10,7 @@ import Button from "@/components/ui/Button";
 import IconButton from "@/components/ui/IconButton";
 import IconDisc from "@/components/ui/IconDisc";
 import { usableData } from "@/components/ui/QueryState";
+import Takeover from "@/components/ui/Takeover";
 import Text from "@/components/ui/Text";
 import { useWait } from "@/hooks/useWait";
 import { useWaitAction } from "@/hooks/useWaitAction";
@@ -34,12 +35,7 @@ export default function CallTakeover({ waitId }: CallTakeoverProps) {
   const dismiss = () => setDismissedCall(call);
 
   return (
-    <Modal
-      statusBarTranslucent
-      supportedOrientations={["portrait", "landscape"]}
-      aria-label={t("wait.call.title")}
-      onRequestClose={dismiss}
-    >
+    <Takeover label={t("wait.call.title")} onClose={dismiss}>
       <View
         className="flex-1 bg-brand"
         style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
@@ -83,6 +79,6 @@ export default function CallTakeover({ waitId }: CallTakeoverProps) {
           )}
         </View>
       </View>
-    </Modal>
+    </Takeover>
   );
 }

@@ -1,0 +1,23 @@
+import type { ReactNode } from "react";
+import { Modal } from "react-native";
+
+export interface TakeoverProps {
+  label: string;
+  /** Escape, or Android's Back. */
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** Covers the whole app, and any sheet that is open. */
+export default function Takeover({ label, onClose, children }: TakeoverProps) {
+  return (
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      {children}
+    </Modal>
+  );
+}
