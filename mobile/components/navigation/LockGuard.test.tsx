@@ -49,7 +49,7 @@ test("Back leaves neither a locked tablet's screen nor the app", async () => {
   await passTime();
   const keypad = screen.getByText("keypad");
 
-  for (const _press of [1, 2]) {
+  for (let press = 0; press < 2; press++) {
     act(() => DeviceEventEmitter.emit("hardwareBackPress"));
     await passTime();
   }
