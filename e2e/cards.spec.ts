@@ -150,6 +150,7 @@ test("a card link shows that one card, with no sign-in and no whole number", asy
   const signedIn = await openPhone({ as: await api.signIn() });
   await signedIn.goto(`${link.slice(0, -6)}broken`);
   await expect(signedIn.getByRole("heading", { name: "열 수 없는 링크예요" })).toBeVisible();
+  await expectAccessible(signedIn);
   await signedIn.getByRole("button", { name: "홈으로" }).click();
   await expect(signedIn.getByRole("heading", { name: "내 카드" })).toBeVisible();
 });

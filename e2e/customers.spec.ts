@@ -1,4 +1,5 @@
 import { listCards } from "../contract/loyalty/cardEndpoints";
+import { inviteEmployee, joinStore } from "../contract/team/endpoints";
 import { expect, expectAccessible, newPhone, test } from "./support/fixtures";
 import { button, confirm, masked } from "./support/keypad";
 
@@ -39,6 +40,7 @@ test("the owner moves a mistyped earn, undoes an old one with a reason, and adju
   await button(page, "적립 취소").click();
   await expect(page.getByRole("alert")).toContainText("사유를 적어 주세요");
   await field("사유").fill("환불");
+  await expectAccessible(page);
   await confirm(page, "적립 취소");
   await expect(page.getByText("0 / 10", { exact: true })).toBeVisible();
 
@@ -48,9 +50,41 @@ test("the owner moves a mistyped earn, undoes an old one with a reason, and adju
   await page.getByRole("radio", { name: "빼기" }).click();
   await button(page, "조정하기").click();
   await expect(page.getByRole("alert")).toHaveText("0개까지 뺄 수 있어요.");
+  await expectAccessible(page);
   await page.getByRole("radio", { name: "더하기" }).click();
   await confirm(page, "조정하기");
   await button(page, "혜택 사용 · 아메리카노 1잔").click();
   await confirm(page, "사용 처리");
   await expect(page.getByText("받은 혜택 1회")).toBeVisible();
+});
+
+test("an employee is offered only what they may undo, and none of the owner's tools", async ({
+  startServer,
+  openPhone,
+}) => {
+  const server = await startServer();
+  const { api } = server;
+  const { id: storeId, owner } = await api.createStore();
+  const [employee, phone] = [await api.signIn(), newPhone()];
+  const { code } = await api.call(inviteEmployee, { params: { storeId } }, owner);
+  const user = await api.call(joinStore, { body: { code } }, employee);
+  await api.earn(owner, phone, 3);
+  await api.setClock(new Date(Date.now() + 3_600_000));
+  await api.earn(owner, phone, 2);
+  const page = await openPhone({ server, as: { ...employee, user } });
+
+  await page.goto("/staff/store");
+  await expect(page.getByRole("heading", { level: 2 })).toHaveText([
+    "적립과 혜택",
+    "매장 운영",
+    "매장 페이지",
+  ]);
+  await expect(page.getByRole("button", { name: /리포트|직원 관리/ })).toHaveCount(0);
+  await page.getByRole("tab", { name: "고객" }).click();
+  const customer = page.getByRole("button", { name: masked(phone) });
+  await expect(customer).toBeVisible();
+  await expect(button(page, "가져오기")).toBeHidden();
+  await customer.click();
+  await expect(page.getByText("+3", { exact: true })).toBeVisible();
+  await expect(page.getByRole("button", { name: /스탬프 적립/ })).toHaveText([/\+2/]);
 });

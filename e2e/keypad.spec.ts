@@ -1,6 +1,13 @@
 import { listCards, listLedger, redeem } from "../contract/loyalty/cardEndpoints";
 import { getCounter, setRule } from "../contract/loyalty/counterEndpoints";
-import { expect, expectAccessible, newPhone, pointRule, test } from "./support/fixtures";
+import {
+  expect,
+  expectAccessible,
+  expectAccessibleSheet,
+  newPhone,
+  pointRule,
+  test,
+} from "./support/fixtures";
 import {
   button,
   confirm,
@@ -173,6 +180,7 @@ test("the lunch rush: regulars, a tie, a keyboard, a paste, a voucher and a slip
   await expect(card).toContainText(/9 → 10.*이번에 혜택 달성/);
   await give.dblclick();
   await button(card, "혜택 사용 · 아메리카노 1잔").click();
+  await expectAccessibleSheet(page);
   await confirm(page, "사용 처리");
 
   await tapDigits(page, twin.slice(-4));
@@ -199,8 +207,9 @@ test("the lunch rush: regulars, a tie, a keyboard, a paste, a voucher and a slip
   await expect(page.getByRole("link", { name: masked(typed) })).toContainText("알림톡 보냄");
 
   await button(page, `교환권 ${voucher.code} 제공`).click();
+  await expectAccessibleSheet(page);
   await confirm(page, "제공 완료");
-  await expect(page.getByRole("heading", { name: "기다리는 교환권" })).toBeHidden();
+  await expect(page.getByRole("heading", { name: "제공할 교환권" })).toBeHidden();
   await expect(card).toContainText("단골은 뒷자리 4개면 돼요");
   expect((await recentDeltas(api, owner)).slice(0, 6)).toEqual([2, 1, 1, -10, 1, -10]);
 });
@@ -256,6 +265,7 @@ test("a rule is edited with a live example, and a stale preview is never written
   await expect(page.getByText(/스탬프 카드에는 더 적립되지 않고/)).toBeVisible();
   await expectAccessible(page);
   await button(page, "저장").click();
+  await expectAccessibleSheet(page);
   await confirm(page, "규칙 바꾸기");
   await expect(page.getByText("저장했어요. 다음 적립부터 새 규칙이에요.")).toBeVisible();
 
@@ -272,6 +282,7 @@ test("a rule is edited with a live example, and a stale preview is never written
   await confirm(page, "동의받고 150P 적립");
   await expect(page.getByRole("alert")).toContainText("적립 규칙이 방금 바뀌었어요");
   await button(page, "69P 적립").click();
+  await expectAccessibleSheet(page);
   await confirm(page, "동의받고 69P 적립");
   await expect.poll(() => recentDeltas(api, owner)).toEqual([69]);
 });

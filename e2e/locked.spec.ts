@@ -1,6 +1,13 @@
 import { getMe } from "../contract/auth/endpoints";
 import { listCards } from "../contract/loyalty/cardEndpoints";
-import { expect, expectAccessible, newPhone, pointRule, test } from "./support/fixtures";
+import {
+  expect,
+  expectAccessible,
+  expectAccessibleSheet,
+  newPhone,
+  pointRule,
+  test,
+} from "./support/fixtures";
 import { button, masked, openKeypad, tapDigits, tapPhone } from "./support/keypad";
 
 const pin = "2580";
@@ -8,6 +15,7 @@ const welcome = (page) => page.getByRole("heading", { name: "휴대폰 번호만
 
 async function lock(page) {
   await button(page, "손님용 화면").click();
+  await expectAccessibleSheet(page);
   await tapDigits(page.getByRole("dialog"), pin + pin);
   await expect(welcome(page)).toBeVisible();
 }
@@ -66,13 +74,16 @@ test("a locked tablet earns what staff approve, shows nobody else, and takes the
   await expect(welcome(page)).toBeVisible();
 });
 
-test("a locked phone gives points, and a forgotten PIN signs it out", async ({
+test("a small locked phone gives points without scrolling, and a forgotten PIN signs it out", async ({
   api,
   openPhone,
 }) => {
-  const { owner } = await api.createStore({ rule: pointRule });
+  const { owner } = await api.createStore({
+    name: "느린오후 로스터리 앤 베이커리 2호점",
+    rule: pointRule,
+  });
   const customer = await api.signIn();
-  const page = await openPhone({ as: owner });
+  const page = await openPhone({ as: owner, viewport: { width: 360, height: 640 } });
   await openKeypad(page);
   await lock(page);
 
@@ -81,12 +92,16 @@ test("a locked phone gives points, and a forgotten PIN signs it out", async ({
   await button(page, "617P 적립").click();
   await tapDigits(page, pin);
   await expect(page.getByText("12,345원 결제")).toBeVisible();
+  for (const part of [page.getByText("개인정보 수집·이용 안내"), button(page, "동의하고 적립")]) {
+    await expect(part).toBeInViewport({ ratio: 1 });
+  }
   await tapPhone(page, customer.phone);
   await button(page, "동의하고 적립").click();
   await expect(page.getByText(`${masked(customer.phone)} · 617P`)).toBeVisible();
   expect((await api.call(listCards, {}, customer)).items).toMatchObject([{ balance: 617 }]);
 
   await button(page, "잠금 풀기").click();
+  await expectAccessibleSheet(page);
   await button(page, "PIN을 잊었어요").click();
   await button(page, "로그아웃").click();
   await expect(button(page, "인증번호 받기")).toBeVisible();

@@ -15,12 +15,14 @@ test("a store moves from another service, exports its list and undoes the move",
 }) => {
   const store = await api.createStore({ rule: pointRule });
   const page = await openTablet({ as: store.owner });
-  await page.goto("/staff/store");
-  await page.getByRole("button", { name: /고객 가져오기/ }).click();
+  await page.goto("/staff/customers");
+  await expect(page.getByText("아직 고객이 없어요")).toBeVisible();
+  await expectAccessible(page);
+  await page.getByRole("button", { name: "가져오기" }).click();
   const file = page.getByLabel("파일 선택");
 
   await file.setInputFiles(`${samples}/problems.csv`);
-  await expect(page.getByRole("heading", { name: "확인할 줄 7개" })).toBeVisible();
+  await expect(page.getByRole("heading", { name: "확인할 행 7개" })).toBeVisible();
   await expect(page.getByText("4행 · -5")).toBeVisible();
   await expect(page.getByRole("button", { name: "새로 가져올 고객이 없어요" })).toBeDisabled();
   await expectAccessible(page);
@@ -108,9 +110,11 @@ test("an invited employee works, shows in the report and is removed", async ({
 
   const regular = newPhone();
   for (const number of [regular, regular, employee.phone]) await api.earn(employee, number, 2);
-  await owner.goto("/staff/report");
+  await owner.goto("/staff/store");
+  await owner.getByRole("button", { name: /적립 리포트/ }).click();
   await expect(owner.getByRole("img", { name: /적립 6개, 사용 0개/ })).toBeVisible();
   await expect(owner.getByText("주말 근무", { exact: true })).toBeVisible();
+  await expect(owner.getByText(/일 \([일월화수목금토]\)$/)).toHaveCount(1);
   await expect(owner.getByText("연속 적립", { exact: true })).toHaveCount(1);
   await expect(owner.getByText("본인 번호", { exact: true })).toHaveCount(1);
   await expectAccessible(owner);

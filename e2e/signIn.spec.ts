@@ -102,7 +102,7 @@ test("the demo opens staff mode in one tap, and has a test phone", async ({ api,
   await page.getByRole("button", { name: "뒤로" }).click();
   await page.getByRole("button", { name: "직원으로 보기" }).click();
   await expect(page.getByRole("tab", { name: "적립" })).toHaveAttribute("aria-selected", "true");
-  await page.getByRole("button", { name: "고객 화면으로" }).click();
+  await page.getByRole("button", { name: "직원 모드 나가기" }).click();
   await expect(page.getByRole("button", { name: "직원 모드" })).toBeVisible();
   await expectAccessible(page);
 });

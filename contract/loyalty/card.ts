@@ -55,6 +55,8 @@ export const ledgerEntry = z.object({
   isEarn: z.boolean(),
   /** A later entry undid this one or moved it to another number. */
   undone: z.boolean(),
+  /** Who may undo it now: any of the staff, only an owner, or nobody. */
+  undoableBy: z.enum(["staff", "owner"]).nullable(),
   createdAt: instant,
 });
 export type LedgerEntry = z.infer<typeof ledgerEntry>;

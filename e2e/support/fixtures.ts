@@ -78,3 +78,8 @@ export async function expectAccessible(page: Page): Promise<void> {
   );
   expect(found, "accessibility violations").toEqual([]);
 }
+
+export async function expectAccessibleSheet(page: Page): Promise<void> {
+  await expect(page.getByRole("dialog")).toBeVisible();
+  await expectAccessible(page);
+}

@@ -28,8 +28,8 @@ describe("undo", () => {
       balanceAfter: 7,
     });
     expect(earns).toMatchObject([
-      { delta: 10, undone: true },
-      { delta: 7, undone: false },
+      { delta: 10, undone: true, undoableBy: null },
+      { delta: 7, undone: false, undoableBy: "staff" },
     ]);
     expect(await templatesTo(phone)).toContain("undo_earn");
     expect(await undo(employee, slip)).toMatchObject(refused(409, "already_undone"));
@@ -45,6 +45,7 @@ describe("undo", () => {
     server.advance(10 * minuteMs - 1);
     expect((await undo(employee, first)).status).toBe(200);
     server.advance(1);
+    expect(await ledgerOf(store, second.cardId)).toMatchObject([{ undoableBy: "owner" }]);
     expect(await undo(employee, second, "환불")).toMatchObject(refused(403, "undo_too_late"));
     expect(await undo(store.owner, second)).toMatchObject(refused(400, "reason_required"));
     expect((await undo((await server.openStore()).owner, second, "환불")).status).toBe(404);
@@ -78,7 +79,9 @@ describe("undo", () => {
     );
 
     const handedOver = await customer.ok.post(`/cards/${cardId}/redeem`);
+    expect((await ledgerOf(store, cardId))[0].undoableBy).toBe("staff");
     await employee.ok.post(`/vouchers/${handedOver.entryId}/use`);
+    expect((await ledgerOf(store, cardId))[0].undoableBy).toBe("owner");
     expect(await undo(employee, handedOver)).toMatchObject(refused(403, "undo_handed_over"));
     expect((await undo(store.owner, handedOver)).body.balance).toBe(10);
   });

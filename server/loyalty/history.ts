@@ -4,19 +4,23 @@ import { and, desc, eq, getTableColumns, lt, sql } from "drizzle-orm";
 
 import type { Scope } from "../context";
 import { ledgerEntries } from "./tables";
+import { undoableBy } from "./undo";
 
 /** For a query on `ledger_entries` that gives the table no other name. */
 export const isUndone = sql<boolean>`exists (
   select from ledger_entries undoing where undoing.undoes_id = ledger_entries.id)`;
 
+const isHandedOver = sql<boolean>`exists (
+  select from vouchers where vouchers.entry_id = ledger_entries.id and vouchers.state = 'used')`;
+
 export async function readLedger(
-  { db }: Scope,
+  { db, now }: Scope,
   cardId: string,
   before: string | undefined,
   limit: number,
 ) {
   const entries = await db
-    .select({ ...getTableColumns(ledgerEntries), undone: isUndone })
+    .select({ ...getTableColumns(ledgerEntries), undone: isUndone, handedOver: isHandedOver })
     .from(ledgerEntries)
     .where(
       and(
@@ -31,6 +35,7 @@ export async function readLedger(
     // The customer, a link's holder and all staff read it, and it may name someone else.
     note: entry.note && maskPhonesIn(entry.note),
     isEarn: entry.visitDay !== null,
+    undoableBy: undoableBy(entry, now),
     reason: entryReasons.find((reason) => reason === entry.kind) ?? ("adjust" as const),
   }));
 }

@@ -56,7 +56,7 @@ const earned: NoticeTemplate<CardChange> = {
     const ready =
       type === "stamp"
         ? {
-            ko: `혜택(${rewardText})을 받을 수 있어요.`,
+            ko: `${rewardText} 혜택을 받을 수 있어요.`,
             en: `Your reward is ready: ${rewardText}.`,
           }
         : { ko: "이제 포인트를 쓸 수 있어요.", en: "You can now use your points." };

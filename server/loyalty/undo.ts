@@ -15,6 +15,18 @@ export function undoableUntil(createdAt: Date): Date {
   return after(createdAt, staffUndoMinutes * minuteMs);
 }
 
+function isUndoableKind({ kind, visitDay }: EntryRow): boolean {
+  return kind === "redeem" || visitDay !== null;
+}
+
+/** Whom `undoEntry` would let through, so that a screen offers it to nobody else. */
+export function undoableBy(entry: EntryRow & { undone: boolean; handedOver: boolean }, now: Date) {
+  if (entry.undone || !isUndoableKind(entry)) return null;
+  return entry.handedOver || now >= undoableUntil(entry.createdAt)
+    ? ("owner" as const)
+    : ("staff" as const);
+}
+
 export async function entryOfStore(
   { db }: Scope,
   storeId: string,
@@ -58,7 +70,7 @@ export async function undoEntry(
 ) {
   const entry = await entryOfStore(scope, staff.storeId, entryId);
   const { id: cardId } = await cardOfStore(scope, staff, entry.cardId);
-  if (entry.kind !== "redeem" && !entry.visitDay) throw loyaltyRefusals.not_undoable();
+  if (!isUndoableKind(entry)) throw loyaltyRefusals.not_undoable();
   await settleCard(scope, cardId);
   await refuseIfUndone(scope, entry);
   if (scope.now >= undoableUntil(entry.createdAt)) {

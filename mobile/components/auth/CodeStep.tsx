@@ -35,6 +35,7 @@ export default function CodeStep({ phone, request, onBack }: CodeStepProps) {
   const verify = useApiMutation(verifyCode, { onSuccess: startSession });
   const submit = form.handleSubmit((body) => verify.isPending || verify.mutate({ body }));
   const isWrongCode = verify.error?.code === "wrong_code";
+  const canResend = request.error?.code !== "no_relay";
 
   const secondsSinceSent = Math.floor(Math.max(useNow() - request.submittedAt, 0) / 1000);
   const secondsLeft = request.isSuccess ? resendAfterSeconds - secondsSinceSent : 0;
@@ -58,7 +59,7 @@ export default function CodeStep({ phone, request, onBack }: CodeStepProps) {
         })}
       />
       <Banner tone="warn" icon="information-circle-outline" message={request.error?.message} />
-      <Card className="pb-2">
+      <Card className={canResend ? "pb-2" : ""}>
         <TextField
           {...codeField}
           label={t("auth.code")}
@@ -70,7 +71,7 @@ export default function CodeStep({ phone, request, onBack }: CodeStepProps) {
           onSubmitEditing={() => submit()}
         />
         {!isWrongCode && <Banner tone="danger" message={verify.error?.message} />}
-        {request.error?.code !== "no_relay" && (
+        {canResend && (
           <Button
             variant="ghost"
             size="small"

@@ -43,7 +43,7 @@ export default function LedgerRow({ entry, type, onPress }: LedgerRowProps) {
       icon={icons[kind]}
       tone={undone ? "neutral" : "brand"}
       title={undone ? `${title} · ${t("cards.entry.undone")}` : title}
-      subtitle={[formatMoment(entry.createdAt), paid, entry.note].filter(Boolean).join(" · ")}
+      subtitle={[formatMoment(entry.createdAt), paid, entry.note].filter(Boolean).join("\n")}
       onPress={onPress}
       trailing={
         <View className="items-end">

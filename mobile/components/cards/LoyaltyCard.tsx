@@ -60,7 +60,7 @@ export default function LoyaltyCard({ card }: LoyaltyCardProps) {
         <View className="gap-0.5">
           <Text variant="figure">{formatPoints(balance)}</Text>
           {!redeemable && <PointsProgress card={card} />}
-          {pointTerms.length > 0 && <Text variant="caption">{pointTerms.join(" · ")}</Text>}
+          {pointTerms.length > 0 && <Text variant="caption">{pointTerms.join("\n")}</Text>}
         </View>
       )}
     </Card>

@@ -75,6 +75,7 @@ test("the history names every kind of entry", async () => {
     note: null,
     isEarn: false,
     undone: false,
+    undoableBy: null,
     createdAt,
   };
   server.on(listLedger, () =>

@@ -30,14 +30,15 @@ export default function CardHistory({ card, children }: CardHistoryProps) {
   const { t } = useTranslation();
   const online = useOnline();
   const isOwner = useUser()?.isOwner ?? false;
-  const ledger = useApiPages(listLedger, { params: { id: card.id } });
+  // An employee's time to undo an entry runs out while the screen is open.
+  const ledger = useApiPages(listLedger, { params: { id: card.id } }, { poll: !isOwner });
   const [sheet, setSheet] = useState<"redeem" | "adjust" | "move" | LedgerEntry | null>(null);
   const [outcome, setOutcome] = useState<string | null>(null);
   const onClose = () => setSheet(null);
 
-  const ownerButton = { variant: "secondary", size: "medium", className: "grow" } as const;
+  const ownerButton = { variant: "secondary", size: "small", className: "grow" } as const;
   const undoOf = (entry: LedgerEntry) =>
-    online && !entry.undone && (entry.isEarn || entry.kind === "redeem")
+    online && (entry.undoableBy === "staff" || (isOwner && entry.undoableBy === "owner"))
       ? () => setSheet(entry)
       : undefined;
 

@@ -1,7 +1,7 @@
 import { searchCustomers } from "@store-stamp/contract/loyalty/counterEndpoints";
 import { seoulDay } from "@store-stamp/contract/time/seoul";
 import { router } from "expo-router";
-import { type ReactNode, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { cardProgress } from "@/components/keypad/keypadText";
@@ -11,17 +11,15 @@ import Row from "@/components/ui/Row";
 import Text from "@/components/ui/Text";
 import TextField from "@/components/ui/TextField";
 import { useApiPages } from "@/hooks/useApiPages";
-import { useOwnStoreId } from "@/store/session";
+import { useOwnStoreId, useUser } from "@/store/session";
 import { phoneFormat, wholePhone } from "@/utils/digitFormats";
 import { formatDay } from "@/utils/format";
 
-interface CustomerListProps {
-  /** Above the list while nothing is searched for. */
-  children?: ReactNode;
-}
+import OwnerShortcuts from "./OwnerShortcuts";
 
-export default function CustomerList({ children }: CustomerListProps) {
+export default function CustomerList() {
   const { t } = useTranslation();
+  const isOwner = useUser()?.isOwner;
   const [typed, setTyped] = useState("");
   const read = phoneFormat.read(typed);
   const digits = read ? (wholePhone(read) ?? read) : undefined;
@@ -49,10 +47,9 @@ export default function CustomerList({ children }: CustomerListProps) {
       <PagedList
         inCard={t(digits ? "customers.matches" : "customers.newest")}
         query={customers}
-        header={typed ? undefined : children}
+        header={isOwner && !typed && <OwnerShortcuts />}
         renderItem={({ id, maskedPhone, createdAt, cards }) => (
           <Row
-            icon="person-outline"
             title={maskedPhone}
             subtitle={t("customers.since", { day: formatDay(seoulDay(createdAt)) })}
             trailing={
@@ -67,7 +64,7 @@ export default function CustomerList({ children }: CustomerListProps) {
           <EmptyState
             icon={digits ? "search" : "people-outline"}
             title={t(`customers.${state}`)}
-            message={t(`customers.${state}Help`)}
+            message={t(isOwner && !digits ? "customers.noneHelpOwner" : `customers.${state}Help`)}
           />
         }
       />

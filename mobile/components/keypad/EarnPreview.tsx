@@ -72,15 +72,21 @@ export default function EarnPreview({
     </>
   );
   const hasActions = redeemable.length + waitingVouchers.length > 0;
+  // Points and a button beside them must share one line, or the keys below would move.
+  const compactFigure = type === "point" ? "large" : "heading";
 
   return (
     <>
       <View aria-live="polite">
-        <Text variant={justRedeemed ? "label" : "caption"} color={justRedeemed ? "brand" : "muted"}>
+        <Text
+          variant={justRedeemed ? "label" : "caption"}
+          color={justRedeemed ? "brand" : "muted"}
+          numberOfLines={compact ? 1 : undefined}
+        >
           {justRedeemed ? justRedeemed.message : visitLine(customer)}
         </Text>
         <View className="min-h-11 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
-          <Text variant={compact ? "heading" : "figure"} color="brand">
+          <Text variant={compact ? compactFigure : "figure"} color="brand">
             {adding > 0 ? `${groupDigits(before)} → ${after}` : formatBalance(type, before)}
           </Text>
           {compact && hasActions ? actions : badge}
@@ -98,6 +104,7 @@ export default function EarnPreview({
               category={category}
             />
           )}
+          {actions}
           {!isNew && type === "point" && (
             <View className="gap-1 rounded-2xl bg-ground p-4">
               <Text>{ruleSummary(rule)}</Text>
@@ -105,8 +112,8 @@ export default function EarnPreview({
                 {t("cards.usableFrom", { points: formatPoints(Math.max(goal, 1)) })}
               </Text>
               {card?.nextExpiry && (
-                <Text color="warn">
-                  {t("keypad.nextExpiry", {
+                <Text color="muted">
+                  {t("cards.nextExpiry", {
                     points: formatPoints(card.nextExpiry.points),
                     day: formatDay(card.nextExpiry.validThrough),
                   })}
@@ -114,7 +121,6 @@ export default function EarnPreview({
               )}
             </View>
           )}
-          {actions}
         </View>
       )}
     </>

@@ -56,11 +56,9 @@ export default function KeypadLayout({
     return (
       <View className="flex-1 gap-3 pb-6">
         <View className="flex-1 flex-row gap-3">
+          <Column>{customer}</Column>
           <Column>
-            {customer}
             {amount}
-          </Column>
-          <Column>
             {alerts}
             {activity}
           </Column>

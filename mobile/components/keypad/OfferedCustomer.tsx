@@ -23,11 +23,15 @@ export default function OfferedCustomer({ customer, compact, onChoose }: Offered
       {!compact && <Text variant="section">{t("keypad.offered")}</Text>}
       <Touchable
         onPress={onChoose}
-        className={`grow flex-row items-center gap-2 rounded-2xl border-2 border-brand-bright bg-brand-soft ${compact ? "px-3 py-1" : "p-4"}`}
+        className={`grow flex-row items-center gap-x-2 rounded-2xl border-2 border-brand-bright bg-brand-soft ${compact ? "px-3 py-1" : "flex-wrap content-center p-4"}`}
       >
-        <View className="flex-1">
+        <View className={compact ? "flex-1" : "max-w-full grow"}>
           <Text variant={compact ? "large" : "heading"}>{customer.maskedPhone}</Text>
-          <Text variant={compact ? "caption" : "body"} color="muted">
+          <Text
+            variant={compact ? "caption" : "body"}
+            color="muted"
+            numberOfLines={compact ? 1 : 2}
+          >
             {facts.join(" · ")}
           </Text>
         </View>

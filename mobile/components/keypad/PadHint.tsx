@@ -11,7 +11,7 @@ interface PadHintProps {
   tone?: Tone;
   title: string;
   message?: string;
-  /** In a line, not stacked around a large disc. */
+  /** In a line of steady height, since a phone's keys are right below it. */
   compact: boolean;
   children?: ReactNode;
 }
@@ -20,13 +20,17 @@ export default function PadHint({ icon, tone, title, message, compact, children 
   const align = compact ? "" : "text-center";
   return (
     <View className={`items-center gap-3 ${compact ? "flex-row" : ""}`}>
-      <IconDisc icon={icon} tone={tone} large={!compact} />
+      {!(compact && children) && <IconDisc icon={icon} tone={tone} large={!compact} />}
       <View className={compact ? "flex-1" : "max-w-full gap-1"}>
-        <Text variant={compact ? "strong" : "section"} className={align}>
+        <Text
+          variant={compact ? "strong" : "section"}
+          numberOfLines={compact ? 2 : undefined}
+          className={align}
+        >
           {title}
         </Text>
         {message ? (
-          <Text variant="caption" className={align}>
+          <Text variant="caption" numberOfLines={compact ? 1 : undefined} className={align}>
             {message}
           </Text>
         ) : null}

@@ -1,4 +1,5 @@
 import { maxStampsPerEarn } from "@store-stamp/contract/loyalty/rule";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 
 import Stepper from "@/components/ui/Stepper";
@@ -9,7 +10,7 @@ interface StampsStepperProps {
   draft: EarnDraft;
 }
 
-export default function StampsStepper({ draft }: StampsStepperProps) {
+export default memo(function StampsStepper({ draft }: StampsStepperProps) {
   const { t } = useTranslation();
   return (
     <Stepper
@@ -20,4 +21,4 @@ export default function StampsStepper({ draft }: StampsStepperProps) {
       onChange={(stamps) => draft.store.setState({ stamps })}
     />
   );
-}
+});

@@ -1,9 +1,11 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import IconButton from "@/components/ui/IconButton";
 import Screen, { type ScreenProps } from "@/components/ui/Screen";
-import TitleHeader from "@/components/ui/TitleHeader";
+import Text from "@/components/ui/Text";
+import { useIsWide } from "@/hooks/useIsWide";
 import { useOwnStore } from "@/hooks/useOwnStore";
 
 import UnlockSheet from "./UnlockSheet";
@@ -13,16 +15,21 @@ export default function LockedScreen({ children, ...screen }: Omit<ScreenProps, 
   const { t } = useTranslation();
   const [unlocking, setUnlocking] = useState(false);
   const header = (
-    <TitleHeader
-      title={useOwnStore().data?.name ?? t("common.appName")}
-      action={
-        <IconButton
-          icon="lock-closed-outline"
-          label={t("locked.unlock")}
-          onPress={() => setUnlocking(true)}
-        />
-      }
-    />
+    <View className="flex-row items-center gap-2">
+      <Text
+        variant={useIsWide() ? "title" : "heading"}
+        role="heading"
+        numberOfLines={1}
+        className="flex-1"
+      >
+        {useOwnStore().data?.name ?? t("common.appName")}
+      </Text>
+      <IconButton
+        icon="lock-closed-outline"
+        label={t("locked.unlock")}
+        onPress={() => setUnlocking(true)}
+      />
+    </View>
   );
   return (
     <Screen wide header={header} {...screen}>

@@ -37,23 +37,24 @@ export default function NumberStep({
   const online = useOnline();
   const { entry, phone } = usePhoneEntry();
   const agree = () => phone && onAgree(phone);
+  const buttonSize = compact ? "medium" : "large";
 
   const about = (
     <>
-      <View>
+      <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+        <Text variant={compact ? "section" : "figure"} color="brand" role="heading" aria-level={2}>
+          {t("locked.earning", { amount: namedAmount(rule.type, earnedBy(rule, amount)) })}
+        </Text>
         {rule.type === "point" && (
           <Text color="muted">{t("cards.entry.paid", { amount: formatWon(amount) })}</Text>
         )}
-        <Text variant={compact ? "section" : "figure"} color="brand" role="heading" aria-level={2}>
-          {namedAmount(rule.type, earnedBy(rule, amount))}
-        </Text>
       </View>
-      <PrivacyText />
+      <PrivacyText dense={compact} />
     </>
   );
 
   return (
-    <StepLayout about={about}>
+    <StepLayout about={about} bare={compact}>
       <PhoneDigits
         entry={entry}
         label={t("locked.yourNumber")}
@@ -63,11 +64,13 @@ export default function NumberStep({
       <View className="flex-row gap-2">
         <Button
           variant="secondary"
+          size={buttonSize}
           label={t("locked.decline")}
           disabled={isSending}
           onPress={onDecline}
         />
         <Button
+          size={buttonSize}
           label={t("locked.agree")}
           loading={isSending}
           disabled={!phone || !online}

@@ -40,7 +40,7 @@ export default function WelcomeStep({ rule, receipt, onStart }: WelcomeStepProps
             <Text variant="title" role="heading" aria-level={2} className="text-center">
               {t("locked.welcome")}
             </Text>
-            <Text variant="section" color="brand" className="text-center">
+            <Text variant="section" color="brand" className="text-center web:text-balance">
               {ruleSummary(rule)}
             </Text>
             <Text color="muted" className="text-center">

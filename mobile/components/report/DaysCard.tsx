@@ -15,8 +15,12 @@ interface DaysCardProps {
 
 export default function DaysCard({ report }: DaysCardProps) {
   const { t } = useTranslation();
-  const days = useFirstFew([...report.days].reverse(), 10);
+  const busyDays = report.days.filter(
+    ({ earned, redeemed, expired, adjusted }) => earned || redeemed || expired || adjusted,
+  );
+  const days = useFirstFew(busyDays.reverse(), 10);
   const weekdays = t("report.weekdays").split(",");
+  if (busyDays.length === 0) return null;
   return (
     <>
       <RowsCard title={t("report.byDay")}>
@@ -28,7 +32,7 @@ export default function DaysCard({ report }: DaysCardProps) {
             amounts={[
               "earned",
               "redeemed",
-              "expired",
+              ...(report.type === "point" ? (["expired"] as const) : []),
               "outstanding",
               ...(figures.adjusted ? (["adjusted"] as const) : []),
             ]}

@@ -33,7 +33,7 @@ export default function FiguresRow({ title, figures, amounts }: FiguresRowProps)
       </View>
       <View className="flex-row flex-wrap gap-y-1">
         {amounts.map((amount) => (
-          <View key={amount} className="min-w-[25%] pr-1">
+          <View key={amount} className="min-w-[25%] pr-3">
             <Text variant="plain" color="muted" className="text-xs">
               {t(`report.figures.${amount}`)}
             </Text>

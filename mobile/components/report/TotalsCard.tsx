@@ -20,7 +20,7 @@ export default function TotalsCard({ report: { type, total } }: TotalsCardProps)
     ["newCustomers", people(total.newCustomers)],
     ["returningCustomers", people(total.returningCustomers)],
     ["expired", formatBalance(type, total.expired)],
-    ["adjusted", total.adjusted === 0 ? "0" : formatChange(total.adjusted)],
+    ["adjusted", total.adjusted === 0 ? formatBalance(type, 0) : formatChange(total.adjusted)],
   ] as const;
 
   return (

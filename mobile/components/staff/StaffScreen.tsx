@@ -7,6 +7,7 @@ import IconButton from "@/components/ui/IconButton";
 import PillSelector from "@/components/ui/PillSelector";
 import Screen, { type ScreenProps } from "@/components/ui/Screen";
 import Text from "@/components/ui/Text";
+import { useCounterLayout } from "@/hooks/useCounterLayout";
 import { useIsWide } from "@/hooks/useIsWide";
 import { useOwnStore } from "@/hooks/useOwnStore";
 
@@ -22,12 +23,14 @@ interface StaffScreenProps extends Omit<ScreenProps, "header" | "wide"> {
 export default function StaffScreen({ section, action, ...screen }: StaffScreenProps) {
   const { t } = useTranslation();
   const isWide = useIsWide();
+  // An upright tablet has no room for both a store's name and the sections.
+  const inOneRow = useCounterLayout() !== "upright" && isWide;
   const store = useOwnStore().data;
 
   const pills = (
     <PillSelector
       label={t("staff.mode")}
-      layout={isWide ? "wrap" : "fill"}
+      layout={inOneRow ? "wrap" : "fill"}
       options={sections.map((value) => ({ value, label: t(`staff.sections.${value}`) }))}
       value={section}
       onChange={(next) => {
@@ -47,14 +50,14 @@ export default function StaffScreen({ section, action, ...screen }: StaffScreenP
           {store?.name ?? t("staff.mode")}
         </Text>
         {action}
-        {isWide && pills}
+        {inOneRow && pills}
         <IconButton
           icon="home-outline"
           label={t("staff.leave")}
           onPress={() => router.dismissTo("/")}
         />
       </View>
-      {!isWide && pills}
+      {!inOneRow && pills}
     </>
   );
   return <Screen wide header={header} {...screen} />;

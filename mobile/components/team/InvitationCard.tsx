@@ -34,7 +34,7 @@ export default function InvitationCard({ members }: InvitationCardProps) {
           className="items-center rounded-2xl border border-brand-line bg-brand-soft p-4"
         >
           <Text variant="caption">{t("team.code")}</Text>
-          <Text variant="figure" selectable className="text-center tracking-widest">
+          <Text variant="figure" selectable className="text-center md:tracking-widest">
             {invitation.code.replace(/^\d{4}/, "$& ")}
           </Text>
           <Text variant="caption">

@@ -36,7 +36,6 @@ export default function TeamScreen() {
               {[...members].sort(ownersFirst).map((member) => (
                 <Row
                   key={member.id}
-                  icon={member.isOwner ? "key-outline" : "person-outline"}
                   title={
                     member.id === myId
                       ? t("team.me", { name: employeeName(member) })

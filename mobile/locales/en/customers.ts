@@ -10,6 +10,8 @@ export default {
   since: "Since {{day}}",
   none: "No customers yet",
   noneHelp: "They appear here after their first earn.",
+  noneHelpOwner: "They appear here after their first earn. If you have a list already, import it.",
+  shortcuts: { report: "Report", import: "Import", export: "Export" },
   noMatch: "No such customer",
   noMatchHelp: "Check the number. Only this store's customers are listed.",
   visits: "{{count}} visits",

@@ -4,7 +4,7 @@ import type { Translation } from "../translation";
 export default {
   mode: "Staff mode",
   modeHelp: "Run earning, the waitlist and orders",
-  leave: "Back to the customer side",
+  leave: "Leave staff mode",
   sections: {
     earn: "Earn",
     waitlist: "Waitlist",
@@ -12,4 +12,5 @@ export default {
     customers: "Customers",
     store: "Store",
   },
+  groups: { rewards: "Rewards", running: "Day to day", page: "Store page", data: "Customer data" },
 } satisfies Translation<typeof ko>;

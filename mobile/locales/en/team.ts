@@ -2,7 +2,6 @@ import type ko from "../ko/team";
 import type { Translation } from "../translation";
 
 export default {
-  ownerTools: "For the owner",
   title: "Team",
   help: "Invite and remove staff",
   members: "People who work here",

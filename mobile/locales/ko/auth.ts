@@ -5,7 +5,7 @@ export default {
   haveCode: "인증번호가 이미 있어요",
   codeTitle: "인증번호를 입력해 주세요",
   codeSentTo: "{{phone}} 번호로 문자를 보냈어요. 5분 안에 입력해 주세요.",
-  codeFor: "{{phone}} 번호의 인증번호 6자리예요.",
+  codeFor: "{{phone}} 번호로 발급받은 숫자 6자리예요.",
   code: "인증번호",
   resend: "인증번호 다시 받기",
   resendIn: "{{seconds}}초 뒤에 다시 받을 수 있어요",

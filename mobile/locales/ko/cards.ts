@@ -14,7 +14,7 @@ export default {
   usableFrom: "{{points}}부터 사용",
   pointsToGo: "{{points}} 더 모으면 쓸 수 있어요",
   pointValue: "1P = 1원",
-  expiry: "{{points}} {{day}} 만료",
+  expiry: "{{points}} {{day}} 소멸 예정",
   nextExpiry: "{{points}}는 {{day}}까지 쓸 수 있어요",
   collected: { stamp: "모은 스탬프", point: "모은 포인트" },
   rewardsEarned: "받은 혜택 {{count}}회",
@@ -24,7 +24,7 @@ export default {
   entry: {
     stamp: { earn: "스탬프 적립", redeem: "혜택 받음" },
     point: { earn: "포인트 적립", redeem: "포인트 사용" },
-    expire: "기간 만료",
+    expire: "포인트 소멸",
     undo_earn: "적립 취소",
     undo_redeem: "사용 취소",
     adjust: "매장에서 조정",

@@ -19,7 +19,6 @@ export default {
   lastVisit: "지난 방문 {{day}}",
   justEarned: "방금 적립했어요",
   reaches: { stamp: "이번에 혜택 달성", point: "이제 사용 가능" },
-  nextExpiry: "{{points}}는 {{day}}까지 쓸 수 있어요",
   stamps: "스탬프 {{count}}개",
   stampsToEarn: "적립할 스탬프",
   purchase: "결제 금액",
@@ -37,7 +36,7 @@ export default {
   },
   consent: {
     title: "첫 적립이에요",
-    message: "적립하기 전에 고객에게 아래 내용을 보여 주세요.",
+    message: "고객에게 아래 내용을 먼저 보여 주세요.",
     confirm: "동의받고 {{amount}} 적립",
   },
   redeem: {
@@ -51,7 +50,7 @@ export default {
     done: "{{reward}} 사용 처리했어요",
   },
   voucher: {
-    waiting: "기다리는 교환권",
+    waiting: "제공할 교환권",
     named: "교환권 {{code}}",
     handOver: "제공",
     handOverOne: "교환권 {{code}} 제공",

@@ -1,0 +1,46 @@
+import { expect, newPhone, pointRule, stampRule, test } from "./support/fixtures";
+import { button, customerCard, openKeypad, tapDigits, tapPhone } from "./support/keypad";
+
+const smallPhone = { width: 360, height: 640 };
+const rewardText = "아메리카노 또는 오늘의 핸드드립 커피 1잔과 쿠키";
+
+for (const [rule, earlier, amount, result] of [
+  [{ ...stampRule, rewardText }, 10, "", "10 → 11"],
+  [pointRule, 1_000_000, "20000", "50,000 → 51,000P"],
+] as const) {
+  test(`a phone's keys stay put while a ${rule.type} customer is found`, async ({
+    api,
+    openPhone,
+  }) => {
+    const { owner } = await api.createStore({ rule });
+    const phone = newPhone();
+    await api.earn(owner, phone, earlier);
+    const page = await openPhone({ as: owner, viewport: smallPhone });
+    await openKeypad(page);
+    const cardHeight = async () => (await customerCard(page).boundingBox())?.height;
+    const atFirst = await cardHeight();
+
+    await tapDigits(page, phone.slice(-4));
+    await expect(customerCard(page)).toContainText("선택");
+    expect(await cardHeight()).toBe(atFirst);
+    await customerCard(page).getByRole("button").click();
+    await tapDigits(page, amount);
+    await expect(customerCard(page)).toContainText(result);
+    expect(await cardHeight()).toBe(atFirst);
+  });
+}
+
+test("an upright tablet keeps the stepper in view beside a full card", async ({
+  api,
+  openTablet,
+}) => {
+  const { owner } = await api.createStore({ rule: { ...stampRule, rewardText } });
+  const phone = newPhone();
+  await api.earn(owner, phone, 10);
+  const page = await openTablet({ as: owner, viewport: { width: 768, height: 1024 } });
+  await openKeypad(page);
+  await tapPhone(page, phone);
+  for (const name of [`혜택 사용 · ${rewardText}`, "적립할 스탬프 늘리기"]) {
+    await expect(button(page, name)).toBeInViewport({ ratio: 1 });
+  }
+});
