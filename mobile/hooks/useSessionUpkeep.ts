@@ -11,6 +11,9 @@ import { useApiQuery } from "./useApiQuery";
 import { useLanguage } from "./useLanguage";
 import { useOnline } from "./useOnline";
 
+const allScreens = /./;
+const customerScreens = /^(?!(staff|locked|editor)\/)/;
+
 /** The background work of a sign-in: the user's role and language, and unanswered writes. */
 export function useSessionUpkeep(): void {
   const { token, user } = useSession();
@@ -34,5 +37,9 @@ export function useSessionUpkeep(): void {
     return () => clearInterval(timer);
   }, [token, online]);
 
-  useEffect(() => (token && online ? preloadScreens() : undefined), [token, online]);
+  const screens = user?.role === "customer" ? customerScreens : allScreens;
+  useEffect(
+    () => (token && online ? preloadScreens(screens) : undefined),
+    [token, online, screens],
+  );
 }

@@ -1,2 +1,2 @@
 /** A phone's bundle already holds every screen. */
-export const preloadScreens: (folder?: string) => () => void = () => () => {};
+export const preloadScreens: (wanted: RegExp) => () => void = () => () => {};

@@ -4,11 +4,11 @@ import { ctx as routes } from "expo-router/_ctx";
 const firstScreenMs = 1_500;
 
 /**
- * Fetches the code of every screen, or of one folder of `app/`, in the background, so that each
+ * Fetches in the background the code of the screens whose path in `app/` matches, so that each
  * still opens offline. Returns a way to call it off.
  */
-export function preloadScreens(folder = ""): () => void {
-  const screens = routes.keys().filter((path) => path.startsWith(`./${folder}`));
+export function preloadScreens(wanted: RegExp): () => void {
+  const screens = routes.keys().filter((path) => wanted.test(path.slice("./".length)));
   const timer = setTimeout(() => {
     Promise.all(screens.map(routes)).then(
       () => performance.mark("screens-preloaded"),

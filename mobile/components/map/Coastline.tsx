@@ -1,6 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
-import Svg, { Path } from "react-native-svg";
 
+import { Path, Svg } from "@/components/ui/shapes";
 import { colors } from "@/constants/colors";
 
 import { longitudeRatio, type MapView, pointIn } from "./mapView";
@@ -20,11 +20,12 @@ export default function Coastline({ view }: CoastlineProps) {
 
   const origin = pointIn(view, { lat: 0, lng: 0 });
   const perUnit = view.scale / korea.unitsPerDegree;
+  const matrix = [perUnit * longitudeRatio, 0, 0, -perUnit, origin.x, origin.y];
   return (
     <Svg aria-hidden width={view.width} height={view.height}>
       <Path
         d={korea.path}
-        transform={[perUnit * longitudeRatio, 0, 0, -perUnit, origin.x, origin.y]}
+        transform={`matrix(${matrix.join(" ")})`}
         fill={colors["brand-tint"]}
         stroke={colors["brand-bright"]}
         strokeWidth={0.6 / perUnit}

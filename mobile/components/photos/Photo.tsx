@@ -1,10 +1,11 @@
 import { photoPath } from "@store-stamp/contract/photos/endpoints";
 import type { PhotoSize } from "@store-stamp/contract/photos/photo";
-import { Image } from "expo-image";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
 import Icon, { type IconName } from "@/components/ui/Icon";
 import { serverAddress } from "@/services/api/serverAddress";
+
+import PhotoImage from "./PhotoImage";
 
 interface PhotoProps {
   id: string | null | undefined;
@@ -32,14 +33,7 @@ export default function Photo({
       className={`items-center justify-center overflow-hidden bg-fill ${className}`}
     >
       <Icon name={icon} size={24} color="faint" />
-      {id ? (
-        <Image
-          source={{ uri: serverAddress + photoPath(id, size) }}
-          recyclingKey={id}
-          accessibilityLabel=""
-          style={StyleSheet.absoluteFill}
-        />
-      ) : null}
+      {id ? <PhotoImage uri={serverAddress + photoPath(id, size)} /> : null}
     </View>
   );
 }

@@ -3,9 +3,9 @@ import type { Report } from "@store-stamp/contract/report/endpoints";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import Svg, { Line, Rect } from "react-native-svg";
 
 import Card from "@/components/ui/Card";
+import { Line, Rect, Svg } from "@/components/ui/shapes";
 import Text from "@/components/ui/Text";
 import { colors } from "@/constants/colors";
 import { formatBalance, formatDay } from "@/utils/format";

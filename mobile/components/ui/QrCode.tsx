@@ -1,9 +1,10 @@
 import { useMemo } from "react";
 import { View } from "react-native";
-import Svg, { Path, Rect } from "react-native-svg";
 import { encode } from "uqr";
 
 import { colors } from "@/constants/colors";
+
+import { Path, Rect, Svg } from "./shapes";
 
 interface QrCodeProps {
   value: string;

@@ -9,7 +9,7 @@ import { preloadScreens } from "@/utils/preloadScreens";
 /** Every screen of a wait opens by sign-in or by link alike, and gives way to a call. */
 export default function WaitLayout() {
   const { id } = useLocalSearchParams<{ id: string }>();
-  useEffect(() => preloadScreens("wait/"), []);
+  useEffect(() => preloadScreens(/^wait\//), []);
   return (
     <WaitAccess key={id} waitId={id}>
       <Stack screenOptions={stackOptions} />

@@ -1,0 +1,1 @@
+export { Line, Path, Rect, Svg } from "react-native-svg";
