@@ -38,7 +38,7 @@ test("a coupon goes from the editor, through Nearby, to the counter", async ({
   await expect(phone.getByText("모퉁이 커피 · 1.1km")).toBeVisible();
   await expectAccessible(phone);
   await phone.getByRole("button", { name: "<b>첫 방문</b> 쿠폰 받기" }).click();
-  await expect(phone.getByText("받음")).toBeVisible();
+  await expect(phone.getByText("받기 완료")).toBeVisible();
   await phone.getByRole("tab", { name: "내 쿠폰" }).click();
   await expect(phone.getByText("10% 할인")).toBeVisible();
   await expectAccessible(phone);
@@ -52,7 +52,7 @@ test("a coupon goes from the editor, through Nearby, to the counter", async ({
   await expectAccessible(tablet);
   await tablet.getByRole("button", { name: "사용 처리", exact: true }).click();
   await expect(tablet.getByText("1,234원 할인했어요. 받을 금액은 11,111원이에요.")).toBeVisible();
-  await expect(phone.getByText("사용함")).toBeVisible();
+  await expect(phone.getByText("사용 완료")).toBeVisible();
 });
 
 test("This store follows the last visit, and own coupons show offline", async ({
@@ -77,7 +77,7 @@ test("This store follows the last visit, and own coupons show offline", async ({
   await page.goto(`/store/${storeId}?from=qr`);
   await scanned;
   await page.getByRole("button", { name: "단골 감사 쿠폰 받기" }).click();
-  await expect(page.getByText("받음")).toBeVisible();
+  await expect(page.getByText("받기 완료")).toBeVisible();
 
   await page.goto("/coupons");
   await expect(page.getByText("단골 감사")).toBeVisible();

@@ -35,6 +35,7 @@ async function checkOutALatte(page, cafe) {
 
 async function pay(page, confirmation) {
   await button(page, /결제하기/).click();
+  await expect(page.getByRole("dialog")).toContainText(/휴대폰 번호.*결제대행사에 전달/);
   await button(page, confirmation).click();
 }
 
@@ -64,6 +65,9 @@ test("acceptance 8: a cart paid by card shows ready, with a push, once staff mar
   await checkOutALatte(page, cafe);
   await expect(page.getByRole("radio", { name: /카드/ })).toBeChecked();
   await expectAccessible(page);
+  await button(page, /결제하기/).click();
+  await expectAccessible(page);
+  await button(page, "닫기").click();
   await pay(page, "4,500원 결제");
   await expect(heading(page, "결제 완료")).toBeVisible();
 

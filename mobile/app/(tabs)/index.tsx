@@ -15,9 +15,10 @@ import { useUser } from "@/store/session";
 export default function HomeRoute() {
   const isGuest = useUser() === null;
   return (
-    <Screen header={<WelcomeHeader />}>
-      {isGuest && <DemoCard />}
+    <Screen>
+      <WelcomeHeader />
       <ActiveWaits />
+      {isGuest && <DemoCard />}
       <ActiveOrders />
       <StaffModeCard />
       <EditorModeCard />

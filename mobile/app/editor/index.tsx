@@ -32,7 +32,7 @@ export default function EditorConsoleRoute() {
         renderItem={(pick) => (
           <EditorPickRow
             pick={pick}
-            trailing={<PublishedBadge published={pick.published} />}
+            badge={<PublishedBadge published={pick.published} />}
             onPress={() => router.push(`/editor/${pick.id}`)}
           />
         )}

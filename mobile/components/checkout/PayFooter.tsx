@@ -14,6 +14,7 @@ import Button from "@/components/ui/Button";
 import ConfirmSheet from "@/components/ui/ConfirmSheet";
 import OfflineBanner from "@/components/ui/OfflineBanner";
 import Summary from "@/components/ui/Summary";
+import Text from "@/components/ui/Text";
 import UnsettledWrites from "@/components/ui/UnsettledWrites";
 import { useApiMutation } from "@/hooks/useApiMutation";
 import type { Cart } from "@/hooks/useCart";
@@ -98,6 +99,7 @@ export default function PayFooter({ store, cart, method }: PayFooterProps) {
               [t("orders.total"), formatWon(confirming.total)],
             ]}
           />
+          <Text variant="caption">{t("orders.checkout.numberShared")}</Text>
         </ConfirmSheet>
       )}
     </>

@@ -9,14 +9,15 @@ import Touchable from "@/components/ui/Touchable";
 interface EditorPickRowProps {
   pick: EditorPickSummary;
   onPress: () => void;
-  trailing?: ReactNode;
+  badge?: ReactNode;
 }
 
-export default function EditorPickRow({ pick, onPress, trailing }: EditorPickRowProps) {
+export default function EditorPickRow({ pick, onPress, badge }: EditorPickRowProps) {
   return (
     <Touchable onPress={onPress} className="flex-row items-center gap-3 py-3">
       <Photo id={pick.cover} icon="newspaper-outline" className="h-[72px] w-[72px] rounded-2xl" />
       <View className="flex-1 gap-0.5">
+{badge && <View className="items-start">{badge}</View>}
         <Text variant="strong" numberOfLines={2}>
           {pick.title}
         </Text>
@@ -24,7 +25,6 @@ export default function EditorPickRow({ pick, onPress, trailing }: EditorPickRow
           {pick.excerpt.replace(/\s+/g, " ")}
         </Text>
       </View>
-      {trailing}
     </Touchable>
   );
 }

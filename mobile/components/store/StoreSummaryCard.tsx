@@ -1,5 +1,6 @@
 import type { Store } from "@store-stamp/contract/stores/store";
-import { hasHours, openStateWords, servicesOffered } from "@store-stamp/contract/stores/wording";
+import { describeWeek, hasHours, openStateWords, servicesOffered } from "@store-stamp/contract/stores/wording";
+import { minuteMs } from "@store-stamp/contract/time/seoul";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -7,6 +8,7 @@ import Badge from "@/components/ui/Badge";
 import Card from "@/components/ui/Card";
 import Text from "@/components/ui/Text";
 import { useLanguage } from "@/hooks/useLanguage";
+import { useNow } from "@/hooks/useNow";
 
 import RatingLabel from "./RatingLabel";
 
@@ -19,6 +21,8 @@ interface StoreSummaryCardProps {
 export default function StoreSummaryCard({ store }: StoreSummaryCardProps) {
   const { t } = useTranslation();
   const language = useLanguage();
+  const now = new Date(useNow(minuteMs));
+  const today = describeWeek(store, now, language).find(({ isToday }) => isToday);
   const about = [store.category, store.region].filter(Boolean).join(" · ");
   return (
     <Card>
@@ -33,6 +37,11 @@ export default function StoreSummaryCard({ store }: StoreSummaryCardProps) {
         </Text>
         <RatingLabel store={store} />
       </View>
+      {today && (
+        <Text variant="caption" className="-mt-2">
+          {t("store.hoursToday", { hours: [today.opening, today.pause].filter(Boolean).join(" · ") })}
+        </Text>
+      )}
       <View role="group" aria-label={t("store.services")} className="flex-row flex-wrap gap-1.5">
         {servicesOffered(store.services, language).map((service) => (
           <Badge key={service} label={service} />

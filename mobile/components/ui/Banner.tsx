@@ -43,7 +43,9 @@ export default function Banner({
       className={`flex-row items-center gap-2.5 rounded-2xl border pl-3.5 ${onDismiss ? "pr-1" : "pr-3.5"} ${soft} ${line}`}
     >
       {icon && <Icon name={icon} size={18} color={iconColor} />}
-      <View className="flex-1 py-3">
+      {/* The action drops below the message rather than squeezing it. */}
+      <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-2.5">
+      <View className="shrink grow basis-32 py-3">
         {title ? (
           <Text variant="label" color={text}>
             {title}
@@ -54,6 +56,7 @@ export default function Banner({
         </Text>
       </View>
       {action}
+      </View>
       {onDismiss && (
         <IconButton icon="close" variant="ghost" label={t("common.close")} onPress={onDismiss} />
       )}

@@ -54,7 +54,7 @@ export default function QueryState<Data>({ query, compact, children }: QueryStat
         title={t(offline ? "common.offline" : "common.loadFailed")}
         message={error.message}
       >
-        <Button variant="secondary" size="medium" {...retry} />
+        {error.code !== "not_found" && <Button variant="secondary" size="medium" {...retry} />}
       </EmptyState>
     );
   }

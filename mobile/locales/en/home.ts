@@ -2,7 +2,7 @@ import type ko from "../ko/home";
 import type { Translation } from "../translation";
 
 export default {
-  subtitle: "Earn, wait in line and order",
+  subtitle: "Stamps, waits, orders",
   nearby: "Nearby stores",
   stores: "Explore stores",
   locationOff: "See the nearest stores first.",

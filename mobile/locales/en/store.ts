@@ -8,6 +8,7 @@ export default {
   hours: "Opening hours",
   noHours: "This store has not given its hours yet.",
   today: "{{weekday}} · Today",
+  hoursToday: "Today: {{hours}}",
   datesOff: "Also closed on {{dates}}",
   rating: "Rated {{rating}} in {{count}} reviews",
   rating_one: "Rated {{rating}} in 1 review",

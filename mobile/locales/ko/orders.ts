@@ -47,6 +47,7 @@ export default {
     getAccount: "입금 계좌 받기",
     confirmTitle: "이대로 주문할까요?",
     cancelPolicy: "매장에서 접수하기 전까지는 취소하고 전액 환불받을 수 있어요.",
+    numberShared: "결제를 위해 휴대폰 번호와 결제 금액이 결제대행사에 전달돼요.",
     write: "{{store}} 주문",
     signIn: "주문하려면 로그인해 주세요. 담은 메뉴는 그대로 있어요.",
     signInForWait: "웨이팅을 등록한 번호로 로그인해 주세요. 고른 메뉴는 그대로 있어요.",

@@ -15,14 +15,6 @@ import { useOwnStoreId } from "@/store/session";
 export default function IssuedCouponsRoute() {
   const { t } = useTranslation();
   const coupons = useApiPages(listIssuedCoupons, { params: { storeId: useOwnStoreId() } });
-  const counterButton = (
-    <Button
-      variant="secondary"
-      size="small"
-      label={t("coupons.counter.title")}
-      onPress={() => router.push("/staff/coupons/use")}
-    />
-  );
   return (
     <Screen
       scroll={false}
@@ -30,15 +22,20 @@ export default function IssuedCouponsRoute() {
         <BackHeader
           title={t("coupons.editor.title")}
           fallback="/staff/store"
-          action={counterButton}
         />
       }
-      footer={
+      footer={<>
+    <Button
+      variant="secondary"
+      size="medium"
+      label={t("coupons.counter.title")}
+      onPress={() => router.push("/staff/coupons/use")}
+    />
         <Button
           icon="add"
           label={t("coupons.editor.add")}
           onPress={() => router.push("/staff/coupons/new")}
-        />
+        /></>
       }
     >
       <CouponsOffBanner />
