@@ -87,6 +87,7 @@ test("a post keeps its text through a failed save, and then shows on the store's
   await expectAccessible(page);
   await button(page, "Save").click();
   await expect(button(page, /New beans/)).toBeVisible();
+  await expectAccessible(page);
   expect((await api.call(listPosts, { params: { storeId: id } })).items).toHaveLength(1);
 
   await page.goto(`/store/${id}`);

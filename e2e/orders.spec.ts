@@ -173,6 +173,11 @@ test("a link holder signs in and turns the wait's picks into an order", async ({
     state: "paid",
     total: 9_000,
   });
+
+  await page.goto(`/wait/${id}`);
+  await button(page, "웨이팅 취소").click();
+  await expect(page.getByRole("dialog")).toContainText("주문은 취소되지 않아요");
+  await expectAccessible(page);
   await page.goto(`/store/${cafe.id}/checkout?waitId=${id}`);
   await expect(heading(page, "이미 주문한 메뉴예요")).toBeVisible();
 });

@@ -78,8 +78,9 @@ test("a party and a companion pick at once, and the host has the right total at 
   await expect(total(party)).toContainText("1인당 (4명)23,750원");
   await button(party, /알레르기/).click();
   await party.getByRole("textbox", { name: "메모" }).fill("땅콩 알레르기");
+  await expectAccessible(party);
   await button(party, "저장").click();
-  await expect(host.getByText("메모: 땅콩 알레르기")).toBeVisible();
+  await expect(host.getByRole("main")).toContainText(/메모: 땅콩 알레르기생삼겹살/);
   await expect(host.getByRole("list", { name: "다음 5팀 준비 수량" })).toContainText("생삼겹살4");
   await expect(host.getByText("메뉴 바뀜")).toBeVisible();
   await button(host, "확인했어요").click();
@@ -112,7 +113,9 @@ test("a party and a companion pick at once, and the host has the right total at 
   await expect(shown(party, /웨이팅이 끝나서/)).toBeVisible();
   await expect(total(host)).toContainText("78,000원");
   await expect(host.getByRole("listitem").filter({ hasText: "목살" })).toContainText("품절");
-  await expect(host.getByText("된장찌개 · 맵게 · 차돌")).toBeVisible();
+  await expect(host.getByRole("listitem").filter({ hasText: "된장찌개" })).toContainText(
+    "맵게 · 차돌",
+  );
 });
 
 test("picks survive a lost reply, a reload, going offline and a server restart", async ({

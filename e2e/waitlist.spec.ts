@@ -45,7 +45,10 @@ test("acceptance 5: a customer joins behind two parties, and moves up without a 
   const page = await openPhone({ as: customer });
 
   await page.goto(`/store/${line.id}`);
-  await expect(page.getByText("현재 2팀 대기 · 약 12분")).toBeVisible();
+  await expect(page.getByText(/^현재 2팀 대기약 12분$/).last()).toBeVisible();
+  await expectAccessible(page);
+  await page.getByRole("heading", { name: "리뷰" }).scrollIntoViewIfNeeded();
+  await expect(button(page, "웨이팅하기")).toBeInViewport({ ratio: 1 });
   await button(page, "웨이팅하기").click();
   await expect(page.getByRole("textbox", { name: "휴대폰 번호" })).toHaveValue(customer.phone);
   await page.getByRole("radio", { name: "4명" }).click();
@@ -78,6 +81,7 @@ test("acceptance 6: joining again is blocked with “already waiting”", async 
 
   await page.goto(`/store/${line.id}/join`);
   const join = button(page, "Join as a party of 2");
+  await expect(status(page, "You are in this line as No. 1.")).toBeVisible();
   await join.click();
   await expect(page.getByRole("alert")).toContainText("already waiting");
 
@@ -118,6 +122,8 @@ test("a wait link needs no sign-in, survives reloads, and gives way to a call", 
   await companion.goto(await page.evaluate<string>("navigator.clipboard.readText()"));
   await expect(companion.getByText(/일행 링크로 보고 있어요/)).toBeVisible();
   await expect(button(companion, "웨이팅 취소")).toHaveCount(0);
+  await expectAccessible(companion);
+  await expectAccessible(page);
 
   await page.reload();
   await button(page, "메뉴판 보기").click();
@@ -135,6 +141,10 @@ test("a wait link needs no sign-in, survives reloads, and gives way to a call", 
   await expect(status(page, "3번 · 입장 호출")).toBeVisible();
   await button(page, "뒤로").click();
   await expect(status(page, "가는 중이라고 매장에 알렸어요")).toBeVisible();
+  await button(page, "뒤로").click();
+  await expect(page).toHaveURL("/");
+  await button(page, /3번 · 입장 호출 연탄마당/).click();
+  await expect(page.getByRole("heading", { name: "3번" })).toBeVisible();
   expect(addresses.join()).not.toContain(new URL(wait.link).hash.slice(-20));
 
   const lapsed = await openPhone({ as: { ...line.owner, token: "a-sign-in-that-has-lapsed" } });
@@ -147,6 +157,7 @@ test("a wait link needs no sign-in, survives reloads, and gives way to a call", 
   await expect(stranger.getByRole("heading", { name: "웨이팅 링크로 열어 주세요" })).toBeVisible();
   await stranger.goto(wait.link.slice(0, -1));
   await expect(stranger.getByRole("heading", { name: "열 수 없는 링크예요" })).toBeVisible();
+  await expectAccessible(stranger);
 });
 
 test("a line runs across midnight, and closes an hour after the store", async ({
@@ -222,6 +233,9 @@ test("the door tablet ends on a number and a QR code, and forgets each party", a
   await tablet.clock.fastForward(46_000);
   await expect(readout).toContainText(/010-\D+$/);
 
+  await tablet.setViewportSize({ width: 600, height: 900 });
+  await expect(button(tablet, "동의하고 웨이팅하기")).toBeInViewport({ ratio: 1 });
+
   await tablet.goto("/staff/waitlist");
   await expect(tablet).toHaveURL("/locked/door");
 });
@@ -234,7 +248,11 @@ test("a host's night, from a new store to the day's figures", async ({
   const server = await startServer();
   const { api } = server;
   const store = await api.createStore();
-  const tablet = await openTablet({ server, as: store.owner });
+  const tablet = await openTablet({
+    server,
+    as: store.owner,
+    viewport: { width: 1024, height: 768 },
+  });
   const setTime = (time: string) => api.setClock(seoulMoment(someDay, time));
   await setTime("18:00");
 
@@ -261,12 +279,19 @@ test("a host's night, from a new store to the day's figures", async ({
     await expect(tablet.getByRole("img", { name: "웨이팅 링크 QR 코드" })).toBeVisible();
     await button(tablet, "확인").click();
   }
+  await expect(tablet.getByRole("tab", { name: "지난 팀" })).toBeInViewport({ ratio: 1 });
   await tablet.getByRole("tab", { name: "3–4명" }).click();
   await expect(button(tablet, /^\d번 호출$/)).toHaveText(["호출"]);
   await tablet.getByRole("tab", { name: "전체 3" }).click();
   await button(tablet, "접수 멈춤").click();
   await expect(button(tablet, "대기 등록")).toBeDisabled();
   await button(tablet, "접수 재개").click();
+
+  await tablet.setViewportSize({ width: 1024, height: 480 });
+  await button(tablet, /입구 태블릿으로 쓰기/).scrollIntoViewIfNeeded();
+  await row(tablet, 2).click();
+  await expect(tablet.getByRole("heading", { name: "2번이 고른 메뉴" })).toBeInViewport();
+  await tablet.setViewportSize({ width: 1024, height: 768 });
 
   await button(tablet, "1번 호출").click();
   await expect(row(tablet, 1)).toContainText(/호출 0:0\d 전/);
@@ -318,6 +343,7 @@ test("a server with no relay, address or gateway tells the host what is missing"
   await tablet.getByRole("textbox", { name: "휴대폰 번호" }).fill("02-000-0000");
   await button(tablet, "등록하기").click();
   await expect(tablet.getByRole("alert")).toContainText("010으로 시작하는");
+  await expectAccessible(tablet);
   await tablet.getByRole("textbox", { name: "휴대폰 번호" }).fill(newPhone());
   await button(tablet, "등록하기").click();
   await expect(status(tablet, "PUBLIC_URL")).toBeVisible();

@@ -49,7 +49,7 @@ const dayHours = dayHoursFields.refine(
   {
     when: ({ issues }) => issues.length === 0,
     error: problem({
-      ko: "쉬는 시간은 영업시간 안에 있어야 해요.",
+      ko: "브레이크 타임은 영업시간 안에 있어야 해요.",
       en: "A break must lie within the opening hours.",
     }),
   },

@@ -15,7 +15,7 @@ import { type ServiceName, type Services, serviceNames } from "./store";
 
 export const openStateWords: Record<OpenState, Bilingual> = {
   open: { ko: "영업 중", en: "Open" },
-  break: { ko: "쉬는 시간", en: "On a break" },
+  break: { ko: "브레이크 타임", en: "On a break" },
   closed: { ko: "영업 종료", en: "Closed" },
 };
 
@@ -63,7 +63,8 @@ export function describeWeek(schedule: Schedule, now: Date, language: Language) 
       name: weekdayWords[weekday][language],
       isToday: weekday === today,
       opening: openingWords(day)[language],
-      pause: pause && `${{ ko: "쉬는 시간", en: "Break" }[language]} ${pause.start}–${pause.end}`,
+      pause:
+        pause && `${{ ko: "브레이크 타임", en: "Break" }[language]} ${pause.start}–${pause.end}`,
     };
   });
 }

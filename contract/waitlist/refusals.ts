@@ -26,7 +26,7 @@ export const waitRefusals = defineRefusals({
   },
   store_on_break: {
     status: 409,
-    ko: "지금은 쉬는 시간이에요. 끝나면 다시 접수해요.",
+    ko: "지금은 브레이크 타임이에요. 끝나면 다시 접수해요.",
     en: "The store is on its break. Joining resumes afterwards.",
   },
   waitlist_paused: {

@@ -6,6 +6,12 @@ import { refresh } from "@/services/api/queryClient";
 
 import { useApiMutation } from "./useApiMutation";
 
+/**
+ * An action puts another button under the finger: Seat where Call was, or the next party's row.
+ * Staying pending this long lets the second half of a double tap land on the spinner instead.
+ */
+const doubleTapMs = 400;
+
 /** What a host does to the parties. An action is pending until the board shows its result. */
 export function useHostActions() {
   const writes = {
@@ -18,7 +24,10 @@ export function useHostActions() {
   };
   return useMutation({
     mutationFn: ({ action, id }: { action: keyof typeof writes; id: string }) =>
-      writes[action].mutateAsync({ params: { id } }),
+      Promise.all([
+        writes[action].mutateAsync({ params: { id } }),
+        new Promise((resolve) => setTimeout(resolve, doubleTapMs)),
+      ]),
     onSettled: () => refresh(api.getBoard, getUpcomingPicks, getCart),
   });
 }

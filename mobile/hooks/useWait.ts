@@ -1,4 +1,4 @@
-import { getWait, listWaits } from "@store-stamp/contract/waitlist/endpoints";
+import { getLine, getWait, listWaits } from "@store-stamp/contract/waitlist/endpoints";
 
 import { useUser } from "@/store/session";
 
@@ -12,4 +12,13 @@ export function useWait(waitId: string) {
 /** The signed-in user's active waits. A guest has none. */
 export function useMyWaits({ poll = false } = {}) {
   return useApiQuery(listWaits, useUser() && {}, { poll });
+}
+
+export function useMyWaitAt(storeId: string, options?: { poll: boolean }) {
+  return useMyWaits(options).data?.items.find((wait) => wait.storeId === storeId);
+}
+
+/** A store's line as anyone may see it. One part of a screen polls, and the others follow. */
+export function useLine(storeId: string, { poll = false } = {}) {
+  return useApiQuery(getLine, { params: { storeId } }, { poll });
 }

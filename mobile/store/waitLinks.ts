@@ -44,3 +44,8 @@ export function useWaitLink(waitId: string): string | null {
     return held.find((token) => linkKindOf(token) === "waitLink") ?? held[0] ?? null;
   });
 }
+
+export function useLinkedWaitIds(): string[] {
+  const tokens = useWaitLinks((links) => links.tokens);
+  return [...new Set(tokens.flatMap((token) => linkSubjectId(token) ?? []))];
+}

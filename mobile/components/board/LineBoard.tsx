@@ -1,6 +1,6 @@
 import { FlashList } from "@shopify/flash-list";
 import type { Board, BoardParty } from "@store-stamp/contract/waitlist/line";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 
@@ -28,8 +28,14 @@ export default function LineBoard({ board, controls }: LineBoardProps) {
   const isWide = useIsWide();
   const { actions } = useHost();
   const [view, setView] = useState<BoardView>("all");
-  const [selectedId, select] = useState<string | null>(null);
+  const panel = useRef<ScrollView>(null);
+  const [selectedId, setSelectedId] = useState<string | null>(null);
   const [sheetOpen, setSheetOpen] = useState(false);
+
+  function select(id: string) {
+    setSelectedId(id);
+    panel.current?.scrollTo({ y: 0, animated: false });
+  }
 
   const chosen = findParty(board, selectedId);
   const selected = isWide ? (chosen ?? board.active[0]) : undefined;
@@ -45,11 +51,11 @@ export default function LineBoard({ board, controls }: LineBoardProps) {
   return (
     <View className="flex-1 flex-row gap-4">
       <View className="flex-1 gap-3">
-        <View className="flex-row items-end gap-2">
-          <View className="flex-1">
+        <View className="flex-row items-end justify-between gap-2">
+          <View className="max-w-md flex-1">
             <PillSelector
               label={t("board.filter")}
-              layout={isWide ? "scroll" : "fill"}
+              layout="fill"
               options={boardViews.map((value) => ({
                 value,
                 label: t(`board.views.${value}`, { count: board.active.length }),
@@ -91,8 +97,8 @@ export default function LineBoard({ board, controls }: LineBoardProps) {
         />
       </View>
       {isWide && (
-        <View className="w-72 lg:w-[360px]">
-          <ScrollView tabIndex={0} showsVerticalScrollIndicator={false}>
+        <View className="w-72 lg:w-80 xl:w-[360px]">
+          <ScrollView ref={panel} tabIndex={0} showsVerticalScrollIndicator={false}>
             <View className="gap-3 pb-5">
               {selected && picksOf(selected)}
               <BoardOverview board={board} />

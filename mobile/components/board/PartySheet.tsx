@@ -65,8 +65,8 @@ export default function PartySheet({ party, onClose, children }: PartySheetProps
   return (
     <Sheet
       open
-      title={`${t("wait.number", { number: party.queueNo })} · ${party.maskedPhone}`}
-      subtitle={spellStay(party, now)}
+      title={`${t("wait.number", { number: party.queueNo })} · ${t("wait.people", { count: party.partySize })}`}
+      subtitle={`${party.maskedPhone} · ${spellStay(party, now)}`}
       onClose={onClose}
       footer={
         <>

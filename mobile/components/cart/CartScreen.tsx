@@ -12,6 +12,7 @@ import CompanionsCard from "@/components/waitlist/CompanionsCard";
 import PlaceBar from "@/components/waitlist/PlaceBar";
 import { useApiQuery } from "@/hooks/useApiQuery";
 import { type Cart, type CartSource, useCart } from "@/hooks/useCart";
+import { useTakesOrders } from "@/hooks/useTakesOrders";
 
 import CartFooter from "./CartFooter";
 import CartNotices from "./CartNotices";
@@ -40,6 +41,7 @@ export default function CartScreen({ wait, ...source }: CartScreenProps) {
   const query = useCart(source);
   const cart = usableData(query);
   const store = useApiQuery(getStore, cart ? { params: { storeId: cart.storeId } } : null).data;
+  const takesOrders = useTakesOrders(store);
   const menuBoard = placeOf(source, "menu");
   const header = (
     <>
@@ -56,7 +58,7 @@ export default function CartScreen({ wait, ...source }: CartScreenProps) {
   }
 
   const next = {
-    order: Boolean(store?.services.order) && mayOrder(cart, wait),
+    order: takesOrders && mayOrder(cart, wait),
     waitlist: Boolean(store?.services.waitlist) && !cart.saved,
   };
   const advice = next.order ? "notAnOrderYet" : next.waitlist ? "movesOntoWait" : "notAnOrder";

@@ -6,7 +6,7 @@ import Text from "@/components/ui/Text";
 import { formatWon } from "@/utils/format";
 
 import FlagBadge from "./FlagBadge";
-import { spellLine } from "./lineText";
+import { countLine } from "./lineText";
 
 interface LineListProps {
   lines: CartLine[];
@@ -22,13 +22,20 @@ export default function LineList({ lines }: LineListProps) {
           role="listitem"
           className="flex-row items-center gap-2 border-t border-fill py-3"
         >
-          <Text
-            color={isAvailable(line) ? "ink" : "faint"}
-            className={`flex-1 ${isAvailable(line) ? "" : "line-through"}`}
-          >
-            {spellLine(line)}
-          </Text>
-          <FlagBadge flag={line.flag} />
+          <View className="flex-1">
+            <View className="flex-row flex-wrap items-center gap-x-2">
+              <Text
+                color={isAvailable(line) ? "ink" : "faint"}
+                className={`shrink ${isAvailable(line) ? "" : "line-through"}`}
+              >
+                {countLine(line)}
+              </Text>
+              <FlagBadge flag={line.flag} />
+            </View>
+            {line.optionNames.length > 0 && (
+              <Text variant="caption">{line.optionNames.join(" · ")}</Text>
+            )}
+          </View>
           {isAvailable(line) && <Text variant="strong">{formatWon(line.lineTotal)}</Text>}
         </View>
       ))}

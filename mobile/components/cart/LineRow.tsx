@@ -14,7 +14,7 @@ import type { Cart } from "@/hooks/useCart";
 import { formatWon } from "@/utils/format";
 
 import FlagBadge from "./FlagBadge";
-import { nameLine } from "./lineText";
+import { countLine, nameLine } from "./lineText";
 
 interface LineRowProps {
   cart: Cart;
@@ -44,7 +44,7 @@ export default function LineRow({ cart, line, photo, onEdit, onRemoved }: LineRo
         <View className="flex-1">
           <View className="flex-row flex-wrap items-center gap-x-2">
             <Text variant="strong" color={available ? "ink" : "faint"} className="shrink">
-              {available && editable ? line.name : `${line.name} × ${line.qty}`}
+              {available && editable ? line.name : countLine(line)}
             </Text>
             <FlagBadge flag={line.flag} />
           </View>

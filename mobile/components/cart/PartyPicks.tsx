@@ -39,12 +39,12 @@ export default function PartyPicks({ waitId }: PartyPicksProps) {
               </Text>
               {orderId && <Badge label={t("cart.ordered")} />}
             </View>
+            <Banner tone="warn" message={note && t("cart.noteIs", { note })} />
             {items.length > 0 ? (
               <LineList lines={items} />
             ) : (
               <Text color="muted">{t("cart.host.none")}</Text>
             )}
-            <Banner tone="warn" message={note && t("cart.noteIs", { note })} />
             {items.length > 0 && (
               <View className="border-t border-dashed border-outline pt-3">
                 <Total total={total} />

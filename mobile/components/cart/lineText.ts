@@ -5,7 +5,7 @@ export function nameLine({ name, optionNames }: CartLine): string {
   return [name, ...optionNames].join(" · ");
 }
 
-/** `생삼겹살 × 3`. */
-export function spellLine(line: CartLine): string {
-  return line.qty > 1 ? `${nameLine(line)} × ${line.qty}` : nameLine(line);
+/** `생삼겹살 × 3`, with the count kept on the name's line. */
+export function countLine({ name, qty }: CartLine): string {
+  return qty > 1 ? `${name}\u00a0×\u00a0${qty}` : name;
 }

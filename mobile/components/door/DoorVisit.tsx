@@ -68,8 +68,20 @@ export default function DoorVisit({ onOver }: DoorVisitProps) {
   };
   const refusal = join.variables?.body.phone === phone ? join.error?.message : undefined;
 
+  const submitting = (
+    <>
+      <Banner tone="danger" message={refusal} />
+      <Button
+        label={t("board.door.submit")}
+        disabled={!phone || !isOpen}
+        loading={join.isPending}
+        onPress={submit}
+      />
+    </>
+  );
+
   return (
-    <LockedScreen>
+    <LockedScreen footer={!sideBySide && submitting}>
       <View className={`grow gap-3 ${sideBySide ? "flex-row" : ""}`}>
         <View className={`gap-3 ${sideBySide ? "flex-1" : ""}`}>
           <OfflineBanner />
@@ -88,13 +100,7 @@ export default function DoorVisit({ onOver }: DoorVisitProps) {
         <Card className={sideBySide ? "flex-1" : "grow"}>
           <PhoneDigits entry={entry} size={isTablet ? "large" : "regular"} />
           <DigitPad entry={entry} large={isTablet} disabled={!isOpen} onSubmit={submit} />
-          <Banner tone="danger" message={refusal} />
-          <Button
-            label={t("board.door.submit")}
-            disabled={!phone || !isOpen}
-            loading={join.isPending}
-            onPress={submit}
-          />
+          {sideBySide && submitting}
         </Card>
       </View>
     </LockedScreen>

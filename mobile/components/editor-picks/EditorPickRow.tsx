@@ -17,7 +17,7 @@ export default function EditorPickRow({ pick, onPress, badge }: EditorPickRowPro
     <Touchable onPress={onPress} className="flex-row items-center gap-3 py-3">
       <Photo id={pick.cover} icon="newspaper-outline" className="h-[72px] w-[72px] rounded-2xl" />
       <View className="flex-1 gap-0.5">
-{badge && <View className="items-start">{badge}</View>}
+        {badge && <View className="items-start">{badge}</View>}
         <Text variant="strong" numberOfLines={2}>
           {pick.title}
         </Text>

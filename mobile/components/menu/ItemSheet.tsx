@@ -20,8 +20,11 @@ import { formatWon } from "@/utils/format";
 
 import OptionSelector, { isOneOf } from "./OptionSelector";
 
-function firstChoices({ options }: MenuItem): string[] {
-  return options.filter(isOneOf).flatMap(({ choices }) => choices[0]?.id ?? []);
+/** An extra charge is the customer's to choose, so it is never chosen for them. */
+function freeChoices({ options }: MenuItem): string[] {
+  return options
+    .filter(isOneOf)
+    .flatMap(({ choices }) => choices.find(({ priceDelta }) => priceDelta <= 0)?.id ?? []);
 }
 
 interface ItemSheetProps {
@@ -35,7 +38,7 @@ interface ItemSheetProps {
 export default function ItemSheet({ cart, item, line, onClose }: ItemSheetProps) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const [options, setOptions] = useState(line?.options ?? firstChoices(item));
+  const [options, setOptions] = useState(line?.options ?? freeChoices(item));
   const [wanted, setWanted] = useState(line?.qty ?? 1);
   const [tried, setTried] = useState(false);
 

@@ -50,3 +50,18 @@ test("the sheet asks for a required choice, and allows no more than the most", a
   await tap("19,000원 담기");
   expect(screen.getByRole("button", { name: "고른 메뉴 1개" })).toHaveTextContent(/19,000원/);
 });
+
+test("the sheet never starts on a choice that costs extra", async () => {
+  const sizes = [
+    { id: "large", name: "곱빼기", priceDelta: 2_000 },
+    { id: "regular", name: "보통", priceDelta: 0 },
+  ];
+  const noodles = dish(3, "냉면", 9_000, {
+    options: [{ name: "양", min: 1, max: 1, choices: sizes }],
+  });
+  server.on(getMenu, () => reply({ version: 2, whole: true, items: [noodles] }));
+  await passTime(pollMs);
+  await tap("냉면 담기");
+  expect(screen.getByRole("radio", { name: "보통" })).toBeChecked();
+  expect(screen.getByRole("button", { name: "9,000원 담기" })).toBeOnTheScreen();
+});

@@ -87,14 +87,14 @@ export default function EditorList({ items, typed, arranging }: EditorListProps)
     if (row.type === "heading")
       return <SectionHeader title={row.title} action={categoryAction(row.title)} />;
     return (
-      <View className="flex-row items-center gap-3">
+      <View className="flex-row flex-wrap items-center justify-end gap-x-3">
         <Touchable
           onPress={() => router.push(`/staff/menu/${row.entry.id}`)}
-          className="flex-1 flex-row items-center gap-3 py-3"
+          className="shrink grow basis-44 flex-row items-center gap-3 py-3"
         >
           <ItemFacts small item={row.entry} />
         </Touchable>
-        {itemAction(row.entry, row.section)}
+        <View className="pb-2 pt-1">{itemAction(row.entry, row.section)}</View>
       </View>
     );
   }

@@ -100,7 +100,12 @@ export default function ItemForm({ item, categories }: ItemFormProps) {
             onChange={category.onChange}
           />
         )}
-        <FormTextField control={control} name="description" label={t("menu.editor.description")} />
+        <FormTextField
+          multiline
+          control={control}
+          name="description"
+          label={t("menu.editor.description")}
+        />
         <Stepper
           label={t("menu.editor.minQty")}
           min={1}

@@ -1,5 +1,10 @@
 import type { Store } from "@store-stamp/contract/stores/store";
-import { describeWeek, hasHours, openStateWords, servicesOffered } from "@store-stamp/contract/stores/wording";
+import {
+  describeWeek,
+  hasHours,
+  openStateWords,
+  servicesOffered,
+} from "@store-stamp/contract/stores/wording";
 import { minuteMs } from "@store-stamp/contract/time/seoul";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -39,7 +44,9 @@ export default function StoreSummaryCard({ store }: StoreSummaryCardProps) {
       </View>
       {today && (
         <Text variant="caption" className="-mt-2">
-          {t("store.hoursToday", { hours: [today.opening, today.pause].filter(Boolean).join(" · ") })}
+          {t("store.hoursToday", {
+            hours: [today.opening, today.pause].filter(Boolean).join(" · "),
+          })}
         </Text>
       )}
       <View role="group" aria-label={t("store.services")} className="flex-row flex-wrap gap-1.5">

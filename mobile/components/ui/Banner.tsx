@@ -45,17 +45,17 @@ export default function Banner({
       {icon && <Icon name={icon} size={18} color={iconColor} />}
       {/* The action drops below the message rather than squeezing it. */}
       <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-2.5">
-      <View className="shrink grow basis-32 py-3">
-        {title ? (
-          <Text variant="label" color={text}>
-            {title}
+        <View className="shrink grow basis-32 py-3">
+          {title ? (
+            <Text variant="label" color={text}>
+              {title}
+            </Text>
+          ) : null}
+          <Text variant="caption" color={text}>
+            {message}
           </Text>
-        ) : null}
-        <Text variant="caption" color={text}>
-          {message}
-        </Text>
-      </View>
-      {action}
+        </View>
+        {action}
       </View>
       {onDismiss && (
         <IconButton icon="close" variant="ghost" label={t("common.close")} onPress={onDismiss} />

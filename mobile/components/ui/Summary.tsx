@@ -10,9 +10,9 @@ export default function Summary({ lines }: SummaryProps) {
   return (
     <View className="gap-2 rounded-2xl bg-ground p-4">
       {lines.map(([label, value]) => (
-        <View key={label} className="flex-row gap-4">
+        <View key={label} className="flex-row flex-wrap gap-x-4">
           <Text color="muted">{label}</Text>
-          <Text selectable variant="strong" className="flex-1 text-right">
+          <Text selectable variant="strong" className="shrink grow text-right">
             {value}
           </Text>
         </View>

@@ -1,40 +1,33 @@
-import { router } from "expo-router";
-import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { isActive } from "@store-stamp/contract/waitlist/wait";
 
-import Card from "@/components/ui/Card";
-import Icon from "@/components/ui/Icon";
-import IconDisc from "@/components/ui/IconDisc";
-import Text from "@/components/ui/Text";
-import { tones } from "@/constants/tones";
-import { useIsStale } from "@/hooks/useIsStale";
-import { useMyWaits } from "@/hooks/useWait";
-import { formatTime } from "@/utils/format";
+import { usableData } from "@/components/ui/QueryState";
+import { useMyWaits, useWait } from "@/hooks/useWait";
+import { useLinkedWaitIds } from "@/store/waitLinks";
 
-import { spellEstimate, spellPlace, stateTones } from "./waitText";
+import ActiveWaitCard from "./ActiveWaitCard";
+import WaitAccess from "./WaitAccess";
 
-/** Home's cards for the lines that the user stands in. */
+function LinkedWait({ waitId }: { waitId: string }) {
+  const query = useWait(waitId);
+  const wait = usableData(query);
+  return wait && isActive(wait.state) && <ActiveWaitCard wait={wait} query={query} />;
+}
+
+/** Home's cards for the user's own waits, and for those whose link was opened on this device. */
 export default function ActiveWaits() {
-  const { t } = useTranslation();
   const query = useMyWaits({ poll: true });
-  const asOf = useIsStale(query) && t("wait.stale", { time: formatTime(query.dataUpdatedAt) });
-
-  return query.data?.items.map((wait) => {
-    const tone = stateTones[wait.state];
-    const aside = asOf || (wait.estimatedMinutes > 0 && spellEstimate(wait.estimatedMinutes));
-    return (
-      <Card key={wait.id} onPress={() => router.push(`/wait/${wait.id}`)}>
-        <View className="flex-row items-center gap-3">
-          <IconDisc icon={wait.state === "called" ? "notifications" : "time-outline"} tone={tone} />
-          <View className="flex-1">
-            <Text variant="section" color={tones[tone].text}>
-              {spellPlace(wait)}
-            </Text>
-            <Text variant="caption">{[wait.storeName, aside].filter(Boolean).join(" · ")}</Text>
-          </View>
-          <Icon name="chevron-forward" size={18} color="faint" />
-        </View>
-      </Card>
-    );
-  });
+  const own = query.data?.items ?? [];
+  const linked = useLinkedWaitIds().filter((id) => !own.some((wait) => wait.id === id));
+  return (
+    <>
+      {own.map((wait) => (
+        <ActiveWaitCard key={wait.id} wait={wait} query={query} />
+      ))}
+      {linked.map((id) => (
+        <WaitAccess key={id} waitId={id}>
+          <LinkedWait waitId={id} />
+        </WaitAccess>
+      ))}
+    </>
+  );
 }

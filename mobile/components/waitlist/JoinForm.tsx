@@ -19,7 +19,7 @@ import { useApiQuery } from "@/hooks/useApiQuery";
 import { useFormField } from "@/hooks/useFormField";
 import { useOnline } from "@/hooks/useOnline";
 import { useSchemaForm } from "@/hooks/useSchemaForm";
-import { useMyWaits } from "@/hooks/useWait";
+import { useLine, useMyWaitAt } from "@/hooks/useWait";
 import { useUser } from "@/store/session";
 
 import LineSummaryCard from "./LineSummaryCard";
@@ -35,8 +35,8 @@ export default function JoinForm({ storeId }: JoinFormProps) {
   const online = useOnline();
   const phone = useUser()?.phone ?? "";
   const store = useApiQuery(getStore, { params: { storeId } }).data;
-  const line = useApiQuery(getLine, { params: { storeId } }, { poll: true });
-  const mine = useMyWaits().data?.items.find((wait) => wait.storeId === storeId);
+  const line = useLine(storeId, { poll: true });
+  const mine = useMyWaitAt(storeId);
 
   const form = useSchemaForm(joinWaitlist.body, {
     storeId,
@@ -62,6 +62,9 @@ export default function JoinForm({ storeId }: JoinFormProps) {
     <>
       <OfflineBanner />
       <Banner tone="danger" message={join.error?.message} action={seeMine} />
+      {mine && join.isIdle && (
+        <Banner message={t("wait.join.holding", { number: mine.queueNo })} action={seeMine} />
+      )}
       <Button
         label={t("wait.join.submit", { count: partySize })}
         loading={join.isPending}

@@ -1,12 +1,15 @@
+import { getCart } from "@store-stamp/contract/menu/cartEndpoints";
 import { cancelWait, postponeWait } from "@store-stamp/contract/waitlist/endpoints";
 import { type Wait, isActive, maxPostpones } from "@store-stamp/contract/waitlist/wait";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import Banner from "@/components/ui/Banner";
 import Button from "@/components/ui/Button";
 import ConfirmSheet from "@/components/ui/ConfirmSheet";
 import Text from "@/components/ui/Text";
+import { useApiQuery } from "@/hooks/useApiQuery";
 import { useOnline } from "@/hooks/useOnline";
 import { useWaitAction } from "@/hooks/useWaitAction";
 
@@ -19,6 +22,7 @@ export default function PartyActions({ wait }: PartyActionsProps) {
   const { t } = useTranslation();
   const online = useOnline();
   const [asking, setAsking] = useState<"postpone" | "cancel" | null>(null);
+  const hasOrder = Boolean(useApiQuery(getCart, { params: { id: wait.id } }).data?.orderId);
   const close = () => setAsking(null);
   const actions = {
     postpone: useWaitAction(postponeWait, wait.id, close),
@@ -64,7 +68,11 @@ export default function PartyActions({ wait }: PartyActionsProps) {
           error={actions[asking].error?.message}
           onConfirm={actions[asking].run}
           onClose={close}
-        />
+        >
+          {asking === "cancel" && hasOrder && (
+            <Banner tone="warn" message={t("wait.cancel.orderStays")} />
+          )}
+        </ConfirmSheet>
       )}
     </>
   );

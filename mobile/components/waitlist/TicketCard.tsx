@@ -21,7 +21,7 @@ export default function TicketCard({ wait }: TicketCardProps) {
   const tone = stateTones[state];
 
   const place = [
-    { label: t("wait.figures.ahead"), value: t("wait.parties", { count: partiesAhead }) },
+    { label: t("wait.figures.ahead"), value: t("wait.figures.parties", { count: partiesAhead }) },
     {
       label: t("wait.figures.estimate"),
       value: partiesAhead === 0 ? t("wait.figures.soon") : spellEstimate(estimatedMinutes),
@@ -31,7 +31,10 @@ export default function TicketCard({ wait }: TicketCardProps) {
     { label: t("wait.figures.joinedAt"), value: formatTime(wait.createdAt) },
     ...(calledAt ? [{ label: t("wait.figures.calledAt"), value: formatTime(calledAt) }] : []),
   ];
-  const size = { label: t("wait.partySize"), value: t("wait.people", { count: wait.partySize }) };
+  const size = {
+    label: t("wait.figures.size"),
+    value: t("wait.figures.people", { count: wait.partySize }),
+  };
 
   return (
     <Card>

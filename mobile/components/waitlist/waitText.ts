@@ -1,4 +1,3 @@
-import type { Line } from "@store-stamp/contract/waitlist/line";
 import { type Wait, noShowFrom } from "@store-stamp/contract/waitlist/wait";
 
 import type { Tone } from "@/constants/tones";
@@ -34,13 +33,6 @@ export function spellPlace({ queueNo, state, partiesAhead }: Wait): string {
     partiesAhead === 0 ? i18n.t("wait.next") : i18n.t("wait.ahead", { count: partiesAhead });
   const standing = state === "waiting" ? ahead : i18n.t(`wait.states.${state}`);
   return `${i18n.t("wait.number", { number: queueNo })} · ${standing}`;
-}
-
-/** `현재 5팀 대기 · 약 30분`. */
-export function spellLine({ partiesWaiting, estimatedMinutes }: Line): string {
-  if (partiesWaiting === 0) return i18n.t("wait.line.empty");
-  const parties = i18n.t("wait.line.summary", { count: partiesWaiting });
-  return `${parties} · ${spellEstimate(estimatedMinutes)}`;
 }
 
 /** The time by which a called party should be at the door. */

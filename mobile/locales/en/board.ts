@@ -6,7 +6,7 @@ export default {
   views: { all: "All {{count}}", small: "1–2", medium: "3–4", large: "5+", ended: "Ended" },
   pause: "Pause",
   resume: "Resume",
-  overview: "Today and tools",
+  overview: "Today's overview",
   states: {
     off: "The waitlist is off, so nobody new can join.",
     closed: "The store is closed. Parties still here an hour after closing are cancelled.",
@@ -34,7 +34,7 @@ export default {
   justJoined: "Just joined",
   picks: "{{count}} picks",
   picks_one: "1 pick",
-  picksOf: "Picks of No. {{number}}",
+  picksOf: "Picks for No. {{number}}",
   noPicks: "No picks",
   picksChanged: "Picks changed",
   calledAgo: "Called {{time}} ago",
@@ -68,7 +68,7 @@ export default {
     average: "Average wait",
   },
   add: {
-    action: "Add a party",
+    action: "Add party",
     submit: "Add to the line",
     done: "You're in line",
     qr: "QR code of the wait link",

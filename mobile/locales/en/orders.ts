@@ -50,7 +50,8 @@ export default {
     getAccount: "Get account details",
     confirmTitle: "Place this order?",
     cancelPolicy: "You can cancel for a full refund until the store accepts it.",
-    numberShared: "To take the payment, we give your mobile number and the amount to the payment provider.",
+    numberShared:
+      "To take the payment, we give your mobile number and the amount to the payment provider.",
     write: "Order at {{store}}",
     signIn: "Sign in to order. Your cart is kept.",
     signInForWait: "Sign in with the number that joined the line. Your picks are kept.",

@@ -28,6 +28,9 @@ export default {
   figures: {
     ahead: "Ahead",
     estimate: "Wait",
+    parties: "{{count}}",
+    people: "{{count}}",
+    size: "Guests",
     soon: "Soon",
     calledAt: "Called",
     joinedAt: "Joined",
@@ -68,11 +71,12 @@ export default {
     action: "Cancel wait",
     title: "Leave the line?",
     help: "You give up No. {{number}}. Joining again starts at the back.",
+    orderStays: "Your order is not cancelled with it. See its status for that.",
     confirm: "Leave the line",
   },
   companions: {
     action: "Pick with your party",
-    help: "Anyone with the link sees your place and adds picks",
+    help: "Everyone adds from their own phone",
     limits: "This link cannot cancel or postpone the wait.",
     qr: "QR code of the link for your party",
     share: "Send the link",
@@ -100,7 +104,8 @@ export default {
   join: {
     action: "Join the waitlist",
     submit: "Join as a party of {{count}}",
-    phoneHint: "We'll tell this number when it's your turn.",
+    phoneHint: "We'll message this number when it's your turn.",
+    holding: "You are in this line as No. {{number}}.",
     seeMine: "See my place",
   },
 } satisfies Translation<typeof ko>;

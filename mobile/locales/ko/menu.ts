@@ -63,7 +63,7 @@ export default {
     priceDelta: "추가 금액",
     addChoice: "선택지 추가",
     removeChoice: "선택지 {{number}} 삭제",
-    checkFields: "빨간 글씨가 있는 칸을 확인해 주세요.",
+    checkFields: "빨간색으로 표시된 항목을 확인해 주세요.",
     remove: "메뉴 삭제",
     removeHelp:
       "이미 담은 손님에게는 ‘판매 종료’로 표시돼요. 잠시 내릴 메뉴라면 품절로 바꿔 주세요.",

@@ -18,7 +18,7 @@ export default {
   },
   hours: {
     title: "영업시간",
-    help: "요일별 시간, 쉬는 시간, 임시 휴무일",
+    help: "요일별 시간, 브레이크 타임, 임시 휴무일",
     rule: "닫는 시각이 여는 시각보다 이르면 다음 날, 같으면 24시간 영업이에요.",
     days: {
       mon: "월요일",
@@ -31,10 +31,10 @@ export default {
     },
     open: "여는 시각",
     close: "닫는 시각",
-    start: "쉬는 시간 시작",
-    end: "쉬는 시간 끝",
-    addBreak: "쉬는 시간 추가",
-    removeBreak: "쉬는 시간 빼기",
+    start: "브레이크 시작",
+    end: "브레이크 종료",
+    addBreak: "브레이크 추가",
+    removeBreak: "브레이크 삭제",
     copy: "모든 요일에 적용",
     fix: "빨간 글씨로 표시된 곳을 고쳐 주세요.",
   },

@@ -23,6 +23,9 @@ export default {
   figures: {
     ahead: "내 앞",
     estimate: "예상",
+    parties: "{{count}}팀",
+    people: "{{count}}명",
+    size: "인원",
     soon: "곧 입장",
     calledAt: "호출",
     joinedAt: "접수",
@@ -32,10 +35,10 @@ export default {
   advice: {
     nearly: "곧 차례예요. 매장 근처에서 기다려 주세요.",
     next: "다음 차례예요. 매장 앞에서 기다려 주세요.",
-    called: "지금 입장해 주세요. {{time}}까지 오지 않으면 취소될 수 있어요.",
+    called: "지금 입장해 주세요. {{time}}까지 오지 않으시면 취소될 수 있어요.",
     onMyWay: "가는 중이라고 매장에 알렸어요. {{time}}까지 와 주세요.",
     seated: "입장했어요. 즐거운 시간 보내세요!",
-    noshow: "호출 후 오지 않아 웨이팅이 끝났어요. 매장 앞이라면 직원에게 말씀해 주세요.",
+    noshow: "호출 후 입장하지 않아 웨이팅이 끝났어요. 매장 앞이라면 직원에게 말씀해 주세요.",
     party: "웨이팅을 취소했어요.",
     staff: "매장에서 웨이팅을 취소했어요.",
     closing: "영업이 끝나 웨이팅이 취소됐어요.",
@@ -52,7 +55,7 @@ export default {
   postpone: {
     action: "순서 미루기",
     title: "맨 뒤로 미룰까요?",
-    help: "새 번호를 받아 줄의 맨 뒤로 가요. 고른 메뉴는 그대로예요. 앞으로 {{count}}번 미룰 수 있어요.",
+    help: "새 번호를 받고 맨 뒤 순서가 돼요. 고른 메뉴는 그대로예요. 앞으로 {{count}}번 미룰 수 있어요.",
     confirm: "맨 뒤로 미루기",
     usedUp: "순서는 {{count}}번까지 미룰 수 있어요.",
   },
@@ -60,6 +63,7 @@ export default {
     action: "웨이팅 취소",
     title: "웨이팅을 취소할까요?",
     help: "{{number}}번 순서가 사라져요. 다시 접수하면 맨 뒤에서 시작해요.",
+    orderStays: "이미 넣은 주문은 취소되지 않아요. 주문 현황에서 따로 확인해 주세요.",
     confirm: "취소하기",
   },
   companions: {
@@ -84,7 +88,7 @@ export default {
     summary: "현재 {{count}}팀 대기",
     off: "이 매장은 웨이팅을 받지 않아요.",
     closed: "지금은 영업시간이 아니라 접수할 수 없어요.",
-    break: "쉬는 시간이에요. 끝나면 다시 접수해요.",
+    break: "브레이크 타임이에요. 끝나면 다시 접수해요.",
     paused: "매장에서 웨이팅 접수를 잠시 멈췄어요.",
     full: "대기가 가득 차서 접수할 수 없어요.",
   },
@@ -92,6 +96,7 @@ export default {
     action: "웨이팅하기",
     submit: "{{count}}명 웨이팅하기",
     phoneHint: "차례가 되면 이 번호로 알려 드려요.",
+    holding: "이미 {{number}}번으로 대기 중이에요.",
     seeMine: "내 순서 보기",
   },
 };

@@ -18,24 +18,21 @@ export default function IssuedCouponsRoute() {
   return (
     <Screen
       scroll={false}
-      header={
-        <BackHeader
-          title={t("coupons.editor.title")}
-          fallback="/staff/store"
-        />
-      }
-      footer={<>
-    <Button
-      variant="secondary"
-      size="medium"
-      label={t("coupons.counter.title")}
-      onPress={() => router.push("/staff/coupons/use")}
-    />
-        <Button
-          icon="add"
-          label={t("coupons.editor.add")}
-          onPress={() => router.push("/staff/coupons/new")}
-        /></>
+      header={<BackHeader title={t("coupons.editor.title")} fallback="/staff/store" />}
+      footer={
+        <>
+          <Button
+            variant="secondary"
+            size="medium"
+            label={t("coupons.counter.title")}
+            onPress={() => router.push("/staff/coupons/use")}
+          />
+          <Button
+            icon="add"
+            label={t("coupons.editor.add")}
+            onPress={() => router.push("/staff/coupons/new")}
+          />
+        </>
       }
     >
       <CouponsOffBanner />

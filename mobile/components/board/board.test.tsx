@@ -1,0 +1,37 @@
+import { callParty, getBoard, seatParty } from "@store-stamp/contract/waitlist/endpoints";
+import { fireEvent, screen } from "expo-router/testing-library";
+
+import { openApp, passTime } from "@/testing/openApp";
+import { owner, sampleId, storeId } from "@/testing/samples";
+import { reply, stubServer } from "@/testing/stubServer";
+
+const now = "2027-01-08T10:00:00.000Z";
+const waiting = {
+  ...{ id: sampleId, state: "waiting", queueNo: 7, partySize: 2, maskedPhone: "010-****-5678" },
+  ...{ createdAt: now, calledAt: null, endedAt: null, calls: 0, onMyWay: false, cancelledBy: null },
+  ...{ callDelivery: null, pickCount: 0, picksChanged: false },
+};
+const today = { seated: 0, left: 0, averageWaitMinutes: null };
+
+test("a double tap on Call does not seat the party", async () => {
+  const server = stubServer();
+  let party = waiting;
+  server.on(getBoard, () =>
+    reply({ state: "open", paused: false, active: [party], ended: [], today, now }),
+  );
+  server.on(callParty, () => {
+    party = { ...waiting, state: "called", calledAt: now, calls: 1 };
+    const place = { partiesAhead: 0, estimatedMinutes: 0, postponesLeft: 2 };
+    return reply({ ...party, ...place, storeId, storeName: "마당", viewer: "staff", now });
+  });
+  await openApp("/staff/waitlist", owner);
+  const rowButton = () => screen.getByRole("button", { name: /^7번 (호출|착석)$/ });
+
+  fireEvent.press(rowButton());
+  await passTime(250);
+  fireEvent.press(rowButton());
+  await passTime(1_000);
+  expect(server.requestsTo(callParty)).toHaveLength(1);
+  expect(server.requestsTo(seatParty)).toHaveLength(0);
+  expect(rowButton()).toHaveTextContent("착석");
+});
