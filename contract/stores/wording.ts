@@ -55,9 +55,11 @@ export function openingWords(day: DayHours | undefined): Bilingual {
 /** A line for each weekday, or none for a store that has not set its hours. */
 export function describeWeek(schedule: Schedule, now: Date, language: Language) {
   if (!hasHours(schedule)) return [];
-  const today = weekdayOf(businessDayAt(schedule, now));
+  const date = businessDayAt(schedule, now);
+  const today = weekdayOf(date);
   return weekdays.map((weekday) => {
-    const day = schedule.hours[weekday];
+    const isOff = weekday === today && schedule.datesOff.includes(date);
+    const day = isOff ? undefined : schedule.hours[weekday];
     const pause = day?.break;
     return {
       name: weekdayWords[weekday][language],

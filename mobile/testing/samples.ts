@@ -17,6 +17,13 @@ export const customer = {
 export const owner = { ...customer, role: "staff", storeId, isOwner: true };
 export const editor = { ...customer, role: "editor" };
 
+export const store = {
+  ...{ id: storeId, name: "느린오후 커피", category: "카페", address: "느린길 12", region: "서울" },
+  ...{ lat: 37.5623, lng: 126.9245, hours: {}, datesOff: [], photos: [], openState: "closed" },
+  ...{ avgSeatMinutes: 10, ratingAvg: 0, reviewCount: 0 },
+  services: { stamps: true, waitlist: false, order: false, coupons: false },
+};
+
 export const stampCard = {
   id: sampleId,
   storeId,

@@ -1,9 +1,11 @@
 import { getMenu } from "@store-stamp/contract/menu/menuEndpoints";
 import { pollMs } from "@store-stamp/contract/notices/endpoints";
+import { getServerInfo } from "@store-stamp/contract/operator/endpoints";
+import { getStore } from "@store-stamp/contract/stores/endpoints";
 import { fireEvent, screen } from "expo-router/testing-library";
 
 import { openApp, passTime } from "@/testing/openApp";
-import { customer, storeId } from "@/testing/samples";
+import { customer, store, storeId } from "@/testing/samples";
 import { reply, stubServer } from "@/testing/stubServer";
 
 const dish = (digit, name, price, more) => ({
@@ -64,4 +66,18 @@ test("the sheet never starts on a choice that costs extra", async () => {
   await tap("냉면 담기");
   expect(screen.getByRole("radio", { name: "보통" })).toBeChecked();
   expect(screen.getByRole("button", { name: "9,000원 담기" })).toBeOnTheScreen();
+});
+
+test.each([
+  [true, "주문하기"],
+  [false, "다 골랐어요"],
+])("with ordering on and a gateway %s, the cart ends in %s", async (canTakePayments, name) => {
+  server.on(getStore, () => reply({ ...store, services: { ...store.services, order: true } }));
+  server.on(getServerInfo, () =>
+    reply({ demo: false, publicUrl: null, canSendMessages: false, canTakePayments }),
+  );
+  await tap("삼겹살 담기");
+  await tap("고른 메뉴 2개");
+  await passTime();
+  expect(screen.getByRole("button", { name })).toBeOnTheScreen();
 });

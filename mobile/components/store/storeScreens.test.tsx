@@ -2,6 +2,8 @@ import { getServerInfo } from "@store-stamp/contract/operator/endpoints";
 import { uploadPhoto } from "@store-stamp/contract/photos/endpoints";
 import { recordScan } from "@store-stamp/contract/stores/directoryEndpoints";
 import { getStore } from "@store-stamp/contract/stores/endpoints";
+import { weekdays } from "@store-stamp/contract/stores/hours";
+import { addDays, seoulDay } from "@store-stamp/contract/time/seoul";
 import { launchCameraAsync, requestCameraPermissionsAsync } from "expo-image-picker";
 import { act, fireEvent, screen } from "expo-router/testing-library";
 import { Platform } from "react-native";
@@ -9,21 +11,14 @@ import MapView from "react-native-maps";
 
 import { startSession } from "@/store/session";
 import { openApp, passTime } from "@/testing/openApp";
-import { customer, owner, sampleId, storeId } from "@/testing/samples";
-import { reply, stubServer } from "@/testing/stubServer";
+import { customer, owner, sampleId, store, storeId } from "@/testing/samples";
+import { refusal, reply, stubServer } from "@/testing/stubServer";
 
 jest.mock("expo-image-picker", () => ({
   ...jest.requireActual("expo-image-picker"),
   requestCameraPermissionsAsync: jest.fn(),
   launchCameraAsync: jest.fn(),
 }));
-
-const store = {
-  ...{ id: storeId, name: "느린오후 커피", category: "카페", address: "느린길 12", region: "서울" },
-  ...{ lat: 37.5623, lng: 126.9245, hours: {}, datesOff: [], photos: [], openState: "closed" },
-  ...{ avgSeatMinutes: 10, ratingAvg: 0, reviewCount: 0 },
-  services: { stamps: true, waitlist: false, order: false, coupons: false },
-};
 
 let server;
 beforeEach(() => {
@@ -35,6 +30,22 @@ test("iOS has a street map, and Android without a key does not", async () => {
   await openApp(`/store/${storeId}`);
   expect(screen.getByText("느린길 12")).toBeOnTheScreen();
   expect(screen.UNSAFE_queryAllByType(MapView)).toHaveLength(Platform.OS === "ios" ? 1 : 0);
+});
+
+test("on a date off, today's hours say closed", async () => {
+  const hours = Object.fromEntries(weekdays.map((day) => [day, { open: "09:00", close: "18:00" }]));
+  const today = seoulDay(new Date());
+  server.on(getStore, () => reply({ ...store, hours, datesOff: [today, addDays(today, 1)] }));
+  await openApp(`/store/${storeId}`);
+  expect(screen.getByText("오늘 휴무")).toBeOnTheScreen();
+  expect(screen.getAllByText("09:00–18:00")).toHaveLength(6);
+});
+
+test("a store that does not exist offers no retry", async () => {
+  server.on(getStore, () => refusal(404, "not_found", "찾을 수 없어요."));
+  await openApp(`/store/${storeId}`);
+  expect(screen.getByText("찾을 수 없어요.")).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: "다시 시도" })).toBeNull();
 });
 
 test("a guest's scan is sent once they have signed in", async () => {
