@@ -75,7 +75,8 @@ test("search, filters and the map lead to a store", async ({ openPhone }) => {
   await expectAccessible(page);
   await button(page, /골목 국수.*부산/).click();
   await expect(page.getByText("부산 중구 골목길 3")).toBeVisible();
-  await expect(page.getByText("10:30–21:00")).toHaveCount(7);
+  await expect(page.getByText("10:30–21:00", { exact: true })).toHaveCount(7);
+  await expect(page.getByText("오늘 10:30–21:00")).toBeVisible();
   await expectAccessible(page);
 });
 
@@ -177,9 +178,9 @@ test("an editor writes a draft, publishes it and takes it down", async ({ api, o
   await expectAccessible(editor);
   await button(editor, "초안 저장").click();
 
-  await button(editor, new RegExp(`${title}.*초안`)).click();
+  await button(editor, new RegExp(`초안.*${title}`)).click();
   await button(editor, /^발행$/).click();
-  const published = button(editor, new RegExp(`${title}.*발행됨`));
+  const published = button(editor, new RegExp(`발행됨.*${title}`));
   await expect(published).toBeVisible();
   await expectAccessible(editor);
 
@@ -191,7 +192,7 @@ test("an editor writes a draft, publishes it and takes it down", async ({ api, o
 
   await published.click();
   await button(editor, "발행 취소").click();
-  await expect(button(editor, new RegExp(`${title}.*초안`))).toBeVisible();
+  await expect(button(editor, new RegExp(`초안.*${title}`))).toBeVisible();
   await guest.reload();
   await expect(guest.getByText("찾을 수 없어요.")).toBeVisible();
 });
