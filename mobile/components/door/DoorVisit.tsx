@@ -99,7 +99,7 @@ export default function DoorVisit({ onOver }: DoorVisitProps) {
         </View>
         <Card className={sideBySide ? "flex-1" : "grow"}>
           <PhoneDigits entry={entry} size={isTablet ? "large" : "regular"} />
-          <DigitPad entry={entry} large={isTablet} disabled={!isOpen} onSubmit={submit} />
+          <DigitPad entry={entry} large={sideBySide} disabled={!isOpen} onSubmit={submit} />
           {sideBySide && submitting}
         </Card>
       </View>
