@@ -4,7 +4,7 @@ export type LinkKind = (typeof linkKinds)[number];
 export const linkTokenPrefix = "l.";
 
 /** The app's route for each kind of link. */
-export const linkRoutes: Record<LinkKind, string> = {
+const linkRoutes: Record<LinkKind, string> = {
   cardLink: "/c",
   waitLink: "/w",
   companionLink: "/w",

@@ -164,7 +164,7 @@ export const undoEntry = endpoint({
   reply: z.object({ entryId: serialId, delta: z.int(), balance: z.int() }),
 });
 
-export const customerSummary = z.object({
+const customerSummary = z.object({
   id,
   maskedPhone: z.string(),
   cards: z.array(card.pick({ id: true, type: true, balance: true, threshold: true })),

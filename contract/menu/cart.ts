@@ -6,7 +6,7 @@ import { article } from "./content";
 import { choiceId, maxGroupChoices, maxLineQty, maxOptionGroups } from "./item";
 
 export const maxCartLines = 100;
-export const maxSavedContent = 20;
+const maxSavedContent = 20;
 export const maxNoteLength = 200;
 export const maxCartEditors = 100;
 

@@ -6,7 +6,7 @@ import { photoId } from "../photos/photo";
 
 export const maxMenuItems = 1_000;
 export const maxLineQty = 99;
-export const maxPriceWon = 10_000_000;
+const maxPriceWon = 10_000_000;
 export const maxOptionGroups = 10;
 export const maxGroupChoices = 20;
 

@@ -13,7 +13,7 @@ import {
 } from "../http/fields";
 import { cardTypes } from "../loyalty/rule";
 
-export const maxReportDays = 92;
+const maxReportDays = 92;
 
 /** The period ends today. */
 const days = z.coerce

@@ -26,7 +26,7 @@ const serviceList = z
   .transform((given): string[] => String(given).match(/[^,\s]+/g) ?? [])
   .pipe(z.array(z.enum(serviceNames, serviceProblem)));
 
-export const listedStore = store.extend({ distanceMeters: z.int().nullable() });
+const listedStore = store.extend({ distanceMeters: z.int().nullable() });
 export type ListedStore = z.infer<typeof listedStore>;
 
 export const listStores = endpoint({

@@ -70,7 +70,7 @@ export function weekdayOf(date: string): Weekday {
   return weekdays[(calendarDay(date).day() + 6) % 7] as Weekday;
 }
 
-export function openingOn(schedule: Schedule, date: string): Opening | null {
+function openingOn(schedule: Schedule, date: string): Opening | null {
   const today = schedule.hours[weekdayOf(date)];
   return today && !schedule.datesOff.includes(date) ? openingFrom(date, today) : null;
 }

@@ -9,7 +9,7 @@ import type { LockedTablet, Member } from "./caller";
 import { randomToken } from "./keyring";
 import { signIns, users } from "./tables";
 
-export const unusedSignInMs = 90 * dayMs;
+const unusedSignInMs = 90 * dayMs;
 
 type SignInRow = Omit<Member, "kind" | "tokenHash"> & {
   key: string;

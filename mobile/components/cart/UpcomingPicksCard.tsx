@@ -3,7 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import SoldOutSheet from "@/components/menuEditor/SoldOutSheet";
+import SoldOutSheet from "@/components/menu-editor/SoldOutSheet";
 import Button from "@/components/ui/Button";
 import Card from "@/components/ui/Card";
 import QueryState from "@/components/ui/QueryState";

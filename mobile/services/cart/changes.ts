@@ -123,7 +123,7 @@ export function withPending(cart: WaitCart, pending: PendingChange[]): CartConte
 }
 
 /** Lines as a request names them. */
-export function toLineInputs(items: CartLine[]): CartWrite["items"] {
+function toLineInputs(items: CartLine[]): CartWrite["items"] {
   return items.map(({ menuItemId, qty, options, seenPrice }) => ({
     menuItemId,
     qty,

@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 
-import ItemForm from "@/components/menuEditor/ItemForm";
-import { useFirstFresh } from "@/components/menuEditor/useFirstFresh";
+import ItemForm from "@/components/menu-editor/ItemForm";
+import { useFirstFresh } from "@/components/menu-editor/useFirstFresh";
 import BackHeader from "@/components/ui/BackHeader";
 import EmptyState from "@/components/ui/EmptyState";
 import QueryState from "@/components/ui/QueryState";

@@ -3,7 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import MenuSearchField from "@/components/menu/MenuSearchField";
-import EditorList from "@/components/menuEditor/EditorList";
+import EditorList from "@/components/menu-editor/EditorList";
 import BackHeader from "@/components/ui/BackHeader";
 import Button from "@/components/ui/Button";
 import EmptyState from "@/components/ui/EmptyState";

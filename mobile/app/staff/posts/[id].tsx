@@ -2,8 +2,8 @@ import { getArticle } from "@store-stamp/contract/menu/menuEndpoints";
 import { useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 
-import PostForm from "@/components/menuEditor/PostForm";
-import { useFirstFresh } from "@/components/menuEditor/useFirstFresh";
+import PostForm from "@/components/menu-editor/PostForm";
+import { useFirstFresh } from "@/components/menu-editor/useFirstFresh";
 import BackHeader from "@/components/ui/BackHeader";
 import QueryState from "@/components/ui/QueryState";
 import Screen from "@/components/ui/Screen";
