@@ -6,6 +6,7 @@ const raceTests = "server/**/*.race.test.ts";
 export default defineConfig({
   test: {
     globalSetup: "server/testing/globalSetup.ts",
+    maxWorkers: "100%",
     projects: [
       { name: "pglite", include: [apiTests] },
       { name: "postgres", include: [apiTests, raceTests] },

@@ -70,6 +70,10 @@ try {
     await open("owner", "grill", tablet),
   ];
   const customer = await open("customer", "cafe", phone);
+  const wait = await call<{ id: string }>("/waitlist", customer.token, {
+    storeId: host.user.storeId,
+    partySize: 4,
+  });
 
   await cashier.page.goto("/staff");
   await shoot(cashier.page, "고객 휴대폰 번호");
@@ -80,11 +84,8 @@ try {
     [await shoot(customer.page, "연탄마당"), phone],
   ]);
 
-  const wait = await call<{ id: string }>("/waitlist", customer.token, {
-    storeId: host.user.storeId,
-    partySize: 4,
-  });
   await customer.page.goto(`/wait/${wait.id}/menu`);
+  await customer.page.getByRole("button", { name: /^숙성 목살.* 담기$/ }).click();
   await host.page.goto("/staff/waitlist");
   await save("door", [
     [await shoot(host.page, /준비 수량/), tablet],

@@ -36,7 +36,7 @@ export interface Scope extends Context {
 }
 
 export function openScope(context: Context): Scope {
-  return { ...context, db: context.database.db, now: context.clock.now() };
+  return Object.assign({}, context, { db: context.database.db, now: context.clock.now() });
 }
 
 /** Makes a thing once for each running server, such as a loader or a set of sends under way. */

@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import { day } from "../http/fields";
 import { problem } from "../http/inputProblems";
-import { addDays, after, calendarDay, dayMs, seoulDay, seoulMoment } from "../time/seoul";
+import { addDays, after, dayMs, seoulDay, seoulMoment } from "../time/seoul";
 
 export const weekdays = ["mon", "tue", "wed", "thu", "fri", "sat", "sun"] as const;
 export type Weekday = (typeof weekdays)[number];
@@ -67,7 +67,7 @@ export interface Schedule {
 }
 
 export function weekdayOf(date: string): Weekday {
-  return weekdays[(calendarDay(date).day() + 6) % 7] as Weekday;
+  return weekdays[(new Date(date).getUTCDay() + 6) % 7] as Weekday;
 }
 
 function openingOn(schedule: Schedule, date: string): Opening | null {

@@ -10,16 +10,20 @@ export const minuteMs = 60_000;
 export const hourMs = 60 * minuteMs;
 export const dayMs = 24 * hourMs;
 
+function wallClock(moment: Date | string | number): Date {
+  return new Date(new Date(moment).getTime() + seoulOffsetHours * hourMs);
+}
+
 /**
  * Seoul's wall clock at a moment, for reading and formatting only. Korea has no daylight saving,
  * and dayjs's timezone plugin is unreliable under Hermes.
  */
 export function inSeoul(moment: Date | string | number): Dayjs {
-  return dayjs.utc(moment).add(seoulOffsetHours, "hour");
+  return dayjs.utc(wallClock(moment));
 }
 
 export function seoulDay(moment: Date | string | number): string {
-  return inSeoul(moment).toISOString().slice(0, dayFormat.length);
+  return wallClock(moment).toISOString().slice(0, dayFormat.length);
 }
 
 /** A date such as `2027-01-31`, for reading and formatting. */
@@ -28,7 +32,7 @@ export function calendarDay(day: string): Dayjs {
 }
 
 export function addDays(day: string, days: number): string {
-  return calendarDay(day).add(days, "day").format(dayFormat);
+  return seoulDay(seoulMoment(day).getTime() + days * dayMs);
 }
 
 /** The moment at which Seoul's clocks show `time` (`17:00`) on `day`. */

@@ -1,5 +1,3 @@
-import { setImmediate } from "node:timers";
-
 import DataLoader from "dataloader";
 import { type SQL, sql } from "drizzle-orm";
 import { PgDialect } from "drizzle-orm/pg-core";
@@ -39,31 +37,45 @@ export function anyIn(placeholder: string, type: "text" | "uuid"): SQL {
   return sql`any (array(select unnest(${sql.placeholder(placeholder)}::${sql.raw(type)}[])))`;
 }
 
-/** DataLoader's options for batching all that arrives in one turn of the event loop. */
-export const eachTurn = {
-  cache: false,
-  batchScheduleFn: (dispatch: () => void) => setImmediate(dispatch),
-};
+/**
+ * Gathers the calls of one turn of the event loop into one `run`. While an earlier batch is still
+ * with the database it gathers for a millisecond, so that a busy server makes fewer round trips.
+ */
+export function batcher<Input, Output>(
+  maxBatchSize: number,
+  run: (inputs: readonly Input[]) => Promise<(Output | Error)[]>,
+): (input: Input) => Promise<Output> {
+  let underWay = 0;
+  const loader = new DataLoader<Input, Output>(
+    (inputs) => {
+      underWay += 1;
+      return run(inputs).finally(() => (underWay -= 1));
+    },
+    {
+      cache: false,
+      maxBatchSize,
+      batchScheduleFn: (dispatch) =>
+        underWay > 0 ? setTimeout(dispatch, 1) : setImmediate(dispatch),
+    },
+  );
+  return (input) => loader.load(input);
+}
 
 /**
- * Look-ups by key that arrive in one turn of the event loop share one query. Nothing is cached.
+ * Look-ups by key that arrive together share one query. Nothing is cached.
  * Never call one inside a transaction: it reads outside it.
  */
 export function batched<Row extends { key: string }>(
   load: (scope: Scope, keys: string[]) => Promise<Row[]>,
 ): (context: Context, key: string) => Promise<Row | undefined> {
-  const loaderOf = perServer(
-    (context) =>
-      new DataLoader<string, Row | undefined>(
-        async (keys) => {
-          const found = await load(openScope(context), [...new Set(keys)]);
-          const byKey = new Map(found.map((row) => [row.key, row]));
-          return keys.map((key) => byKey.get(key));
-        },
-        { ...eachTurn, maxBatchSize: 200 },
-      ),
+  const loaderOf = perServer((context) =>
+    batcher(200, async (keys: readonly string[]) => {
+      const found = await load(openScope(context), [...new Set(keys)]);
+      const byKey = new Map(found.map((row) => [row.key, row]));
+      return keys.map((key) => byKey.get(key));
+    }),
   );
-  return (context, key) => loaderOf(context).load(key);
+  return (context, key) => loaderOf(context)(key);
 }
 
 const attemptsOnDeadlock = 3;

@@ -99,7 +99,13 @@ function run(
   const requestKey = isWrite ? requestKeyOf(request, file) : null;
   const { caller, params, query, body } = request;
   const call = Object.assign(openScope(context), {
-    ...{ caller, params, query, body, file, requestKey, request },
+    caller,
+    params,
+    query,
+    body,
+    file,
+    requestKey,
+    request,
     language: languageOf(request),
   });
   if (!isWrite || route.ownTransactions) return handle(call);

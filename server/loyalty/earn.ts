@@ -43,6 +43,7 @@ async function priceEarn(
   scope: Scope,
   { storeId, userId }: Counter,
   input: EarnInput,
+  key: RequestKey | null,
 ): Promise<PricedEarn> {
   const terms = found(await loadTerms(scope, storeId));
   const { type, version } = terms;
@@ -57,7 +58,14 @@ async function priceEarn(
 
   const today = seoulDay(scope.now);
   return {
-    ...{ storeId, staffId: userId, type, delta, today, now: scope.now },
+    keyHash: key?.keyHash,
+    requestHash: key?.requestHash,
+    storeId,
+    staffId: userId,
+    type,
+    delta,
+    today,
+    now: scope.now,
     phone: input.phone ?? (await phoneOfCustomer(scope, storeId, found(input.customerId))),
     purchaseAmount: type === "point" ? input.amount : null,
     validThrough: validThrough(terms.expiryDays, today),
@@ -76,8 +84,7 @@ export async function earn(
   key: RequestKey | null,
 ): Promise<CardChange> {
   try {
-    const priced = await priceEarn(scope, counter, input);
-    Object.assign(priced, { keyHash: key?.keyHash, requestHash: key?.requestHash });
+    const priced = await priceEarn(scope, counter, input, key);
     if (counter.kind !== "lockedTablet") return await postEarnWithOthers(scope, priced);
     return await inTransaction(scope, async (within) => {
       const isRetry = key && (await recallReply(within, key));

@@ -1,12 +1,11 @@
 import type { CardType } from "@store-stamp/contract/loyalty/rule";
 import type { Channel } from "@store-stamp/contract/notices/notice";
-import DataLoader from "dataloader";
 import { sql } from "drizzle-orm";
 
 import { type Context, perServer } from "../context";
 import type { Db } from "../db/database";
 import { cardFullState, deadlockState, sqlState } from "../db/errors";
-import { eachTurn, only, prepared } from "../db/query";
+import { batcher, only, prepared } from "../db/query";
 import { keyReusedState } from "../http/idempotency";
 import type { CardChange } from "./notices";
 
@@ -41,7 +40,9 @@ export async function postEarn(db: Db, earn: PricedEarn): Promise<CardChange> {
 async function postTogether(db: Db, earns: readonly PricedEarn[]): Promise<(CardChange | Error)[]> {
   // Every batch locks its cards in one order, so that two cannot wait for each other.
   const cardOf = ({ phone, storeId }: PricedEarn) => phone + storeId;
-  const ordered = earns.toSorted((a, b) => cardOf(a).localeCompare(cardOf(b)));
+  const ordered = earns.toSorted(
+    (a, b) => Number(cardOf(a) > cardOf(b)) - Number(cardOf(a) < cardOf(b)),
+  );
   try {
     const posted = await earnStatement(db, { earns: JSON.stringify(ordered) });
     return earns.map((earn) => only(posted.slice(ordered.indexOf(earn))).reply);
@@ -53,15 +54,11 @@ async function postTogether(db: Db, earns: readonly PricedEarn[]): Promise<(Card
   }
 }
 
-const batchOf = perServer(
-  ({ database }) =>
-    new DataLoader((earns: readonly PricedEarn[]) => postTogether(database.db, earns), {
-      ...eachTurn,
-      maxBatchSize: 16,
-    }),
+const batchOf = perServer(({ database }) =>
+  batcher(16, (earns: readonly PricedEarn[]) => postTogether(database.db, earns)),
 );
 
-/** Earns that arrive in one turn of the event loop share a statement, and so one flush to disk. */
+/** Earns that arrive together share a statement, and so one flush to disk. */
 export function postEarnWithOthers(context: Context, earn: PricedEarn): Promise<CardChange> {
-  return batchOf(context).load(earn);
+  return batchOf(context)(earn);
 }

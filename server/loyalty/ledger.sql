@@ -59,8 +59,14 @@ declare
   taken int;
 begin
   for lot in
-    select id, remaining from lots where card_id = p_card_id and remaining > 0
-    order by entry_id is distinct from p_first_from, valid_through, id
+    -- In two parts, so that the index gives the order and a long history is not sorted.
+    (select id, remaining from lots
+     where p_first_from is not null and card_id = p_card_id and remaining > 0 and entry_id = p_first_from
+     order by valid_through, id)
+    union all
+    (select id, remaining from lots
+     where card_id = p_card_id and remaining > 0 and entry_id is distinct from p_first_from
+     order by valid_through, id)
   loop
     exit when owed = 0;
     taken := least(owed, lot.remaining);

@@ -12,7 +12,9 @@ export type RuleColumns = Omit<typeof loyaltyRules.$inferSelect, "storeId" | "cr
 export function toRule({ type, version, rewardText, ...columns }: RuleColumns): VersionedRule {
   if (type === "stamp") return { type, version, rewardText, stampsForReward: columns.threshold };
   return {
-    ...{ type, version, rewardText },
+    type,
+    version,
+    rewardText,
     minRedeemPoints: columns.threshold,
     pointRatePct: columns.rateBasisPoints / 100,
     pointExpiryDays: columns.expiryDays,

@@ -6,6 +6,7 @@ import type { BoardRow } from "./boardRows";
 
 /** This near the top or the end counts as there. */
 const slack = 24;
+const mostJumps = 4;
 
 /** Ties the category tabs to the list: they follow its scroll, and a tap jumps. */
 export function useSectionInView(rows: BoardRow[]) {
@@ -26,22 +27,30 @@ export function useSectionInView(rows: BoardRow[]) {
     const tap = { section: target, isJumping: true };
     tapped.current = tap;
     setSection(target);
-    // The first jump goes by estimated heights, and has the rows there measured for the second.
-    for (let jump = 0; jump < 2 && tapped.current === tap; jump += 1) {
-      await list.current?.scrollToIndex({ index: headings[target] ?? 0 });
+    // A jump goes by estimated heights, and measuring the rows that it reveals moves the heading.
+    const index = headings[target] ?? 0;
+    for (let jump = 0; jump < mostJumps && tapped.current === tap; jump += 1) {
+      const aimedAt = list.current?.getLayout(index)?.y;
+      await list.current?.scrollToIndex({ index });
+      if (jump > 0 && list.current?.getLayout(index)?.y === aimedAt) break;
     }
     tap.isJumping = false;
   }
 
   const onScroll = useCallback(
     ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => {
-      if (tapped.current?.isJumping) return;
+      const tap = tapped.current;
+      if (tap?.isJumping) return;
       const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
       const top = contentOffset.y + slack;
+      const placeOf = (index = 0) => list.current?.getLayout(index)?.y ?? 0;
+      // Rows can settle after a jump, so a tapped section stands while its heading is near the top.
+      const drift = tap ? Math.abs(placeOf(headings[tap.section]) - contentOffset.y) : Infinity;
+      if (drift < layoutMeasurement.height / 3) return;
       // The last sections cannot reach the top, so at the end the tapped one, or the last, stands.
       const atEnd = contentOffset.y > 0 && top + layoutMeasurement.height > contentSize.height;
       if (!atEnd) tapped.current = null;
-      const passed = headings.filter((index) => (list.current?.getLayout(index)?.y ?? 0) <= top);
+      const passed = headings.filter((index) => placeOf(index) <= top);
       const last = tapped.current?.section ?? headings.length - 1;
       setSection(Math.max(passed.length - 1, atEnd ? last : 0));
     },
