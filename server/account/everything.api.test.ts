@@ -87,7 +87,8 @@ test("a customer who has used every feature leaves no trace, and the amounts sta
   );
   const waitLink = linkIn(
     server,
-    (await server.messagesTo(phone)).findLast(({ kind }) => kind === "wait"),
+    // Sends overlap, so the last message may be the earlier wait's.
+    (await server.messagesTo(phone)).find(({ body }) => body.includes(wait.id.replaceAll("-", ""))),
   );
   const cart = { version: 0, items: cafe.request().items, note: "+82 10-0000-1357로 전화 주세요" };
   await waitLink.ok.put(`/waitlist/${wait.id}/cart`, cart, withKey("cart"));
