@@ -98,7 +98,11 @@ export function useServer(parts = {}) {
     /** What the relay has taken for a number once the due work has run, oldest first. */
     async messagesTo(phone) {
       await work();
-      return relay.sent.filter(({ to }) => to === phone);
+      const sent = relay.sent.filter(({ to }) => to === phone);
+      // Sends overlap and may end in any order, so notices are put back as they were queued.
+      const numberOf = ({ id }) => Number(id.split("_")[2]);
+      const notices = sent.filter(numberOf).sort((a, b) => numberOf(a) - numberOf(b));
+      return sent.map((message) => (numberOf(message) ? notices.shift() : message));
     },
 
     /** Signs in an employee of the store who is not its owner. */
