@@ -61,12 +61,14 @@ async function readUpload(request: FastifyRequest, maxBytes: number): Promise<Up
   if (Number(request.headers["content-length"]) > maxBytes + 65_536) throw tooLarge;
   const read = async () => {
     const part = await request.file({ limits: { fileSize: maxBytes, files: 1, fields: 10 } });
-    return part && { name: part.filename, bytes: await part.toBuffer() };
+    return part && { part, bytes: await part.toBuffer() };
   };
   const upload = await read().catch((error: { statusCode?: number }) => {
     if (error.statusCode === 413) throw tooLarge;
   });
-  if (upload) return upload;
+  // `toBuffer` gives a file cut short, with no error, when a packet ends right at the limit.
+  if (upload?.part.file.truncated) throw tooLarge;
+  if (upload) return { name: upload.part.filename, bytes: upload.bytes };
   throw commonRefusals.bad_input({
     ko: "파일을 multipart의 file 항목으로 보내 주세요.",
     en: "Send the file as the multipart field `file`.",

@@ -1,3 +1,6 @@
+import { Readable } from "node:stream";
+import { setImmediate as nextTurn } from "node:timers/promises";
+
 import { endpoint } from "@store-stamp/contract/http/endpoint";
 import { describe, expect, test } from "vitest";
 
@@ -47,6 +50,26 @@ describe("a server", () => {
       status: 413,
       body: { code: "too_large", message: "Too large. The limit is 256 KB." },
     });
+  });
+
+  test("refuses an upload whose excess comes in a packet of its own, and does not cut it short", async () => {
+    async function* packets() {
+      yield '--edge\r\ncontent-disposition: form-data; name="file"; filename="a.jpg"\r\n\r\n';
+      for (let megabyte = 0; megabyte < 15; megabyte += 1)
+        yield await nextTurn(Buffer.alloc(2 ** 20));
+      yield await nextTurn("!\r\n--edge--\r\n");
+    }
+    const { token } = await server.signIn();
+    const reply = await server.app.inject({
+      method: "POST",
+      url: "/api/photos",
+      headers: {
+        authorization: `Bearer ${token}`,
+        "content-type": "multipart/form-data; boundary=edge",
+      },
+      body: Readable.from(packets()),
+    });
+    expect(reply.json()).toMatchObject({ code: "too_large" });
   });
 
   test("documents every route, on a page of its own", async () => {
