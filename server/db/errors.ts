@@ -18,14 +18,18 @@ export function isDiskFull(error: unknown): boolean {
 }
 
 // A connection that failed or broke, a server that is stopping or starting, or too many clients.
-const unreachableStates = /^(08...|57P0.|53300|ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT)$/;
+const unreachableStates =
+  /^(08...|57P0.|53300|ECONN(REFUSED|RESET)|EPIPE|ETIMEDOUT|E(HOST|NET)UNREACH|ENOTFOUND|EAI_AGAIN)$/;
 // pg gives these no code.
 const unreachableMessages =
-  /^Connection terminated|is not queryable$|^timeout exceeded when trying/;
+  /^Connection terminated|is not queryable$|^timeout (expired|exceeded when trying)/;
 
 export function isUnreachable(error: unknown): boolean {
+  const cause = rootCause(error) as NodeJS.ErrnoException | undefined;
   return (
+    // A stopped database takes its Unix socket with it, which gives a plain ENOENT.
+    cause?.syscall === "connect" ||
     unreachableStates.test(String(sqlState(error))) ||
-    unreachableMessages.test(String((rootCause(error) as Error | undefined)?.message))
+    unreachableMessages.test(String(cause?.message))
   );
 }

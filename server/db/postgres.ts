@@ -13,30 +13,57 @@ for (const typeId of Object.values(numberTypeIds)) pg.types.setTypeParser(typeId
 const oldestVersion = 15;
 const startUpLock = "hashtext('store-stamp start-up')";
 
+/** Set after connecting: pg lets the URL replace start-up options, and PgBouncer refuses them. */
+function sessionSetUp(): string {
+  return Object.entries({
+    // A restore looks for this name to see whether a server is running.
+    application_name: `store-stamp ${randomUUID()}`,
+    timezone: "UTC",
+    datestyle: "ISO",
+    // Compiling a plan takes longer than any of our queries runs.
+    jit: "off",
+    // Or a machine that lost power would keep its row locks for two hours.
+    tcp_keepalives_idle: "10s",
+    tcp_keepalives_interval: "2s",
+  })
+    .map(([name, value]) => `set ${name} = '${value}';`)
+    .join("");
+}
+
+async function checkServer(pool: pg.Pool): Promise<void> {
+  const { rows } = await pool
+    .query<{ version: number; encoding: string }>(
+      "select current_setting('server_version_num')::int as version, getdatabaseencoding() as encoding",
+    )
+    .catch((error: NodeJS.ErrnoException) => {
+      throw new OperatorError(`DATABASE_URL cannot be opened: ${error.message || error.code}`);
+    });
+  if (!rows[0] || rows[0].version < oldestVersion * 10_000)
+    throw new OperatorError(`DATABASE_URL must be PostgreSQL ${oldestVersion} or later`);
+  // SQL_ASCII stores whatever it is given. Any other encoding refuses some names.
+  if (!["UTF8", "SQL_ASCII"].includes(rows[0].encoding))
+    throw new OperatorError(`DATABASE_URL must be a database in UTF-8, not ${rows[0].encoding}`);
+}
+
 export async function openPostgres(connectionString: string, log: Log): Promise<Database> {
+  const setUp = sessionSetUp();
   const pool = new pg.Pool({
     connectionString,
     max: 16,
-    // A restore looks for this name to see whether a server is running.
-    application_name: `store-stamp ${randomUUID()}`,
     keepAlive: true,
+    // The system's own delay would leave a query waiting two hours on a database that has vanished.
+    keepAliveInitialDelayMillis: 10_000,
     connectionTimeoutMillis: 10_000,
-    // Compiling a plan takes longer than any of our queries runs.
-    options: "-c TimeZone=UTC -c jit=off",
+    onConnect: (client) => client.query(setUp),
   });
   // Without listeners, a dropped connection would end the process. Queries report it themselves.
   pool.on("error", (err) => log.warn({ err }, "Lost an idle database connection"));
   pool.on("connect", (client) => client.on("error", () => {}));
 
-  const { rows } = await pool
-    .query<{ server_version_num: string }>("show server_version_num")
-    .catch((error: NodeJS.ErrnoException) => {
-      throw new OperatorError(`DATABASE_URL cannot be opened: ${error.message || error.code}`);
-    });
-  if (Number(rows[0]?.server_version_num) < oldestVersion * 10_000) {
+  await checkServer(pool).catch(async (error: unknown) => {
     await pool.end();
-    throw new OperatorError(`DATABASE_URL must be PostgreSQL ${oldestVersion} or later`);
-  }
+    throw error;
+  });
 
   const db = drizzle(pool, drizzleOptions);
   // drizzle's own never returns a connection whose BEGIN failed, so restarts would drain the pool.
