@@ -5,6 +5,7 @@ import { Refusal } from "@store-stamp/contract/http/refusal";
 import { importRefusals } from "@store-stamp/contract/imports/refusals";
 
 import { packagePath } from "../paths";
+import { oneAtATime } from "../work/oneAtATime";
 import type { ListTerms } from "./reading/layout";
 import type { ListFile, ThreadReply } from "./reading/thread";
 
@@ -29,17 +30,8 @@ async function readInThread(bytes: Buffer, terms: ListTerms): Promise<ListFile> 
   throw new Refusal(reply.refusal.status, reply.refusal.code, reply.refusal.text);
 }
 
-let lastRead: Promise<unknown> = Promise.resolve();
-
 /**
  * Reads a file in a thread of its own, so that the keypad keeps answering and the readers'
  * libraries and memory leave with it. One file at a time bounds that memory.
  */
-export function readListFile(bytes: Buffer, terms: ListTerms): Promise<ListFile> {
-  const read = lastRead.then(() => readInThread(bytes, terms));
-  lastRead = read.then(
-    () => {},
-    () => {},
-  );
-  return read;
-}
+export const readListFile = oneAtATime(readInThread);

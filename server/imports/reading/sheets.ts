@@ -88,7 +88,8 @@ function withinLimit(workbook: Buffer): Buffer {
   });
   refuseSprawl(Object.values(parts));
   for (const [path, part] of Object.entries(parts)) parts[path] = withErrorsAsText(part);
-  return Buffer.from(zipSync(parts, { level: 0 }).buffer);
+  // Packed again, since the reader keeps its input beside all that it unpacks.
+  return Buffer.from(zipSync(parts, { level: 1 }).buffer);
 }
 
 /** Every cell of a file as tidy text, in rows numbered as Excel numbers them. */
