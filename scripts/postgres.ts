@@ -17,10 +17,11 @@ const isRoot = process.getuid?.() === 0;
 const account = isRoot ? { uid: 65_534, gid: 65_534 } : {};
 
 function findPrograms(): string | undefined {
-  // Debian keeps them off the PATH.
-  const initdb =
-    globSync("/usr/lib/postgresql/*/bin/initdb", { absolute: true })[0] ??
-    which.sync("initdb", { nothrow: true });
+  // Debian keeps them off the PATH, and keeps old versions beside the newest.
+  const [newest] = globSync("/usr/lib/postgresql/*/bin/initdb", { absolute: true }).sort((a, b) =>
+    b.localeCompare(a, "en", { numeric: true }),
+  );
+  const initdb = newest ?? which.sync("initdb", { nothrow: true });
   return initdb ? dirname(fs.realpathSync(initdb)) : undefined;
 }
 
@@ -51,7 +52,8 @@ export async function startPostgres(
 ): Promise<ScratchPostgres> {
   const folder = fs.mkdtempSync(join(tmpdir(), "store-stamp-postgres-"));
   if (account.uid) fs.chownSync(folder, account.uid, account.gid);
-  const options = { ...account, cwd: folder, stdio: "ignore" } as const;
+  // A locale that the machine lacks would stop it.
+  const options = { ...account, cwd: folder, env: { ...process.env, LC_ALL: "C" } };
   execFileSync(
     postgresProgram("initdb"),
     ["-D", folder, "-U", "postgres", "-A", "trust", "-E", "UTF8", "--locale=C", "--no-sync"],
@@ -71,7 +73,7 @@ export async function startPostgres(
     const child = spawn(
       postgresProgram("postgres"),
       ["-D", folder, ...flags.flatMap(([name, value]) => ["-c", `${name}=${value}`])],
-      options,
+      { ...options, stdio: "ignore" },
     );
     const ended = once(child, "exit");
     while (!(await runSql(url, "select").catch(() => null))) {
