@@ -2,10 +2,16 @@ import { sql } from "drizzle-orm";
 import { expect, test } from "vitest";
 
 import { grantRole } from "../auth/users";
-import { tally, times, withKey } from "../testing/client";
+import { inTransaction } from "../db/query";
+import { lockStore } from "../stores/stores";
+import { refused, tally, times, withKey } from "../testing/client";
 import { couponFields, reviewOf } from "../testing/couponsAndReviews";
+import { untilARequestWaits } from "../testing/locks";
 import { openCafe, useServerWithGateway } from "../testing/ordering";
 import { uploadPhoto } from "../testing/pictures";
+import { waitSeenBy } from "../waitlist/access";
+import { call } from "../waitlist/actions";
+import { eraseAccount } from "./erase";
 
 const { server } = useServerWithGateway();
 
@@ -41,6 +47,39 @@ test("an earn or a join at the same moment lands before the deletion or after it
       ["waiting", 200],
     ]);
   }
+});
+
+test("an earn for a chosen customer who is being deleted does not bring the number back", async () => {
+  const store = await server.openStore();
+  const { id: customerId, phone } = await server.signIn();
+  await store.earn(phone);
+  const { earning } = await inTransaction(server.scope(), async (scope) => {
+    await eraseAccount(scope, customerId);
+    const earning = store.owner.post("/earn", { customerId, amount: 1 });
+    await untilARequestWaits(server);
+    return { earning };
+  });
+  expect(await earning).toMatchObject(refused(404, "not_found"));
+  expect(await server.query(sql`select from users where phone = ${phone}`)).toEqual([]);
+});
+
+test("a deletion gives way to a call that holds the line, and then goes through", async () => {
+  const cafe = await openCafe(server);
+  const customer = await server.signIn();
+  const { id } = await customer.ok.post("/waitlist", { storeId: cafe.id, partySize: 2 });
+  const { deleting } = await server.scope().db.transaction(async (db) => {
+    const scope = { ...server.scope(), db };
+    const store = await lockStore(scope, cafe.id);
+    const deleting = customer.delete("/me");
+    await untilARequestWaits(server);
+    // PostgreSQL looks for a deadlock only after a second.
+    await db.execute(sql`set local lock_timeout = 700`);
+    const wait = await waitSeenBy(scope, { kind: "member", userId: customer.id }, id);
+    await call(scope, { wait, store });
+    return { deleting };
+  });
+  expect((await deleting).status).toBe(204);
+  expect(await cafe.owner.ok.get(`/waitlist/${id}`)).toMatchObject({ state: "cancelled" });
 });
 
 test("no write at the same moment leaves anything tied to the erased user", async () => {

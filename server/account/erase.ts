@@ -1,8 +1,9 @@
 import { accountRefusals } from "@store-stamp/contract/account/refusals";
-import { and, eq, ne } from "drizzle-orm";
+import { and, eq, ne, sql } from "drizzle-orm";
 
 import { users } from "../auth/tables";
 import type { Scope } from "../context";
+import { lockTimeoutState, sqlState } from "../db/errors";
 import { lockStore } from "../stores/stores";
 
 async function refuseIfLastOwner(scope: Scope, userId: string, storeId: string): Promise<void> {
@@ -17,12 +18,13 @@ async function refuseIfLastOwner(scope: Scope, userId: string, storeId: string):
 }
 
 /**
- * Within a transaction. The row stays, blank, for amounts to point at. Its lock waits for every
- * write that holds the user (`app.user_for`, `holdUser`), and later ones find the number gone.
+ * The row stays, blank, for amounts to point at. Its lock waits for every write that holds the
+ * user (`app.user_for`, `holdUser`), and later ones find the number gone.
  */
-export async function eraseAccount(scope: Scope, userId: string): Promise<void> {
+async function erase(scope: Scope, userId: string, { givesWay }: { givesWay: boolean }) {
   const { db, now, modules } = scope;
   const [user] = await db.select().from(users).where(eq(users.id, userId)).for("update");
+  if (givesWay) await db.execute(sql`set local lock_timeout = '50ms'`);
   if (!user?.phone) return;
   if (user.isOwner && user.storeId) await refuseIfLastOwner(scope, userId, user.storeId);
 
@@ -34,4 +36,22 @@ export async function eraseAccount(scope: Scope, userId: string): Promise<void> 
     })
     .where(eq(users.id, userId));
   for (const module of modules) await module.erase?.(scope, userId, user.phone);
+}
+
+const timesToGiveWay = 10;
+
+/**
+ * Within a transaction. Staff lock a line, a card or an order and then need the user for its
+ * notice, which is the reverse of the order here. So a deletion that is kept waiting lets go of
+ * the user and starts again, long before the database would find the deadlock.
+ */
+export async function eraseAccount(scope: Scope, userId: string): Promise<void> {
+  for (let attempt = 0; ; attempt += 1) {
+    const givesWay = attempt < timesToGiveWay;
+    try {
+      return await scope.db.transaction((db) => erase({ ...scope, db }, userId, { givesWay }));
+    } catch (error) {
+      if (!givesWay || sqlState(error) !== lockTimeoutState) throw error;
+    }
+  }
 }

@@ -9,6 +9,7 @@ export function sqlState(error: unknown): unknown {
 }
 
 export const deadlockState = "40P01";
+export const lockTimeoutState = "55P03";
 
 /** What `app.post_entry` raises for a balance past its limit. */
 export const cardFullState = "SS409";

@@ -1,6 +1,6 @@
 import { createHmac, hash } from "node:crypto";
 
-import { commonRefusals } from "@store-stamp/contract/http/refusal";
+import { Refusal, commonRefusals } from "@store-stamp/contract/http/refusal";
 import { after, dayMs } from "@store-stamp/contract/time/seoul";
 import { and, inArray, isNotNull, sql } from "drizzle-orm";
 import type { FastifyRequest } from "fastify";
@@ -74,6 +74,21 @@ export async function once<Reply>(
                                   ${JSON.stringify(reply ?? null)}::text::json, ${expiresAt})`,
   );
   return reply;
+}
+
+/** Outside any transaction: does `work`, whose refusal gives way to a reply kept under the key. */
+export async function orFirstReply<Reply>(
+  scope: Scope,
+  key: RequestKey | null,
+  work: () => Promise<Reply>,
+): Promise<Reply> {
+  try {
+    return await work();
+  } catch (error) {
+    const stored = key && error instanceof Refusal && (await recallReply<Reply>(scope, key));
+    if (stored) return stored.reply;
+    throw error;
+  }
 }
 
 /** Deletes the replies kept for a day for these users, or for the links of these waits. */

@@ -1,11 +1,12 @@
 -- As PricedEarn in earnBatch.ts.
 create type app.priced_earn as (
-  "keyHash" uuid, "requestHash" uuid, "storeId" uuid, "staffId" uuid, phone text, type text,
-  delta int, "purchaseAmount" int, "validThrough" date, "ruleVersion" int, "privacyVersion" int,
+  "keyHash" uuid, "requestHash" uuid, "storeId" uuid, "staffId" uuid, phone text, "customerId" uuid,
+  type text, delta int, "purchaseAmount" int, "validThrough" date, "ruleVersion" int, "privacyVersion" int,
   "businessDay" date, today date, "relayChannels" text[], now timestamptz
 );
 
 -- A whole earn: the key, the customer, the card, the entry and the notice.
+-- It gives null, and writes nothing, for a chosen customer who has been erased since.
 create function app.earn(earn app.priced_earn) returns json language plpgsql as $$
 declare
   reply json;
@@ -16,6 +17,13 @@ begin
     reply := app.recall_reply(earn."keyHash", earn."requestHash");
     if reply is not null then
       return reply -> 'reply';
+    end if;
+  end if;
+
+  if earn."customerId" is not null then
+    perform from users where id = earn."customerId" and phone is not null for key share;
+    if not found then
+      return null;
     end if;
   end if;
 

@@ -1,6 +1,6 @@
 import type { ValidRequestOf } from "@store-stamp/contract/http/endpoint";
 import { explainInput } from "@store-stamp/contract/http/inputProblems";
-import { Refusal, commonRefusals } from "@store-stamp/contract/http/refusal";
+import { commonRefusals } from "@store-stamp/contract/http/refusal";
 import type { earn as earnEndpoint } from "@store-stamp/contract/loyalty/counterEndpoints";
 import { loyaltyRefusals } from "@store-stamp/contract/loyalty/refusals";
 import { earnAmount, earnedBy } from "@store-stamp/contract/loyalty/rule";
@@ -13,7 +13,7 @@ import { spendApproval } from "../auth/lockedTablet";
 import type { Scope } from "../context";
 import { anyIn, batched, inTransaction, prepared } from "../db/query";
 import { found } from "../http/found";
-import { type RequestKey, recallReply } from "../http/idempotency";
+import { type RequestKey, orFirstReply, recallReply } from "../http/idempotency";
 import { relayChannels } from "../notices/template";
 import { phoneOfCustomer } from "./customers";
 import { type PricedEarn, postEarn, postEarnWithOthers } from "./earnBatch";
@@ -67,6 +67,7 @@ async function priceEarn(
     today,
     now: scope.now,
     phone: input.phone ?? (await phoneOfCustomer(scope, storeId, found(input.customerId))),
+    customerId: input.customerId,
     purchaseAmount: type === "point" ? input.amount : null,
     validThrough: validThrough(terms.expiryDays, today),
     ruleVersion: version,
@@ -77,24 +78,20 @@ async function priceEarn(
 }
 
 /** Call it outside any transaction: it commits by itself. */
-export async function earn(
+export function earn(
   scope: Scope,
   counter: Counter,
   input: EarnInput,
   key: RequestKey | null,
 ): Promise<CardChange> {
-  try {
+  // A retry gets its first reply even if today's rule would refuse it.
+  return orFirstReply(scope, key, async () => {
     const priced = await priceEarn(scope, counter, input, key);
-    if (counter.kind !== "lockedTablet") return await postEarnWithOthers(scope, priced);
-    return await inTransaction(scope, async (within) => {
+    if (counter.kind !== "lockedTablet") return found(await postEarnWithOthers(scope, priced));
+    return inTransaction(scope, async (within) => {
       const isRetry = key && (await recallReply(within, key));
       if (!isRetry) await spendApproval(within, counter, input.amount);
-      return postEarn(within.db, priced);
+      return found(await postEarn(within.db, priced));
     });
-  } catch (error) {
-    // A retry gets its first reply even if today's rule would refuse it.
-    const stored = key && error instanceof Refusal && (await recallReply<CardChange>(scope, key));
-    if (stored) return stored.reply;
-    throw error;
-  }
+  });
 }

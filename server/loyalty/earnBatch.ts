@@ -15,6 +15,8 @@ export interface PricedEarn {
   storeId: string;
   staffId: string;
   phone: string;
+  /** Set if staff chose the customer, whose number was then read from their account. */
+  customerId?: string;
   type: CardType;
   delta: number;
   purchaseAmount: number | null;
@@ -27,17 +29,20 @@ export interface PricedEarn {
   now: Date;
 }
 
-const earnStatement = prepared<{ earns: string }, { reply: CardChange }>(
+/** Null if the chosen customer has been erased. */
+type Posted = CardChange | null;
+
+const earnStatement = prepared<{ earns: string }, { reply: Posted }>(
   "earn",
   sql`select app.earn(earn) as reply
       from json_populate_recordset(null::app.priced_earn, ${sql.placeholder("earns")}::text::json) earn`,
 );
 
-export async function postEarn(db: Db, earn: PricedEarn): Promise<CardChange> {
+export async function postEarn(db: Db, earn: PricedEarn): Promise<Posted> {
   return only(await earnStatement(db, { earns: JSON.stringify([earn]) })).reply;
 }
 
-async function postTogether(db: Db, earns: readonly PricedEarn[]): Promise<(CardChange | Error)[]> {
+async function postTogether(db: Db, earns: readonly PricedEarn[]): Promise<(Posted | Error)[]> {
   // Every batch locks its cards in one order, so that two cannot wait for each other.
   const cardOf = ({ phone, storeId }: PricedEarn) => phone + storeId;
   const ordered = earns.toSorted(
@@ -59,6 +64,6 @@ const batchOf = perServer(({ database }) =>
 );
 
 /** Earns that arrive together share a statement, and so one flush to disk. */
-export function postEarnWithOthers(context: Context, earn: PricedEarn): Promise<CardChange> {
+export function postEarnWithOthers(context: Context, earn: PricedEarn): Promise<Posted> {
   return batchOf(context)(earn);
 }
