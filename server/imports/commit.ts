@@ -1,12 +1,17 @@
+import { setTimeout as pause } from "node:timers/promises";
+
 import { importRefusals } from "@store-stamp/contract/imports/refusals";
-import { and, eq } from "drizzle-orm";
+import { after, minuteMs } from "@store-stamp/contract/time/seoul";
+import { and, eq, gt } from "drizzle-orm";
 
 import type { Scope } from "../context";
+import { inTransaction } from "../db/query";
+import { type RequestKey, once } from "../http/idempotency";
 import { inChunks } from "./chunks";
 import { type Problem, causeOf } from "./problems";
 import type { ListedCustomer } from "./reading/list";
 import type { ListFile } from "./reading/thread";
-import { type Destination, reviewList } from "./review";
+import { type Destination, type Review, reviewList } from "./review";
 import { lotsPerStep } from "./steps";
 import { importBatches, imports } from "./tables";
 
@@ -15,6 +20,7 @@ export interface Commit extends Destination {
   fileName: string;
   defaultValidThrough: string | null;
   skipProblems: boolean;
+  requestKey: RequestKey | null;
 }
 
 function refuseProblems({ problems, problemCount }: { problems: Problem[]; problemCount: number }) {
@@ -22,27 +28,51 @@ function refuseProblems({ problems, problemCount }: { problems: Problem[]; probl
   if (first) throw importRefusals.import_has_problems(problemCount, first.row, causeOf(first));
 }
 
+/** Longer than the largest list takes to stage. An older claim was left by a crash. */
+const twinWaitMs = minuteMs;
+const twinPollMs = 50;
+
+/**
+ * Takes the store's one place for an import. A list that is being staged may be this request's
+ * first try, so a request with a key is refused only after that: `orFirstReply` then finds it.
+ */
+async function claimImport({ db, now }: Scope, commit: Commit): Promise<number> {
+  const replaces = commit.existing === "replace";
+  const [claim] = await db
+    .insert(imports)
+    .values({ ...commit, replaces, state: "staging", createdAt: now })
+    .onConflictDoNothing()
+    .returning({ id: imports.id });
+  if (claim) return claim.id;
+
+  const isBeingStaged = and(
+    eq(imports.storeId, commit.storeId),
+    eq(imports.state, "staging"),
+    gt(imports.createdAt, after(now, -twinWaitMs)),
+  );
+  for (let waitedMs = 0; commit.requestKey && waitedMs < twinWaitMs; waitedMs += twinPollMs) {
+    if ((await db.$count(imports, isBeingStaged)) === 0) break;
+    await pause(twinPollMs);
+  }
+  throw importRefusals.import_under_way();
+}
+
 /**
  * Stages a list in short statements and commits it by changing one row, so that nothing waits
  * long for the database. Call it outside any transaction. No balance has changed when it returns.
+ * The reply is kept under the request's key in the commit's own transaction.
  */
-export async function commitList(scope: Scope, commit: Commit, list: ListFile) {
-  const { db, now } = scope;
+export async function commitList<Reply>(
+  scope: Scope,
+  commit: Commit,
+  list: ListFile,
+  replyTo: (review: Review, importId: number | null) => Reply,
+): Promise<Reply> {
+  const { db } = scope;
   if (!list.isClear || !commit.skipProblems) refuseProblems(list);
 
   // Claimed before the review, so that two commits of one file cannot both find it new.
-  const [claim] = await db
-    .insert(imports)
-    .values({
-      ...commit,
-      replaces: commit.existing === "replace",
-      state: "staging",
-      createdAt: now,
-    })
-    .onConflictDoNothing()
-    .returning({ id: imports.id });
-  if (!claim) throw importRefusals.import_under_way();
-  const importId = claim.id;
+  const importId = await claimImport(scope, commit);
   const isStaging = and(eq(imports.id, importId), eq(imports.state, "staging"));
 
   let position = 0;
@@ -57,14 +87,20 @@ export async function commitList(scope: Scope, commit: Commit, list: ListFile) {
   try {
     const review = await reviewList(scope, commit, list, stage);
     if (!commit.skipProblems) refuseProblems(review);
-    if (position === 0) return { review, importId: null };
-    const committed = await db
-      .update(imports)
-      .set({ state: "applying", customers: position, total: review.total - review.unchanged.total })
-      .where(isStaging)
-      .returning({ id: imports.id });
-    if (committed.length === 0) throw new Error("The import was swept away while it was staged");
-    return { review, importId };
+    const total = review.total - review.unchanged.total;
+    return await inTransaction(scope, (within) =>
+      once(within, commit.requestKey, {}, async () => {
+        if (position === 0) return replyTo(review, null);
+        const committed = await within.db
+          .update(imports)
+          .set({ state: "applying", customers: position, total })
+          .where(isStaging)
+          .returning({ id: imports.id });
+        if (committed.length === 0)
+          throw new Error("The import was swept away while it was staged");
+        return replyTo(review, importId);
+      }),
+    );
   } finally {
     await db.delete(imports).where(isStaging);
   }

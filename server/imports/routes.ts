@@ -6,7 +6,7 @@ import { type CallerOf, actorIdOf, worksAt } from "../auth/caller";
 import type { Scope } from "../context";
 import { inTransaction } from "../db/query";
 import { found } from "../http/found";
-import { once, recallReply } from "../http/idempotency";
+import { once, orFirstReply, recallReply } from "../http/idempotency";
 import { toPage } from "../http/paging";
 import { type Call, route } from "../http/route";
 import { currentRule, validThrough } from "../loyalty/rules";
@@ -16,7 +16,7 @@ import { customerLines, ledgerLines, toCsv } from "./exports";
 import { causeOf } from "./problems";
 import { readListFile } from "./readListFile";
 import { tidy } from "./reading/cells";
-import { reviewList } from "./review";
+import { type Review, reviewList } from "./review";
 import { finishImport } from "./steps";
 import { imports } from "./tables";
 import { beginUndo, readImport, refuseUnsoundUndo } from "./undo";
@@ -31,40 +31,48 @@ async function storeOf(call: StoreCall) {
   return { storeId, rule: await currentRule(call, storeId), staffId: actorIdOf(caller) };
 }
 
-async function importCustomers(call: Call<typeof api.importCustomers>) {
-  const { query, file, requestKey, language } = call;
-  const { storeId, rule, staffId } = await storeOf(call);
-  const stored =
-    query.commit && requestKey && (await recallReply<api.ImportResult>(call, requestKey));
-  if (stored) return stored.reply;
+type ImportCall = Call<typeof api.importCustomers>;
+type Store = Awaited<ReturnType<typeof storeOf>>;
 
+async function previewOrCommit(call: ImportCall, { storeId, rule, staffId }: Store) {
+  const { query, file, requestKey, language } = call;
   const { type } = rule;
   const today = seoulDay(call.now);
   const list = await readListFile(file.bytes, { ...query, type, today });
   const takesRulesDate = type === "point" && list.layout.expiryColumn === api.noColumn;
   const defaultValidThrough = takesRulesDate ? validThrough(rule.pointExpiryDays, today) : null;
   const destination = { storeId, type, existing: query.existing };
+  const resultOf = (review: Review, importId: number | null) => ({
+    ...{ ...review, type, defaultValidThrough, importId },
+    problems: review.problems.map((problem) => ({
+      ...problem,
+      message: causeOf(problem)[language],
+    })),
+  });
+  if (!query.commit)
+    return { ...resultOf(await reviewList(call, destination, list), null), layout: list.layout };
+
   const source = { staffId, fileName: tidy(file.name ?? ""), skipProblems: query.skipProblems };
-  const { review, importId } = query.commit
-    ? await commitList(call, { ...destination, ...source, defaultValidThrough }, list)
-    : { review: await reviewList(call, destination, list), importId: null };
-
-  const problems = review.problems.map((problem) => ({
-    ...problem,
-    message: causeOf(problem)[language],
-  }));
-  const result = { ...review, type, defaultValidThrough, importId, problems };
-  if (!query.commit) return { ...result, layout: list.layout };
-
+  const commit = { ...destination, ...source, defaultValidThrough, requestKey };
   // This reply is stored under the request's key, so it holds nothing of the file.
-  const reply = await inTransaction(call, (within) =>
-    once(within, requestKey, {}, async () => ({
+  return commitList(call, commit, list, (review, importId) => {
+    const { problems, ...result } = resultOf(review, importId);
+    return {
       ...result,
       firstRows: undefined,
       problems: problems.map(({ row, code, message }) => ({ row, code, message })),
-    })),
-  );
-  if (importId && !query.background) await finishImport(call, importId, storeId);
+    };
+  });
+}
+
+async function importCustomers(call: ImportCall) {
+  const { commit, background } = call.query;
+  const store = await storeOf(call);
+  const key = commit ? call.requestKey : null;
+  const run = () => previewOrCommit(call, store);
+  const stored = key && (await recallReply<Awaited<ReturnType<typeof run>>>(call, key));
+  const reply = stored ? stored.reply : await orFirstReply(call, key, run);
+  if (reply.importId && !background) await finishImport(call, reply.importId, store.storeId);
   return reply;
 }
 
@@ -72,12 +80,12 @@ async function undoImport(call: Call<typeof api.undoImport>) {
   const { body, requestKey } = call;
   const { storeId, staffId } = await storeOf(call);
   const row = await readImport(call, storeId, Number(call.params.importId));
-  if (!(requestKey && (await recallReply(call, requestKey)))) {
+  await orFirstReply(call, requestKey, async () => {
     await refuseUnsoundUndo(call, row, body.evenIfSpent);
     await inTransaction(call, (within) =>
       once(within, requestKey, {}, () => beginUndo(within, row.id, staffId)),
     );
-  }
+  });
   if (!body.background) await finishImport(call, row.id, storeId);
   return readImport(call, storeId, row.id);
 }

@@ -1,6 +1,9 @@
+import { sql } from "drizzle-orm";
 import { expect, test } from "vitest";
 
-import { tally, times, withKey } from "../testing/client";
+import { refused, tally, times, withKey } from "../testing/client";
+import { listOf, listsOf } from "../testing/lists";
+import { untilARequestWaits } from "../testing/locks";
 import { newPhone, pointRule } from "../testing/people";
 import { useServer } from "../testing/useServer";
 import { expirePoints, remindOfExpiry } from "./expiry";
@@ -115,4 +118,30 @@ test("opposite moves at once lose nothing", async () => {
   );
   const cards = await Promise.all(cardIds.map((cardId) => store.owner.ok.get(`/cards/${cardId}`)));
   expect(cards.map(({ balance }) => balance).sort()).toEqual([0, 7]);
+});
+
+test("a retry that overlaps an import or its undo gets the first reply, once that is done", async () => {
+  const store = await server.openStore();
+  const lists = listsOf(store);
+  const list = listOf([newPhone(), 5]);
+  const commit = async () => {
+    const { status, body } = await lists.commit(list, {}, withKey("list"));
+    return { status, body, history: await lists.history() };
+  };
+  const twins = await server.scope().db.transaction(async (db) => {
+    await db.execute(sql`lock table import_batches`);
+    const first = commit();
+    await untilARequestWaits(server);
+    const retry = commit();
+    await lists.preview(list);
+    // Files are read in turn, so by this refusal the retry has met the first one too.
+    expect(await lists.commit(list)).toMatchObject(refused(409, "import_under_way"));
+    return [first, retry];
+  });
+  const [first, retry] = await Promise.all(twins);
+  expect(first).toMatchObject({ status: 200, history: [{ state: "applied" }] });
+  expect(retry).toEqual(first);
+
+  const undos = await times(8, () => lists.undo(first, {}, withKey("undo")));
+  expect(undos.map(({ body }) => body.state)).toEqual(Array(8).fill("undone"));
 });
