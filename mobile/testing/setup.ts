@@ -47,6 +47,14 @@ jest.mock("expo-secure-store", () => {
   };
 });
 
+jest.mock("react-native/Libraries/Settings/NativeSettingsManager", () => {
+  const settings = {};
+  return {
+    __esModule: true,
+    default: { getConstants: () => ({ settings }), setValues: () => {} },
+  };
+});
+
 // Nothing is laid out under Jest, and FlashList draws only what fits.
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
   const sized = (height) => () => ({ x: 0, y: 0, width: 400, height });
