@@ -6,9 +6,11 @@ import { useTranslation } from "react-i18next";
 
 import PrivacyText from "@/components/pad/PrivacyText";
 import ConfirmSheet from "@/components/ui/ConfirmSheet";
+import type { EarnCheck } from "@/hooks/useCounterEarn";
 import { formatTime } from "@/utils/format";
 
 interface EarnCheckSheetProps {
+  kind: EarnCheck;
   customer: CounterCustomer;
   /** What would be earned, in words. */
   amount: string;
@@ -17,10 +19,9 @@ interface EarnCheckSheetProps {
 }
 
 /** Asks before a repeat earn, or shows the privacy text before a first one. */
-export default function EarnCheckSheet({ customer, amount, ...sheet }: EarnCheckSheetProps) {
+export default function EarnCheckSheet({ kind, customer, amount, ...sheet }: EarnCheckSheetProps) {
   const { t } = useTranslation();
   const { maskedPhone, lastEarnAt } = customer;
-  const kind = lastEarnAt ? "repeat" : "consent";
   return (
     <ConfirmSheet
       {...sheet}

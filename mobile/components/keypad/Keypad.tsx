@@ -8,7 +8,12 @@ import Banner from "@/components/ui/Banner";
 import Card from "@/components/ui/Card";
 import OfflineBanner from "@/components/ui/OfflineBanner";
 import UnsettledWrites from "@/components/ui/UnsettledWrites";
-import { type FoundCustomer, useCounterEarn } from "@/hooks/useCounterEarn";
+import {
+  type EarnCheck,
+  type FoundCustomer,
+  repeatCheckFor,
+  useCounterEarn,
+} from "@/hooks/useCounterEarn";
 import { useCounterLayout } from "@/hooks/useCounterLayout";
 import {
   isFirstEarn,
@@ -49,7 +54,7 @@ export default function Keypad({ rule }: KeypadProps) {
   const searched = useSearchedDigits(draft);
   const lookup = useCustomerLookup(draft, searched);
   const [receipt, showReceipt] = useFleeting<Receipt>(receiptMs);
-  const [checking, setChecking] = useState<FoundCustomer | null>(null);
+  const [checking, setChecking] = useState<(FoundCustomer & { check: EarnCheck }) | null>(null);
   const [redeeming, setRedeeming] = useState<Redeemable | null>(null);
   const [handing, setHanding] = useState<WaitingVoucher | null>(null);
   const earning = useCounterEarn(draft, rule, (earned, maskedPhone) => {
@@ -60,11 +65,11 @@ export default function Keypad({ rule }: KeypadProps) {
   const found = lookup.state === "found" ? lookup : null;
   const compact = layout === "phone";
 
-  function send(customer: FoundCustomer) {
+  function send(customer: FoundCustomer, confirmed?: EarnCheck) {
     setChecking(null);
     showReceipt(null);
     // A double tap finds the draft already handed off.
-    if (draft.phone.digits()) void earning.send(customer);
+    if (draft.phone.digits()) void earning.send(customer, confirmed);
   }
 
   function submit() {
@@ -76,7 +81,8 @@ export default function Keypad({ rule }: KeypadProps) {
     if (!isEarning || earnedBy(rule, draft.amount()) === 0) return;
     // A tablet has the privacy text on screen already. A phone has no room for it.
     const needsPrivacyText = compact && isFirstEarn(found.customer);
-    if (found.customer.justEarned || needsPrivacyText) setChecking(found);
+    const check = repeatCheckFor(found) ?? (needsPrivacyText ? "consent" : null);
+    if (check) setChecking({ ...found, check });
     else send(found);
   }
 
@@ -129,9 +135,10 @@ export default function Keypad({ rule }: KeypadProps) {
       />
       {checking && (
         <EarnCheckSheet
+          kind={checking.check}
           customer={checking.customer}
           amount={namedAmount(rule.type, earnedBy(rule, draft.amount()))}
-          onConfirm={() => send(checking)}
+          onConfirm={() => send(checking, checking.check)}
           onClose={() => setChecking(null)}
         />
       )}

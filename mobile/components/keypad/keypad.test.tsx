@@ -106,6 +106,33 @@ test("the same number again is looked up afresh, and a confirmed repeat is no re
   expect(new Set(server.keysSentTo(earn)).size).toBe(2);
 });
 
+const ways = { number: [..."00005678"], "last four": [..."5678"] };
+
+async function giveStampBy(way) {
+  await tap(...ways[way]);
+  if (way === "last four") await tap(/선택/);
+  await tap("스탬프 1개 적립");
+}
+
+test.each([
+  ["number", "last four"],
+  ["last four", "number"],
+])("an unanswered earn by %s, entered again by %s, asks first", async (first, again) => {
+  server.on(earn, lostReply);
+  await openApp("/staff", owner);
+  await giveStampBy(first);
+  await giveStampBy(again);
+  expect(screen.getByText(/다시 입력하지 않아도/)).toBeOnTheScreen();
+  expect(new Set(server.keysSentTo(earn)).size).toBe(1);
+  await tap("스탬프 1개 더 적립");
+  expect(new Set(server.keysSentTo(earn)).size).toBe(2);
+
+  server.on(lookUpCustomer, () => reply({ ...regular, customerId: storeId }));
+  await tap(..."00015678");
+  await tap("스탬프 1개 적립");
+  expect(new Set(server.keysSentTo(earn)).size).toBe(3);
+});
+
 test("a refused earn says why, and keeps the number", async () => {
   server.on(earn, () => refusal(409, "earning_off", "적립을 받지 않아요."));
   await openApp("/staff", owner);

@@ -38,6 +38,12 @@ export default {
     message: "This number earned at {{time}}, less than {{minutes}} minutes ago.",
     confirm: "Give {{amount}} more",
   },
+  open: {
+    title: "Earn again?",
+    message:
+      "An earn for this number is already entered. It goes through without being entered again.",
+    confirm: "Give {{amount}} more",
+  },
   consent: {
     title: "Their first time here",
     message: "Show the customer this before you go on.",

@@ -34,6 +34,11 @@ export default {
     message: "이 번호는 {{time}}에 적립했어요. {{minutes}}분이 지나지 않아 한 번 더 확인해요.",
     confirm: "{{amount}} 더 적립",
   },
+  open: {
+    title: "한 번 더 적립할까요?",
+    message: "이 번호로 이미 입력한 적립이 있어요. 다시 입력하지 않아도 처리돼요.",
+    confirm: "{{amount}} 더 적립",
+  },
   consent: {
     title: "첫 적립이에요",
     message: "고객에게 아래 내용을 먼저 보여 주세요.",

@@ -8,7 +8,7 @@ import { callerOf, onSessionEnd } from "@/store/session";
 import { randomId } from "@/utils/randomId";
 
 import { ApiError, toApiError } from "./apiError";
-import { endpointName, type RawInput, send } from "./client";
+import { endpointName, type InputOf, type RawInput, send } from "./client";
 import { queryClient } from "./queryClient";
 
 /** A write that is on the device from before it is sent until the server has answered it. */
@@ -73,6 +73,15 @@ function awaitsRetry({ state, settledAt = 0 }: DurableWrite): boolean {
   return state === "settled" ? Date.now() - settledAt < retryWindowMs : state !== "refused";
 }
 
+/** The inputs of the writes to an endpoint that someone might still enter again by mistake. */
+export function openInputsTo<E extends Endpoint>(endpoint: E): InputOf<E>[] {
+  return allWrites()
+    .filter(
+      (write) => endpointName(write.endpoint) === endpointName(endpoint) && awaitsRetry(write),
+    )
+    .map(({ input }) => input as InputOf<E>);
+}
+
 /** Stores the write, then sends it. Callers that overlap share one request. */
 function attempt({ key, caller, endpoint, input, label }: DurableWrite): Promise<unknown> {
   const run = async () => {
@@ -105,14 +114,20 @@ function restore(): Promise<void> {
   })());
 }
 
-/** Sends a write that must happen exactly once. It fails with `unsettled` if no answer comes. */
+/**
+ * Sends a write that must happen exactly once. It fails with `unsettled` if no answer comes.
+ * One that is the same as an open write is its retry, unless the user has said that it `isAnother`.
+ */
 export async function sendDurably(
   endpoint: Endpoint,
   input: RawInput,
   label: string,
+  { isAnother = false } = {},
 ): Promise<unknown> {
   await restore();
-  let write = allWrites().find((one) => isSameWrite(one, endpoint, input) && awaitsRetry(one));
+  let write = allWrites().find(
+    (one) => !isAnother && isSameWrite(one, endpoint, input) && awaitsRetry(one),
+  );
   const isNew = !write;
   if (!write) {
     if (!onlineManager.isOnline()) throw ApiError.failure("unreachable");
