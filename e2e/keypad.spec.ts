@@ -214,6 +214,36 @@ test("the lunch rush: regulars, a tie, a keyboard, a paste, a voucher and a slip
   expect((await recentDeltas(api, owner)).slice(0, 6)).toEqual([2, 1, 1, -10, 1, -10]);
 });
 
+test("a tap types once, overlapping thumbs type both digits, and a swipe types none", async ({
+  api,
+  openPhone,
+}) => {
+  const page = await openPhone({ as: (await api.createStore()).owner });
+  await openKeypad(page);
+  const devtools = await page.context().newCDPSession(page);
+  await devtools.send("Emulation.setTouchEmulationEnabled", { enabled: true, maxTouchPoints: 2 });
+  const touch = (type, ...touchPoints) =>
+    devtools.send("Input.dispatchTouchEvent", { type, touchPoints });
+  const [one, three, five, nine] = await Promise.all(
+    [1, 3, 5, 9].map(async (id) => {
+      const { x, y } = await button(page, String(id)).boundingBox();
+      return { id, x: x + 20, y: y + 20 };
+    }),
+  );
+
+  await touch("touchStart", five);
+  await touch("touchEnd");
+  await touch("touchStart", one);
+  await touch("touchStart", one, three);
+  await touch("touchEnd", one);
+  await touch("touchEnd");
+  await touch("touchStart", nine);
+  for (const up of [30, 60, 90]) await touch("touchMove", { ...nine, y: nine.y - up });
+  await touch("touchEnd");
+  await button(page, "2").press("Space");
+  await expect(page.getByRole("group", { name: "고객 휴대폰 번호" })).toContainText("010-5132-•");
+});
+
 test("offline the keypad is off, and an earn whose reply was lost is settled once", async ({
   api,
   openTablet,

@@ -1,10 +1,13 @@
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
+import { Pressable } from "react-native";
 
 import Icon from "@/components/ui/Icon";
 import Text from "@/components/ui/Text";
 import Touchable from "@/components/ui/Touchable";
 import type { DigitTarget, PadKey } from "@/store/digitEntry";
+
+import { quickTap } from "./quickTap";
 
 interface DigitKeyProps {
   value: PadKey;
@@ -18,26 +21,31 @@ export default memo(function DigitKey({ value, entry, large, disabled }: DigitKe
   const color = disabled ? "faint" : "ink";
   const isWord = value === "clear";
   const size = large ? (isWord ? "text-xl" : "text-4xl") : isWord ? "text-base" : "text-2xl";
-  return (
-    <Touchable
-      aria-label={value === "erase" ? t("pad.erase") : undefined}
-      disabled={disabled}
-      onPress={() => entry.press(value)}
-      onLongPress={value === "erase" ? () => entry.press("clear") : undefined}
-      className={`flex-1 items-center justify-center rounded-2xl bg-fill active:bg-outline web:select-none ${large ? "h-auto min-h-16" : ""}`}
-    >
-      {value === "erase" ? (
+  const look = `flex-1 items-center justify-center rounded-2xl bg-fill active:bg-outline web:select-none web:data-[held]:bg-outline ${large ? "min-h-16" : "min-h-11"}`;
+  const key = { disabled, className: look, onPress: () => entry.press(value) };
+
+  if (value === "erase") {
+    return (
+      <Pressable
+        {...key}
+        role="button"
+        aria-label={t("pad.erase")}
+        onLongPress={() => entry.press("clear")}
+      >
         <Icon name="backspace-outline" size={large ? 34 : 26} color={color} />
-      ) : (
-        <Text
-          variant="plain"
-          color={color}
-          maxFontSizeMultiplier={1.3}
-          className={`leading-tight ${size}`}
-        >
-          {isWord ? t("pad.clear") : value}
-        </Text>
-      )}
+      </Pressable>
+    );
+  }
+  return (
+    <Touchable {...key} {...quickTap(key.onPress)}>
+      <Text
+        variant="plain"
+        color={color}
+        maxFontSizeMultiplier={1.3}
+        className={`leading-tight ${size}`}
+      >
+        {isWord ? t("pad.clear") : value}
+      </Text>
     </Touchable>
   );
 });

@@ -1,4 +1,0 @@
-/** Phones already press a focused control on Space. */
-export function pressOnSpace(_onPress: () => void): object {
-  return {};
-}
