@@ -4,7 +4,7 @@ import type { MenuItem } from "@store-stamp/contract/menu/item";
 import { countOf, lineKey, pickLine, priceLine, withQty } from "@store-stamp/contract/menu/pricing";
 import { memo, type Ref, useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
-import type { ScrollViewProps } from "react-native";
+import { Platform, type ScrollViewProps } from "react-native";
 
 import SectionHeader from "@/components/ui/SectionHeader";
 import type { Cart } from "@/hooks/useCart";
@@ -22,6 +22,8 @@ const keyOf = (row: BoardRow) => row.key;
 const typeOf = (row: BoardRow) =>
   row.type === "entry" && "kind" in row.entry ? "article" : row.type;
 const fromTheTop = { disabled: true };
+/** Rows are drawn well ahead of the scroll, so a slow phone's browser need not stop for each frame. */
+const scrollReportMs = Platform.select({ web: 48 });
 
 interface BoardListProps {
   cart: Cart;
@@ -88,6 +90,7 @@ function BoardList({ cart, items, rows, listRef, onScroll }: BoardListProps) {
         getItemType={typeOf}
         renderItem={renderRow}
         onScroll={onScroll}
+        scrollEventThrottle={scrollReportMs}
         maintainVisibleContentPosition={fromTheTop}
         keyboardShouldPersistTaps="handled"
         showsVerticalScrollIndicator={false}

@@ -40,7 +40,7 @@ export default function MenuBoard(source: CartSource) {
     return items ? [...sectionsOf(items, typed ?? ""), ...toRead] : [];
   }, [items, content, typed, t]);
   const rows = useMemo(() => rowsOf(sections), [sections]);
-  const { list, section, jumpTo, toTop, onScroll } = useSectionInView(rows);
+  const { list, inView, jumpTo, toTop, onScroll } = useSectionInView(rows);
 
   function search(next: string | null) {
     setTyped(next);
@@ -66,7 +66,7 @@ export default function MenuBoard(source: CartSource) {
       {typed === null && sections.length > 1 && (
         <CategoryTabs
           titles={sections.map(({ title }) => title)}
-          selected={Math.min(section, sections.length - 1)}
+          inView={inView}
           onSelect={(index) => void jumpTo(index)}
         />
       )}

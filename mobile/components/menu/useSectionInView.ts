@@ -1,6 +1,7 @@
 import type { FlashListRef } from "@shopify/flash-list";
 import { useCallback, useMemo, useRef, useState } from "react";
 import type { NativeScrollEvent, NativeSyntheticEvent } from "react-native";
+import { createStore } from "zustand";
 
 import type { BoardRow } from "./boardRows";
 
@@ -11,7 +12,8 @@ const mostJumps = 4;
 /** Ties the category tabs to the list: they follow its scroll, and a tap jumps. */
 export function useSectionInView(rows: BoardRow[]) {
   const list = useRef<FlashListRef<BoardRow>>(null);
-  const [section, setSection] = useState(0);
+  // Outside React, so that passing a heading redraws only the tabs.
+  const [inView] = useState(() => createStore(() => 0));
   const tapped = useRef<{ section: number; isJumping: boolean }>(null);
   const headings = useMemo(
     () => rows.flatMap(({ type }, index) => (type === "heading" ? index : [])),
@@ -19,14 +21,14 @@ export function useSectionInView(rows: BoardRow[]) {
   );
 
   function toTop() {
-    setSection(0);
+    inView.setState(0);
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }
 
   async function jumpTo(target: number) {
     const tap = { section: target, isJumping: true };
     tapped.current = tap;
-    setSection(target);
+    inView.setState(target);
     // A jump goes by estimated heights, and measuring the rows that it reveals moves the heading.
     const index = headings[target] ?? 0;
     for (let jump = 0; jump < mostJumps && tapped.current === tap; jump += 1) {
@@ -52,10 +54,10 @@ export function useSectionInView(rows: BoardRow[]) {
       if (!atEnd) tapped.current = null;
       const passed = headings.filter((index) => placeOf(index) <= top);
       const last = tapped.current?.section ?? headings.length - 1;
-      setSection(Math.max(passed.length - 1, atEnd ? last : 0));
+      inView.setState(Math.max(passed.length - 1, atEnd ? last : 0));
     },
-    [headings],
+    [headings, inView],
   );
 
-  return { list, section, jumpTo, toTop, onScroll };
+  return { list, inView, jumpTo, toTop, onScroll };
 }
