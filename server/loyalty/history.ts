@@ -6,12 +6,15 @@ import type { Scope } from "../context";
 import { ledgerEntries } from "./tables";
 import { undoableBy } from "./undo";
 
-/** For a query on `ledger_entries` that gives the table no other name. */
+/**
+ * For a query on `ledger_entries` that gives the table no other name. `offset 0` keeps it a look-up
+ * per entry: the planner would otherwise hash the whole table for a card with a long history.
+ */
 export const isUndone = sql<boolean>`exists (
-  select from ledger_entries undoing where undoing.undoes_id = ledger_entries.id)`;
+  select from ledger_entries undoing where undoing.undoes_id = ledger_entries.id offset 0)`;
 
 const isHandedOver = sql<boolean>`exists (
-  select from vouchers where vouchers.entry_id = ledger_entries.id and vouchers.state = 'used')`;
+  select from vouchers where vouchers.entry_id = ledger_entries.id and vouchers.state = 'used' offset 0)`;
 
 export async function readLedger(
   { db, now }: Scope,
