@@ -9,7 +9,7 @@ export default defineConfig({
   testDir: "e2e",
   fullyParallel: true,
   forbidOnly: true,
-  workers: 2,
+  workers: "75%",
   timeout: 90_000,
   // Longer than two polls, so that a live update has time on a busy machine.
   expect: { timeout: 15_000 },

@@ -8,12 +8,14 @@ export default defineConfig({
     globalSetup: "server/testing/globalSetup.ts",
     maxWorkers: "100%",
     projects: [
-      { name: "pglite", include: [apiTests] },
-      { name: "postgres", include: [apiTests, raceTests] },
       { name: "once", include: ["{contract,server}/**/*.test.ts"], exclude: [apiTests, raceTests] },
+      // Each file has its own database. Sharing a process saves compiling PGlite and the server again.
+      { name: "pglite", include: [apiTests], isolate: false },
+      { name: "postgres", include: [apiTests, raceTests], isolate: false },
     ].map((project) => ({
       test: {
         ...project,
+        setupFiles: "server/testing/beforeEachFile.ts",
         testTimeout: 120_000,
         hookTimeout: 120_000,
         // Far from Seoul and with daylight saving, so that any use of the machine's zone shows.

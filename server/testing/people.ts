@@ -17,6 +17,10 @@ export function everyDay(open, close) {
 
 let numbersGiven = 0;
 
+export function startNumbersAfresh() {
+  numbersGiven = 0;
+}
+
 /** A number that this test file has not used, in E.164. */
 export function newPhone() {
   return `+82100000${2000 + (numbersGiven += 1)}`;

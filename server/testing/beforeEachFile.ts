@@ -1,0 +1,4 @@
+import { startNumbersAfresh } from "./people";
+
+// Files share a process, and none may depend on which ran before it.
+startNumbersAfresh();
