@@ -3,7 +3,9 @@ import { z } from "zod";
 import { problem } from "./http/inputProblems";
 
 // Spaces, dots, brackets, every kind of dash, and the invisible marks that contact apps paste.
-const punctuation = /[\s.()\-\u00ad\u200b-\u200f\u2010-\u2015\u202a-\u202e\u2066-\u2069\u2212]/g;
+// A Korean keyboard's ㅡ passes for a dash, and NFKC gives it another code.
+const punctuation =
+  /[\s.()\-\u00ad\u1173\u200b-\u200f\u2010-\u2015\u202a-\u202e\u2066-\u2069\u2212\u3161]/g;
 const mobileNumber = /^(?:0|(?:\+|00)?820?)10(\d{8})$/;
 
 /** The E.164 form of a Korean mobile number however it is spelled, or null for anything else. */

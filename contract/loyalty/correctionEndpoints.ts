@@ -4,7 +4,7 @@ import { endpoint } from "../http/endpoint";
 import { id, idParams, maxPageSize, serialId, wholeNumber } from "../http/fields";
 import { problem } from "../http/inputProblems";
 import { phone } from "../phone";
-import { correctionReason } from "./counterEndpoints";
+import { correctionReason, optionalReason } from "./counterEndpoints";
 import { maxPurchaseWon } from "./rule";
 
 export const adjustCard = endpoint({
@@ -36,7 +36,7 @@ export const moveCard = endpoint({
   body: z.object({
     phone,
     entryIds: z.array(serialId).min(1).max(maxPageSize).optional(),
-    reason: correctionReason.optional(),
+    reason: optionalReason,
   }),
   reply: z.object({
     moved: z.int(),

@@ -154,13 +154,20 @@ export const handOverVoucher = endpoint({
 
 export const correctionReason = text({ ko: "사유", en: "The reason" }, 100);
 
+/** A reason that was left blank is none. */
+export const optionalReason = z
+  .string()
+  .transform((typed) => typed.trim() || undefined)
+  .pipe(correctionReason.optional())
+  .optional();
+
 export const undoEntry = endpoint({
   method: "POST",
   path: "/ledger/:id/undo",
   summary: "Undo an earn or a redemption",
   access: ["staff"],
   params: entryParams,
-  body: z.object({ reason: correctionReason.optional() }),
+  body: z.object({ reason: optionalReason }),
   reply: z.object({ entryId: serialId, delta: z.int(), balance: z.int() }),
 });
 

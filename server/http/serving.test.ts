@@ -116,6 +116,25 @@ describe("a server", () => {
     expect(tally(await replies)).toEqual({ 204: mostRequestsUnderWay });
     expect((await server.guest.get("/ready")).status).toBe(204);
   });
+
+  test("takes an optional field that is null, or blank in a query, as left out", async () => {
+    const { id, owner } = await server.openStore();
+    const earn = (body) => owner.post("/earn", { phone: newPhone(), amount: 1, ...body });
+    const { entryId } = (await earn({ customerId: null })).body;
+    expect(await owner.ok.post(`/ledger/${entryId}/undo`, { reason: " " })).toMatchObject({
+      balance: 0,
+    });
+    const options = [{ name: "양", min: null, choices: [{ name: "보통", priceDelta: null }] }];
+    const dish = { category: "밥", name: "공깃밥", price: 1_000, description: null, options };
+    const item = await owner.ok.post(`/stores/${id}/menu`, dish);
+    expect(item.options).toMatchObject([{ min: 0, choices: [{ priceDelta: 0 }] }]);
+    expect((await owner.ok.get("/stores?q=&lat=&cursor=&limit=")).items).not.toEqual([]);
+
+    expect(await earn({ amount: null })).toMatchObject(refused(400, "bad_input"));
+    expect((await owner.patch(`/menu/${item.id}`, { price: null })).status).toBe(400);
+    const blank = { storeId: id, partySize: 2, phone: "" };
+    expect((await owner.post("/waitlist", blank)).status).toBe(400);
+  });
 });
 
 describe("a server that is closing", () => {

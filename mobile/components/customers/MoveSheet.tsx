@@ -1,6 +1,6 @@
 import type { LedgerEntry } from "@store-stamp/contract/loyalty/card";
 import { moveCard } from "@store-stamp/contract/loyalty/correctionEndpoints";
-import { lookUpCustomer } from "@store-stamp/contract/loyalty/counterEndpoints";
+import { lookUpCustomer, optionalReason } from "@store-stamp/contract/loyalty/counterEndpoints";
 import { phone, toE164 } from "@store-stamp/contract/phone";
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
@@ -18,7 +18,6 @@ import type { PagesQuery } from "@/hooks/useApiPages";
 import { useSchemaForm } from "@/hooks/useSchemaForm";
 
 import MoveChoices from "./MoveChoices";
-import { optionalReason } from "./UndoSheet";
 
 const moveForm = z.object({ phone, reason: optionalReason });
 

@@ -1,5 +1,5 @@
 import type { EntryKind } from "@store-stamp/contract/loyalty/card";
-import { correctionReason, undoEntry } from "@store-stamp/contract/loyalty/counterEndpoints";
+import { optionalReason, undoEntry } from "@store-stamp/contract/loyalty/counterEndpoints";
 import type { CardType } from "@store-stamp/contract/loyalty/rule";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
@@ -11,11 +11,6 @@ import { useCounterWrite } from "@/hooks/useCounterWrite";
 import { useSchemaForm } from "@/hooks/useSchemaForm";
 import { announce } from "@/utils/announce";
 import { formatMoment } from "@/utils/format";
-
-export const optionalReason = z
-  .string()
-  .transform((typed) => typed.trim() || undefined)
-  .pipe(correctionReason.optional());
 
 const undoForm = z.object({ reason: optionalReason });
 
