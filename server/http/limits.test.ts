@@ -70,6 +70,7 @@ test("input past each limit is refused by name, by a server with little memory",
     [413, "20 MB", () => preview(megabytes(20))],
     [413, "200 MB", () => preview(zipSync({ "xl/styles.xml": megabytes(200) }, { level: 1 }))],
     [413, "200,000 rows", () => preview(`phone,balance\n${"x,1\n".repeat(1_000_000)}`)],
+    [413, "200 columns", () => preview(`phone,balance\n${phone},1${",".repeat(5e6)}x`)],
     [413, "200,000 rows", async () => preview(await workbookOfRows(210_000))],
   ]) {
     expect(await send()).toMatchObject({

@@ -17,7 +17,7 @@ export async function workbookOf(sheets) {
   return Buffer.from(await workbook.xlsx.writeBuffer());
 }
 
-export function upload(content) {
+function upload(content) {
   const form = new FormData();
   form.append("file", new Blob([content]), "회원 목록.csv");
   return form;

@@ -234,6 +234,14 @@ describe("files that cannot be read", () => {
     await expect(read(content)).rejects.toMatchObject({ code: "empty_file" });
   });
 
+  test("a row may have empty cells out to Excel's last column, but no value past the 200th", async () => {
+    const withCells = (count, last) =>
+      read(`phone,balance\n${phone},5${",".repeat(count - 2)}${last}\n010-0000-1002,6`);
+    expect((await withCells(16_384, "")).lots).toHaveLength(2);
+    await expect(withCells(16_385, "")).rejects.toMatchObject({ code: "too_many_rows" });
+    await expect(withCells(201, "x")).rejects.toMatchObject({ code: "too_many_rows" });
+  });
+
   test("200,001 rows are too many", async () => {
     await expect(read(`phone,balance\n${"x,1\n".repeat(200_001)}`)).rejects.toMatchObject({
       code: "too_many_rows",

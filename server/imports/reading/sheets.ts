@@ -9,21 +9,37 @@ import readWorkbook from "read-excel-file/node";
 import { maxSheetRows } from "../problems";
 import { tidy } from "./cells";
 import { refuseSprawl } from "./extent";
-import { type Rows, type Sheet, listLikeness, topRows } from "./layout";
+import { type Rows, type Sheet, isFilled, listLikeness, topRows } from "./layout";
 
 const separators = [",", ";", "\t", "|"];
+/** Excel may write empty cells out to its last column. */
+const excelColumns = 16_384;
 
 function textOf(cell: unknown): string {
-  return cell instanceof Date ? (cell.toJSON()?.slice(0, 10) ?? "?") : tidy(String(cell ?? ""));
+  if (cell === null || cell === "") return "";
+  return cell instanceof Date ? (cell.toJSON()?.slice(0, 10) ?? "?") : tidy(String(cell));
 }
 
-function toRows(cells: unknown[][]): Rows {
-  const length = cells.findLastIndex((row) => row.some((cell) => textOf(cell))) + 1;
+function toRow(cells: unknown[]): string[] {
+  if (cells.findLastIndex(Boolean) >= importLimits.columns) throw importRefusals.too_many_rows();
+  return cells.slice(0, importLimits.columns).map(textOf);
+}
+
+function toSheet(name: string, rows: Rows): Sheet {
+  const length = rows.findLastIndex(isFilled) + 1;
   if (length > maxSheetRows) throw importRefusals.too_many_rows();
-  return cells.slice(0, length).map((row) => {
-    if (row.findLastIndex(Boolean) >= importLimits.columns) throw importRefusals.too_many_rows();
-    return row.slice(0, importLimits.columns).map(textOf);
-  });
+  return { name, rows: rows.slice(0, length) };
+}
+
+/** The parser gathers a whole row before we see it, and one of 20 MB would take a gigabyte. */
+function refuseEndlessRow(text: string, separator: string): void {
+  for (const [line] of text.matchAll(/[^\r\n]+/g)) {
+    if (
+      line.length >= excelColumns &&
+      line.split(separator, excelColumns + 1).length > excelColumns
+    )
+      throw importRefusals.too_many_rows();
+  }
 }
 
 function split(text: string, delimiter: string, options: { to: number; lenient?: boolean }) {
@@ -35,6 +51,7 @@ function split(text: string, delimiter: string, options: { to: number; lenient?:
     relax_quotes: true,
     ltrim: true,
     skip_records_with_error: options.lenient,
+    on_record: options.lenient ? undefined : toRow,
   });
 }
 
@@ -58,9 +75,11 @@ function readText(bytes: Buffer): Sheet[] {
   while (end > 0 && ",;\t|\r\n \x1a".includes(whole.charAt(end - 1))) end -= 1;
   const text = whole.slice(0, end);
   try {
-    const cells = split(text, findSeparator(text), { to: maxSheetRows + 1 });
-    if (cells.length > maxSheetRows) throw importRefusals.too_many_rows();
-    return [{ name: "", rows: toRows(cells) }];
+    const separator = findSeparator(text);
+    refuseEndlessRow(text, separator);
+    const rows = split(text, separator, { to: maxSheetRows + 1 });
+    if (rows.length > maxSheetRows) throw importRefusals.too_many_rows();
+    return [toSheet("", rows)];
   } catch (error) {
     throw error instanceof CsvError
       ? importRefusals.broken_quotes(Number(error.records) + 1)
@@ -97,5 +116,5 @@ export async function readSheets(bytes: Buffer): Promise<Sheet[]> {
   if (bytes.length === 0) throw importRefusals.empty_file();
   if (bytes.toString("latin1", 0, 4) !== "PK\x03\x04") return readText(bytes);
   const sheets = await readWorkbook(withinLimit(bytes));
-  return sheets.map(({ sheet, data }) => ({ name: tidy(sheet), rows: toRows(data) }));
+  return sheets.map(({ sheet, data }) => toSheet(tidy(sheet), data.map(toRow)));
 }
