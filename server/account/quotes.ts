@@ -7,7 +7,7 @@ import type { Db } from "../db/database";
 
 // Written as escapes, which both PostgreSQL's patterns and the migration file keep as they are.
 const digit = String.raw`[0-9\uff10-\uff19]`;
-const gap = String.raw`[\s.()/_~\u00a0\u00ad\u00b7\u200b-\u2015\u202a-\u202e\u2066-\u2069\u2212\u3000\uff08-\uff0e-]{0,3}`;
+const gap = String.raw`[\s.()/_~\u00a0\u00ad\u00b7\u1173\u200b-\u2015\u202a-\u202e\u2066-\u2069\u2212\u3000\u3161\uff08-\uff0e-]{0,3}`;
 
 /** True of any text that might quote a number. As an index's condition it spares deletion a scan. */
 export function hasEightDigits(column: PgColumn): SQL {
