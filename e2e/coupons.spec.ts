@@ -22,9 +22,11 @@ test("a coupon goes from the editor, through Nearby, to the counter", async ({
   await expectAccessible(tablet);
   await tablet.getByRole("textbox", { name: "할인율" }).fill("10");
   await tablet.getByRole("button", { name: "저장" }).click();
-  await expect(
-    tablet.getByRole("button", { name: /100장 중 0장.*2099년 12월 31일까지/ }),
-  ).toBeVisible();
+  const issued = tablet.getByRole("button", { name: /100장 중 0장.*2099년 12월 31일까지/ });
+  await expect(issued).toBeVisible();
+  await expectAccessible(tablet);
+  await issued.click();
+  await expect(tablet.getByRole("textbox", { name: "할인율" })).toHaveValue("10");
   await expectAccessible(tablet);
 
   const customer = await api.signIn();

@@ -186,11 +186,15 @@ test("an editor writes a draft, publishes it and takes it down", async ({ api, o
 
   const guest = await openPhone();
   await guest.goto("/picks");
+  await expect(button(guest, title)).toBeVisible();
+  await expectAccessible(guest);
   await button(guest, title).click();
   await expect(button(guest, /골목 국수/)).toBeVisible();
   await expectAccessible(guest);
 
   await published.click();
+  await expect(field(editor, "제목")).toHaveValue(title);
+  await expectAccessible(editor);
   await button(editor, "발행 취소").click();
   await expect(button(editor, new RegExp(`초안.*${title}`))).toBeVisible();
   await guest.reload();

@@ -183,6 +183,7 @@ test("a regular starts from last time, edits the cart and takes it onto a new wa
   await expect(total(page)).toContainText("58,000원");
   await button(page, "생삼겹살 수량 줄이기").click();
   await expect(button(page, "생삼겹살 수량 줄이기")).toBeDisabled();
+  await expectAccessible(page);
   await button(page, "된장찌개 · 보통 옵션 변경").click();
   await page.getByRole("checkbox", { name: "차돌" }).click();
   await button(page, "9,000원 · 변경하기").click();

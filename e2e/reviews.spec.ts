@@ -76,6 +76,7 @@ test("acceptance 10: Write review is disabled until a seated wait, then takes 2 
 
   await edit.click();
   await expect(page.getByRole("radio", { name: "별 2개" })).toBeChecked();
+  await expectAccessible(page);
   await page.getByRole("button", { name: "리뷰 삭제" }).click();
   await page.getByRole("button", { name: "삭제", exact: true }).click();
   await expect(page.getByText("아직 리뷰가 없어요")).toBeVisible();

@@ -127,4 +127,7 @@ test("a wait link needs no sign-in, survives reloads, and gives way to a call", 
   await stranger.goto(wait.link.slice(0, -1));
   await expect(stranger.getByRole("heading", { name: "열 수 없는 링크예요" })).toBeVisible();
   await expectAccessible(stranger);
+  await stranger.goto("/no-such-screen");
+  await expect(stranger.getByRole("heading", { name: "페이지를 찾을 수 없어요" })).toBeVisible();
+  await expectAccessible(stranger);
 });
