@@ -132,7 +132,7 @@ test("acceptance 4: at 5%, 12,345 won earns 617 points, which staff can later re
   await openKeypad(page);
   await tapPhone(page, customer.phone);
   await tapDigits(page, "12");
-  await expect(button(page, "적립하기엔 금액이 작아요")).toBeDisabled();
+  await expect(button(page, "금액이 너무 적어요")).toBeDisabled();
   await tapDigits(page, "345");
   await expect(customerCard(page)).toContainText("0 → 617P");
   await expectAccessible(page);

@@ -91,7 +91,7 @@ function Content({ lookup, isSending, ...view }: CustomerCardProps) {
 /** Whoever the digits name, or else the last confirmation. Its least height keeps the rest still. */
 export default function CustomerCard(props: CustomerCardProps) {
   const { t } = useTranslation();
-  const size = props.compact ? "min-h-[84px] gap-1.5 px-3 py-2" : "min-h-[244px] gap-3 p-4";
+  const size = props.compact ? "min-h-[84px] gap-1.5 px-3 py-0.5" : "min-h-[244px] gap-3 p-4";
   return (
     <View
       role="region"

@@ -59,21 +59,23 @@ export default function EarnPreview({
       {redeemable.map((held) => (
         <RedeemButton key={held.id} card={{ ...held, maskedPhone }} {...{ compact, onRedeem }} />
       ))}
-      {waitingVouchers.map((voucher) => (
+      {waitingVouchers.map((voucher, index) => (
         <Button
           key={voucher.id}
           variant="soft"
           size={compact ? "small" : "medium"}
           icon={compact ? undefined : "ticket-outline"}
           label={t("keypad.voucher.named", { code: voucher.code })}
+          // A phone has room for one button, and lists every voucher below the keys.
+          className={compact && redeemable.length + index > 0 ? "hidden" : ""}
           onPress={() => onHandOver({ ...voucher, maskedPhone })}
         />
       ))}
     </>
   );
   const hasActions = redeemable.length + waitingVouchers.length > 0;
-  // Points and a button beside them must share one line, or the keys below would move.
-  const compactFigure = type === "point" ? "large" : "heading";
+  // On a phone this row keeps its height, or the keys below would move: points may take two lines.
+  const compactFigure = type === "point" ? "strong" : "heading";
 
   return (
     <>
@@ -85,8 +87,14 @@ export default function EarnPreview({
         >
           {justRedeemed ? justRedeemed.message : visitLine(customer)}
         </Text>
-        <View className="min-h-11 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
-          <Text variant={compact ? compactFigure : "figure"} color="brand">
+        <View
+          className={`min-h-11 flex-row items-center justify-between gap-x-2 gap-y-1 ${compact ? "" : "flex-wrap"}`}
+        >
+          <Text
+            variant={compact ? compactFigure : "figure"}
+            color="brand"
+            className="shrink leading-tight"
+          >
             {adding > 0 ? `${groupDigits(before)} → ${after}` : formatBalance(type, before)}
           </Text>
           {compact && hasActions ? actions : badge}

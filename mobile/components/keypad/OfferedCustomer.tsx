@@ -23,22 +23,27 @@ export default function OfferedCustomer({ customer, compact, onChoose }: Offered
       {!compact && <Text variant="section">{t("keypad.offered")}</Text>}
       <Touchable
         onPress={onChoose}
-        className={`grow flex-row items-center gap-x-2 rounded-2xl border-2 border-brand-bright bg-brand-soft ${compact ? "px-3 py-1" : "flex-wrap content-center p-4"}`}
+        className={`grow flex-row items-center gap-x-2 rounded-2xl border-2 border-brand-bright bg-brand-soft ${compact ? "my-1.5 px-3 py-1" : "flex-wrap content-center p-4"}`}
       >
         <View className={compact ? "flex-1" : "max-w-full grow"}>
-          <Text variant={compact ? "large" : "heading"}>{customer.maskedPhone}</Text>
+          <Text variant={compact ? "large" : "heading"} className="leading-tight">
+            {customer.maskedPhone}
+          </Text>
           <Text
             variant={compact ? "caption" : "body"}
             color="muted"
             numberOfLines={compact ? 1 : 2}
+            className={compact ? "leading-tight" : ""}
           >
             {facts.join(" · ")}
           </Text>
         </View>
-        <Text variant={compact ? "strong" : "large"} color="brand">
-          {t("keypad.choose")}
-        </Text>
-        <Icon name="arrow-forward" color="brand" />
+        <View className="flex-row items-center gap-2">
+          <Text variant={compact ? "strong" : "large"} color="brand">
+            {t("keypad.choose")}
+          </Text>
+          <Icon name="arrow-forward" color="brand" />
+        </View>
       </Touchable>
       {!compact && <Text variant="caption">{t("keypad.offeredHelp")}</Text>}
     </>

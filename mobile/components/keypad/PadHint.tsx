@@ -25,7 +25,7 @@ export default function PadHint({ icon, tone, title, message, compact, children 
         <Text
           variant={compact ? "strong" : "section"}
           numberOfLines={compact ? 2 : undefined}
-          className={align}
+          className={compact ? "leading-tight" : align}
         >
           {title}
         </Text>

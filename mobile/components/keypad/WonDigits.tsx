@@ -16,7 +16,11 @@ export default function WonDigits({ entry, compact }: WonDigitsProps) {
   const { digits, pasteRefused } = useStore(entry.store);
   return (
     <View aria-live="polite" className="flex-row items-center gap-3">
-      <Text variant="caption" color={pasteRefused ? "danger" : "muted"} className="flex-1">
+      <Text
+        variant="caption"
+        color={pasteRefused ? "danger" : "muted"}
+        className={`flex-1 ${pasteRefused ? "" : "line-clamp-1"}`}
+      >
         {t(pasteRefused ? "pad.notAnAmount" : "keypad.purchase")}
       </Text>
       <Text variant={compact ? "heading" : "figure"} color={digits ? "ink" : "faint"}>

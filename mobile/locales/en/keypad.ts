@@ -28,7 +28,7 @@ export default {
   purchase: "Purchase",
   earn: "Give {{amount}}",
   earnPoints: "Give points",
-  tooSmall: "Too small to earn a point",
+  tooSmall: "Amount too small",
   earned: "{{amount}} earned",
   notEarned: "{{label}} was not earned",
   offline: "You're offline. Earning resumes when you reconnect.",

@@ -24,7 +24,7 @@ export default {
   purchase: "결제 금액",
   earn: "{{amount}} 적립",
   earnPoints: "포인트 적립",
-  tooSmall: "적립하기엔 금액이 작아요",
+  tooSmall: "금액이 너무 적어요",
   earned: "{{amount}} 적립했어요",
   notEarned: "{{label}} 적립하지 못했어요",
   offline: "오프라인이에요. 연결되면 다시 적립할 수 있어요.",
