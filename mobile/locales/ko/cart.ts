@@ -6,7 +6,7 @@ export default {
   edit: "고른 메뉴 수정",
   empty: "아직 고른 메뉴가 없어요",
   emptyHelp: "메뉴판에서 먹고 싶은 메뉴를 담아 보세요.",
-  emptyWhileWaiting: "기다리는 동안 미리 골라 두면, 자리에 앉았을 때 직원이 바로 알아요.",
+  emptyWhileWaiting: "기다리는 동안 미리 골라 두면, 자리에 앉았을 때 직원이 바로 확인해요.",
   browse: "메뉴판 보기",
   addMore: "메뉴 더 담기",
   shared: "매장에 공유됨",

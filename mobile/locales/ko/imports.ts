@@ -47,9 +47,9 @@ export default {
   states: {
     staging: "준비 중",
     applying: "가져오는 중",
-    applied: "가져옴",
+    applied: "가져오기 완료",
     undoing: "되돌리는 중",
-    undone: "되돌림",
+    undone: "되돌리기 완료",
   },
   progress: "{{all}}명 중 {{done}}명 · 화면을 닫아도 계속돼요",
   done: "고객을 가져왔어요",

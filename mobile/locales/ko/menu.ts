@@ -43,7 +43,7 @@ export default {
     renameHelp: "이미 있는 이름을 쓰면 두 분류가 합쳐져요.",
     category: "분류",
     categoryHint: "새 이름을 적으면 분류가 만들어져요.",
-    existingCategories: "있는 분류",
+    existingCategories: "기존 분류",
     name: "메뉴 이름",
     price: "가격",
     unit: "원",

@@ -26,7 +26,7 @@ export default {
   advice: {
     confirming: "결제 결과를 확인하고 있어요. 다시 결제하지 않아도 돼요.",
     awaitingDeposit: "아래 계좌로 입금하면 매장에 주문이 들어가요.",
-    paid: "매장에서 접수하기를 기다리고 있어요.",
+    paid: "매장의 접수를 기다리고 있어요.",
     accepted: "매장에서 주문을 접수했어요.",
     preparing: "메뉴를 준비하고 있어요.",
     ready: "매장에서 주문 번호를 보여 주고 받아 가세요.",
@@ -93,7 +93,7 @@ export default {
     empty: "들어온 주문이 없어요",
     emptyHelp: "결제가 끝난 주문이 여기에 차례로 나타나요.",
     off: "주문 받기가 꺼져 있어요",
-    offHelp: "‘매장’ 메뉴에서 주문 서비스를 켤 수 있어요.",
+    offHelp: "매장 탭에서 주문 서비스를 켤 수 있어요.",
     comingSoon: "주문 기능은 준비 중이에요",
     comingSoonHelp: "서버에 결제 연동이 끝나면 쓸 수 있어요.",
     moves: {

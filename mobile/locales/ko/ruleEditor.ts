@@ -5,7 +5,7 @@ export default {
   pointExample: "{{won}}을 결제하면 {{points}} 적립",
   neverExpires: "소멸되지 않아요",
   expires: "적립한 날부터 {{count}}일 뒤까지 유효",
-  existingCards: "이미 있는 카드는",
+  existingCards: "기존 카드는 이렇게 돼요",
   effect: {
     goalRaised:
       "스탬프를 모으던 고객은 이번 혜택까지 지금 기준({{oldGoal}}개) 그대로예요. 그다음부터, 그리고 새 고객은 {{goal}}개가 필요해요.",
