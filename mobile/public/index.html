@@ -21,6 +21,12 @@
       #root {
         display: flex;
       }
+      /* Every Text, sized as on a phone: a long name with no spaces never widens its row. */
+      :where([dir="auto"]) {
+        min-width: 0;
+        max-width: 100%;
+        flex-shrink: 0;
+      }
     </style>
   </head>
   <body>

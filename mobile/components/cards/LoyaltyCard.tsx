@@ -40,7 +40,9 @@ export default function LoyaltyCard({ card }: LoyaltyCardProps) {
           <Text variant="strong" numberOfLines={2}>
             {card.storeName}
           </Text>
-          <Text variant="caption">{cardStatus(card)}</Text>
+          <Text variant="caption" numberOfLines={3}>
+            {cardStatus(card)}
+          </Text>
         </View>
         <View className="items-end gap-0.5">
           {redeemable && <Badge label={t("cards.ready")} />}

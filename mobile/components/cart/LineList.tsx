@@ -20,9 +20,9 @@ export default function LineList({ lines }: LineListProps) {
         <View
           key={lineKey(line)}
           role="listitem"
-          className="flex-row items-center gap-2 border-t border-fill py-3"
+          className="flex-row flex-wrap items-center justify-end gap-x-2 border-t border-fill py-3"
         >
-          <View className="flex-1">
+          <View className="shrink grow basis-40">
             <View className="flex-row flex-wrap items-center gap-x-2">
               <Text
                 color={isAvailable(line) ? "ink" : "faint"}

@@ -23,7 +23,7 @@ export default function PartySizeTiles({ value, oneRow, onChange }: PartySizeTil
   const { t } = useTranslation();
   const label = t("wait.partySize");
   return (
-    <>
+    <View className={`grow gap-3 ${oneRow ? "flex-row items-center" : ""}`}>
       <View role="radiogroup" aria-label={label} className="grow gap-3">
         {(oneRow ? [sizeRows.flat()] : sizeRows).map((sizes, row) => (
           <View key={row} className="grow flex-row gap-3">
@@ -43,7 +43,14 @@ export default function PartySizeTiles({ value, oneRow, onChange }: PartySizeTil
           </View>
         ))}
       </View>
-      <Stepper label={label} min={1} max={maxPartySize} value={value} onChange={onChange} />
-    </>
+      <Stepper
+        hideLabel={oneRow}
+        label={label}
+        min={1}
+        max={maxPartySize}
+        value={value}
+        onChange={onChange}
+      />
+    </View>
   );
 }

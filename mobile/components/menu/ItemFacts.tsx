@@ -25,7 +25,7 @@ export default function ItemFacts({ item, small }: ItemFactsProps) {
         className={`rounded-2xl ${small ? "h-16 w-16" : "h-[84px] w-[84px]"} ${item.soldOut ? "opacity-50" : "opacity-100"}`}
       />
       <View className="flex-1">
-        <Text variant="strong" color={color}>
+        <Text variant="strong" color={color} numberOfLines={4}>
           {item.name}
         </Text>
         {details ? (

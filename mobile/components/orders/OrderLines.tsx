@@ -18,9 +18,9 @@ export default function OrderLines({ items, note, total }: OrderLinesProps) {
   return (
     <View className="gap-2.5">
       {items.map((line) => (
-        <View key={lineKey(line)} className="flex-row gap-4">
-          <View className="flex-1">
-            <Text variant="strong">{`${line.name} × ${line.qty}`}</Text>
+        <View key={lineKey(line)} className="flex-row flex-wrap justify-end gap-x-4">
+          <View className="shrink grow basis-40">
+            <Text variant="strong">{`${line.name}\u00a0×\u00a0${line.qty}`}</Text>
             {line.optionNames.length > 0 && (
               <Text variant="caption">{line.optionNames.join(" · ")}</Text>
             )}

@@ -29,8 +29,8 @@ export default function QueueCard({ order, disabled, onMove, onReject }: QueueCa
   });
 
   return (
-    <Card className="md:flex-row md:gap-6">
-      <View className="gap-1 md:w-40">
+    <Card className="lg:flex-row lg:gap-6">
+      <View className="gap-1 lg:w-40">
         <View className="flex-row flex-wrap items-center gap-2">
           <Text variant="heading" role="heading" aria-level={2}>
             {number}
@@ -47,12 +47,12 @@ export default function QueueCard({ order, disabled, onMove, onReject }: QueueCa
           </Text>
         </View>
       </View>
-      <View className="md:flex-1">
+      <View className="lg:flex-1">
         <OrderLines items={order.items} note={order.note} total={order.total} />
       </View>
-      <View className="gap-2 md:w-56">
-        {next && <Button {...move(next)} />}
-        <View className="flex-row gap-2">
+      <View className="gap-2 md:flex-row-reverse lg:w-64 lg:flex-col">
+        {next && <Button className="md:grow lg:grow-0" {...move(next)} />}
+        <View className="flex-row flex-wrap gap-2 md:grow md:flex-nowrap lg:grow-0 lg:flex-wrap">
           {later.includes("ready") && (
             <Button variant="secondary" size="medium" className="grow" {...move("ready")} />
           )}

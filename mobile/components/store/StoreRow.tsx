@@ -39,7 +39,7 @@ export default function StoreRow({ store }: StoreRowProps) {
         <View className="flex-row flex-wrap items-center gap-x-2">
           <RatingLabel store={store} />
           {about ? (
-            <Text variant="caption" className="shrink">
+            <Text variant="caption" numberOfLines={2} className="shrink">
               {about}
             </Text>
           ) : null}

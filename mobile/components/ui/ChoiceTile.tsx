@@ -45,11 +45,13 @@ export default function ChoiceTile({
         size={24}
         color={selected ? "brand-bright" : rest.disabled ? "outline" : "faint"}
       />
-      <View className="flex-1">
-        <Text color={color}>{label}</Text>
-        {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+      <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-3">
+        <View className="shrink grow basis-32">
+          <Text color={color}>{label}</Text>
+          {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+        </View>
+        {detail ? <Text color={color}>{detail}</Text> : null}
       </View>
-      {detail ? <Text color={color}>{detail}</Text> : null}
     </Touchable>
   );
 }

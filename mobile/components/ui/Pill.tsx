@@ -31,7 +31,7 @@ export default function Pill({
       className={`flex-row items-center justify-center gap-1.5 rounded-full border ${selected ? "border-ink bg-ink" : "border-line bg-surface"} ${className}`}
     >
       {icon && <Icon name={icon} size={16} color={color} />}
-      <Text variant="label" color={color}>
+      <Text variant="label" color={color} numberOfLines={1} className="max-w-60">
         {label}
       </Text>
     </Touchable>

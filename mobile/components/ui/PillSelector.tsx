@@ -1,3 +1,4 @@
+import { useRef } from "react";
 import { ScrollView, View } from "react-native";
 
 import type { IconName } from "./Icon";
@@ -11,7 +12,10 @@ interface PillSelectorProps<Value> {
   onChange: (value: Value) => void;
   /** Tabs switch what the screen shows. Radios are a value in a form. */
   role?: "tab" | "radio";
-  /** One line that scrolls, one line that shares the width, or as many lines as it takes. */
+  /**
+   * One line that scrolls, one line that shares the width, or as many lines as it takes.
+   * When large text overfills a shared line, radios wrap, and tabs scroll to spare the height.
+   */
   layout?: "scroll" | "fill" | "wrap";
 }
 
@@ -23,11 +27,14 @@ export default function PillSelector<Value extends string | number>({
   role = "tab",
   layout = "scroll",
 }: PillSelectorProps<Value>) {
+  const line = useRef<ScrollView>(null);
+  const scrolls = layout === "scroll" || (layout === "fill" && role === "tab");
+  const isLast = options.at(-1)?.value === value;
   const pills = (
     <View
       role={role === "tab" ? "tablist" : "radiogroup"}
       aria-label={label}
-      className={`flex-row ${layout === "fill" ? "gap-1.5" : "gap-2"} ${layout === "scroll" ? "" : "flex-wrap"}`}
+      className={`flex-row ${layout === "fill" ? "gap-1.5" : "gap-2"} ${scrolls ? "grow" : "flex-wrap"}`}
     >
       {options.map((option) => (
         <Pill
@@ -42,11 +49,14 @@ export default function PillSelector<Value extends string | number>({
       ))}
     </View>
   );
-  if (layout !== "scroll") return pills;
+  if (!scrolls) return pills;
   return (
     <View>
       <ScrollView
+        ref={line}
         horizontal
+        contentContainerClassName="grow"
+        onContentSizeChange={() => isLast && line.current?.scrollToEnd({ animated: false })}
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
       >

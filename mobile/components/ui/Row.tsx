@@ -36,13 +36,16 @@ export default function Row({
   const content = (
     <>
       {icon ? <IconDisc icon={icon} tone={tone} /> : leading}
-      <View className="flex-1">
-        <Text variant="strong" color={tone === "danger" ? "danger" : "ink"}>
-          {title}
-        </Text>
-        {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+      {/* What trails drops below the words rather than squeezing them. */}
+      <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-3 gap-y-1">
+        <View className="shrink grow basis-28">
+          <Text variant="strong" color={tone === "danger" ? "danger" : "ink"}>
+            {title}
+          </Text>
+          {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+        </View>
+        {trailing}
       </View>
-      {trailing}
     </>
   );
   if (!onPress) return <View className={layout}>{content}</View>;

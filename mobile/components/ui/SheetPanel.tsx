@@ -22,6 +22,9 @@ export interface SheetPanelProps {
 /** The handle, and a strip of the screen behind that shows this is a sheet. */
 const headroom = 56;
 
+/** A longer title is a name that someone typed, and at full size would push the content out. */
+const longestLargeTitle = 32;
+
 /** An open sheet. The modal around it holds the focus and takes Escape and Android's Back. */
 export default function SheetPanel({
   title,
@@ -58,12 +61,15 @@ export default function SheetPanel({
                 className="-mt-px bg-surface"
                 style={{ maxHeight: room, paddingBottom: insets.bottom }}
               >
-                <View className="flex-row items-start gap-2 pb-2 pl-5 pr-3">
+                <View className={`flex-row items-start gap-2 pl-5 pr-3 ${subtitle ? "" : "pb-2"}`}>
                   <View className="flex-1 pt-1.5">
-                    <Text variant="heading" role="heading" aria-level={2}>
+                    <Text
+                      variant={title.length > longestLargeTitle ? "large" : "heading"}
+                      role="heading"
+                      aria-level={2}
+                    >
                       {title}
                     </Text>
-                    {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
                   </View>
                   <IconButton
                     icon="close"
@@ -77,6 +83,11 @@ export default function SheetPanel({
                   keyboardShouldPersistTaps="handled"
                   className="shrink grow-0"
                 >
+                  {subtitle ? (
+                    <Text variant="caption" className="px-5 pb-2">
+                      {subtitle}
+                    </Text>
+                  ) : null}
                   <View className="gap-3 px-5 pb-4 pt-1">{children}</View>
                 </ScrollView>
                 {footer ? <View className="gap-2 px-5 pb-5 pt-1">{footer}</View> : null}

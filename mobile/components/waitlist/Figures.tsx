@@ -6,7 +6,7 @@ interface FiguresProps {
   figures: { label: string; value: string }[];
 }
 
-/** A few labelled figures side by side. */
+/** A few labelled figures side by side. Only one of several words gives way, by wrapping. */
 export default function Figures({ figures }: FiguresProps) {
   return (
     <View className="flex-row">
@@ -14,7 +14,7 @@ export default function Figures({ figures }: FiguresProps) {
         <View
           key={label}
           accessible
-          className={`flex-auto items-center px-1.5 ${index > 0 ? "border-l border-line" : ""}`}
+          className={`grow items-center px-1.5 ${value.includes(" ") ? "shrink" : ""} ${index > 0 ? "border-l border-line" : ""}`}
         >
           <Text variant="caption" className="text-center">
             {label}
