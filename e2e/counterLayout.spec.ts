@@ -1,4 +1,6 @@
+import { saveCart } from "../contract/menu/cartEndpoints";
 import { expect, newPhone, pointRule, stampRule, test } from "./support/fixtures";
+import { openGrill } from "./support/grill";
 import { button, customerCard, openKeypad, tapDigits, tapPhone } from "./support/keypad";
 
 const smallPhone = { width: 360, height: 640 };
@@ -43,4 +45,25 @@ test("an upright tablet keeps the stepper in view beside a full card", async ({
   for (const name of [`혜택 사용 · ${rewardText}`, "적립할 스탬프 늘리기"]) {
     await expect(button(page, name)).toBeInViewport({ ratio: 1 });
   }
+});
+
+test("a narrow board keeps its tabs on one line, and a name with no spaces in its sheet", async ({
+  api,
+  openPhone,
+}) => {
+  const grill = await openGrill(api);
+  const name = "W".repeat(60);
+  await grill.editItem(grill.neck, { name });
+  const { id, link } = await grill.addParty();
+  const body = { version: 0, items: [{ menuItemId: grill.neck.id, qty: 1 }] };
+  await api.call(saveCart, { params: { id }, body }, { token: link.split("#")[1] });
+  // As much room as a small phone has with text at 1.3 times its size.
+  const viewport = { width: 280, height: 640 };
+  const page = await openPhone({ as: grill.owner, locale: "en-US", viewport });
+  await page.goto("/staff/waitlist");
+  const topOf = async (tab) => (await page.getByRole("tab", { name: tab }).boundingBox())?.y;
+  expect(await topOf("Store")).toBe(await topOf("Earn"));
+
+  await button(page, /4 people/).click();
+  await expect(page.getByRole("dialog").getByText(name)).toBeInViewport({ ratio: 1 });
 });
