@@ -3,7 +3,7 @@ import { defineConfig } from "@playwright/test";
 import { findBrowser } from "./e2e/support/browser";
 
 // Workers load this file too, and inherit the answer.
-const executablePath = (process.env.CHROME_PATH ||= findBrowser());
+const executablePath = (process.env.CHROME_PATH = findBrowser());
 
 export default defineConfig({
   testDir: "e2e",

@@ -111,6 +111,7 @@ test("a party and a companion pick at once, and the host has the right total at 
 
   await button(host, "1번 착석").click();
   await expect(shown(party, /웨이팅이 끝나서/)).toBeVisible();
+  await expect(host.getByRole("list", { name: "다음 5팀 준비 수량" })).toBeHidden();
   await expect(total(host)).toContainText("78,000원");
   await expect(host.getByRole("listitem").filter({ hasText: "목살" })).toContainText("품절");
   await expect(host.getByRole("listitem").filter({ hasText: "된장찌개" })).toContainText(

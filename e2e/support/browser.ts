@@ -22,6 +22,7 @@ function installedBrowser(): string | undefined {
 
 /** The path of a Chromium or Chrome, which is installed first if there is none. */
 export function findBrowser(): string {
+  if (process.env.CHROME_PATH) return process.env.CHROME_PATH;
   if (!installedBrowser() && !installDebianPackages("chromium", "fonts-noto-cjk")) {
     execSync("npx playwright install chromium --no-shell", { stdio: "inherit" });
   }
