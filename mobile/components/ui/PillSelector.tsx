@@ -51,11 +51,12 @@ export default function PillSelector<Value extends string | number>({
   );
   if (!scrolls) return pills;
   return (
-    <View>
+    // The line runs on into the margin, so that the edge of a hidden pill shows there is more.
+    <View className="-mr-4">
       <ScrollView
         ref={line}
         horizontal
-        contentContainerClassName="grow"
+        contentContainerClassName="grow pr-4"
         onContentSizeChange={() => isLast && line.current?.scrollToEnd({ animated: false })}
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
