@@ -118,6 +118,9 @@ test("a host's night, from a new store to the day's figures", async ({
     await button(tablet, "대기 등록").click();
     await tablet.getByRole("textbox", { name: "휴대폰 번호" }).fill(newPhone());
     await tablet.getByRole("radio", { name: `${partySize}명` }).click();
+    // Turning the tablet keeps what was typed.
+    const { width, height } = tablet.viewportSize();
+    if (partySize > 2) await tablet.setViewportSize({ width: height, height: width });
     await button(tablet, "등록하기").click();
     await expect(tablet.getByRole("img", { name: "웨이팅 링크 QR 코드" })).toBeVisible();
     await button(tablet, "확인").click();

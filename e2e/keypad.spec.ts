@@ -136,7 +136,13 @@ test("acceptance 4: at 5%, 12,345 won earns 617 points, which staff can later re
   await tapDigits(page, "345");
   await expect(customerCard(page)).toContainText("0 → 617P");
   await expectAccessible(page);
+  await page.setViewportSize({ width: 780, height: 1180 });
+  await expect(async () =>
+    expect((await customerCard(page).boundingBox()).x).toBeLessThan(100),
+  ).toPass();
   await button(page, "617P 적립").click();
+  await expect(page.getByText("동의를 거부할 수 있으며").last()).toBeInViewport({ ratio: 1 });
+  await confirm(page, "동의받고 617P 적립");
   await expect(customerCard(page)).toContainText("617P 적립했어요");
   expect((await api.call(listCards, {}, customer)).items).toMatchObject([{ balance: 617 }]);
 

@@ -240,7 +240,10 @@ test("a long menu keeps its tabs in step, is searched by initials, and has thing
   await button(page, "메뉴 검색").click();
   await page.getByRole("textbox", { name: "메뉴 검색" }).fill("ㅅㄱ");
   await expect(button(page, /담기$/)).toHaveCount(1);
-  await expect(button(page, "생삼겹살 담기")).toBeInViewport();
+  // What a small phone's keyboard leaves.
+  await page.setViewportSize({ width: 360, height: 300 });
+  await expect(button(page, "생삼겹살 담기")).toBeInViewport({ ratio: 1 });
+  await page.setViewportSize({ width: 360, height: 640 });
   await page.getByRole("textbox", { name: "메뉴 검색" }).fill("피자");
   await expect(page.getByRole("heading", { name: "찾는 메뉴가 없어요" })).toBeVisible();
   await button(page, "고른 메뉴 보기").click();

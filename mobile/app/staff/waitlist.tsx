@@ -1,5 +1,7 @@
 import { getBoard } from "@store-stamp/contract/waitlist/endpoints";
+import { useState } from "react";
 
+import AddPartySheet from "@/components/board/AddPartySheet";
 import { HostContext } from "@/components/board/hostContext";
 import LineBoard from "@/components/board/LineBoard";
 import LineControls from "@/components/board/LineControls";
@@ -15,7 +17,11 @@ export default function StaffWaitlistRoute() {
   const actions = useHostActions();
   const isRoomy = useIsRoomy();
   const loaded = usableData(query);
-  const controls = loaded && <LineControls board={loaded} fill={!isRoomy} />;
+  // Held here, since the controls move when a tablet is turned.
+  const [isAdding, setAdding] = useState(false);
+  const controls = loaded && (
+    <LineControls board={loaded} fill={!isRoomy} onAdd={() => setAdding(true)} />
+  );
 
   return (
     <StaffScreen section="waitlist" scroll={false} footer={!isRoomy && controls}>
@@ -32,6 +38,7 @@ export default function StaffWaitlistRoute() {
           </HostContext>
         )}
       </QueryState>
+      {isAdding && <AddPartySheet onClose={() => setAdding(false)} />}
     </StaffScreen>
   );
 }

@@ -13,23 +13,22 @@ import { useIsWide } from "@/hooks/useIsWide";
 import { useOnline } from "@/hooks/useOnline";
 import { useOwnStoreId } from "@/store/session";
 
-import AddPartySheet from "./AddPartySheet";
 import BoardOverview from "./BoardOverview";
 
 interface LineControlsProps {
   board: Board;
   /** Shares the whole width, in a footer. */
   fill?: boolean;
+  onAdd: () => void;
 }
 
 /** Pause or resume joining, and add a party. A phone opens the overview from here too. */
-export default function LineControls({ board, fill }: LineControlsProps) {
+export default function LineControls({ board, fill, onAdd }: LineControlsProps) {
   const { t } = useTranslation();
   const online = useOnline();
   const storeId = useOwnStoreId();
   const isWide = useIsWide();
-  const [sheet, setSheet] = useState<"add" | "overview" | null>(null);
-  const closeSheet = () => setSheet(null);
+  const [overviewOpen, setOverviewOpen] = useState(false);
   const pause = useApiMutation(pauseLine, { refreshes: [getBoard] });
   const { state, paused } = board;
   const size = fill && isWide ? "large" : "medium";
@@ -42,7 +41,7 @@ export default function LineControls({ board, fill }: LineControlsProps) {
           <IconButton
             icon="stats-chart-outline"
             label={t("board.overview")}
-            onPress={() => setSheet("overview")}
+            onPress={() => setOverviewOpen(true)}
           />
         )}
         <Button
@@ -59,11 +58,10 @@ export default function LineControls({ board, fill }: LineControlsProps) {
           label={t("board.add.action")}
           className={fill ? "flex-1" : ""}
           disabled={!online || state !== "open"}
-          onPress={() => setSheet("add")}
+          onPress={onAdd}
         />
       </View>
-      {sheet === "add" && <AddPartySheet onClose={closeSheet} />}
-      <Sheet open={sheet === "overview"} title={t("board.overview")} onClose={closeSheet}>
+      <Sheet open={overviewOpen} title={t("board.overview")} onClose={() => setOverviewOpen(false)}>
         <BoardOverview board={board} />
       </Sheet>
     </View>

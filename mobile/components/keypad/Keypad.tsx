@@ -79,8 +79,8 @@ export default function Keypad({ rule }: KeypadProps) {
     if (!found) return draft.store.setState({ field: "phone" });
     if (draft.amount() === 0) return draft.store.setState({ field: "won" });
     if (!isEarning || earnedBy(rule, draft.amount()) === 0) return;
-    // A tablet has the privacy text on screen already. A phone has no room for it.
-    const needsPrivacyText = compact && isFirstEarn(found.customer);
+    // Only a tablet on its side has room for the whole privacy text beside the keys.
+    const needsPrivacyText = layout !== "sideways" && isFirstEarn(found.customer);
     const check = repeatCheckFor(found) ?? (needsPrivacyText ? "consent" : null);
     if (check) setChecking({ ...found, check });
     else send(found);

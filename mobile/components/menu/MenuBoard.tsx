@@ -1,6 +1,7 @@
 import { listContent } from "@store-stamp/contract/menu/menuEndpoints";
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
 
 import CartButton from "@/components/cart/CartButton";
 import CartNotices from "@/components/cart/CartNotices";
@@ -22,6 +23,9 @@ import MenuSearchField from "./MenuSearchField";
 import NoItems from "./NoItems";
 import { useSectionInView } from "./useSectionInView";
 
+/** With less, as above a small phone's keyboard, the pinned bars would leave no room for results. */
+const leastHeightForBars = 440;
+
 export default function MenuBoard(source: CartSource) {
   const { t } = useTranslation();
   const cartQuery = useCart(source);
@@ -32,6 +36,8 @@ export default function MenuBoard(source: CartSource) {
   const content = useApiQuery(listContent, storeId ? { params: { storeId } } : null).data?.items;
   /** Null while the search field is closed. */
   const [typed, setTyped] = useState<string | null>(null);
+  const { height } = useWindowDimensions();
+  const showsBars = typed === null || height >= leastHeightForBars;
 
   const sections = useMemo<Section[]>(() => {
     const matches = matcherFor(typed ?? "");
@@ -61,7 +67,7 @@ export default function MenuBoard(source: CartSource) {
         fallback={placeOf(source)}
         action={items?.length ? searchButton : null}
       />
-      {source.waitId && <PlaceBar waitId={source.waitId} />}
+      {source.waitId && showsBars && <PlaceBar waitId={source.waitId} />}
       {typed !== null && <MenuSearchField autoFocus value={typed} onChange={search} />}
       {typed === null && sections.length > 1 && (
         <CategoryTabs
@@ -72,7 +78,7 @@ export default function MenuBoard(source: CartSource) {
       )}
     </>
   );
-  const footer = cart && (
+  const footer = cart && showsBars && (
     <>
       <CartNotices cart={cart} />
       <CartButton source={source} cart={cart} />
