@@ -1,14 +1,11 @@
 import type { ValidRequestOf } from "@store-stamp/contract/http/endpoint";
-import { maxPageSize } from "@store-stamp/contract/http/fields";
 import type { moveCard as moveEndpoint } from "@store-stamp/contract/loyalty/correctionEndpoints";
 import { loyaltyRefusals } from "@store-stamp/contract/loyalty/refusals";
-import { and, desc, eq, gt, isNotNull, not } from "drizzle-orm";
 
 import type { Staff } from "../auth/caller";
 import type { Scope } from "../context";
 import { found } from "../http/found";
 import { cardOfStore } from "./cards";
-import { isUndone } from "./history";
 import {
   type Posting,
   announceEntry,
@@ -17,7 +14,7 @@ import {
   postEntry,
   settleCard,
 } from "./posting";
-import { type CardRow, ledgerEntries, lots } from "./tables";
+import type { CardRow } from "./tables";
 import { entryOfStore, refuseIfUndone, standingPartOf } from "./undo";
 
 /** One pair of entries. `arrival` is what the receiving entry takes over from the earn. */
@@ -44,42 +41,6 @@ async function transfersOfEarns(
   return transfers;
 }
 
-/**
- * The earns that a card still holds go as chosen ones do, each with its visit, and the rest of the
- * balance as one sum. Stamps have no lots, so those that are left are taken to be the newest.
- */
-async function transfersOfCard({ db }: Scope, source: CardRow): Promise<Transfer[]> {
-  const earns = await db
-    .select({ entry: ledgerEntries, lot: lots })
-    .from(ledgerEntries)
-    .leftJoin(
-      lots,
-      and(eq(lots.cardId, source.id), eq(lots.entryId, ledgerEntries.id), gt(lots.remaining, 0)),
-    )
-    .where(
-      and(
-        eq(ledgerEntries.cardId, source.id),
-        isNotNull(ledgerEntries.visitDay),
-        not(isUndone),
-        source.type === "point" ? isNotNull(lots.id) : undefined,
-      ),
-    )
-    .orderBy(desc(ledgerEntries.id))
-    .limit(maxPageSize);
-
-  const transfers: Transfer[] = [];
-  let rest = source.balance;
-  for (const { entry, lot } of earns) {
-    if (rest === 0) break;
-    const { id: earnId, visitDay, purchaseAmount } = entry;
-    const amount = lot?.remaining ?? Math.min(entry.delta, rest);
-    const arrival = { validThrough: lot?.validThrough, visitDay, purchaseAmount };
-    transfers.unshift({ amount, earnId, arrival });
-    rest -= amount;
-  }
-  return rest > 0 ? [...transfers, { amount: rest }] : transfers;
-}
-
 export async function moveCard(
   scope: Scope,
   owner: Staff,
@@ -93,9 +54,9 @@ export async function moveCard(
   for (const id of [sourceId, targetId].sort()) await settleCard(scope, id);
   const source = await settleCard(scope, sourceId);
 
-  const transfers = entryIds
+  const transfers: Transfer[] = entryIds
     ? await transfersOfEarns(scope, source, entryIds)
-    : await transfersOfCard(scope, source);
+    : [{ amount: source.balance }];
   const moved = transfers.reduce((sum, { amount }) => sum + amount, 0);
   if (moved === 0) throw loyaltyRefusals.nothing_to_move();
 

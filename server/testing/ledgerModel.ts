@@ -20,7 +20,7 @@ export class LedgerModel {
   cardOf(phone, type) {
     const key = `${phone} ${type}`;
     if (!this.cards.has(key))
-      this.cards.set(key, { phone, type, units: [], earns: [], redemptions: [], rewards: 0 });
+      this.cards.set(key, { phone, type, units: [], redemptions: [], rewards: 0 });
     return this.cards.get(key);
   }
 
@@ -46,11 +46,6 @@ export class LedgerModel {
     return { card, count, lot };
   }
 
-  giveEarn(card, count, lastDay) {
-    card.earns.push(this.give(card, count, lastDay));
-    return card.earns.at(-1);
-  }
-
   take(card, count, firstFrom) {
     if (count > card.units.length) return null;
     const rank = ({ lot }) =>
@@ -66,9 +61,7 @@ export class LedgerModel {
   earn(phone, amount) {
     const { type, pointRatePct } = this.rule;
     const count = type === "stamp" ? amount : Math.floor((amount * pointRatePct) / 100);
-    return count === 0
-      ? null
-      : this.giveEarn(this.cardOf(phone, type), count, this.lastDayOfNew(type));
+    return count === 0 ? null : this.give(this.cardOf(phone, type), count, this.lastDayOfNew(type));
   }
 
   redeem(card, points) {
@@ -104,24 +97,12 @@ export class LedgerModel {
     if (earn.units) return null;
     const count = earn.count - earn.lot.expired;
     if (phone === earn.card.phone || count === 0 || !this.undo(earn)) return null;
-    return this.giveEarn(this.cardOf(phone, earn.card.type), count, earn.lot.lastDay);
+    return this.give(this.cardOf(phone, earn.card.type), count, earn.lot.lastDay);
   }
 
   moveCard(card, phone) {
     if (phone === card.phone || card.units.length === 0) return null;
     const [target, goal] = [this.cardOf(phone, card.type), card.goal];
-    const held = [];
-    for (const earn of card.earns.filter(({ undone }) => !undone).reverse()) {
-      const count =
-        card.type === "stamp"
-          ? Math.min(earn.count, card.units.length)
-          : card.units.filter(({ lot }) => lot === earn.lot).length;
-      if (count === 0) continue;
-      this.take(card, count, earn.lot);
-      earn.undone = true;
-      held.unshift({ count, lastDay: earn.lot.lastDay });
-    }
-    for (const { count, lastDay } of held) this.giveEarn(target, count, lastDay);
     const lastDays = card.units.splice(0).map(({ lot }) => lot.lastDay);
     for (const lastDay of new Set(lastDays))
       this.give(target, lastDays.filter((day) => day === lastDay).length, lastDay);
