@@ -3,29 +3,11 @@ import { commonRefusals } from "@store-stamp/contract/http/refusal";
 import type { FastifyInstance } from "fastify";
 import type { z } from "zod";
 
-/**
- * Many clients spell a field that they have no value for as null, or as blank in a query. This
- * takes out those that the schema objects to, so that an optional one counts as left out.
- */
-function dropUnset(value: unknown, { issues }: z.ZodError, unset: null | ""): void {
-  type Part = Record<PropertyKey, unknown> | null | undefined;
-  for (const { path } of issues) {
-    const field = path.at(-1);
-    const holder = path.slice(0, -1).reduce((part, key) => part?.[key] as Part, value as Part);
-    if (typeof field === "string" && holder?.[field] === unset) delete holder[field];
-  }
-}
-
 /** Requests and replies pass through the contract's schemas, which drop undeclared fields. */
 export function useContractSchemas(app: FastifyInstance): void {
-  app.setValidatorCompiler<z.ZodType>(({ schema, httpPart, method }) => (given: unknown) => {
+  app.setValidatorCompiler<z.ZodType>(({ schema, httpPart }) => (given: unknown) => {
     const value = given ?? {};
-    let parsed = schema.safeParse(value);
-    // In a PATCH, null asks for a field to be emptied, which must not pass as done.
-    if (parsed.error && method !== "PATCH") {
-      dropUnset(value, parsed.error, httpPart === "body" ? null : "");
-      parsed = schema.safeParse(value);
-    }
+    const parsed = schema.safeParse(value);
     if (parsed.success) return { value: parsed.data };
     // An id that cannot exist is as absent as one that does not.
     if (httpPart === "params") return { error: commonRefusals.not_found() };
