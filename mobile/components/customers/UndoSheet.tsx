@@ -9,6 +9,7 @@ import { namedAmount } from "@/components/keypad/keypadText";
 import ConfirmSheet from "@/components/ui/ConfirmSheet";
 import { useCounterWrite } from "@/hooks/useCounterWrite";
 import { useSchemaForm } from "@/hooks/useSchemaForm";
+import { acknowledgeWrites } from "@/services/api/durableWrites";
 import { announce } from "@/utils/announce";
 import { formatMoment } from "@/utils/format";
 
@@ -34,6 +35,8 @@ export default function UndoSheet({ entry, asksReason, onClose }: UndoSheetProps
   const action = t(`cards.entry.undo_${kind}`);
   const { control, handleSubmit } = useSchemaForm(undoForm, { reason: "" });
   const request = useCounterWrite(undoEntry, `${entry.maskedPhone} ${action}`, () => {
+    // The same earn entered after this is a new one, not a retry of what was undone.
+    acknowledgeWrites();
     announce(action);
     onClose();
   });

@@ -7,6 +7,7 @@ import { useTranslation } from "react-i18next";
 import PrivacyText from "@/components/pad/PrivacyText";
 import ConfirmSheet from "@/components/ui/ConfirmSheet";
 import type { EarnCheck } from "@/hooks/useCounterEarn";
+import { isFirstEarn } from "@/hooks/useCustomerLookup";
 import { formatTime } from "@/utils/format";
 
 interface EarnCheckSheetProps {
@@ -34,7 +35,7 @@ export default function EarnCheckSheet({ kind, customer, amount, ...sheet }: Ear
       })}
       confirmLabel={t(`keypad.${kind}.confirm`, { amount })}
     >
-      {kind === "consent" && <PrivacyText />}
+      {isFirstEarn(customer) && <PrivacyText />}
     </ConfirmSheet>
   );
 }

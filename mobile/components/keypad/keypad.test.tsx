@@ -4,6 +4,7 @@ import {
   getRule,
   lookUpCustomer,
   matchLastFour,
+  undoEntry,
 } from "@store-stamp/contract/loyalty/counterEndpoints";
 import { privacyVersion } from "@store-stamp/contract/privacy";
 import { getStore } from "@store-stamp/contract/stores/endpoints";
@@ -84,6 +85,8 @@ test("a first earn comes from a keyboard, under the privacy text, and records it
   expect(screen.getByText("개인정보 수집·이용 안내")).toBeOnTheScreen();
   fireEvent(keyboard, "submitEditing");
   await passTime();
+  expect(sentEarns()).toEqual([]);
+  await tap("동의받고 스탬프 1개 적립");
 
   expect(sentEarns()).toEqual([
     { phone: "+821000005678", amount: 1, ruleVersion: 3, privacyVersion },
@@ -131,6 +134,25 @@ test.each([
   await tap(..."00015678");
   await tap("스탬프 1개 적립");
   expect(new Set(server.keysSentTo(earn)).size).toBe(3);
+});
+
+test("an earn that was answered late and then undone can be entered again", async () => {
+  const entry = {
+    ...{ id: "1", customerId: customer.id, maskedPhone: regular.maskedPhone, delivery: null },
+    ...{ kind: "earn", type: "stamp", delta: 1, undone: false, createdAt: now },
+    undoableUntil: "2027-01-08T03:10:00.000Z",
+  };
+  server.on(getCounter, () => reply({ now, recent: [entry], waitingVouchers: [] }));
+  server.on(undoEntry, () => reply({ entryId: "2", delta: -1, balance: 7 }));
+  server.on(earn, lostReply);
+  await openApp("/staff", owner);
+  await giveStampBy("number");
+  server.on(earn, () => reply(earned));
+  await passTime(6_000);
+  await tap("010-****-5678 +1 취소");
+  await tap("적립 취소");
+  await giveStampBy("number");
+  expect(new Set(server.keysSentTo(earn)).size).toBe(2);
 });
 
 test("a refused earn says why, and keeps the number", async () => {
