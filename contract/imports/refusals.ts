@@ -23,6 +23,11 @@ export const importRefusals = defineRefusals({
     ko: `한 번에 ${groupDigits(importLimits.rows)}행, ${importLimits.columns}열까지 가져올 수 있어요. 파일을 나눠 주세요.`,
     en: `An import takes up to ${groupDigits(importLimits.rows)} rows and ${importLimits.columns} columns. Split the file.`,
   },
+  too_much_to_read: {
+    status: 413,
+    ko: "이 파일을 읽기에는 서버의 메모리나 시간이 모자라요. CSV로 저장하거나 파일을 나눠 주세요.",
+    en: "Reading this file takes more memory or time than the server allows. Save it as CSV, or split it.",
+  },
   cell_too_far: (cell: string) => ({
     status: 413,
     ko: `${cell} 셀이 읽을 수 있는 범위(${groupDigits(importLimits.rows)}행, ${importLimits.columns}열, 빈칸 포함 ${groupDigits(importLimits.cells)}칸)를 벗어나요. 그 셀을 지우거나 파일을 나눠 주세요.`,

@@ -23,7 +23,7 @@ async function readInThread(bytes: Buffer, terms: ListTerms): Promise<ListFile> 
   const [reply] = (await replied
     .catch((error: NodeJS.ErrnoException) => {
       const isTooMuch = error.code === "ERR_WORKER_OUT_OF_MEMORY" || error.code === "ABORT_ERR";
-      throw isTooMuch ? importRefusals.too_many_rows() : error;
+      throw isTooMuch ? importRefusals.too_much_to_read() : error;
     })
     .finally(() => thread.terminate())) as [ThreadReply];
   if (!("refusal" in reply)) return reply;
