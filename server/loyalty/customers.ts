@@ -2,16 +2,15 @@ import { repeatEarnMinutes } from "@store-stamp/contract/loyalty/counterEndpoint
 import { maskPhone } from "@store-stamp/contract/phone";
 import { businessDayAt } from "@store-stamp/contract/stores/hours";
 import { after, minuteMs } from "@store-stamp/contract/time/seoul";
-import { type SQL, and, desc, eq, inArray, isNotNull, not, sql } from "drizzle-orm";
+import { type SQL, and, desc, eq, inArray, isNotNull, sql } from "drizzle-orm";
 
 import { users } from "../auth/tables";
 import type { Scope } from "../context";
-import { only } from "../db/query";
+import { only, rows } from "../db/query";
 import { found } from "../http/found";
 import { readStore } from "../stores/stores";
 import { readCards } from "./cards";
-import { isUndone } from "./history";
-import { cards, ledgerEntries, vouchers } from "./tables";
+import { cards, vouchers } from "./tables";
 import { waitingVouchers } from "./vouchers";
 
 /** A customer with two cards at a store is listed by the older. */
@@ -72,6 +71,21 @@ export async function listCustomers(
   }));
 }
 
+/** Two passes over the cards' entries, since a look-up for each would cost a long history more. */
+async function visitsOn({ db }: Scope, cardIds: string[]) {
+  const onTheCards = sql`ledger_entries where card_id = any (${sql.param(cardIds)}::uuid[])`;
+  return only(
+    await rows<{ visits: number; lastVisitDay: string | null; lastEarnAt: string | null }>(
+      db,
+      sql`select count(*) as visits, max(visit_day) as "lastVisitDay", max(earned_at) as "lastEarnAt"
+          from (select visit_day, max(created_at) filter (where kind = 'earn') as earned_at
+                from ${onTheCards} and visit_day is not null
+                  and id not in (select undoes_id from ${onTheCards} and undoes_id is not null)
+                group by visit_day) days`,
+    ),
+  );
+}
+
 /** What the keypad shows of a number. Only this store's data: other stores' customers look new. */
 export async function describeCustomer(scope: Scope, storeId: string, phone: string) {
   const held = await readCards(
@@ -79,24 +93,7 @@ export async function describeCustomer(scope: Scope, storeId: string, phone: str
     sql`c.store_id = ${storeId} and c.user_id = (select id from users where phone = ${phone})`,
   );
   const cardIds = held.map(({ id }) => id);
-  const { visits, lastVisitDay, lastEarnAt } = only(
-    await scope.db
-      .select({
-        visits: sql<number>`count(distinct ${ledgerEntries.visitDay})`,
-        lastVisitDay: sql<string | null>`max(${ledgerEntries.visitDay})`,
-        lastEarnAt: sql<
-          string | null
-        >`max(${ledgerEntries.createdAt}) filter (where kind = 'earn')`,
-      })
-      .from(ledgerEntries)
-      .where(
-        and(
-          inArray(ledgerEntries.cardId, cardIds),
-          isNotNull(ledgerEntries.visitDay),
-          not(isUndone),
-        ),
-      ),
-  );
+  const { visits, lastVisitDay, lastEarnAt } = await visitsOn(scope, cardIds);
   return {
     customerId: held[0]?.userId ?? null,
     maskedPhone: maskPhone(phone),
