@@ -10,7 +10,8 @@ interface CardSliceProps {
 
 /** One row's part of its section's card, so that a long list can recycle rows and look like cards. */
 export default function CardSlice({ row, children }: CardSliceProps) {
-  const sides = "border-x border-line bg-surface px-4";
+  // Contained, so that a browser repaints only the row that changed.
+  const sides = "border-x border-line bg-surface px-4 web:[contain:content]";
   if (row.type === "heading") {
     return <View className={`rounded-t-3xl border-t pb-3 pt-4 ${sides}`}>{children}</View>;
   }
