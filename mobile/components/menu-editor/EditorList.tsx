@@ -90,7 +90,7 @@ export default function EditorList({ items, typed, arranging }: EditorListProps)
       <View className="flex-row flex-wrap items-center justify-end gap-x-3">
         <Touchable
           onPress={() => router.push(`/staff/menu/${row.entry.id}`)}
-          className="shrink grow basis-44 flex-row items-center gap-3 py-3"
+          className="shrink grow basis-[188px] flex-row items-center gap-3 py-3"
         >
           <ItemFacts small item={row.entry} />
         </Touchable>
