@@ -9,6 +9,8 @@ export const deleteMe = endpoint({
   path: "/me",
   summary: "Erase one's number and all that is tied to it",
   access: ["customer"],
+  changes: ["account", "cards", "cart", "coupons", "line", "orders", "reviews", "team"],
+  credentials: true,
 });
 
 export const requestDeletionCode = endpoint({
@@ -16,6 +18,8 @@ export const requestDeletionCode = endpoint({
   path: "/cards/:id/deletion-code",
   summary: "Send a code by SMS to the holder of a linked card",
   access: ["cardLink"],
+  changes: [],
+  credentials: true,
   params: idParams,
   reply: requestCode.reply,
 });
@@ -25,6 +29,8 @@ export const deleteCardHolder = endpoint({
   path: "/cards/:id/deletion",
   summary: "Erase the holder of a linked card, given the code that was sent to them",
   access: ["cardLink"],
+  changes: ["account", "cards", "cart", "coupons", "line", "orders", "reviews", "team"],
+  credentials: true,
   params: idParams,
   body: z.object({ code: signInCode }),
 });

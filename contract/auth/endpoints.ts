@@ -19,6 +19,8 @@ export const requestCode = endpoint({
   path: "/auth/code",
   summary: "Send a six-digit sign-in code by SMS",
   access: ["guest"],
+  changes: [],
+  credentials: true,
   body: z.object({ phone }),
   reply: z.object({ resendAfterSeconds: z.int() }),
 });
@@ -28,6 +30,8 @@ export const verifyCode = endpoint({
   path: "/auth/verify",
   summary: "Trade a sign-in code for a token",
   access: ["guest"],
+  changes: [],
+  credentials: true,
   body: z.object({ phone, code: signInCode }),
   reply: signedIn,
 });
@@ -37,6 +41,8 @@ export const signOut = endpoint({
   path: "/auth/sign-out",
   summary: "End this sign-in",
   access: ["customer", "lockedTablet"],
+  changes: [],
+  credentials: true,
 });
 
 export const getMe = endpoint({
@@ -44,6 +50,7 @@ export const getMe = endpoint({
   path: "/me",
   summary: "The signed-in user",
   access: ["customer"],
+  reads: ["account"],
   reply: user,
 });
 
@@ -52,6 +59,7 @@ export const updateMe = endpoint({
   path: "/me",
   summary: "Change one's name, language or notice channels",
   access: ["customer"],
+  changes: ["account"],
   body: userSettings.partial(),
   reply: user,
 });
@@ -61,6 +69,8 @@ export const issueCode = endpoint({
   path: "/admin/sign-in-codes",
   summary: "Issue a sign-in code without sending it",
   access: ["operator"],
+  changes: [],
+  credentials: true,
   body: z.object({ phone }),
   reply: z.object({ code: z.string() }),
 });
@@ -70,6 +80,7 @@ export const nameEditor = endpoint({
   path: "/admin/editors",
   summary: "Make a number an editor",
   access: ["operator"],
+  changes: ["account"],
   body: z.object({ phone }),
   reply: z.object({ id }),
 });

@@ -18,6 +18,8 @@ export const lockTablet = endpoint({
   path: "/tablet/lock",
   summary: "Swap this sign-in for one that can only earn and join, until the PIN is given",
   access: ["staff"],
+  changes: [],
+  credentials: true,
   body: withPin,
   reply: z.object({ token: z.string(), storeId: id }),
 });
@@ -27,6 +29,8 @@ export const unlockTablet = endpoint({
   path: "/tablet/unlock",
   summary: "Swap a locked tablet's sign-in for that of the employee who locked it",
   access: ["lockedTablet"],
+  changes: [],
+  credentials: true,
   body: withPin,
   reply: signedIn,
 });
@@ -36,6 +40,8 @@ export const approveEarn = endpoint({
   path: "/tablet/approval",
   summary: "Let this locked tablet make one `POST /earn` of this amount within two minutes",
   access: ["lockedTablet"],
+  changes: [],
+  credentials: true,
   body: withPin.extend({
     amount: wholeNumber({ ko: "적립할 수량", en: "The amount" }, 1, maxPurchaseWon),
   }),
@@ -46,6 +52,7 @@ export const withdrawApproval = endpoint({
   path: "/tablet/approval",
   summary: "Give up the earn that was approved",
   access: ["lockedTablet"],
+  changes: [],
 });
 
 export const tabletRefusals = defineRefusals({

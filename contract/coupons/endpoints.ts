@@ -16,6 +16,7 @@ export const listMyCoupons = endpoint({
   path: "/me/coupons",
   summary: "The caller's coupons by expiry, then the used and expired ones",
   access: ["customer"],
+  reads: ["coupons"],
   query: page,
   reply: pageOf(userCoupon),
 });
@@ -25,6 +26,7 @@ export const getLastStore = endpoint({
   path: "/me/last-store",
   summary: "The store that the caller last scanned or visited",
   access: ["customer"],
+  reads: ["coupons", "store"],
   reply: z.object({ store: z.object({ id, name: z.string(), couponsOn: z.boolean() }).nullable() }),
 });
 
@@ -33,6 +35,7 @@ export const listStoreOffers = endpoint({
   path: "/stores/:storeId/coupons",
   summary: "The coupons that a store offers now, by expiry",
   access: ["customer"],
+  reads: ["coupons", "store"],
   params: storeParams,
   query: page,
   reply: pageOf(offer),
@@ -43,6 +46,7 @@ export const listNearbyOffers = endpoint({
   path: "/coupons/nearby",
   summary: "The coupons offered within 3 km, nearest first",
   access: ["customer"],
+  reads: ["coupons", "store"],
   query: page.extend({
     lat: degrees(latitude).pipe(latitude),
     lng: degrees(longitude).pipe(longitude),
@@ -55,6 +59,7 @@ export const claimCoupon = endpoint({
   path: "/coupons/:id/claim",
   summary: "Take a coupon into one's own",
   access: ["customer"],
+  changes: ["coupons"],
   params: idParams,
   reply: userCoupon,
 });
@@ -64,6 +69,7 @@ export const listIssuedCoupons = endpoint({
   path: "/stores/:storeId/issued-coupons",
   summary: "All of the store's coupons, newest first",
   access: ["staff"],
+  reads: ["coupons"],
   params: storeParams,
   query: page,
   reply: pageOf(coupon),
@@ -74,6 +80,7 @@ export const getIssuedCoupon = endpoint({
   path: "/coupons/:id",
   summary: "One of the store's coupons",
   access: ["staff"],
+  reads: ["coupons"],
   params: idParams,
   reply: coupon,
 });
@@ -83,6 +90,7 @@ export const addCoupon = endpoint({
   path: "/stores/:storeId/coupons",
   summary: "Issue a coupon",
   access: ["staff"],
+  changes: ["coupons"],
   params: storeParams,
   body: couponInput,
   reply: coupon,
@@ -94,6 +102,7 @@ export const changeCoupon = endpoint({
   summary:
     "Change a coupon. Once it is claimed, its discount is fixed and its period can only grow",
   access: ["staff"],
+  changes: ["coupons"],
   params: idParams,
   body: couponInput,
   reply: coupon,
@@ -104,6 +113,7 @@ export const withdrawCoupon = endpoint({
   path: "/coupons/:id",
   summary: "Stop offering a coupon. Those already claimed stay good",
   access: ["staff"],
+  changes: ["coupons"],
   params: idParams,
 });
 
@@ -113,6 +123,7 @@ export const listCounterCoupons = endpoint({
   path: "/counter/coupons",
   summary: "A customer's coupons of this store",
   access: ["staff"],
+  reads: ["coupons"],
   body: customerReference,
   reply: pageOf(userCoupon),
 });
@@ -122,6 +133,7 @@ export const spendCoupon = endpoint({
   path: "/user-coupons/:id/use",
   summary: "Mark a customer's coupon used, with the purchase amount",
   access: ["staff"],
+  changes: ["coupons"],
   params: idParams,
   body: z.object({ purchaseAmount: earnAmount.point }),
   reply: z.object({ discount: z.int(), payable: z.int() }),

@@ -42,6 +42,7 @@ export type EditorPick = z.infer<typeof editorPick>;
 
 const list = {
   method: "GET",
+  reads: ["editorPicks"],
   query: pageQuery(serialId),
   reply: pageOf(editorPickSummary),
 } as const;
@@ -65,6 +66,7 @@ export const getEditorPick = endpoint({
   path: "/editor-picks/:id",
   summary: "An editor pick with its stores. Only editors see a draft",
   access: ["guest", "editor"],
+  reads: ["editorPicks"],
   params: idParams,
   reply: editorPick,
 });
@@ -74,6 +76,7 @@ export const createEditorPick = endpoint({
   path: "/editor-picks",
   summary: "Write an editor pick, which is a draft unless `published` is true",
   access: ["editor"],
+  changes: ["editorPicks"],
   body: editorPickFields.partial({ cover: true, storeIds: true, published: true }),
   reply: editorPick,
 });
@@ -84,6 +87,7 @@ export const updateEditorPick = endpoint({
   path: "/editor-picks/:id",
   summary: "Edit, publish or unpublish an editor pick",
   access: ["editor"],
+  changes: ["editorPicks"],
   params: idParams,
   body: editorPickFields.partial(),
   reply: editorPick,

@@ -1,5 +1,7 @@
 import type { z } from "zod";
 
+import type { Topic } from "./topics";
+
 /**
  * Who may call an endpoint. Roles add up: an owner is also staff, and everyone who is signed in is
  * a customer. A locked tablet and a link are only what they are named.
@@ -16,7 +18,7 @@ export type Audience =
   | "companionLink"
   | "operator";
 
-export interface Endpoint {
+interface Common {
   method: "GET" | "POST" | "PUT" | "PATCH" | "DELETE";
   /** Under `/api`. On a route for a store's own people, `:storeId` must be the caller's store. */
   path: string;
@@ -31,6 +33,28 @@ export interface Endpoint {
   reply?: z.ZodType;
   /** The reply is a file of this media type. */
   download?: string;
+}
+
+/** It changes nothing, whatever its method. */
+export interface ReadEndpoint extends Common {
+  /** What its reply shows. A write that changes any of these outdates it. */
+  reads: readonly Topic[];
+  changes?: never;
+}
+
+export interface WriteEndpoint extends Common {
+  changes: readonly Topic[];
+  reads?: never;
+  /** It makes a ledger entry or an order, so a retry is safe however late. Other keys last a day. */
+  keyLastsForGood?: true;
+  /** It begins or ends a sign-in, or carries a code, a PIN or a token. No device stores it. */
+  credentials?: true;
+}
+
+export type Endpoint = ReadEndpoint | WriteEndpoint;
+
+export function isWrite(definition: Endpoint): definition is WriteEndpoint {
+  return definition.changes !== undefined;
 }
 
 export function endpoint<const Definition extends Endpoint>(definition: Definition): Definition {

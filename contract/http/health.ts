@@ -5,6 +5,7 @@ export const checkHealth = endpoint({
   path: "/health",
   summary: "Answers while the process is up",
   access: ["guest"],
+  reads: [],
 });
 
 export const checkReadiness = endpoint({
@@ -12,4 +13,5 @@ export const checkReadiness = endpoint({
   path: "/ready",
   summary: "Answers 204 while the server can reach its database and write to it, and 503 otherwise",
   access: ["guest"],
+  reads: [],
 });

@@ -84,6 +84,7 @@ export const importCustomers = endpoint({
   path: "/stores/:storeId/imports",
   summary: "Preview a CSV or XLSX list of customers, or with `commit=true` import it",
   access: ["owner", "operator"],
+  changes: ["cards", "imports"],
   params: storeParams,
   query: layoutChoice.extend({
     commit: flag,
@@ -120,6 +121,7 @@ export const listImports = endpoint({
   path: "/stores/:storeId/imports",
   summary: "A store's imports with their progress, newest first",
   access: ["owner", "operator"],
+  reads: ["imports"],
   params: storeParams,
   query: pageQuery(serialId),
   reply: pageOf(pastImport),
@@ -130,6 +132,7 @@ export const undoImport = endpoint({
   path: "/stores/:storeId/imports/:importId/undo",
   summary: "Take back what an import gave, and give back what it replaced",
   access: ["owner", "operator"],
+  changes: ["cards", "imports"],
   params: storeParams.extend({ importId: serialId }),
   body: z.object({
     /** Go on even if customers have spent some of it. Their balances stop at 0. */
@@ -146,6 +149,7 @@ export const exportCustomers = endpoint({
   path: "/stores/:storeId/exports/customers",
   summary: "Balances as CSV, a row per customer and last day. `type` is the rule's by default",
   access: ["owner", "operator"],
+  reads: ["cards"],
   params: storeParams,
   query: z.object({ type: z.enum(cardTypes).optional() }),
   download: csv,
@@ -156,6 +160,7 @@ export const exportLedger = endpoint({
   path: "/stores/:storeId/exports/ledger",
   summary: "The ledger as CSV, oldest first, whole or between two business days",
   access: ["owner", "operator"],
+  reads: ["cards"],
   params: storeParams,
   query: z.object({ from: day.optional(), to: day.optional() }),
   download: csv,
@@ -166,6 +171,7 @@ export const listCardTypes = endpoint({
   path: "/stores/:storeId/card-types",
   summary: "The types of card that a store has ever given, the current one first",
   access: ["owner", "operator"],
+  reads: ["rule"],
   params: storeParams,
   reply: z.object({ types: z.array(z.enum(cardTypes)) }),
 });

@@ -19,6 +19,7 @@ export const listCards = endpoint({
   path: "/cards",
   summary: "The caller's cards, last changed first",
   access: ["customer"],
+  reads: ["cards", "rule"],
   query: pageQuery(id).extend({ limit: pageSize.unwrap().default(maxPageSize) }),
   reply: pageOf(card),
 });
@@ -28,6 +29,7 @@ export const getCard = endpoint({
   path: "/cards/:id",
   summary: "One card with its latest vouchers, for its holder or its store's staff",
   access: ["customer", "cardLink"],
+  reads: ["cards", "rule"],
   params: idParams,
   /** A link gets no vouchers: whoever reads the text message must not be able to show one. */
   reply: card.extend({ maskedPhone: z.string(), vouchers: z.array(voucher) }),
@@ -38,6 +40,7 @@ export const listLedger = endpoint({
   path: "/cards/:id/ledger",
   summary: "A card's history, newest first",
   access: ["customer", "cardLink"],
+  reads: ["cards"],
   params: idParams,
   query: pageQuery(serialId),
   reply: pageOf(ledgerEntry),
@@ -54,6 +57,8 @@ export const redeem = endpoint({
   path: "/cards/:id/redeem",
   summary: "Redeem one's own card for a voucher, or as staff a customer's card on the spot",
   access: ["customer"],
+  changes: ["cards"],
+  keyLastsForGood: true,
   params: idParams,
   body: z.object({ points: pointsToUse.optional() }),
   reply: z.object({ entryId: serialId, balance: z.int(), rewardsEarned: z.int(), voucher }),

@@ -12,6 +12,8 @@ export const adjustCard = endpoint({
   path: "/cards/:id/adjust",
   summary: "Add to or take from a balance, with a reason",
   access: ["owner"],
+  changes: ["cards"],
+  keyLastsForGood: true,
   params: idParams,
   body: z.object({
     delta: wholeNumber(
@@ -32,6 +34,8 @@ export const moveCard = endpoint({
   path: "/cards/:id/move",
   summary: "Move chosen earns, or without `entryIds` the whole balance, to another number",
   access: ["owner"],
+  changes: ["cards"],
+  keyLastsForGood: true,
   params: idParams,
   body: z.object({
     phone,

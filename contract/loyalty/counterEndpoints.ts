@@ -16,6 +16,7 @@ export const getRule = endpoint({
   path: "/stores/:storeId/rule",
   summary: "A store's current loyalty rule",
   access: ["guest"],
+  reads: ["rule"],
   params: storeParams,
   reply: versionedRule,
 });
@@ -25,6 +26,7 @@ export const setRule = endpoint({
   path: "/stores/:storeId/rule",
   summary: "Change the loyalty rule from now on",
   access: ["staff"],
+  changes: ["rule"],
   params: storeParams,
   body: ruleInput,
   reply: versionedRule,
@@ -47,6 +49,8 @@ export const earn = endpoint({
   summary:
     "Give stamps, or points for a purchase. A locked tablet needs `PUT /tablet/approval` first",
   access: ["staff", "lockedTablet"],
+  changes: ["cards"],
+  keyLastsForGood: true,
   body: customerReference.safeExtend({
     /** Stamps, or won paid. Its range depends on the store's rule. */
     amount: z.number(
@@ -93,6 +97,7 @@ export const lookUpCustomer = endpoint({
   path: "/counter/look-up",
   summary: "What the store knows of a number, before anything is written",
   access: ["staff"],
+  reads: ["cards", "rule"],
   body: customerReference,
   reply: counterCustomer,
 });
@@ -102,6 +107,7 @@ export const matchLastFour = endpoint({
   path: "/counter/last-four",
   summary: "Find a regular by the last four digits. A tie names nobody and needs the full number",
   access: ["staff"],
+  reads: ["cards", "rule"],
   body: z.object({
     lastFour: z
       .string()
@@ -133,6 +139,7 @@ export const getCounter = endpoint({
   path: "/counter",
   summary: "The store's latest earns and redemptions, and the vouchers waiting to be handed over",
   access: ["staff"],
+  reads: ["cards"],
   reply: z.object({
     /** The server's time, against which to read `undoableUntil`. */
     now: instant,
@@ -148,6 +155,7 @@ export const handOverVoucher = endpoint({
   path: "/vouchers/:id/use",
   summary: "Mark a voucher as handed over",
   access: ["staff"],
+  changes: ["cards"],
   params: entryParams,
   reply: voucher,
 });
@@ -166,6 +174,8 @@ export const undoEntry = endpoint({
   path: "/ledger/:id/undo",
   summary: "Undo an earn or a redemption",
   access: ["staff"],
+  changes: ["cards"],
+  keyLastsForGood: true,
   params: entryParams,
   body: z.object({ reason: optionalReason }),
   reply: z.object({ entryId: serialId, delta: z.int(), balance: z.int() }),
@@ -184,6 +194,7 @@ export const searchCustomers = endpoint({
   path: "/stores/:storeId/customers/search",
   summary: "The store's customers, newest first, or those with a number or its last four digits",
   access: ["staff"],
+  reads: ["cards", "rule"],
   params: storeParams,
   body: z.object({
     digits: z

@@ -11,6 +11,7 @@ export const getCart = endpoint({
   path: "/waitlist/:id/cart",
   summary: "A wait's picks at today's prices, for the party and for the store's staff",
   access: ["customer", "waitLink", "companionLink"],
+  reads: ["cart", "line", "menu", "orders"],
   params: idParams,
   reply: waitCart,
 });
@@ -20,6 +21,7 @@ export const saveCart = endpoint({
   path: "/waitlist/:id/cart",
   summary: "Replace a wait's picks. `version` must be the one last read, 0 at first",
   access: ["customer", "waitLink", "companionLink"],
+  changes: ["cart"],
   params: idParams,
   body: cartWrite,
   reply: waitCart,
@@ -30,6 +32,7 @@ export const markCartSeen = endpoint({
   path: "/waitlist/:id/cart/seen",
   summary: "Note that staff have read the picks as they were in this version",
   access: ["staff"],
+  changes: ["cart"],
   params: idParams,
   body: z.object({ version: z.int32().min(0) }),
 });
@@ -39,6 +42,7 @@ export const getLastPicks = endpoint({
   path: "/stores/:storeId/last-picks",
   summary: "What the caller picked when they were last seated here, at today's prices",
   access: ["customer"],
+  reads: ["menu"],
   params: storeParams,
   reply: z.object({ items: z.array(cartLine), visitedAt: instant.nullable() }),
 });
@@ -48,6 +52,7 @@ export const getUpcomingPicks = endpoint({
   path: "/stores/:storeId/upcoming-picks",
   summary: `How many of each item the next ${partiesToPrepareFor} parties have picked`,
   access: ["staff"],
+  reads: ["cart", "line", "menu", "orders"],
   params: storeParams,
   reply: z.object({ items: z.array(z.object({ menuItemId: id, name: z.string(), qty: z.int() })) }),
 });

@@ -10,6 +10,7 @@ export const getMenu = endpoint({
   path: "/stores/:storeId/menu",
   summary: "A store's whole menu in order, or with `since` only what changed after that version",
   access: ["guest"],
+  reads: ["menu"],
   params: storeParams,
   query: z.object({ since: z.coerce.number<number | string>().pipe(z.int32()).optional() }),
   reply: z.object({
@@ -25,6 +26,7 @@ export const previewMenu = endpoint({
   path: "/stores/:storeId/menu/preview",
   summary: "The first few items of a store's menu, and how many it has",
   access: ["guest"],
+  reads: ["menu"],
   params: storeParams,
   reply: z.object({ items: z.array(menuItem), itemCount: z.int() }),
 });
@@ -34,6 +36,7 @@ export const addMenuItem = endpoint({
   path: "/stores/:storeId/menu",
   summary: "Add an item at the end of its category",
   access: ["staff"],
+  changes: ["menu"],
   params: storeParams,
   body: newItem,
   reply: menuItem,
@@ -44,6 +47,7 @@ export const changeMenuItem = endpoint({
   path: "/menu/:id",
   summary: "Change any of an item's fields, or mark it sold out",
   access: ["staff"],
+  changes: ["menu"],
   params: idParams,
   body: itemDetails.partial(),
   reply: menuItem,
@@ -54,6 +58,7 @@ export const removeMenuItem = endpoint({
   path: "/menu/:id",
   summary: "Take an item off the menu. Carts that hold it show it as removed",
   access: ["staff"],
+  changes: ["menu"],
   params: idParams,
 });
 
@@ -62,6 +67,7 @@ export const arrangeMenu = endpoint({
   path: "/stores/:storeId/menu/order",
   summary: "Put the named categories or items in this order, within the places that they hold",
   access: ["staff"],
+  changes: ["menu"],
   params: storeParams,
   body: z.object({
     categories: z.array(categoryName).max(maxMenuItems).default([]),
@@ -74,6 +80,7 @@ export const renameCategory = endpoint({
   path: "/stores/:storeId/menu/rename-category",
   summary: "Rename a category. A name already in use merges the two",
   access: ["staff"],
+  changes: ["menu"],
   params: storeParams,
   body: z.object({ from: categoryName, to: categoryName }),
 });
@@ -84,6 +91,7 @@ export const listContent = endpoint({
   summary:
     "A store's latest posts and the editor picks that link to it, with the start of each text",
   access: ["guest"],
+  reads: ["editorPicks", "posts"],
   params: storeParams,
   reply: z.object({ items: z.array(article) }),
 });
@@ -93,6 +101,7 @@ export const getArticle = endpoint({
   path: "/stores/:storeId/content/:id",
   summary: "One of them in full",
   access: ["guest"],
+  reads: ["editorPicks", "posts"],
   params: storeParams.extend({ id }),
   reply: article,
 });
@@ -102,6 +111,7 @@ export const listPosts = endpoint({
   path: "/stores/:storeId/posts",
   summary: "A store's posts, newest first",
   access: ["guest"],
+  reads: ["posts"],
   params: storeParams,
   query: pageQuery(serialId),
   reply: pageOf(post),
@@ -112,6 +122,7 @@ export const addPost = endpoint({
   path: "/stores/:storeId/posts",
   summary: "Publish a post",
   access: ["staff"],
+  changes: ["posts"],
   params: storeParams,
   body: postDetails,
   reply: post,
@@ -122,6 +133,7 @@ export const changePost = endpoint({
   path: "/posts/:id",
   summary: "Rewrite a post",
   access: ["staff"],
+  changes: ["posts"],
   params: idParams,
   body: postDetails,
   reply: post,
@@ -132,5 +144,6 @@ export const removePost = endpoint({
   path: "/posts/:id",
   summary: "Delete a post",
   access: ["staff"],
+  changes: ["posts"],
   params: idParams,
 });

@@ -16,6 +16,7 @@ export const listNotices = endpoint({
   path: "/notices",
   summary: "The caller's inbox, newest first",
   access: ["customer"],
+  reads: ["notices"],
   query: pageQuery(serialId),
   reply: pageOf(notice).extend({ unread: z.int() }),
 });
@@ -25,6 +26,7 @@ export const markNoticesRead = endpoint({
   path: "/notices/read",
   summary: "Mark the inbox as read up to a notice",
   access: ["customer"],
+  changes: ["notices"],
   body: z.object({ throughId: serialId }),
 });
 
@@ -33,6 +35,7 @@ export const registerPushToken = endpoint({
   path: "/me/push-token",
   summary: "Send pushes to this sign-in. A token that starts with `local:` must collect them",
   access: ["customer"],
+  changes: [],
   body: z.object({ token: pushToken }),
 });
 
@@ -41,6 +44,7 @@ export const collectPushes = endpoint({
   path: "/notices/collect",
   summary: "Take the pushes that wait for the local Notifier, and tell the server that it listens",
   access: ["customer"],
+  changes: [],
   body: z.object({ token: pushToken.startsWith(localPushTokenPrefix) }),
   reply: z.object({ items: z.array(notice) }),
 });

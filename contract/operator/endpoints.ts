@@ -7,6 +7,7 @@ export const audit = endpoint({
   path: "/admin/audit",
   summary: "List every broken invariant in the data",
   access: ["operator"],
+  reads: [],
   reply: z.object({ problems: z.array(z.object({ rule: z.string(), id: z.string() })) }),
 });
 
@@ -15,6 +16,7 @@ export const getServerInfo = endpoint({
   path: "/server",
   summary: "What this server is able to do",
   access: ["guest"],
+  reads: [],
   reply: z.object({
     demo: z.boolean(),
     /** Where links point. Null means that no link or QR code can be offered. */
@@ -29,6 +31,7 @@ export const getMetrics = endpoint({
   path: "/admin/metrics",
   summary: "This process's metrics, for Prometheus",
   access: ["operator"],
+  reads: [],
   download: "text/plain; version=0.0.4",
 });
 
@@ -37,5 +40,6 @@ export const downloadBackup = endpoint({
   path: "/admin/backup",
   summary: "A backup of everything as it stands at one moment",
   access: ["operator"],
+  reads: [],
   download: "application/gzip",
 });

@@ -45,6 +45,8 @@ export const placeOrder = endpoint({
   path: "/orders",
   summary: "Order and pay. The state is `pending_payment` until the gateway has the money",
   access: ["customer"],
+  changes: ["cart", "orders"],
+  keyLastsForGood: true,
   body: newOrder,
   reply: order,
 });
@@ -54,6 +56,7 @@ export const getOrder = endpoint({
   path: "/orders/:id",
   summary: "An order's status and receipt, for its customer and its store's staff",
   access: ["customer"],
+  reads: ["orders"],
   params: idParams,
   reply: order,
 });
@@ -63,6 +66,7 @@ export const setOrderState = endpoint({
   path: "/orders/:id/state",
   summary: "Staff move an order forward. `cancelled` calls it off and refunds what was paid",
   access: ["customer"],
+  changes: ["orders"],
   params: idParams,
   body: z.object({ state: z.enum(orderStates) }),
   reply: order,
@@ -73,6 +77,7 @@ export const listMyOrders = endpoint({
   path: "/orders",
   summary: "The caller's orders, newest first, or with `active` only those under way",
   access: ["customer"],
+  reads: ["orders"],
   query: pageQuery(serialId).extend({ active: flag }),
   reply: pageOf(order),
 });
@@ -82,6 +87,7 @@ export const listOrderQueue = endpoint({
   path: "/stores/:storeId/orders",
   summary: "The paid orders that a store has yet to hand over, oldest first",
   access: ["staff"],
+  reads: ["orders"],
   params: storeParams,
   query: pageQuery(serialId),
   reply: pageOf(queuedOrder),
@@ -100,6 +106,7 @@ export const reportDeposit = endpoint({
   path: "/payments/deposits",
   summary: "For the gateway, signed as Standard Webhooks: money reached a virtual account",
   access: ["guest"],
+  changes: ["orders"],
   body: deposit,
 });
 
@@ -108,5 +115,6 @@ export const makeDemoDeposit = endpoint({
   path: "/demo/orders/:id/deposit",
   summary: "Demo only: pay an order's total into its test account",
   access: ["guest"],
+  changes: ["orders"],
   params: idParams,
 });

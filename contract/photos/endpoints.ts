@@ -9,6 +9,7 @@ export const uploadPhoto = endpoint({
   path: "/photos",
   summary: "Upload a photo. It is removed unless something uses its id within a day",
   access: ["customer"],
+  changes: [],
   upload: { maxBytes: maxPhotoMegabytes * 2 ** 20 },
   reply: z.object({ id }),
 });
@@ -18,6 +19,7 @@ export const getPhoto = endpoint({
   path: "/photos/:id/:size",
   summary: "A photo, in full or as a thumbnail",
   access: ["guest"],
+  reads: [],
   params: z.object({ id, size: z.enum(photoSizes) }),
   download: "image/jpeg",
 });

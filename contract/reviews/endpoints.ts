@@ -9,6 +9,7 @@ export const listReviews = endpoint({
   path: "/stores/:storeId/reviews",
   summary: "A store's reviews, newest first",
   access: ["guest", "customer"],
+  reads: ["reviews"],
   params: storeParams,
   query: pageQuery(serialId),
   reply: pageOf(review),
@@ -19,6 +20,7 @@ export const getReviewChance = endpoint({
   path: "/stores/:storeId/review-chance",
   summary: "Whether the caller has a visit to review, or why not",
   access: ["customer"],
+  reads: ["reviews"],
   params: storeParams,
   reply: z.object({ chance: z.enum(reviewChances) }),
 });
@@ -28,6 +30,7 @@ export const writeReview = endpoint({
   path: "/reviews",
   summary: "Review one's latest visit that has no review yet",
   access: ["customer"],
+  changes: ["reviews", "store"],
   body: reviewInput.extend({ storeId: id }),
   reply: review,
 });
@@ -37,6 +40,7 @@ export const getOwnReview = endpoint({
   path: "/reviews/:id",
   summary: "One's own review",
   access: ["customer"],
+  reads: ["reviews"],
   params: idParams,
   reply: review,
 });
@@ -46,6 +50,7 @@ export const editReview = endpoint({
   path: "/reviews/:id",
   summary: "Change one's own review",
   access: ["customer"],
+  changes: ["reviews", "store"],
   params: idParams,
   body: reviewInput.partial(),
   reply: review,
@@ -56,5 +61,6 @@ export const deleteReview = endpoint({
   path: "/reviews/:id",
   summary: "Delete one's own review",
   access: ["customer"],
+  changes: ["reviews", "store"],
   params: idParams,
 });

@@ -34,6 +34,7 @@ export const listStores = endpoint({
   path: "/stores",
   summary: "Find stores: nearest first given `lat` and `lng`, and otherwise by name",
   access: ["guest"],
+  reads: ["store"],
   query: pageQuery(id).extend({
     q: text({ ko: "검색어", en: "The search" }, maxSearchLength, 0).optional(),
     lat: degrees(latitude),
@@ -49,6 +50,7 @@ export const listRegions = endpoint({
   path: "/regions",
   summary: "The regions that stores have",
   access: ["guest"],
+  reads: ["store"],
   query: pageQuery(storeDetails.shape.region),
   reply: pageOf(z.string()),
 });
@@ -58,6 +60,7 @@ export const recordScan = endpoint({
   path: "/stores/:storeId/scan",
   summary: "Record that the caller opened this store's QR link",
   access: ["customer"],
+  changes: ["coupons"],
   params: storeParams,
 });
 

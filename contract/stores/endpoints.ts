@@ -19,6 +19,7 @@ export const createStore = endpoint({
   path: "/admin/stores",
   summary: "Create a store with its owner and its loyalty rule",
   access: ["operator"],
+  changes: ["store"],
   body: newStore,
   reply: z.object({ id }),
 });
@@ -28,6 +29,8 @@ export const setUpFirstStore = endpoint({
   path: "/setup",
   summary: "Create the first store from the one-time set-up link, and sign its owner in",
   access: ["guest"],
+  changes: ["store"],
+  credentials: true,
   body: newStore
     .extend({ setupToken: z.string().max(100), ownerPhoneAgain: phone })
     .refine((form) => form.ownerPhone === form.ownerPhoneAgain, {
@@ -42,6 +45,7 @@ export const getStore = endpoint({
   path: "/stores/:storeId",
   summary: "A store's public details",
   access: ["guest"],
+  reads: ["store"],
   params: storeParams,
   reply: store,
 });
@@ -51,6 +55,7 @@ export const updateStore = endpoint({
   path: "/stores/:storeId",
   summary: "Change any of a store's details, hours or services",
   access: ["staff"],
+  changes: ["store"],
   params: storeParams,
   body: storeDetails.partial(),
   reply: store,

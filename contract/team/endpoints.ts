@@ -23,6 +23,7 @@ export const listTeam = endpoint({
   path: "/stores/:storeId/staff",
   summary: "A store's owners and employees",
   access: ["owner"],
+  reads: ["team"],
   params: storeParams,
   query: pageQuery(id),
   reply: pageOf(teamMember),
@@ -33,6 +34,8 @@ export const inviteEmployee = endpoint({
   path: "/stores/:storeId/invitations",
   summary: "Make a single-use invitation code, which ends the caller's previous one",
   access: ["owner"],
+  changes: [],
+  credentials: true,
   params: storeParams,
   reply: z.object({ code: z.string(), expiresAt: instant }),
 });
@@ -47,6 +50,8 @@ export const joinStore = endpoint({
   path: "/me/store",
   summary: "Become an employee of the store whose invitation code this is",
   access: ["customer"],
+  changes: ["account", "team"],
+  credentials: true,
   body: z.object({
     code: z
       .string(codeProblem)
@@ -63,6 +68,7 @@ export const changeTeamMember = endpoint({
   path: "/stores/:storeId/staff/:userId",
   summary: "Make someone an owner, or an employee again",
   access: ["owner"],
+  changes: ["account", "team"],
   params: memberParams,
   body: z.object({ isOwner: z.boolean() }),
 });
@@ -72,6 +78,7 @@ export const handOverStore = endpoint({
   path: "/stores/:storeId/staff/:userId/hand-over",
   summary: "Make someone an owner and the caller an employee, in one step",
   access: ["owner"],
+  changes: ["account", "team"],
   params: memberParams,
 });
 
@@ -80,5 +87,6 @@ export const removeTeamMember = endpoint({
   path: "/stores/:storeId/staff/:userId",
   summary: "Take someone off the team, and end the tablets that they locked",
   access: ["owner"],
+  changes: ["account", "team"],
   params: memberParams,
 });

@@ -14,6 +14,7 @@ export const getLine = endpoint({
   path: "/stores/:storeId/line",
   summary: "How long a store's line is, and whether it can be joined",
   access: ["guest"],
+  reads: ["line", "store"],
   params: storeParams,
   reply: line,
 });
@@ -23,6 +24,7 @@ export const joinWaitlist = endpoint({
   path: "/waitlist",
   summary: "Join a line with one's own number, or as its staff or door tablet with any number",
   access: ["customer", "lockedTablet"],
+  changes: ["line"],
   body: z.object({
     storeId: id,
     partySize,
@@ -38,6 +40,7 @@ export const listWaits = endpoint({
   path: "/waitlist",
   summary: "The caller's active waits",
   access: ["customer"],
+  reads: ["line"],
   reply: pageOf(wait),
 });
 
@@ -46,6 +49,7 @@ export const getWait = endpoint({
   path: "/waitlist/:id",
   summary: "A wait's place in line, for its party, its companions or its store's staff",
   access: ["customer", "waitLink", "companionLink"],
+  reads: ["line"],
   params: idParams,
   reply: wait,
 });
@@ -55,6 +59,7 @@ export const getCompanionLink = endpoint({
   path: "/waitlist/:id/companion-link",
   summary: "A link that shows the wait and edits its picks, but cannot cancel or postpone",
   access: ["customer", "waitLink"],
+  reads: [],
   params: idParams,
   reply: z.object({ link }),
 });
@@ -65,7 +70,15 @@ function waitAction<const Access extends Endpoint["access"]>(
   access: Access,
 ) {
   const path = `/waitlist/:id/${name}`;
-  return endpoint({ method: "POST", path, summary, access, params: idParams, reply: wait });
+  return endpoint({
+    method: "POST",
+    path,
+    summary,
+    access,
+    changes: ["line"],
+    params: idParams,
+    reply: wait,
+  });
 }
 
 const partyOrStaff = ["customer", "waitLink"] as const;
@@ -83,6 +96,7 @@ export const resizeParty = endpoint({
   path: "/waitlist/:id",
   summary: "Change a party's size",
   access: ["staff"],
+  changes: ["line"],
   params: idParams,
   body: z.object({ partySize }),
   reply: wait,
@@ -93,6 +107,7 @@ export const getBoard = endpoint({
   path: "/stores/:storeId/waitlist",
   summary: "The whole line, with the day's endings and figures",
   access: ["staff"],
+  reads: ["cart", "line", "store"],
   params: storeParams,
   reply: board,
 });
@@ -102,6 +117,7 @@ export const pauseLine = endpoint({
   path: "/stores/:storeId/waitlist/pause",
   summary: "Stop or resume joining. A pause ends when the store closes",
   access: ["staff"],
+  changes: ["line"],
   params: storeParams,
   body: z.object({ paused: z.boolean() }),
 });
@@ -111,6 +127,7 @@ export const getSeatingPace = endpoint({
   path: "/stores/:storeId/waitlist/pace",
   summary: "The measured minutes between seatings while parties were waiting",
   access: ["staff"],
+  reads: ["line"],
   params: storeParams,
   reply: z.object({ measuredMinutes: z.int().nullable(), seatings: z.int() }),
 });
