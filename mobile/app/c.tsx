@@ -2,7 +2,7 @@ import { linkSubjectId } from "@store-stamp/contract/links";
 
 import BrokenCardLink from "@/components/cards/BrokenCardLink";
 import LinkedCard from "@/components/cards/LinkedCard";
-import { useFragmentToken } from "@/hooks/useFragmentToken";
+import { useFragmentToken } from "@/hooks/auth/useFragmentToken";
 import { LinkTokenContext } from "@/services/api/linkToken";
 
 export default function CardLinkRoute() {

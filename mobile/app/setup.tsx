@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import DeadEnd from "@/components/navigation/DeadEnd";
 import SetupForm from "@/components/setup/SetupForm";
-import { useFragmentToken } from "@/hooks/useFragmentToken";
+import { useFragmentToken } from "@/hooks/auth/useFragmentToken";
 
 export default function SetupRoute() {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import { useCallback, useState } from "react";
 
 import CodeStep from "@/components/auth/CodeStep";
 import PhoneStep from "@/components/auth/PhoneStep";
-import { useApiMutation } from "@/hooks/useApiMutation";
+import { useApiMutation } from "@/hooks/api/useApiMutation";
 import { useUser } from "@/store/session";
 import { pathWithinApp } from "@/utils/pathWithinApp";
 

@@ -6,7 +6,7 @@ import BackHeader from "@/components/ui/BackHeader";
 import EmptyState from "@/components/ui/EmptyState";
 import PagedList from "@/components/ui/PagedList";
 import Screen from "@/components/ui/Screen";
-import { useApiPages } from "@/hooks/useApiPages";
+import { useApiPages } from "@/hooks/api/useApiPages";
 
 /** Any server but the demo answers that there is no such thing. */
 export default function TestPhoneRoute() {

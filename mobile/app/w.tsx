@@ -3,7 +3,7 @@ import { router } from "expo-router";
 import { useEffect } from "react";
 
 import BrokenWaitLink from "@/components/waitlist/BrokenWaitLink";
-import { useFragmentToken } from "@/hooks/useFragmentToken";
+import { useFragmentToken } from "@/hooks/auth/useFragmentToken";
 import { keepWaitLink } from "@/store/waitLinks";
 
 /** Keeps the link's token on the device and opens the wait's own screens. */

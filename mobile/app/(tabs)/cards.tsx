@@ -7,7 +7,7 @@ import InboxButton from "@/components/notices/InboxButton";
 import PagedList from "@/components/ui/PagedList";
 import Screen from "@/components/ui/Screen";
 import TitleHeader from "@/components/ui/TitleHeader";
-import { useMyCards } from "@/hooks/useMyCards";
+import { useMyCards } from "@/hooks/cards/useMyCards";
 import { useUser } from "@/store/session";
 
 export default function CardsRoute() {

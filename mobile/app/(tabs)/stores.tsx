@@ -10,7 +10,7 @@ import Button from "@/components/ui/Button";
 import PagedList from "@/components/ui/PagedList";
 import Screen from "@/components/ui/Screen";
 import TitleHeader from "@/components/ui/TitleHeader";
-import { useStoreSearch } from "@/hooks/useStoreSearch";
+import { useStoreSearch } from "@/hooks/store/useStoreSearch";
 
 export default function StoresRoute() {
   const { t } = useTranslation();

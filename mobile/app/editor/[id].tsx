@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import EditorPickForm from "@/components/editor-picks/EditorPickForm";
 import FormLoader from "@/components/form/FormLoader";
-import { useApiQuery } from "@/hooks/useApiQuery";
+import { useApiQuery } from "@/hooks/api/useApiQuery";
 
 export default function EditEditorPickRoute() {
   const { t } = useTranslation();

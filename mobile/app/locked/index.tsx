@@ -1,7 +1,7 @@
 import LockedEarn from "@/components/locked/LockedEarn";
 import LockedScreen from "@/components/locked/LockedScreen";
 import QueryState from "@/components/ui/QueryState";
-import { useOwnRule } from "@/hooks/useOwnRule";
+import { useOwnRule } from "@/hooks/keypad/useOwnRule";
 
 export default function LockedEarnRoute() {
   return (

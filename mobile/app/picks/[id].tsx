@@ -10,7 +10,7 @@ import QueryState from "@/components/ui/QueryState";
 import RowsCard from "@/components/ui/RowsCard";
 import Screen from "@/components/ui/Screen";
 import Text from "@/components/ui/Text";
-import { useApiQuery } from "@/hooks/useApiQuery";
+import { useApiQuery } from "@/hooks/api/useApiQuery";
 
 export default function EditorPickRoute() {
   const { t } = useTranslation();

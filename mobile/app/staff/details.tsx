@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import FormLoader from "@/components/form/FormLoader";
 import StoreDetailsForm from "@/components/store-editor/StoreDetailsForm";
-import { useOwnStore } from "@/hooks/useOwnStore";
+import { useOwnStore } from "@/hooks/store/useOwnStore";
 
 export default function StoreDetailsRoute() {
   const { t } = useTranslation();

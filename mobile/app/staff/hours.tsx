@@ -4,7 +4,7 @@ import HoursForm from "@/components/hours/HoursForm";
 import BackHeader from "@/components/ui/BackHeader";
 import QueryState from "@/components/ui/QueryState";
 import Screen from "@/components/ui/Screen";
-import { useOwnStore } from "@/hooks/useOwnStore";
+import { useOwnStore } from "@/hooks/store/useOwnStore";
 
 export default function StaffHoursRoute() {
   const { t } = useTranslation();

@@ -2,7 +2,7 @@ import Keypad from "@/components/keypad/Keypad";
 import LockButton from "@/components/locked/LockButton";
 import StaffScreen from "@/components/staff/StaffScreen";
 import QueryState from "@/components/ui/QueryState";
-import { useOwnRule } from "@/hooks/useOwnRule";
+import { useOwnRule } from "@/hooks/keypad/useOwnRule";
 
 export default function StaffEarnRoute() {
   return (

@@ -6,7 +6,7 @@ import BackHeader from "@/components/ui/BackHeader";
 import EmptyState from "@/components/ui/EmptyState";
 import QueryState from "@/components/ui/QueryState";
 import Screen from "@/components/ui/Screen";
-import { useApiQuery } from "@/hooks/useApiQuery";
+import { useApiQuery } from "@/hooks/api/useApiQuery";
 
 export default function StoreQrRoute() {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import RuleEditor from "@/components/rule/RuleEditor";
 import BackHeader from "@/components/ui/BackHeader";
 import QueryState from "@/components/ui/QueryState";
 import Screen from "@/components/ui/Screen";
-import { useOwnRule } from "@/hooks/useOwnRule";
+import { useOwnRule } from "@/hooks/keypad/useOwnRule";
 
 export default function StaffRuleRoute() {
   const { t } = useTranslation();

@@ -5,7 +5,7 @@ import ServiceSwitches from "@/components/services/ServiceSwitches";
 import BackHeader from "@/components/ui/BackHeader";
 import QueryState from "@/components/ui/QueryState";
 import Screen from "@/components/ui/Screen";
-import { useOwnStore } from "@/hooks/useOwnStore";
+import { useOwnStore } from "@/hooks/store/useOwnStore";
 
 export default function StaffServicesRoute() {
   const { t } = useTranslation();

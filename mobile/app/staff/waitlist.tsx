@@ -7,9 +7,9 @@ import LineBoard from "@/components/board/LineBoard";
 import LineControls from "@/components/board/LineControls";
 import StaffScreen from "@/components/staff/StaffScreen";
 import QueryState, { usableData } from "@/components/ui/QueryState";
-import { useApiQuery } from "@/hooks/useApiQuery";
-import { useHostActions } from "@/hooks/useHostActions";
-import { useIsRoomy } from "@/hooks/useIsWide";
+import { useApiQuery } from "@/hooks/api/useApiQuery";
+import { useIsRoomy } from "@/hooks/ui/useIsWide";
+import { useHostActions } from "@/hooks/waitlist/useHostActions";
 import { useOwnStoreId } from "@/store/session";
 
 export default function StaffWaitlistRoute() {

@@ -5,8 +5,8 @@ import { useTranslation } from "react-i18next";
 import ConfirmSheet from "@/components/ui/ConfirmSheet";
 import OfflineBanner from "@/components/ui/OfflineBanner";
 import Row from "@/components/ui/Row";
-import { useApiMutation } from "@/hooks/useApiMutation";
-import { useOnline } from "@/hooks/useOnline";
+import { useApiMutation } from "@/hooks/api/useApiMutation";
+import { useOnline } from "@/hooks/api/useOnline";
 import { endSession } from "@/store/session";
 
 import DeletionEffects from "./DeletionEffects";

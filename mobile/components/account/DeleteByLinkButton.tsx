@@ -6,8 +6,8 @@ import { useTranslation } from "react-i18next";
 import FormTextField from "@/components/form/FormTextField";
 import Button from "@/components/ui/Button";
 import ConfirmSheet from "@/components/ui/ConfirmSheet";
-import { useApiMutation } from "@/hooks/useApiMutation";
-import { useSchemaForm } from "@/hooks/useSchemaForm";
+import { useApiMutation } from "@/hooks/api/useApiMutation";
+import { useSchemaForm } from "@/hooks/form/useSchemaForm";
 
 import DeletionEffects from "./DeletionEffects";
 import { leaveAfterDeletion } from "./leaveAfterDeletion";

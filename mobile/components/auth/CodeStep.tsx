@@ -14,10 +14,10 @@ import Button from "@/components/ui/Button";
 import Card from "@/components/ui/Card";
 import Screen from "@/components/ui/Screen";
 import TextField from "@/components/ui/TextField";
-import { type ApiMutation, useApiMutation } from "@/hooks/useApiMutation";
-import { useFormField } from "@/hooks/useFormField";
-import { useNow } from "@/hooks/useNow";
-import { useSchemaForm } from "@/hooks/useSchemaForm";
+import { type ApiMutation, useApiMutation } from "@/hooks/api/useApiMutation";
+import { useFormField } from "@/hooks/form/useFormField";
+import { useSchemaForm } from "@/hooks/form/useSchemaForm";
+import { useNow } from "@/hooks/ui/useNow";
 import { startSession } from "@/store/session";
 
 import StepTitle from "./StepTitle";

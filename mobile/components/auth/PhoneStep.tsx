@@ -9,8 +9,8 @@ import Banner from "@/components/ui/Banner";
 import Button from "@/components/ui/Button";
 import Card from "@/components/ui/Card";
 import Screen from "@/components/ui/Screen";
-import type { ApiMutation } from "@/hooks/useApiMutation";
-import { useSchemaForm } from "@/hooks/useSchemaForm";
+import type { ApiMutation } from "@/hooks/api/useApiMutation";
+import { useSchemaForm } from "@/hooks/form/useSchemaForm";
 
 import StepTitle from "./StepTitle";
 

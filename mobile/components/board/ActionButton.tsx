@@ -3,8 +3,8 @@ import type { ComponentProps } from "react";
 import { useTranslation } from "react-i18next";
 
 import Button from "@/components/ui/Button";
-import type { HostAction } from "@/hooks/useHostActions";
-import { useOnline } from "@/hooks/useOnline";
+import { useOnline } from "@/hooks/api/useOnline";
+import type { HostAction } from "@/hooks/waitlist/useHostActions";
 
 import { useHost } from "./hostContext";
 import { forParty } from "./partyText";

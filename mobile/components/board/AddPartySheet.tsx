@@ -9,10 +9,10 @@ import ConfirmSheet from "@/components/ui/ConfirmSheet";
 import OfflineBanner from "@/components/ui/OfflineBanner";
 import JoinedTicket from "@/components/waitlist/JoinedTicket";
 import PartySizeSelector, { usualPartySize } from "@/components/waitlist/PartySizeSelector";
-import { useApiMutation } from "@/hooks/useApiMutation";
-import { useFormField } from "@/hooks/useFormField";
-import { useOnline } from "@/hooks/useOnline";
-import { useSchemaForm } from "@/hooks/useSchemaForm";
+import { useApiMutation } from "@/hooks/api/useApiMutation";
+import { useOnline } from "@/hooks/api/useOnline";
+import { useFormField } from "@/hooks/form/useFormField";
+import { useSchemaForm } from "@/hooks/form/useSchemaForm";
 import { useOwnStoreId } from "@/store/session";
 
 interface AddPartySheetProps {

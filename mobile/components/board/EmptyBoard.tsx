@@ -8,8 +8,8 @@ import { useTranslation } from "react-i18next";
 import Banner from "@/components/ui/Banner";
 import Button from "@/components/ui/Button";
 import EmptyState from "@/components/ui/EmptyState";
-import { useApiMutation } from "@/hooks/useApiMutation";
-import { useOwnStore } from "@/hooks/useOwnStore";
+import { useApiMutation } from "@/hooks/api/useApiMutation";
+import { useOwnStore } from "@/hooks/store/useOwnStore";
 import { useOwnStoreId } from "@/store/session";
 
 import type { BoardView } from "./boardViews";

@@ -8,7 +8,7 @@ import PartyPicks from "@/components/cart/PartyPicks";
 import Banner from "@/components/ui/Banner";
 import Card from "@/components/ui/Card";
 import PillSelector from "@/components/ui/PillSelector";
-import { useIsWide } from "@/hooks/useIsWide";
+import { useIsWide } from "@/hooks/ui/useIsWide";
 
 import BoardOverview from "./BoardOverview";
 import { type BoardView, boardViews, findParty, partiesIn } from "./boardViews";

@@ -8,9 +8,9 @@ import Banner from "@/components/ui/Banner";
 import Button from "@/components/ui/Button";
 import IconButton from "@/components/ui/IconButton";
 import Sheet from "@/components/ui/Sheet";
-import { useApiMutation } from "@/hooks/useApiMutation";
-import { useIsWide } from "@/hooks/useIsWide";
-import { useOnline } from "@/hooks/useOnline";
+import { useApiMutation } from "@/hooks/api/useApiMutation";
+import { useOnline } from "@/hooks/api/useOnline";
+import { useIsWide } from "@/hooks/ui/useIsWide";
 import { useOwnStoreId } from "@/store/session";
 
 import BoardOverview from "./BoardOverview";

@@ -5,7 +5,7 @@ import { View } from "react-native";
 import IconButton from "@/components/ui/IconButton";
 import Text from "@/components/ui/Text";
 import Touchable from "@/components/ui/Touchable";
-import { useIsRoomy, useIsWide } from "@/hooks/useIsWide";
+import { useIsRoomy, useIsWide } from "@/hooks/ui/useIsWide";
 
 import ActionButton from "./ActionButton";
 import { useHost } from "./hostContext";

@@ -8,7 +8,7 @@ import { View } from "react-native";
 import Banner from "@/components/ui/Banner";
 import Sheet from "@/components/ui/Sheet";
 import Stepper from "@/components/ui/Stepper";
-import { useApiMutation } from "@/hooks/useApiMutation";
+import { useApiMutation } from "@/hooks/api/useApiMutation";
 
 import ActionButton from "./ActionButton";
 import { isCallUnheard } from "./boardViews";

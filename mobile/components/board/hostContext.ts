@@ -1,7 +1,7 @@
 import { createContext, use } from "react";
 
-import type { HostActions } from "@/hooks/useHostActions";
-import { useNow } from "@/hooks/useNow";
+import { useNow } from "@/hooks/ui/useNow";
+import type { HostActions } from "@/hooks/waitlist/useHostActions";
 
 interface Host {
   actions: HostActions;

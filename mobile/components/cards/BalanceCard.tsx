@@ -8,8 +8,8 @@ import Badge from "@/components/ui/Badge";
 import Banner from "@/components/ui/Banner";
 import Card from "@/components/ui/Card";
 import Text from "@/components/ui/Text";
-import { useBalanceChange } from "@/hooks/useBalanceChange";
-import { useNow } from "@/hooks/useNow";
+import { useBalanceChange } from "@/hooks/cards/useBalanceChange";
+import { useNow } from "@/hooks/ui/useNow";
 import { formatDay, formatPoints } from "@/utils/format";
 
 import { cardStatus } from "./cardStatus";

@@ -5,8 +5,8 @@ import BackHeader from "@/components/ui/BackHeader";
 import QueryState, { usableData } from "@/components/ui/QueryState";
 import Screen from "@/components/ui/Screen";
 import UnsettledWrites from "@/components/ui/UnsettledWrites";
-import { useCard } from "@/hooks/useCard";
-import { useMyCards } from "@/hooks/useMyCards";
+import { useCard } from "@/hooks/cards/useCard";
+import { useMyCards } from "@/hooks/cards/useMyCards";
 
 import BalanceCard from "./BalanceCard";
 import LedgerList from "./LedgerList";

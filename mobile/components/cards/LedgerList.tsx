@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 
 import EmptyState from "@/components/ui/EmptyState";
 import PagedList from "@/components/ui/PagedList";
-import type { PagesQuery } from "@/hooks/useApiPages";
+import type { PagesQuery } from "@/hooks/api/useApiPages";
 
 import LedgerRow from "./LedgerRow";
 

@@ -6,7 +6,7 @@ import Button from "@/components/ui/Button";
 import QueryState from "@/components/ui/QueryState";
 import Screen from "@/components/ui/Screen";
 import TitleHeader from "@/components/ui/TitleHeader";
-import { useCard } from "@/hooks/useCard";
+import { useCard } from "@/hooks/cards/useCard";
 import { useUser } from "@/store/session";
 
 import BalanceCard from "./BalanceCard";

@@ -5,9 +5,9 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import Button from "@/components/ui/Button";
-import { useApiMutation } from "@/hooks/useApiMutation";
-import { useOnline } from "@/hooks/useOnline";
-import { useUnsettledWrites } from "@/hooks/useUnsettledWrites";
+import { useApiMutation } from "@/hooks/api/useApiMutation";
+import { useOnline } from "@/hooks/api/useOnline";
+import { useUnsettledWrites } from "@/hooks/api/useUnsettledWrites";
 
 import RedeemPointsSheet from "./RedeemPointsSheet";
 import RedeemStampsSheet from "./RedeemStampsSheet";

@@ -7,8 +7,8 @@ import ConfirmSheet from "@/components/ui/ConfirmSheet";
 import NumberField from "@/components/ui/NumberField";
 import PillSelector from "@/components/ui/PillSelector";
 import Summary from "@/components/ui/Summary";
-import { useFormField } from "@/hooks/useFormField";
-import { useSchemaForm } from "@/hooks/useSchemaForm";
+import { useFormField } from "@/hooks/form/useFormField";
+import { useSchemaForm } from "@/hooks/form/useSchemaForm";
 import { formatPoints } from "@/utils/format";
 
 import type { RedeemSheetProps } from "./RedeemStampsSheet";

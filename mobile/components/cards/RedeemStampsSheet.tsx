@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import ConfirmSheet from "@/components/ui/ConfirmSheet";
 import Summary from "@/components/ui/Summary";
-import type { ApiMutation } from "@/hooks/useApiMutation";
+import type { ApiMutation } from "@/hooks/api/useApiMutation";
 import { formatBalance } from "@/utils/format";
 
 export interface RedeemSheetProps {

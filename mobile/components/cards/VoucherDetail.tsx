@@ -8,8 +8,8 @@ import EmptyState from "@/components/ui/EmptyState";
 import QueryState from "@/components/ui/QueryState";
 import Screen from "@/components/ui/Screen";
 import Spinner from "@/components/ui/Spinner";
-import { useApiQuery } from "@/hooks/useApiQuery";
-import { useMyCards } from "@/hooks/useMyCards";
+import { useApiQuery } from "@/hooks/api/useApiQuery";
+import { useMyCards } from "@/hooks/cards/useMyCards";
 
 import VoucherTicket from "./VoucherTicket";
 

@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import Button from "@/components/ui/Button";
-import type { Cart, CartSource } from "@/hooks/useCart";
+import type { Cart, CartSource } from "@/hooks/menu/useCart";
 import { formatWon } from "@/utils/format";
 
 import { placeOf } from "./cartPlaces";

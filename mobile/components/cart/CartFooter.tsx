@@ -3,8 +3,8 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import Button from "@/components/ui/Button";
-import type { Cart, CartSource } from "@/hooks/useCart";
-import { useOnline } from "@/hooks/useOnline";
+import { useOnline } from "@/hooks/api/useOnline";
+import type { Cart, CartSource } from "@/hooks/menu/useCart";
 import { formatWon } from "@/utils/format";
 
 import { placeOf } from "./cartPlaces";

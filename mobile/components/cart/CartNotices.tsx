@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import Banner from "@/components/ui/Banner";
 import OfflineBanner from "@/components/ui/OfflineBanner";
-import type { Cart } from "@/hooks/useCart";
+import type { Cart } from "@/hooks/menu/useCart";
 
 import CartProblems from "./CartProblems";
 

@@ -1,5 +1,5 @@
 import Banner from "@/components/ui/Banner";
-import type { Cart } from "@/hooks/useCart";
+import type { Cart } from "@/hooks/menu/useCart";
 import { dismissProblems, useCarts } from "@/store/carts";
 
 interface CartProblemsProps {

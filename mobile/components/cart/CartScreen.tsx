@@ -10,9 +10,9 @@ import Screen from "@/components/ui/Screen";
 import Text from "@/components/ui/Text";
 import CompanionsCard from "@/components/waitlist/CompanionsCard";
 import PlaceBar from "@/components/waitlist/PlaceBar";
-import { useApiQuery } from "@/hooks/useApiQuery";
-import { type Cart, type CartSource, useCart } from "@/hooks/useCart";
-import { useTakesOrders } from "@/hooks/useTakesOrders";
+import { useApiQuery } from "@/hooks/api/useApiQuery";
+import { type Cart, type CartSource, useCart } from "@/hooks/menu/useCart";
+import { useTakesOrders } from "@/hooks/orders/useTakesOrders";
 
 import CartFooter from "./CartFooter";
 import CartNotices from "./CartNotices";

@@ -10,7 +10,7 @@ import Button from "@/components/ui/Button";
 import IconButton from "@/components/ui/IconButton";
 import Stepper from "@/components/ui/Stepper";
 import Text from "@/components/ui/Text";
-import type { Cart } from "@/hooks/useCart";
+import type { Cart } from "@/hooks/menu/useCart";
 import { formatWon } from "@/utils/format";
 
 import FlagBadge from "./FlagBadge";

@@ -9,8 +9,8 @@ import Banner from "@/components/ui/Banner";
 import Button from "@/components/ui/Button";
 import EmptyState from "@/components/ui/EmptyState";
 import RowsCard from "@/components/ui/RowsCard";
-import type { Cart } from "@/hooks/useCart";
-import { useMenu } from "@/hooks/useMenu";
+import type { Cart } from "@/hooks/menu/useCart";
+import { useMenu } from "@/hooks/menu/useMenu";
 
 import LineRow from "./LineRow";
 import SavingBadge from "./SavingBadge";

@@ -7,7 +7,7 @@ import Row from "@/components/ui/Row";
 import RowsCard from "@/components/ui/RowsCard";
 import Sheet from "@/components/ui/Sheet";
 import TextField from "@/components/ui/TextField";
-import type { Cart } from "@/hooks/useCart";
+import type { Cart } from "@/hooks/menu/useCart";
 
 import CartProblems from "./CartProblems";
 

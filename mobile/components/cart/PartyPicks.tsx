@@ -8,8 +8,8 @@ import Banner from "@/components/ui/Banner";
 import Button from "@/components/ui/Button";
 import QueryState from "@/components/ui/QueryState";
 import Text from "@/components/ui/Text";
-import { useApiMutation } from "@/hooks/useApiMutation";
-import { useApiQuery } from "@/hooks/useApiQuery";
+import { useApiMutation } from "@/hooks/api/useApiMutation";
+import { useApiQuery } from "@/hooks/api/useApiQuery";
 import { formatTime } from "@/utils/format";
 
 import LineList from "./LineList";

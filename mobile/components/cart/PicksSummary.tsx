@@ -6,7 +6,7 @@ import Button from "@/components/ui/Button";
 import Card from "@/components/ui/Card";
 import QueryState, { usableData } from "@/components/ui/QueryState";
 import Text from "@/components/ui/Text";
-import { useCart } from "@/hooks/useCart";
+import { useCart } from "@/hooks/menu/useCart";
 import { formatWon } from "@/utils/format";
 
 import CartProblems from "./CartProblems";

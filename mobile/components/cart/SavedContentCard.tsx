@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import ArticleSheet from "@/components/menu/ArticleSheet";
 import Row from "@/components/ui/Row";
 import RowsCard from "@/components/ui/RowsCard";
-import type { Cart } from "@/hooks/useCart";
+import type { Cart } from "@/hooks/menu/useCart";
 
 interface SavedContentCardProps {
   cart: Cart;

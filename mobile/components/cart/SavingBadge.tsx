@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 
 import Badge from "@/components/ui/Badge";
-import type { Cart } from "@/hooks/useCart";
-import { useOnline } from "@/hooks/useOnline";
+import { useOnline } from "@/hooks/api/useOnline";
+import type { Cart } from "@/hooks/menu/useCart";
 
 interface SavingBadgeProps {
   cart: Cart;

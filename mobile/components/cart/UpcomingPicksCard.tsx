@@ -8,7 +8,7 @@ import Button from "@/components/ui/Button";
 import Card from "@/components/ui/Card";
 import QueryState from "@/components/ui/QueryState";
 import Text from "@/components/ui/Text";
-import { useApiQuery } from "@/hooks/useApiQuery";
+import { useApiQuery } from "@/hooks/api/useApiQuery";
 import { useOwnStoreId } from "@/store/session";
 
 /** For the staff board: what the kitchen can get ready, and the way to mark it sold out. */

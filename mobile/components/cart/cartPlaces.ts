@@ -1,6 +1,6 @@
 import type { Href } from "expo-router";
 
-import type { CartSource } from "@/hooks/useCart";
+import type { CartSource } from "@/hooks/menu/useCart";
 
 /** The wait's or the store's screen, or the menu board or the cart under it. */
 export function placeOf({ waitId, storeId }: CartSource, page?: "menu" | "cart"): Href {

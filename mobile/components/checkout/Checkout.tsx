@@ -16,9 +16,9 @@ import QueryState, { usableData } from "@/components/ui/QueryState";
 import Screen from "@/components/ui/Screen";
 import Sections from "@/components/ui/Sections";
 import UnsettledWrites from "@/components/ui/UnsettledWrites";
-import { useApiQuery } from "@/hooks/useApiQuery";
-import { type Cart, useCart } from "@/hooks/useCart";
-import { useTakesOrders } from "@/hooks/useTakesOrders";
+import { useApiQuery } from "@/hooks/api/useApiQuery";
+import { type Cart, useCart } from "@/hooks/menu/useCart";
+import { useTakesOrders } from "@/hooks/orders/useTakesOrders";
 import { goBack } from "@/utils/goBack";
 
 import MethodSelector from "./MethodSelector";

@@ -16,10 +16,10 @@ import OfflineBanner from "@/components/ui/OfflineBanner";
 import Summary from "@/components/ui/Summary";
 import Text from "@/components/ui/Text";
 import UnsettledWrites from "@/components/ui/UnsettledWrites";
-import { useApiMutation } from "@/hooks/useApiMutation";
-import type { Cart } from "@/hooks/useCart";
-import { useOnline } from "@/hooks/useOnline";
-import { useUnsettledWrites } from "@/hooks/useUnsettledWrites";
+import { useApiMutation } from "@/hooks/api/useApiMutation";
+import { useOnline } from "@/hooks/api/useOnline";
+import { useUnsettledWrites } from "@/hooks/api/useUnsettledWrites";
+import type { Cart } from "@/hooks/menu/useCart";
 import { clearDraft } from "@/store/carts";
 import { formatWon } from "@/utils/format";
 

@@ -7,8 +7,8 @@ import Banner from "@/components/ui/Banner";
 import Button from "@/components/ui/Button";
 import QueryState from "@/components/ui/QueryState";
 import RowsCard from "@/components/ui/RowsCard";
-import { useApiQuery } from "@/hooks/useApiQuery";
-import { useOnline } from "@/hooks/useOnline";
+import { useApiQuery } from "@/hooks/api/useApiQuery";
+import { useOnline } from "@/hooks/api/useOnline";
 import { formatWon } from "@/utils/format";
 
 import HeldCouponRow from "./HeldCouponRow";

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import Row from "@/components/ui/Row";
 import RowsCard from "@/components/ui/RowsCard";
-import { useOwnStore } from "@/hooks/useOwnStore";
+import { useOwnStore } from "@/hooks/store/useOwnStore";
 
 /** The keypad's way to a customer's coupons, at a store that offers them. */
 export default function CounterCouponsEntry() {

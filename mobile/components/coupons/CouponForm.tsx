@@ -13,9 +13,9 @@ import Button from "@/components/ui/Button";
 import Card from "@/components/ui/Card";
 import PillSelector from "@/components/ui/PillSelector";
 import Screen from "@/components/ui/Screen";
-import { useApiMutation } from "@/hooks/useApiMutation";
-import { useFormField } from "@/hooks/useFormField";
-import { useSchemaForm } from "@/hooks/useSchemaForm";
+import { useApiMutation } from "@/hooks/api/useApiMutation";
+import { useFormField } from "@/hooks/form/useFormField";
+import { useSchemaForm } from "@/hooks/form/useSchemaForm";
 import { useOwnStoreId } from "@/store/session";
 import { goBack } from "@/utils/goBack";
 

@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 
 import Banner from "@/components/ui/Banner";
 import Button from "@/components/ui/Button";
-import { useApiMutation } from "@/hooks/useApiMutation";
-import { useOwnStore } from "@/hooks/useOwnStore";
+import { useApiMutation } from "@/hooks/api/useApiMutation";
+import { useOwnStore } from "@/hooks/store/useOwnStore";
 
 export default function CouponsOffBanner() {
   const { t } = useTranslation();

@@ -7,8 +7,8 @@ import EmptyState from "@/components/ui/EmptyState";
 import QueryState from "@/components/ui/QueryState";
 import Row from "@/components/ui/Row";
 import RowsCard from "@/components/ui/RowsCard";
-import { useApiPages } from "@/hooks/useApiPages";
-import { useApiQuery } from "@/hooks/useApiQuery";
+import { useApiPages } from "@/hooks/api/useApiPages";
+import { useApiQuery } from "@/hooks/api/useApiQuery";
 
 import OfferList from "./OfferList";
 

@@ -4,7 +4,7 @@ import Banner from "@/components/ui/Banner";
 import Button from "@/components/ui/Button";
 import EmptyState from "@/components/ui/EmptyState";
 import PagedList from "@/components/ui/PagedList";
-import { useMyCoupons } from "@/hooks/useCoupons";
+import { useMyCoupons } from "@/hooks/coupons/useCoupons";
 
 import HeldCouponRow from "./HeldCouponRow";
 

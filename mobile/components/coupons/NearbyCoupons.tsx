@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 
 import LocationPrompt from "@/components/store/LocationPrompt";
 import Spinner from "@/components/ui/Spinner";
-import { useApiPages } from "@/hooks/useApiPages";
-import { usePosition } from "@/hooks/usePosition";
+import { useApiPages } from "@/hooks/api/useApiPages";
+import { usePosition } from "@/hooks/store/usePosition";
 
 import OfferList from "./OfferList";
 

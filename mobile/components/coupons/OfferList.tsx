@@ -5,8 +5,8 @@ import { useTranslation } from "react-i18next";
 import Banner from "@/components/ui/Banner";
 import EmptyState from "@/components/ui/EmptyState";
 import PagedList from "@/components/ui/PagedList";
-import type { PagesQuery } from "@/hooks/useApiPages";
-import { useClaim } from "@/hooks/useCoupons";
+import type { PagesQuery } from "@/hooks/api/useApiPages";
+import { useClaim } from "@/hooks/coupons/useCoupons";
 
 import OfferRow from "./OfferRow";
 

@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 
 import Badge from "@/components/ui/Badge";
 import Button from "@/components/ui/Button";
-import type { Claim } from "@/hooks/useCoupons";
-import { useOnline } from "@/hooks/useOnline";
+import { useOnline } from "@/hooks/api/useOnline";
+import type { Claim } from "@/hooks/coupons/useCoupons";
 import { formatDistance } from "@/utils/format";
 
 import CouponRow from "./CouponRow";

@@ -7,9 +7,9 @@ import Badge from "@/components/ui/Badge";
 import Banner from "@/components/ui/Banner";
 import RowsCard from "@/components/ui/RowsCard";
 import SeeAllButton from "@/components/ui/SeeAllButton";
-import { useApiPages } from "@/hooks/useApiPages";
-import { useClaim, useMyCoupons } from "@/hooks/useCoupons";
-import { usePosition } from "@/hooks/usePosition";
+import { useApiPages } from "@/hooks/api/useApiPages";
+import { useClaim, useMyCoupons } from "@/hooks/coupons/useCoupons";
+import { usePosition } from "@/hooks/store/usePosition";
 import { useUser } from "@/store/session";
 
 import HeldCouponRow from "./HeldCouponRow";

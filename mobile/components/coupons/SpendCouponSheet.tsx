@@ -6,9 +6,9 @@ import { useTranslation } from "react-i18next";
 import ConfirmSheet from "@/components/ui/ConfirmSheet";
 import NumberField from "@/components/ui/NumberField";
 import Summary from "@/components/ui/Summary";
-import { useApiMutation } from "@/hooks/useApiMutation";
-import { useFormField } from "@/hooks/useFormField";
-import { useSchemaForm } from "@/hooks/useSchemaForm";
+import { useApiMutation } from "@/hooks/api/useApiMutation";
+import { useFormField } from "@/hooks/form/useFormField";
+import { useSchemaForm } from "@/hooks/form/useSchemaForm";
 import { formatWon } from "@/utils/format";
 
 import { conditionsText, discountText } from "./couponText";

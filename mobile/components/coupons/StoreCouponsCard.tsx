@@ -6,8 +6,8 @@ import { useTranslation } from "react-i18next";
 import Banner from "@/components/ui/Banner";
 import QueryState from "@/components/ui/QueryState";
 import RowsCard from "@/components/ui/RowsCard";
-import { useApiQuery } from "@/hooks/useApiQuery";
-import { useClaim } from "@/hooks/useCoupons";
+import { useApiQuery } from "@/hooks/api/useApiQuery";
+import { useClaim } from "@/hooks/coupons/useCoupons";
 import { useUser } from "@/store/session";
 
 import OfferRow from "./OfferRow";

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 
 import Button from "@/components/ui/Button";
 import ConfirmSheet from "@/components/ui/ConfirmSheet";
-import { useApiMutation } from "@/hooks/useApiMutation";
+import { useApiMutation } from "@/hooks/api/useApiMutation";
 
 interface WithdrawCouponButtonProps {
   coupon: Coupon;

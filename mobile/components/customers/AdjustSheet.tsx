@@ -4,14 +4,14 @@ import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
-import Summary from "@/components/ui/Summary";
 import FormNumberField from "@/components/form/FormNumberField";
 import FormTextField from "@/components/form/FormTextField";
 import type { Redeemable } from "@/components/keypad/CounterRedeemSheet";
 import ConfirmSheet from "@/components/ui/ConfirmSheet";
 import PillSelector from "@/components/ui/PillSelector";
-import { useCounterWrite } from "@/hooks/useCounterWrite";
-import { useSchemaForm } from "@/hooks/useSchemaForm";
+import Summary from "@/components/ui/Summary";
+import { useSchemaForm } from "@/hooks/form/useSchemaForm";
+import { useCounterWrite } from "@/hooks/keypad/useCounterWrite";
 import { formatBalance } from "@/utils/format";
 
 const directions = ["add", "take"] as const;

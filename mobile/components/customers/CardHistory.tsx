@@ -11,8 +11,8 @@ import RedeemButton from "@/components/keypad/RedeemButton";
 import Banner from "@/components/ui/Banner";
 import Button from "@/components/ui/Button";
 import Text from "@/components/ui/Text";
-import { useApiPages } from "@/hooks/useApiPages";
-import { useOnline } from "@/hooks/useOnline";
+import { useApiPages } from "@/hooks/api/useApiPages";
+import { useOnline } from "@/hooks/api/useOnline";
 import { useUser } from "@/store/session";
 
 import AdjustSheet from "./AdjustSheet";

@@ -18,7 +18,7 @@ import QueryState, { usableData } from "@/components/ui/QueryState";
 import Screen from "@/components/ui/Screen";
 import Text from "@/components/ui/Text";
 import UnsettledWrites from "@/components/ui/UnsettledWrites";
-import { useApiQuery } from "@/hooks/useApiQuery";
+import { useApiQuery } from "@/hooks/api/useApiQuery";
 
 import CardHistory from "./CardHistory";
 

@@ -10,7 +10,7 @@ import PagedList from "@/components/ui/PagedList";
 import Row from "@/components/ui/Row";
 import Text from "@/components/ui/Text";
 import TextField from "@/components/ui/TextField";
-import { useApiPages } from "@/hooks/useApiPages";
+import { useApiPages } from "@/hooks/api/useApiPages";
 import { useOwnStoreId, useUser } from "@/store/session";
 import { phoneFormat, wholePhone } from "@/utils/digitFormats";
 import { formatDay } from "@/utils/format";

@@ -5,7 +5,7 @@ import type { Redeemable } from "@/components/keypad/CounterRedeemSheet";
 import Button from "@/components/ui/Button";
 import ChoiceTile from "@/components/ui/ChoiceTile";
 import Text from "@/components/ui/Text";
-import type { PagesQuery } from "@/hooks/useApiPages";
+import type { PagesQuery } from "@/hooks/api/useApiPages";
 import { formatBalance, formatChange, formatMoment } from "@/utils/format";
 
 interface MoveChoicesProps {

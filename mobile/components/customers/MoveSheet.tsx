@@ -12,10 +12,10 @@ import FormTextField from "@/components/form/FormTextField";
 import type { Redeemable } from "@/components/keypad/CounterRedeemSheet";
 import { namedAmount } from "@/components/keypad/keypadText";
 import ConfirmSheet from "@/components/ui/ConfirmSheet";
-import { useApiQuery } from "@/hooks/useApiQuery";
-import { useCounterWrite } from "@/hooks/useCounterWrite";
-import type { PagesQuery } from "@/hooks/useApiPages";
-import { useSchemaForm } from "@/hooks/useSchemaForm";
+import type { PagesQuery } from "@/hooks/api/useApiPages";
+import { useApiQuery } from "@/hooks/api/useApiQuery";
+import { useSchemaForm } from "@/hooks/form/useSchemaForm";
+import { useCounterWrite } from "@/hooks/keypad/useCounterWrite";
 
 import MoveChoices from "./MoveChoices";
 

@@ -11,9 +11,9 @@ import PillSelector from "@/components/ui/PillSelector";
 import QueryState from "@/components/ui/QueryState";
 import Sheet from "@/components/ui/Sheet";
 import Text from "@/components/ui/Text";
-import { useApiPages } from "@/hooks/useApiPages";
-import { useLanguage } from "@/hooks/useLanguage";
-import { noFilters, type StoreFilters } from "@/hooks/useStoreSearch";
+import { useApiPages } from "@/hooks/api/useApiPages";
+import { noFilters, type StoreFilters } from "@/hooks/store/useStoreSearch";
+import { useLanguage } from "@/hooks/ui/useLanguage";
 
 const serviceChips = ["stamps", "waitlist", "order"] as const;
 

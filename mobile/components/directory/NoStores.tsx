@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import Button from "@/components/ui/Button";
 import EmptyState from "@/components/ui/EmptyState";
-import type { StoreSearch } from "@/hooks/useStoreSearch";
+import type { StoreSearch } from "@/hooks/store/useStoreSearch";
 
 interface NoStoresProps {
   search: StoreSearch;

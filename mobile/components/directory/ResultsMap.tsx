@@ -9,7 +9,7 @@ import MoreButton from "@/components/ui/MoreButton";
 import QueryState from "@/components/ui/QueryState";
 import RowsCard from "@/components/ui/RowsCard";
 import Text from "@/components/ui/Text";
-import type { StoreSearch } from "@/hooks/useStoreSearch";
+import type { StoreSearch } from "@/hooks/store/useStoreSearch";
 
 import NoStores from "./NoStores";
 

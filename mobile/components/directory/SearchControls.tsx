@@ -5,8 +5,8 @@ import { View } from "react-native";
 
 import Button from "@/components/ui/Button";
 import PillSelector from "@/components/ui/PillSelector";
-import { useLanguage } from "@/hooks/useLanguage";
-import type { StoreSearch } from "@/hooks/useStoreSearch";
+import type { StoreSearch } from "@/hooks/store/useStoreSearch";
+import { useLanguage } from "@/hooks/ui/useLanguage";
 
 import FilterSheet from "./FilterSheet";
 import SearchField from "./SearchField";

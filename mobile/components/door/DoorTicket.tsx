@@ -6,8 +6,8 @@ import Button from "@/components/ui/Button";
 import Card from "@/components/ui/Card";
 import Text from "@/components/ui/Text";
 import JoinedTicket, { type JoinedWait } from "@/components/waitlist/JoinedTicket";
-import { useIsWide } from "@/hooks/useIsWide";
-import { useNow } from "@/hooks/useNow";
+import { useIsWide } from "@/hooks/ui/useIsWide";
+import { useNow } from "@/hooks/ui/useNow";
 
 /** The QR code can cancel the wait, so it is not left up for the next party. */
 const shownForSeconds = 30;

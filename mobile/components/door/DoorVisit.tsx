@@ -15,11 +15,11 @@ import OfflineBanner from "@/components/ui/OfflineBanner";
 import QueryState from "@/components/ui/QueryState";
 import LineSummaryCard from "@/components/waitlist/LineSummaryCard";
 import PartySizeSelector, { usualPartySize } from "@/components/waitlist/PartySizeSelector";
-import { useApiMutation } from "@/hooks/useApiMutation";
-import { useApiQuery } from "@/hooks/useApiQuery";
-import { useCounterLayout } from "@/hooks/useCounterLayout";
-import { usePhoneEntry } from "@/hooks/useDigitEntry";
-import { useOnline } from "@/hooks/useOnline";
+import { useApiMutation } from "@/hooks/api/useApiMutation";
+import { useApiQuery } from "@/hooks/api/useApiQuery";
+import { useOnline } from "@/hooks/api/useOnline";
+import { useCounterLayout } from "@/hooks/keypad/useCounterLayout";
+import { usePhoneEntry } from "@/hooks/pad/useDigitEntry";
 import { useOwnStoreId } from "@/store/session";
 
 import DoorTicket from "./DoorTicket";

@@ -15,9 +15,9 @@ import Banner from "@/components/ui/Banner";
 import Button from "@/components/ui/Button";
 import Card from "@/components/ui/Card";
 import Screen from "@/components/ui/Screen";
-import { useApiMutation } from "@/hooks/useApiMutation";
-import { useFormField } from "@/hooks/useFormField";
-import { useSchemaForm } from "@/hooks/useSchemaForm";
+import { useApiMutation } from "@/hooks/api/useApiMutation";
+import { useFormField } from "@/hooks/form/useFormField";
+import { useSchemaForm } from "@/hooks/form/useSchemaForm";
 import { goBack } from "@/utils/goBack";
 
 import LinkedStoresCard from "./LinkedStoresCard";

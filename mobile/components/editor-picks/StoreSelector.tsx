@@ -8,8 +8,8 @@ import SearchField from "@/components/directory/SearchField";
 import MoreButton from "@/components/ui/MoreButton";
 import QueryState from "@/components/ui/QueryState";
 import Row from "@/components/ui/Row";
-import { useApiPages } from "@/hooks/useApiPages";
-import { useSettled } from "@/hooks/useSettled";
+import { useApiPages } from "@/hooks/api/useApiPages";
+import { useSettled } from "@/hooks/form/useSettled";
 import { categoryIcon } from "@/utils/categoryIcon";
 
 interface StoreSelectorProps {

@@ -1,7 +1,7 @@
 import type { FieldValues } from "react-hook-form";
 
 import TextField, { type TextFieldProps } from "@/components/ui/TextField";
-import { type FormBinding, useFormField } from "@/hooks/useFormField";
+import { type FormBinding, useFormField } from "@/hooks/form/useFormField";
 import { spellTypedDay } from "@/utils/typedDay";
 
 /** A date, typed as eight digits. */

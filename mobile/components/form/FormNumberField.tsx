@@ -1,7 +1,7 @@
 import type { FieldValues } from "react-hook-form";
 
 import NumberField, { type NumberFieldProps } from "@/components/ui/NumberField";
-import { type FormBinding, useFormField } from "@/hooks/useFormField";
+import { type FormBinding, useFormField } from "@/hooks/form/useFormField";
 
 export default function FormNumberField<Values extends FieldValues, Output>({
   control,

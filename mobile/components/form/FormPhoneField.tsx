@@ -1,7 +1,7 @@
 import type { FieldValues } from "react-hook-form";
 
 import PhoneField, { type PhoneFieldProps } from "@/components/ui/PhoneField";
-import { type FormBinding, useFormField } from "@/hooks/useFormField";
+import { type FormBinding, useFormField } from "@/hooks/form/useFormField";
 
 export default function FormPhoneField<Values extends FieldValues, Output>({
   control,

@@ -8,7 +8,7 @@ import Row from "@/components/ui/Row";
 import RowsCard from "@/components/ui/RowsCard";
 import SeeAllButton from "@/components/ui/SeeAllButton";
 import Text from "@/components/ui/Text";
-import { useMyCards } from "@/hooks/useMyCards";
+import { useMyCards } from "@/hooks/cards/useMyCards";
 import { useUser } from "@/store/session";
 import { categoryIcon } from "@/utils/categoryIcon";
 import { formatPoints } from "@/utils/format";

@@ -6,7 +6,7 @@ import EditorPickRow from "@/components/editor-picks/EditorPickRow";
 import QueryState from "@/components/ui/QueryState";
 import RowsCard from "@/components/ui/RowsCard";
 import SeeAllButton from "@/components/ui/SeeAllButton";
-import { useApiQuery } from "@/hooks/useApiQuery";
+import { useApiQuery } from "@/hooks/api/useApiQuery";
 
 const picksShown = 3;
 

@@ -9,8 +9,8 @@ import QueryState from "@/components/ui/QueryState";
 import Row from "@/components/ui/Row";
 import RowsCard from "@/components/ui/RowsCard";
 import SeeAllButton from "@/components/ui/SeeAllButton";
-import { useApiQuery } from "@/hooks/useApiQuery";
-import { usePosition } from "@/hooks/usePosition";
+import { useApiQuery } from "@/hooks/api/useApiQuery";
+import { usePosition } from "@/hooks/store/usePosition";
 
 const storesShown = 3;
 

@@ -8,7 +8,7 @@ import Button from "@/components/ui/Button";
 import RowsCard from "@/components/ui/RowsCard";
 import TextField from "@/components/ui/TextField";
 import ToggleRow from "@/components/ui/ToggleRow";
-import { useLanguage } from "@/hooks/useLanguage";
+import { useLanguage } from "@/hooks/ui/useLanguage";
 import { completeTypedTime, spellTypedTime } from "@/utils/typedMoments";
 
 import { completeDay } from "./hoursDraft";

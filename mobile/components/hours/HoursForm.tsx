@@ -13,8 +13,8 @@ import Banner from "@/components/ui/Banner";
 import Button from "@/components/ui/Button";
 import Screen from "@/components/ui/Screen";
 import Text from "@/components/ui/Text";
-import { useApiMutation } from "@/hooks/useApiMutation";
-import { useLanguage } from "@/hooks/useLanguage";
+import { useApiMutation } from "@/hooks/api/useApiMutation";
+import { useLanguage } from "@/hooks/ui/useLanguage";
 import { goBack } from "@/utils/goBack";
 import { completeTypedDay } from "@/utils/typedMoments";
 

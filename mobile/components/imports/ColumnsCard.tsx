@@ -9,7 +9,7 @@ import ChoiceTile from "@/components/ui/ChoiceTile";
 import Row from "@/components/ui/Row";
 import RowsCard from "@/components/ui/RowsCard";
 import Sheet from "@/components/ui/Sheet";
-import type { ImportChoices } from "@/hooks/useImportDraft";
+import type { ImportChoices } from "@/hooks/imports/useImportDraft";
 
 interface Question {
   title: string;

@@ -5,7 +5,7 @@ import { View } from "react-native";
 import Card from "@/components/ui/Card";
 import ChoiceTile from "@/components/ui/ChoiceTile";
 import Text from "@/components/ui/Text";
-import type { ImportChoices } from "@/hooks/useImportDraft";
+import type { ImportChoices } from "@/hooks/imports/useImportDraft";
 import { formatBalance } from "@/utils/format";
 
 import { countCustomers } from "./countCustomers";

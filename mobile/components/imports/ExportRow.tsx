@@ -9,7 +9,7 @@ import Banner from "@/components/ui/Banner";
 import Button from "@/components/ui/Button";
 import type { IconName } from "@/components/ui/Icon";
 import Row from "@/components/ui/Row";
-import { useApiMutation } from "@/hooks/useApiMutation";
+import { useApiMutation } from "@/hooks/api/useApiMutation";
 import { useOwnStoreId } from "@/store/session";
 import { saveFile } from "@/utils/saveFile";
 

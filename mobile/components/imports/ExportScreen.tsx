@@ -5,7 +5,7 @@ import OwnerScreen from "@/components/staff/OwnerScreen";
 import Banner from "@/components/ui/Banner";
 import QueryState from "@/components/ui/QueryState";
 import RowsCard from "@/components/ui/RowsCard";
-import { useCardTypes } from "@/hooks/useCardTypes";
+import { useCardTypes } from "@/hooks/imports/useCardTypes";
 import { saveFile } from "@/utils/saveFile";
 
 import BrowserOnlyBanner from "./BrowserOnlyBanner";

@@ -11,9 +11,9 @@ import Button from "@/components/ui/Button";
 import ChoiceTile from "@/components/ui/ChoiceTile";
 import ConfirmSheet from "@/components/ui/ConfirmSheet";
 import OfflineBanner from "@/components/ui/OfflineBanner";
-import { useApiMutation } from "@/hooks/useApiMutation";
-import type { ImportChoices } from "@/hooks/useImportDraft";
-import { useOnline } from "@/hooks/useOnline";
+import { useApiMutation } from "@/hooks/api/useApiMutation";
+import { useOnline } from "@/hooks/api/useOnline";
+import type { ImportChoices } from "@/hooks/imports/useImportDraft";
 import { useOwnStoreId } from "@/store/session";
 import { formatBalance } from "@/utils/format";
 

@@ -7,8 +7,8 @@ import Banner from "@/components/ui/Banner";
 import Button from "@/components/ui/Button";
 import Card from "@/components/ui/Card";
 import Text from "@/components/ui/Text";
-import { useApiPages } from "@/hooks/useApiPages";
-import { useImportDraft } from "@/hooks/useImportDraft";
+import { useApiPages } from "@/hooks/api/useApiPages";
+import { useImportDraft } from "@/hooks/imports/useImportDraft";
 import { useOwnStoreId } from "@/store/session";
 import { formatBalance } from "@/utils/format";
 

@@ -11,7 +11,7 @@ import MoreButton from "@/components/ui/MoreButton";
 import ProgressBar from "@/components/ui/ProgressBar";
 import QueryState from "@/components/ui/QueryState";
 import Text from "@/components/ui/Text";
-import type { PagesQuery } from "@/hooks/useApiPages";
+import type { PagesQuery } from "@/hooks/api/useApiPages";
 import { formatBalance, formatMoment } from "@/utils/format";
 
 import { countCustomers } from "./countCustomers";

@@ -6,7 +6,7 @@ import MoreButton from "@/components/ui/MoreButton";
 import Row from "@/components/ui/Row";
 import RowsCard from "@/components/ui/RowsCard";
 import Text from "@/components/ui/Text";
-import { useFirstFew } from "@/hooks/useFirstFew";
+import { useFirstFew } from "@/hooks/ui/useFirstFew";
 
 interface ProblemsCardProps {
   preview: ImportResult;

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import Banner from "@/components/ui/Banner";
 import ConfirmSheet from "@/components/ui/ConfirmSheet";
-import { useApiMutation } from "@/hooks/useApiMutation";
+import { useApiMutation } from "@/hooks/api/useApiMutation";
 import { useOwnStoreId } from "@/store/session";
 import { formatBalance } from "@/utils/format";
 

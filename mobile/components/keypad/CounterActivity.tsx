@@ -7,7 +7,7 @@ import UndoSheet from "@/components/customers/UndoSheet";
 import QueryState from "@/components/ui/QueryState";
 import RowsCard from "@/components/ui/RowsCard";
 import Text from "@/components/ui/Text";
-import { useApiQuery } from "@/hooks/useApiQuery";
+import { useApiQuery } from "@/hooks/api/useApiQuery";
 import { useUser } from "@/store/session";
 
 import NoticeLimits from "./NoticeLimits";

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import RedeemPointsSheet from "@/components/cards/RedeemPointsSheet";
 import RedeemStampsSheet, { type RedeemSheetProps } from "@/components/cards/RedeemStampsSheet";
 import { voucherTitle } from "@/components/cards/voucherText";
-import { useCounterWrite } from "@/hooks/useCounterWrite";
+import { useCounterWrite } from "@/hooks/keypad/useCounterWrite";
 import { announce } from "@/utils/announce";
 
 export type Redeemable = RedeemSheetProps["card"] & { maskedPhone: string };

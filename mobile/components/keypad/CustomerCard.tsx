@@ -4,7 +4,7 @@ import { View } from "react-native";
 
 import Banner from "@/components/ui/Banner";
 import Button from "@/components/ui/Button";
-import type { Lookup } from "@/hooks/useCustomerLookup";
+import type { Lookup } from "@/hooks/keypad/useCustomerLookup";
 import type { EarnDraft } from "@/store/earnDraft";
 
 import type { Redeemable } from "./CounterRedeemSheet";

@@ -2,7 +2,7 @@ import { earnedBy, type Rule } from "@store-stamp/contract/loyalty/rule";
 import { useTranslation } from "react-i18next";
 
 import Button from "@/components/ui/Button";
-import { useDraftAmount } from "@/hooks/useDraftAmount";
+import { useDraftAmount } from "@/hooks/keypad/useDraftAmount";
 import type { EarnDraft } from "@/store/earnDraft";
 
 import { namedAmount } from "./keypadText";

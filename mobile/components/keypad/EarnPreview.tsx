@@ -9,8 +9,8 @@ import PrivacyText from "@/components/pad/PrivacyText";
 import Badge from "@/components/ui/Badge";
 import Button from "@/components/ui/Button";
 import Text from "@/components/ui/Text";
-import { isFirstEarn } from "@/hooks/useCustomerLookup";
-import { useDraftAmount } from "@/hooks/useDraftAmount";
+import { isFirstEarn } from "@/hooks/keypad/useCustomerLookup";
+import { useDraftAmount } from "@/hooks/keypad/useDraftAmount";
 import { formatBalance, formatDay, formatPoints } from "@/utils/format";
 
 import type { CustomerViewProps } from "./CustomerCard";

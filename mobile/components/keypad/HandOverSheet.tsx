@@ -2,10 +2,10 @@ import type { Voucher } from "@store-stamp/contract/loyalty/card";
 import { handOverVoucher } from "@store-stamp/contract/loyalty/counterEndpoints";
 import { useTranslation } from "react-i18next";
 
-import Summary from "@/components/ui/Summary";
 import { voucherTitle } from "@/components/cards/voucherText";
 import ConfirmSheet from "@/components/ui/ConfirmSheet";
-import { useCounterWrite } from "@/hooks/useCounterWrite";
+import Summary from "@/components/ui/Summary";
+import { useCounterWrite } from "@/hooks/keypad/useCounterWrite";
 import { announce } from "@/utils/announce";
 
 export type WaitingVoucher = Voucher & { maskedPhone: string };

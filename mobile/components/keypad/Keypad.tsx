@@ -8,22 +8,22 @@ import Banner from "@/components/ui/Banner";
 import Card from "@/components/ui/Card";
 import OfflineBanner from "@/components/ui/OfflineBanner";
 import UnsettledWrites from "@/components/ui/UnsettledWrites";
+import { useOnline } from "@/hooks/api/useOnline";
 import {
   type EarnCheck,
   type FoundCustomer,
   repeatCheckFor,
   useCounterEarn,
-} from "@/hooks/useCounterEarn";
-import { useCounterLayout } from "@/hooks/useCounterLayout";
+} from "@/hooks/keypad/useCounterEarn";
+import { useCounterLayout } from "@/hooks/keypad/useCounterLayout";
 import {
   isFirstEarn,
   searchableDigits,
   useCustomerLookup,
   useSearchedDigits,
-} from "@/hooks/useCustomerLookup";
-import { useFleeting } from "@/hooks/useFleeting";
-import { useOnline } from "@/hooks/useOnline";
-import { useOwnStore } from "@/hooks/useOwnStore";
+} from "@/hooks/keypad/useCustomerLookup";
+import { useOwnStore } from "@/hooks/store/useOwnStore";
+import { useFleeting } from "@/hooks/ui/useFleeting";
 import { createEarnDraft } from "@/store/earnDraft";
 import { announce } from "@/utils/announce";
 

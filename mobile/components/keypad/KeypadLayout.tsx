@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from "react";
 import { ScrollView, View } from "react-native";
 
-import type { useCounterLayout } from "@/hooks/useCounterLayout";
+import type { useCounterLayout } from "@/hooks/keypad/useCounterLayout";
 
 const tallestOnPhone = 620;
 

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import Banner from "@/components/ui/Banner";
-import { useServerInfo } from "@/hooks/useServerInfo";
+import { useServerInfo } from "@/hooks/api/useServerInfo";
 
 /** Tells the owner why notices, or the links in them, cannot go out from this server. */
 export default function NoticeLimits() {

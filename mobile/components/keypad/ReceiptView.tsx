@@ -4,7 +4,7 @@ import { View } from "react-native";
 import StampGrid from "@/components/cards/StampGrid";
 import Icon from "@/components/ui/Icon";
 import Text from "@/components/ui/Text";
-import type { Earned } from "@/hooks/useCounterEarn";
+import type { Earned } from "@/hooks/keypad/useCounterEarn";
 
 import type { Redeemable } from "./CounterRedeemSheet";
 import { cardProgress, namedAmount } from "./keypadText";

@@ -7,7 +7,7 @@ import Badge from "@/components/ui/Badge";
 import Button from "@/components/ui/Button";
 import Text from "@/components/ui/Text";
 import Touchable from "@/components/ui/Touchable";
-import { useOnline } from "@/hooks/useOnline";
+import { useOnline } from "@/hooks/api/useOnline";
 import { formatChange, formatTime } from "@/utils/format";
 
 function statusOf({ undone, delivery }: CounterEntry) {

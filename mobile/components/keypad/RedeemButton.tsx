@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import Button from "@/components/ui/Button";
-import { useOnline } from "@/hooks/useOnline";
+import { useOnline } from "@/hooks/api/useOnline";
 
 import type { Redeemable } from "./CounterRedeemSheet";
 

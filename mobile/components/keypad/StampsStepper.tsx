@@ -3,7 +3,7 @@ import { memo } from "react";
 import { useTranslation } from "react-i18next";
 
 import Stepper from "@/components/ui/Stepper";
-import { useDraftAmount } from "@/hooks/useDraftAmount";
+import { useDraftAmount } from "@/hooks/keypad/useDraftAmount";
 import type { EarnDraft } from "@/store/earnDraft";
 
 interface StampsStepperProps {

@@ -6,7 +6,7 @@ import Badge from "@/components/ui/Badge";
 import Button from "@/components/ui/Button";
 import Row from "@/components/ui/Row";
 import RowsCard from "@/components/ui/RowsCard";
-import { useOnline } from "@/hooks/useOnline";
+import { useOnline } from "@/hooks/api/useOnline";
 
 import HandOverSheet, { type WaitingVoucher } from "./HandOverSheet";
 

@@ -11,9 +11,9 @@ import PinPad from "@/components/pad/PinPad";
 import Button from "@/components/ui/Button";
 import SectionHeader from "@/components/ui/SectionHeader";
 import Text from "@/components/ui/Text";
-import { useApiMutation } from "@/hooks/useApiMutation";
-import { useCounterLayout } from "@/hooks/useCounterLayout";
-import { useOnline } from "@/hooks/useOnline";
+import { useApiMutation } from "@/hooks/api/useApiMutation";
+import { useOnline } from "@/hooks/api/useOnline";
+import { useCounterLayout } from "@/hooks/keypad/useCounterLayout";
 import { createEarnDraft } from "@/store/earnDraft";
 
 import StepLayout from "./StepLayout";

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import Button from "@/components/ui/Button";
 import IconButton from "@/components/ui/IconButton";
-import { useCounterLayout } from "@/hooks/useCounterLayout";
+import { useCounterLayout } from "@/hooks/keypad/useCounterLayout";
 
 import LockSheet from "./LockSheet";
 

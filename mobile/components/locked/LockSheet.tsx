@@ -7,8 +7,8 @@ import PinPad from "@/components/pad/PinPad";
 import Button from "@/components/ui/Button";
 import Sheet from "@/components/ui/Sheet";
 import Text from "@/components/ui/Text";
-import { useApiMutation } from "@/hooks/useApiMutation";
-import { useSwapObstacle } from "@/hooks/useSwapObstacle";
+import { useApiMutation } from "@/hooks/api/useApiMutation";
+import { useSwapObstacle } from "@/hooks/locked/useSwapObstacle";
 import { lastPin } from "@/store/lastPin";
 import { startLockedSession } from "@/store/session";
 

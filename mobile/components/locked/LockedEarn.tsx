@@ -12,8 +12,8 @@ import { type Receipt, receiptMs } from "@/components/keypad/ReceiptView";
 import Banner from "@/components/ui/Banner";
 import OfflineBanner from "@/components/ui/OfflineBanner";
 import UnsettledWrites from "@/components/ui/UnsettledWrites";
-import { useApiMutation } from "@/hooks/useApiMutation";
-import { useFleeting } from "@/hooks/useFleeting";
+import { useApiMutation } from "@/hooks/api/useApiMutation";
+import { useFleeting } from "@/hooks/ui/useFleeting";
 import { acknowledgeWrites } from "@/services/api/durableWrites";
 import { announce } from "@/utils/announce";
 

@@ -5,8 +5,8 @@ import { View } from "react-native";
 import IconButton from "@/components/ui/IconButton";
 import Screen, { type ScreenProps } from "@/components/ui/Screen";
 import Text from "@/components/ui/Text";
-import { useIsWide } from "@/hooks/useIsWide";
-import { useOwnStore } from "@/hooks/useOwnStore";
+import { useOwnStore } from "@/hooks/store/useOwnStore";
+import { useIsWide } from "@/hooks/ui/useIsWide";
 
 import UnlockSheet from "./UnlockSheet";
 

@@ -8,9 +8,9 @@ import PhoneDigits from "@/components/pad/PhoneDigits";
 import PrivacyText from "@/components/pad/PrivacyText";
 import Button from "@/components/ui/Button";
 import Text from "@/components/ui/Text";
-import { useCounterLayout } from "@/hooks/useCounterLayout";
-import { usePhoneEntry } from "@/hooks/useDigitEntry";
-import { useOnline } from "@/hooks/useOnline";
+import { useOnline } from "@/hooks/api/useOnline";
+import { useCounterLayout } from "@/hooks/keypad/useCounterLayout";
+import { usePhoneEntry } from "@/hooks/pad/useDigitEntry";
 import { formatWon } from "@/utils/format";
 
 import StepLayout from "./StepLayout";

@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import PadSurface from "@/components/pad/PadSurface";
 import Card from "@/components/ui/Card";
-import { useCounterLayout } from "@/hooks/useCounterLayout";
+import { useCounterLayout } from "@/hooks/keypad/useCounterLayout";
 
 interface StepLayoutProps {
   /** What the step is about: beside the keys, or above them. */

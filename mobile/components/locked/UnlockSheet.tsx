@@ -7,8 +7,8 @@ import PinPad from "@/components/pad/PinPad";
 import Button from "@/components/ui/Button";
 import ConfirmSheet from "@/components/ui/ConfirmSheet";
 import Sheet from "@/components/ui/Sheet";
-import { useApiMutation } from "@/hooks/useApiMutation";
-import { useSwapObstacle } from "@/hooks/useSwapObstacle";
+import { useApiMutation } from "@/hooks/api/useApiMutation";
+import { useSwapObstacle } from "@/hooks/locked/useSwapObstacle";
 import { rememberPin } from "@/store/lastPin";
 import { endSession, startSession } from "@/store/session";
 

@@ -9,8 +9,8 @@ import Button from "@/components/ui/Button";
 import Card from "@/components/ui/Card";
 import IconDisc from "@/components/ui/IconDisc";
 import Text from "@/components/ui/Text";
-import { useOnline } from "@/hooks/useOnline";
-import { useOwnStore } from "@/hooks/useOwnStore";
+import { useOnline } from "@/hooks/api/useOnline";
+import { useOwnStore } from "@/hooks/store/useOwnStore";
 import { categoryIcon } from "@/utils/categoryIcon";
 
 interface WelcomeStepProps {

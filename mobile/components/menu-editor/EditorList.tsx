@@ -15,7 +15,7 @@ import IconButton from "@/components/ui/IconButton";
 import Pill from "@/components/ui/Pill";
 import SectionHeader from "@/components/ui/SectionHeader";
 import Touchable from "@/components/ui/Touchable";
-import { useApiMutation } from "@/hooks/useApiMutation";
+import { useApiMutation } from "@/hooks/api/useApiMutation";
 import { useOwnStoreId } from "@/store/session";
 
 import MoveButtons from "./MoveButtons";

@@ -21,9 +21,9 @@ import Card from "@/components/ui/Card";
 import PillSelector from "@/components/ui/PillSelector";
 import Stepper from "@/components/ui/Stepper";
 import Text from "@/components/ui/Text";
-import { useApiMutation } from "@/hooks/useApiMutation";
-import { useFormField } from "@/hooks/useFormField";
-import { useSchemaForm } from "@/hooks/useSchemaForm";
+import { useApiMutation } from "@/hooks/api/useApiMutation";
+import { useFormField } from "@/hooks/form/useFormField";
+import { useSchemaForm } from "@/hooks/form/useSchemaForm";
 import { useOwnStoreId } from "@/store/session";
 
 import FormFrame from "./FormFrame";

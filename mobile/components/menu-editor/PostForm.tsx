@@ -10,8 +10,8 @@ import { useTranslation } from "react-i18next";
 
 import FormTextField from "@/components/form/FormTextField";
 import Card from "@/components/ui/Card";
-import { useApiMutation } from "@/hooks/useApiMutation";
-import { useSchemaForm } from "@/hooks/useSchemaForm";
+import { useApiMutation } from "@/hooks/api/useApiMutation";
+import { useSchemaForm } from "@/hooks/form/useSchemaForm";
 import { useOwnStoreId } from "@/store/session";
 
 import FormFrame from "./FormFrame";

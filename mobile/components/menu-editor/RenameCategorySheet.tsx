@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 
 import FormTextField from "@/components/form/FormTextField";
 import ConfirmSheet from "@/components/ui/ConfirmSheet";
-import { useApiMutation } from "@/hooks/useApiMutation";
-import { useSchemaForm } from "@/hooks/useSchemaForm";
+import { useApiMutation } from "@/hooks/api/useApiMutation";
+import { useSchemaForm } from "@/hooks/form/useSchemaForm";
 import { useOwnStoreId } from "@/store/session";
 
 interface RenameCategorySheetProps {

@@ -2,7 +2,7 @@ import type { FieldValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import PhotoField from "@/components/photos/PhotoField";
-import { type FormBinding, useFormField } from "@/hooks/useFormField";
+import { type FormBinding, useFormField } from "@/hooks/form/useFormField";
 
 export default function SinglePhotoField<Values extends FieldValues, Output>({
   onUploading,

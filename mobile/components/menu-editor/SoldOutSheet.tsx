@@ -10,7 +10,7 @@ import Button from "@/components/ui/Button";
 import QueryState from "@/components/ui/QueryState";
 import Sheet from "@/components/ui/Sheet";
 import ToggleRow from "@/components/ui/ToggleRow";
-import { useMenu } from "@/hooks/useMenu";
+import { useMenu } from "@/hooks/menu/useMenu";
 import { useOwnStoreId } from "@/store/session";
 
 import { useSoldOut } from "./useSoldOut";

@@ -7,8 +7,8 @@ import Photo from "@/components/photos/Photo";
 import QueryState from "@/components/ui/QueryState";
 import Sheet from "@/components/ui/Sheet";
 import Text from "@/components/ui/Text";
-import { useApiQuery } from "@/hooks/useApiQuery";
-import type { Cart } from "@/hooks/useCart";
+import { useApiQuery } from "@/hooks/api/useApiQuery";
+import type { Cart } from "@/hooks/menu/useCart";
 
 import SaveArticleButton from "./SaveArticleButton";
 

@@ -7,7 +7,7 @@ import { useTranslation } from "react-i18next";
 import { Platform, type ScrollViewProps } from "react-native";
 
 import SectionHeader from "@/components/ui/SectionHeader";
-import type { Cart } from "@/hooks/useCart";
+import type { Cart } from "@/hooks/menu/useCart";
 import { announce } from "@/utils/announce";
 
 import ArticleRow from "./ArticleRow";

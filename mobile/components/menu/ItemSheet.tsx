@@ -13,8 +13,8 @@ import Button from "@/components/ui/Button";
 import Sheet from "@/components/ui/Sheet";
 import Stepper from "@/components/ui/Stepper";
 import Text from "@/components/ui/Text";
-import type { Cart } from "@/hooks/useCart";
-import { useLanguage } from "@/hooks/useLanguage";
+import type { Cart } from "@/hooks/menu/useCart";
+import { useLanguage } from "@/hooks/ui/useLanguage";
 import { announce } from "@/utils/announce";
 import { formatWon } from "@/utils/format";
 

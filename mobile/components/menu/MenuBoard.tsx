@@ -11,9 +11,9 @@ import IconButton from "@/components/ui/IconButton";
 import QueryState, { usableData } from "@/components/ui/QueryState";
 import Screen from "@/components/ui/Screen";
 import PlaceBar from "@/components/waitlist/PlaceBar";
-import { useApiQuery } from "@/hooks/useApiQuery";
-import { type CartSource, useCart } from "@/hooks/useCart";
-import { useMenu } from "@/hooks/useMenu";
+import { useApiQuery } from "@/hooks/api/useApiQuery";
+import { type CartSource, useCart } from "@/hooks/menu/useCart";
+import { useMenu } from "@/hooks/menu/useMenu";
 import { matcherFor } from "@/utils/hangulSearch";
 
 import BoardList from "./BoardList";

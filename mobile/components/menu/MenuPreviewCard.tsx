@@ -7,7 +7,7 @@ import Badge from "@/components/ui/Badge";
 import Button from "@/components/ui/Button";
 import QueryState from "@/components/ui/QueryState";
 import RowsCard from "@/components/ui/RowsCard";
-import { useApiQuery } from "@/hooks/useApiQuery";
+import { useApiQuery } from "@/hooks/api/useApiQuery";
 
 import ItemFacts from "./ItemFacts";
 

@@ -7,7 +7,7 @@ import { useTranslation } from "react-i18next";
 import Button from "@/components/ui/Button";
 import QueryState from "@/components/ui/QueryState";
 import RowsCard from "@/components/ui/RowsCard";
-import { useApiPages } from "@/hooks/useApiPages";
+import { useApiPages } from "@/hooks/api/useApiPages";
 import { formatDay } from "@/utils/format";
 
 import ArticleRow from "./ArticleRow";

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import Button from "@/components/ui/Button";
 import IconButton from "@/components/ui/IconButton";
-import type { Cart } from "@/hooks/useCart";
+import type { Cart } from "@/hooks/menu/useCart";
 
 interface SaveArticleButtonProps {
   cart: Cart;

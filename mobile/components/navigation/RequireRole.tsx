@@ -3,7 +3,7 @@ import { Redirect } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useSignInHref } from "@/hooks/useSignIn";
+import { useSignInHref } from "@/hooks/auth/useSignIn";
 import { useUser } from "@/store/session";
 
 import DeadEnd from "./DeadEnd";

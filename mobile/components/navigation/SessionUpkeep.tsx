@@ -1,5 +1,5 @@
-import { useLateOrders } from "@/hooks/useLateOrders";
-import { useSessionUpkeep } from "@/hooks/useSessionUpkeep";
+import { useSessionUpkeep } from "@/hooks/auth/useSessionUpkeep";
+import { useLateOrders } from "@/hooks/orders/useLateOrders";
 
 /** A component of its own, so that its work never redraws the navigator. */
 export default function SessionUpkeep() {

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import Button from "@/components/ui/Button";
 import Card from "@/components/ui/Card";
 import EmptyState from "@/components/ui/EmptyState";
-import { useSignIn } from "@/hooks/useSignIn";
+import { useSignIn } from "@/hooks/auth/useSignIn";
 
 interface SignInPromptProps {
   message?: string;

@@ -4,7 +4,7 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import IconButton from "@/components/ui/IconButton";
-import { useApiQuery } from "@/hooks/useApiQuery";
+import { useApiQuery } from "@/hooks/api/useApiQuery";
 import { useUser } from "@/store/session";
 
 export default function InboxButton() {

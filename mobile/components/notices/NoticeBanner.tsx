@@ -11,7 +11,7 @@ import IconDisc from "@/components/ui/IconDisc";
 import Text from "@/components/ui/Text";
 import Touchable from "@/components/ui/Touchable";
 import { noticeKinds } from "@/constants/noticeKinds";
-import { usePushes } from "@/hooks/usePushes";
+import { usePushes } from "@/hooks/notices/usePushes";
 import { queryClient } from "@/services/api/queryClient";
 import { localNotifier } from "@/services/notifier/localNotifier";
 import { useUser } from "@/store/session";

@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next";
 
 import EmptyState from "@/components/ui/EmptyState";
 import PagedList from "@/components/ui/PagedList";
-import { useApiMutation } from "@/hooks/useApiMutation";
-import { useApiPages } from "@/hooks/useApiPages";
+import { useApiMutation } from "@/hooks/api/useApiMutation";
+import { useApiPages } from "@/hooks/api/useApiPages";
 
 import NoticeRow from "./NoticeRow";
 

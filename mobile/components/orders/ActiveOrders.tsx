@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import RowsCard from "@/components/ui/RowsCard";
 import UnsettledWrites from "@/components/ui/UnsettledWrites";
-import { useApiQuery } from "@/hooks/useApiQuery";
+import { useApiQuery } from "@/hooks/api/useApiQuery";
 import { useUser } from "@/store/session";
 
 import OrderRow from "./OrderRow";

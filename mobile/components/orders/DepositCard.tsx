@@ -7,8 +7,8 @@ import Button from "@/components/ui/Button";
 import Card from "@/components/ui/Card";
 import Summary from "@/components/ui/Summary";
 import Text from "@/components/ui/Text";
-import { useApiMutation } from "@/hooks/useApiMutation";
-import { useServerInfo } from "@/hooks/useServerInfo";
+import { useApiMutation } from "@/hooks/api/useApiMutation";
+import { useServerInfo } from "@/hooks/api/useServerInfo";
 import { formatMoment, formatWon } from "@/utils/format";
 
 interface DepositCardProps {

@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 
 import EmptyState from "@/components/ui/EmptyState";
-import { useOwnStore } from "@/hooks/useOwnStore";
-import { useServerInfo } from "@/hooks/useServerInfo";
+import { useServerInfo } from "@/hooks/api/useServerInfo";
+import { useOwnStore } from "@/hooks/store/useOwnStore";
 
 export default function EmptyQueue() {
   const { t } = useTranslation();

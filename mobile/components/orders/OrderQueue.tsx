@@ -6,9 +6,9 @@ import { useTranslation } from "react-i18next";
 import Banner from "@/components/ui/Banner";
 import ConfirmSheet from "@/components/ui/ConfirmSheet";
 import PagedList from "@/components/ui/PagedList";
-import { useApiMutation } from "@/hooks/useApiMutation";
-import { useApiPages } from "@/hooks/useApiPages";
-import { useOnline } from "@/hooks/useOnline";
+import { useApiMutation } from "@/hooks/api/useApiMutation";
+import { useApiPages } from "@/hooks/api/useApiPages";
+import { useOnline } from "@/hooks/api/useOnline";
 import { useOwnStoreId } from "@/store/session";
 import { formatWon } from "@/utils/format";
 

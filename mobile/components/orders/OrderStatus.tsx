@@ -8,9 +8,9 @@ import Button from "@/components/ui/Button";
 import ConfirmSheet from "@/components/ui/ConfirmSheet";
 import QueryState, { usableData } from "@/components/ui/QueryState";
 import Screen from "@/components/ui/Screen";
-import { useApiMutation } from "@/hooks/useApiMutation";
-import { useApiQuery, useSetApiData } from "@/hooks/useApiQuery";
-import { useOnline } from "@/hooks/useOnline";
+import { useApiMutation } from "@/hooks/api/useApiMutation";
+import { useApiQuery, useSetApiData } from "@/hooks/api/useApiQuery";
+import { useOnline } from "@/hooks/api/useOnline";
 import { formatWon } from "@/utils/format";
 
 import DepositCard from "./DepositCard";

@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { useStore } from "zustand";
 
 import Text from "@/components/ui/Text";
-import { useDigitEntry } from "@/hooks/useDigitEntry";
+import { useDigitEntry } from "@/hooks/pad/useDigitEntry";
 import { pinFormat } from "@/utils/digitFormats";
 
 import DigitPad from "./DigitPad";

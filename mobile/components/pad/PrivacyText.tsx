@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import Text from "@/components/ui/Text";
-import { useLanguage } from "@/hooks/useLanguage";
+import { useLanguage } from "@/hooks/ui/useLanguage";
 
 interface PrivacyTextProps {
   /** Smaller and with no box, to share a phone's screen with the keys. */

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import MoreButton from "@/components/ui/MoreButton";
 import RowsCard from "@/components/ui/RowsCard";
-import { useFirstFew } from "@/hooks/useFirstFew";
+import { useFirstFew } from "@/hooks/ui/useFirstFew";
 import { formatDay } from "@/utils/format";
 
 import FiguresRow from "./FiguresRow";

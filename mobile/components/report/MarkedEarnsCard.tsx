@@ -11,7 +11,7 @@ import MoreButton from "@/components/ui/MoreButton";
 import QueryState from "@/components/ui/QueryState";
 import Row from "@/components/ui/Row";
 import Text from "@/components/ui/Text";
-import { useApiPages } from "@/hooks/useApiPages";
+import { useApiPages } from "@/hooks/api/useApiPages";
 import { useOwnStoreId } from "@/store/session";
 import { formatBalance, formatMoment } from "@/utils/format";
 

@@ -7,9 +7,9 @@ import { View } from "react-native";
 import OwnerScreen from "@/components/staff/OwnerScreen";
 import PillSelector from "@/components/ui/PillSelector";
 import QueryState from "@/components/ui/QueryState";
-import { useApiQuery } from "@/hooks/useApiQuery";
-import { useCardTypes } from "@/hooks/useCardTypes";
-import { useIsWide } from "@/hooks/useIsWide";
+import { useApiQuery } from "@/hooks/api/useApiQuery";
+import { useCardTypes } from "@/hooks/imports/useCardTypes";
+import { useIsWide } from "@/hooks/ui/useIsWide";
 import { useOwnStoreId } from "@/store/session";
 
 import ChartCard from "./ChartCard";

@@ -21,10 +21,10 @@ import Card from "@/components/ui/Card";
 import ConfirmSheet from "@/components/ui/ConfirmSheet";
 import Screen from "@/components/ui/Screen";
 import Text from "@/components/ui/Text";
-import { useApiMutation } from "@/hooks/useApiMutation";
-import { useApiQuery } from "@/hooks/useApiQuery";
-import { useFormField } from "@/hooks/useFormField";
-import { useSchemaForm } from "@/hooks/useSchemaForm";
+import { useApiMutation } from "@/hooks/api/useApiMutation";
+import { useApiQuery } from "@/hooks/api/useApiQuery";
+import { useFormField } from "@/hooks/form/useFormField";
+import { useSchemaForm } from "@/hooks/form/useSchemaForm";
 import { goBack } from "@/utils/goBack";
 
 import RatingSelector from "./RatingSelector";

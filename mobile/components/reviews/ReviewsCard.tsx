@@ -8,7 +8,7 @@ import Card from "@/components/ui/Card";
 import QueryState from "@/components/ui/QueryState";
 import SeeAllButton from "@/components/ui/SeeAllButton";
 import Text from "@/components/ui/Text";
-import { useApiQuery } from "@/hooks/useApiQuery";
+import { useApiQuery } from "@/hooks/api/useApiQuery";
 
 import ReviewRow from "./ReviewRow";
 import WriteReviewButton from "./WriteReviewButton";

@@ -6,9 +6,9 @@ import { View } from "react-native";
 
 import Button from "@/components/ui/Button";
 import Text from "@/components/ui/Text";
-import { useApiQuery } from "@/hooks/useApiQuery";
-import { useLanguage } from "@/hooks/useLanguage";
-import { useSignIn } from "@/hooks/useSignIn";
+import { useApiQuery } from "@/hooks/api/useApiQuery";
+import { useSignIn } from "@/hooks/auth/useSignIn";
+import { useLanguage } from "@/hooks/ui/useLanguage";
 import { useUser } from "@/store/session";
 
 interface WriteReviewButtonProps {

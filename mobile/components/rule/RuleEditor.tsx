@@ -14,10 +14,10 @@ import ConfirmSheet from "@/components/ui/ConfirmSheet";
 import OfflineBanner from "@/components/ui/OfflineBanner";
 import Screen from "@/components/ui/Screen";
 import Text from "@/components/ui/Text";
-import { useApiMutation } from "@/hooks/useApiMutation";
-import { useSetApiData } from "@/hooks/useApiQuery";
-import { useOnline } from "@/hooks/useOnline";
-import { useSchemaForm } from "@/hooks/useSchemaForm";
+import { useApiMutation } from "@/hooks/api/useApiMutation";
+import { useSetApiData } from "@/hooks/api/useApiQuery";
+import { useOnline } from "@/hooks/api/useOnline";
+import { useSchemaForm } from "@/hooks/form/useSchemaForm";
 import { useOwnStoreId } from "@/store/session";
 
 import { effectsOnCards, ruleExample } from "./ruleChange";

@@ -9,9 +9,9 @@ import Banner from "@/components/ui/Banner";
 import Button from "@/components/ui/Button";
 import Card from "@/components/ui/Card";
 import QueryState from "@/components/ui/QueryState";
-import { useApiMutation } from "@/hooks/useApiMutation";
-import { useApiQuery } from "@/hooks/useApiQuery";
-import { useSchemaForm } from "@/hooks/useSchemaForm";
+import { useApiMutation } from "@/hooks/api/useApiMutation";
+import { useApiQuery } from "@/hooks/api/useApiQuery";
+import { useSchemaForm } from "@/hooks/form/useSchemaForm";
 
 const paceForm = storeDetails.pick({ avgSeatMinutes: true });
 

@@ -6,10 +6,10 @@ import { useTranslation } from "react-i18next";
 import Banner from "@/components/ui/Banner";
 import RowsCard from "@/components/ui/RowsCard";
 import ToggleRow from "@/components/ui/ToggleRow";
-import { useApiMutation } from "@/hooks/useApiMutation";
-import { useSetApiData } from "@/hooks/useApiQuery";
-import { useLanguage } from "@/hooks/useLanguage";
-import { useServerInfo } from "@/hooks/useServerInfo";
+import { useApiMutation } from "@/hooks/api/useApiMutation";
+import { useSetApiData } from "@/hooks/api/useApiQuery";
+import { useServerInfo } from "@/hooks/api/useServerInfo";
+import { useLanguage } from "@/hooks/ui/useLanguage";
 
 const switches = [
   { service: "stamps", icon: "albums-outline" },

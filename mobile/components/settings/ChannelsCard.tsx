@@ -7,7 +7,7 @@ import Banner from "@/components/ui/Banner";
 import RowsCard from "@/components/ui/RowsCard";
 import Text from "@/components/ui/Text";
 import ToggleRow from "@/components/ui/ToggleRow";
-import { useApiMutation } from "@/hooks/useApiMutation";
+import { useApiMutation } from "@/hooks/api/useApiMutation";
 import { refreshSessionUser } from "@/store/session";
 
 const switches = [

@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import Banner from "@/components/ui/Banner";
 import ConfirmSheet from "@/components/ui/ConfirmSheet";
 import Row from "@/components/ui/Row";
-import { useApiMutation } from "@/hooks/useApiMutation";
+import { useApiMutation } from "@/hooks/api/useApiMutation";
 import { useDurableWrites } from "@/services/api/durableWrites";
 import { endSession } from "@/store/session";
 import { dropAllWaitLinks } from "@/store/waitLinks";

@@ -12,8 +12,8 @@ import Screen from "@/components/ui/Screen";
 import Sections from "@/components/ui/Sections";
 import Text from "@/components/ui/Text";
 import TitleHeader from "@/components/ui/TitleHeader";
-import { useApiMutation } from "@/hooks/useApiMutation";
-import { useSchemaForm } from "@/hooks/useSchemaForm";
+import { useApiMutation } from "@/hooks/api/useApiMutation";
+import { useSchemaForm } from "@/hooks/form/useSchemaForm";
 import { startSession } from "@/store/session";
 
 interface SetupFormProps {

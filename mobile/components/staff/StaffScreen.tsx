@@ -7,9 +7,9 @@ import IconButton from "@/components/ui/IconButton";
 import PillSelector from "@/components/ui/PillSelector";
 import Screen, { type ScreenProps } from "@/components/ui/Screen";
 import Text from "@/components/ui/Text";
-import { useCounterLayout } from "@/hooks/useCounterLayout";
-import { useIsWide } from "@/hooks/useIsWide";
-import { useOwnStore } from "@/hooks/useOwnStore";
+import { useCounterLayout } from "@/hooks/keypad/useCounterLayout";
+import { useOwnStore } from "@/hooks/store/useOwnStore";
+import { useIsWide } from "@/hooks/ui/useIsWide";
 
 const sections = ["earn", "waitlist", "orders", "customers", "store"] as const;
 

@@ -7,7 +7,7 @@ import { ruleSummary } from "@/components/keypad/keypadText";
 import type { IconName } from "@/components/ui/Icon";
 import Row from "@/components/ui/Row";
 import RowsCard from "@/components/ui/RowsCard";
-import { useOwnRule } from "@/hooks/useOwnRule";
+import { useOwnRule } from "@/hooks/keypad/useOwnRule";
 import { useOwnStoreId, useUser } from "@/store/session";
 
 function link(href: Href, icon: IconName, title: string, subtitle?: string) {

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import Banner from "@/components/ui/Banner";
 import Button from "@/components/ui/Button";
-import type { DevicePosition } from "@/hooks/usePosition";
+import type { DevicePosition } from "@/hooks/store/usePosition";
 import { openSystemSettings } from "@/services/permissions";
 
 interface LocationPromptProps {

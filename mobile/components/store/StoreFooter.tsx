@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import Button from "@/components/ui/Button";
-import { useLine, useMyWaitAt } from "@/hooks/useWait";
+import { useLine, useMyWaitAt } from "@/hooks/waitlist/useWait";
 
 interface StoreFooterProps {
   storeId: string;

@@ -6,8 +6,8 @@ import { View } from "react-native";
 
 import Card from "@/components/ui/Card";
 import Text from "@/components/ui/Text";
-import { useLanguage } from "@/hooks/useLanguage";
-import { useNow } from "@/hooks/useNow";
+import { useLanguage } from "@/hooks/ui/useLanguage";
+import { useNow } from "@/hooks/ui/useNow";
 import { formatDay } from "@/utils/format";
 
 interface StoreHoursCardProps {

@@ -7,7 +7,7 @@ import { View } from "react-native";
 import Photo from "@/components/photos/Photo";
 import Text from "@/components/ui/Text";
 import Touchable from "@/components/ui/Touchable";
-import { useLanguage } from "@/hooks/useLanguage";
+import { useLanguage } from "@/hooks/ui/useLanguage";
 import { categoryIcon } from "@/utils/categoryIcon";
 import { formatDistance } from "@/utils/format";
 

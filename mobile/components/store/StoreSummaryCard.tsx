@@ -12,8 +12,8 @@ import { View } from "react-native";
 import Badge from "@/components/ui/Badge";
 import Card from "@/components/ui/Card";
 import Text from "@/components/ui/Text";
-import { useLanguage } from "@/hooks/useLanguage";
-import { useNow } from "@/hooks/useNow";
+import { useLanguage } from "@/hooks/ui/useLanguage";
+import { useNow } from "@/hooks/ui/useNow";
 
 import RatingLabel from "./RatingLabel";
 

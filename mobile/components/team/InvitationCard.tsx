@@ -7,7 +7,7 @@ import Banner from "@/components/ui/Banner";
 import Button from "@/components/ui/Button";
 import Card from "@/components/ui/Card";
 import Text from "@/components/ui/Text";
-import { useApiMutation } from "@/hooks/useApiMutation";
+import { useApiMutation } from "@/hooks/api/useApiMutation";
 import { useOwnStoreId } from "@/store/session";
 import { formatTime } from "@/utils/format";
 

@@ -9,9 +9,9 @@ import FormTextField from "@/components/form/FormTextField";
 import ConfirmSheet from "@/components/ui/ConfirmSheet";
 import Row from "@/components/ui/Row";
 import RowsCard from "@/components/ui/RowsCard";
-import { useApiMutation } from "@/hooks/useApiMutation";
-import { useSetApiData } from "@/hooks/useApiQuery";
-import { useSchemaForm } from "@/hooks/useSchemaForm";
+import { useApiMutation } from "@/hooks/api/useApiMutation";
+import { useSetApiData } from "@/hooks/api/useApiQuery";
+import { useSchemaForm } from "@/hooks/form/useSchemaForm";
 import { refreshSessionUser } from "@/store/session";
 
 interface JoinStoreCardProps {

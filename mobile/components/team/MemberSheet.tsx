@@ -15,7 +15,7 @@ import Banner from "@/components/ui/Banner";
 import ChoiceTile from "@/components/ui/ChoiceTile";
 import ConfirmSheet from "@/components/ui/ConfirmSheet";
 import Sheet from "@/components/ui/Sheet";
-import { useApiMutation } from "@/hooks/useApiMutation";
+import { useApiMutation } from "@/hooks/api/useApiMutation";
 import { useOwnStoreId } from "@/store/session";
 
 import { employeeName } from "./employeeName";

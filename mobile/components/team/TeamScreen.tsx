@@ -8,7 +8,7 @@ import MoreButton from "@/components/ui/MoreButton";
 import QueryState from "@/components/ui/QueryState";
 import Row from "@/components/ui/Row";
 import RowsCard from "@/components/ui/RowsCard";
-import { useApiPages } from "@/hooks/useApiPages";
+import { useApiPages } from "@/hooks/api/useApiPages";
 import { useOwnStoreId, useUser } from "@/store/session";
 
 import { employeeName } from "./employeeName";

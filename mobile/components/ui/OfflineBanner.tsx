@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { useOnline } from "@/hooks/useOnline";
+import { useOnline } from "@/hooks/api/useOnline";
 
 import Banner from "./Banner";
 

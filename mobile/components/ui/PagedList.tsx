@@ -2,7 +2,7 @@ import { FlashList } from "@shopify/flash-list";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { View } from "react-native";
 
-import type { PagesQuery } from "@/hooks/useApiPages";
+import type { PagesQuery } from "@/hooks/api/useApiPages";
 
 import QueryState, { usableData } from "./QueryState";
 import SectionHeader from "./SectionHeader";

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useOnline } from "@/hooks/useOnline";
+import { useOnline } from "@/hooks/api/useOnline";
 import type { ApiError } from "@/services/api/apiError";
 import { formatMoment } from "@/utils/format";
 

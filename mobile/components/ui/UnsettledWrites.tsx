@@ -1,7 +1,7 @@
 import type { Endpoint } from "@store-stamp/contract/http/endpoint";
 import { useTranslation } from "react-i18next";
 
-import { useUnsettledWrites } from "@/hooks/useUnsettledWrites";
+import { useUnsettledWrites } from "@/hooks/api/useUnsettledWrites";
 import { forgetWrite } from "@/services/api/durableWrites";
 
 import Banner from "./Banner";

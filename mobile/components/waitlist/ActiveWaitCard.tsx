@@ -8,7 +8,7 @@ import Icon from "@/components/ui/Icon";
 import IconDisc from "@/components/ui/IconDisc";
 import Text from "@/components/ui/Text";
 import { tones } from "@/constants/tones";
-import { useIsStale } from "@/hooks/useIsStale";
+import { useIsStale } from "@/hooks/api/useIsStale";
 import { formatTime } from "@/utils/format";
 
 import { spellEstimate, spellPlace, stateTones } from "./waitText";

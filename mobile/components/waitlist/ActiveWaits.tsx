@@ -1,7 +1,7 @@
 import { isActive } from "@store-stamp/contract/waitlist/wait";
 
 import { usableData } from "@/components/ui/QueryState";
-import { useMyWaits, useWait } from "@/hooks/useWait";
+import { useMyWaits, useWait } from "@/hooks/waitlist/useWait";
 import { useLinkedWaitIds } from "@/store/waitLinks";
 
 import ActiveWaitCard from "./ActiveWaitCard";

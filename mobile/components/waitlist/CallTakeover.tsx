@@ -12,8 +12,8 @@ import IconDisc from "@/components/ui/IconDisc";
 import { usableData } from "@/components/ui/QueryState";
 import Takeover from "@/components/ui/Takeover";
 import Text from "@/components/ui/Text";
-import { useWait } from "@/hooks/useWait";
-import { useWaitAction } from "@/hooks/useWaitAction";
+import { useWait } from "@/hooks/waitlist/useWait";
+import { useWaitAction } from "@/hooks/waitlist/useWaitAction";
 
 import { spellDeadline } from "./waitText";
 

@@ -10,7 +10,7 @@ import QrCode from "@/components/ui/QrCode";
 import Row from "@/components/ui/Row";
 import RowsCard from "@/components/ui/RowsCard";
 import Sheet from "@/components/ui/Sheet";
-import { useApiQuery } from "@/hooks/useApiQuery";
+import { useApiQuery } from "@/hooks/api/useApiQuery";
 import { shareLink } from "@/utils/shareLink";
 
 interface CompanionsCardProps {

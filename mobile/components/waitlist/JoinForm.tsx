@@ -14,12 +14,12 @@ import OfflineBanner from "@/components/ui/OfflineBanner";
 import PhoneField from "@/components/ui/PhoneField";
 import QueryState from "@/components/ui/QueryState";
 import Screen from "@/components/ui/Screen";
-import { useApiMutation } from "@/hooks/useApiMutation";
-import { useApiQuery } from "@/hooks/useApiQuery";
-import { useFormField } from "@/hooks/useFormField";
-import { useOnline } from "@/hooks/useOnline";
-import { useSchemaForm } from "@/hooks/useSchemaForm";
-import { useLine, useMyWaitAt } from "@/hooks/useWait";
+import { useApiMutation } from "@/hooks/api/useApiMutation";
+import { useApiQuery } from "@/hooks/api/useApiQuery";
+import { useOnline } from "@/hooks/api/useOnline";
+import { useFormField } from "@/hooks/form/useFormField";
+import { useSchemaForm } from "@/hooks/form/useSchemaForm";
+import { useLine, useMyWaitAt } from "@/hooks/waitlist/useWait";
 import { useUser } from "@/store/session";
 
 import LineSummaryCard from "./LineSummaryCard";

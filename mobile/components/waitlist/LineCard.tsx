@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import QueryState from "@/components/ui/QueryState";
 import Row from "@/components/ui/Row";
 import RowsCard from "@/components/ui/RowsCard";
-import { useLine, useMyWaitAt } from "@/hooks/useWait";
+import { useLine, useMyWaitAt } from "@/hooks/waitlist/useWait";
 
 import { spellEstimate, spellPlace, stateTones } from "./waitText";
 

@@ -9,9 +9,9 @@ import Banner from "@/components/ui/Banner";
 import Button from "@/components/ui/Button";
 import ConfirmSheet from "@/components/ui/ConfirmSheet";
 import Text from "@/components/ui/Text";
-import { useApiQuery } from "@/hooks/useApiQuery";
-import { useOnline } from "@/hooks/useOnline";
-import { useWaitAction } from "@/hooks/useWaitAction";
+import { useApiQuery } from "@/hooks/api/useApiQuery";
+import { useOnline } from "@/hooks/api/useOnline";
+import { useWaitAction } from "@/hooks/waitlist/useWaitAction";
 
 interface PartyActionsProps {
   wait: Wait;

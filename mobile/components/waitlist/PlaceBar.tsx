@@ -5,8 +5,8 @@ import Icon from "@/components/ui/Icon";
 import { usableData } from "@/components/ui/QueryState";
 import Text from "@/components/ui/Text";
 import { tones } from "@/constants/tones";
-import { useIsStale } from "@/hooks/useIsStale";
-import { useWait } from "@/hooks/useWait";
+import { useIsStale } from "@/hooks/api/useIsStale";
+import { useWait } from "@/hooks/waitlist/useWait";
 import { formatTime } from "@/utils/format";
 
 import { spellEstimate, spellPlace, stateTones } from "./waitText";

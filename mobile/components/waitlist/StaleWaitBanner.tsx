@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 
 import Banner from "@/components/ui/Banner";
-import { useIsStale } from "@/hooks/useIsStale";
-import { useWait } from "@/hooks/useWait";
+import { useIsStale } from "@/hooks/api/useIsStale";
+import { useWait } from "@/hooks/waitlist/useWait";
 import { formatTime } from "@/utils/format";
 
 interface StaleWaitBannerProps {

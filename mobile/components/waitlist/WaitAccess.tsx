@@ -3,8 +3,8 @@ import { type ReactNode, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import DeadEnd from "@/components/navigation/DeadEnd";
-import { useApiQuery } from "@/hooks/useApiQuery";
-import { useMyWaits } from "@/hooks/useWait";
+import { useApiQuery } from "@/hooks/api/useApiQuery";
+import { useMyWaits } from "@/hooks/waitlist/useWait";
 import { LinkTokenContext } from "@/services/api/linkToken";
 import { useUser } from "@/store/session";
 import { dropWaitLink, useWaitLink } from "@/store/waitLinks";

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 
 import Banner from "@/components/ui/Banner";
 import Button from "@/components/ui/Button";
-import { useWaitAction } from "@/hooks/useWaitAction";
+import { useWaitAction } from "@/hooks/waitlist/useWaitAction";
 
 interface WaitFooterProps {
   wait: Wait;

@@ -6,7 +6,7 @@ import CouponForm from "@/components/coupons/CouponForm";
 import BackHeader from "@/components/ui/BackHeader";
 import QueryState from "@/components/ui/QueryState";
 import Screen from "@/components/ui/Screen";
-import { useApiQuery } from "@/hooks/useApiQuery";
+import { useApiQuery } from "@/hooks/api/useApiQuery";
 
 export default function EditCouponRoute() {
   const { t } = useTranslation();

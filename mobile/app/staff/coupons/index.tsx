@@ -9,7 +9,7 @@ import Button from "@/components/ui/Button";
 import EmptyState from "@/components/ui/EmptyState";
 import PagedList from "@/components/ui/PagedList";
 import Screen from "@/components/ui/Screen";
-import { useApiPages } from "@/hooks/useApiPages";
+import { useApiPages } from "@/hooks/api/useApiPages";
 import { useOwnStoreId } from "@/store/session";
 
 export default function IssuedCouponsRoute() {

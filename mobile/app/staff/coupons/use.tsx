@@ -8,7 +8,7 @@ import Card from "@/components/ui/Card";
 import EmptyState from "@/components/ui/EmptyState";
 import PhoneField from "@/components/ui/PhoneField";
 import Screen from "@/components/ui/Screen";
-import { useLanguage } from "@/hooks/useLanguage";
+import { useLanguage } from "@/hooks/ui/useLanguage";
 
 const digitsInANumber = 11;
 

@@ -7,7 +7,7 @@ import BackHeader from "@/components/ui/BackHeader";
 import EmptyState from "@/components/ui/EmptyState";
 import QueryState from "@/components/ui/QueryState";
 import Screen from "@/components/ui/Screen";
-import { useMenu } from "@/hooks/useMenu";
+import { useMenu } from "@/hooks/menu/useMenu";
 import { useOwnStoreId } from "@/store/session";
 
 /** `id` is an item's, or `new`. */

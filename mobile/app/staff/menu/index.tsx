@@ -2,14 +2,14 @@ import { router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import MenuSearchField from "@/components/menu/MenuSearchField";
 import EditorList from "@/components/menu-editor/EditorList";
+import MenuSearchField from "@/components/menu/MenuSearchField";
 import BackHeader from "@/components/ui/BackHeader";
 import Button from "@/components/ui/Button";
 import EmptyState from "@/components/ui/EmptyState";
 import QueryState from "@/components/ui/QueryState";
 import Screen from "@/components/ui/Screen";
-import { useMenu } from "@/hooks/useMenu";
+import { useMenu } from "@/hooks/menu/useMenu";
 import { useOwnStoreId } from "@/store/session";
 
 export default function MenuEditorRoute() {

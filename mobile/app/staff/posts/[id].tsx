@@ -7,7 +7,7 @@ import { useFirstFresh } from "@/components/menu-editor/useFirstFresh";
 import BackHeader from "@/components/ui/BackHeader";
 import QueryState from "@/components/ui/QueryState";
 import Screen from "@/components/ui/Screen";
-import { useApiQuery } from "@/hooks/useApiQuery";
+import { useApiQuery } from "@/hooks/api/useApiQuery";
 import { useOwnStoreId } from "@/store/session";
 
 /** `id` is a post's, or `new`. */

@@ -14,9 +14,9 @@ import BackHeader from "@/components/ui/BackHeader";
 import QueryState, { usableData } from "@/components/ui/QueryState";
 import Screen from "@/components/ui/Screen";
 import LineCard from "@/components/waitlist/LineCard";
-import { useApiQuery } from "@/hooks/useApiQuery";
-import { useStoreScan } from "@/hooks/useStoreScan";
-import { useTakesOrders } from "@/hooks/useTakesOrders";
+import { useApiQuery } from "@/hooks/api/useApiQuery";
+import { useTakesOrders } from "@/hooks/orders/useTakesOrders";
+import { useStoreScan } from "@/hooks/store/useStoreScan";
 
 export default function StoreRoute() {
   const { id } = useLocalSearchParams<{ id: string }>();

@@ -2,8 +2,8 @@ import { getCart } from "@store-stamp/contract/menu/cartEndpoints";
 import { Redirect, useLocalSearchParams } from "expo-router";
 
 import MenuBoard from "@/components/menu/MenuBoard";
-import { useApiQuery } from "@/hooks/useApiQuery";
-import { useMyWaits } from "@/hooks/useWait";
+import { useApiQuery } from "@/hooks/api/useApiQuery";
+import { useMyWaits } from "@/hooks/waitlist/useWait";
 
 export default function StoreMenuRoute() {
   const { id } = useLocalSearchParams<{ id: string }>();

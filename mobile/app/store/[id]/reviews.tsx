@@ -7,7 +7,7 @@ import BackHeader from "@/components/ui/BackHeader";
 import EmptyState from "@/components/ui/EmptyState";
 import PagedList from "@/components/ui/PagedList";
 import Screen from "@/components/ui/Screen";
-import { useApiPages } from "@/hooks/useApiPages";
+import { useApiPages } from "@/hooks/api/useApiPages";
 
 export default function ReviewsRoute() {
   const { t } = useTranslation();

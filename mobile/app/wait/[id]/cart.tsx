@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from "expo-router";
 
 import CartScreen from "@/components/cart/CartScreen";
-import { useWait } from "@/hooks/useWait";
+import { useWait } from "@/hooks/waitlist/useWait";
 
 export default function WaitCartRoute() {
   const { id } = useLocalSearchParams<{ id: string }>();

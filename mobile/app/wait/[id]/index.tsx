@@ -11,7 +11,7 @@ import StaleWaitBanner from "@/components/waitlist/StaleWaitBanner";
 import TicketCard from "@/components/waitlist/TicketCard";
 import WaitAdvice from "@/components/waitlist/WaitAdvice";
 import WaitFooter from "@/components/waitlist/WaitFooter";
-import { useWait } from "@/hooks/useWait";
+import { useWait } from "@/hooks/waitlist/useWait";
 
 export default function WaitStatusRoute() {
   const { t } = useTranslation();

@@ -9,10 +9,9 @@ import {
 } from "@store-stamp/contract/imports/endpoints";
 import { useState } from "react";
 
+import { useApiMutation } from "@/hooks/api/useApiMutation";
+import { useLanguage } from "@/hooks/ui/useLanguage";
 import { useOwnStoreId } from "@/store/session";
-
-import { useApiMutation } from "./useApiMutation";
-import { useLanguage } from "./useLanguage";
 
 export type ImportChoices = LayoutChoice & { existing?: ExistingChoice };
 

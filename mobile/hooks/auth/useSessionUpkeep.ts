@@ -2,14 +2,13 @@ import { getMe, updateMe } from "@store-stamp/contract/auth/endpoints";
 import { pollMs } from "@store-stamp/contract/notices/endpoints";
 import { useEffect } from "react";
 
+import { useApiMutation } from "@/hooks/api/useApiMutation";
+import { useApiQuery } from "@/hooks/api/useApiQuery";
+import { useOnline } from "@/hooks/api/useOnline";
+import { useLanguage } from "@/hooks/ui/useLanguage";
 import { settleWrites } from "@/services/api/durableWrites";
 import { refreshSessionUser, useSession } from "@/store/session";
 import { preloadScreens } from "@/utils/preloadScreens";
-
-import { useApiMutation } from "./useApiMutation";
-import { useApiQuery } from "./useApiQuery";
-import { useLanguage } from "./useLanguage";
-import { useOnline } from "./useOnline";
 
 const allScreens = /./;
 const customerScreens = /^(?!(staff|locked|editor)\/)/;

@@ -1,7 +1,7 @@
 import { problemText } from "@store-stamp/contract/http/inputProblems";
 import { type Control, type FieldPath, type FieldValues, useController } from "react-hook-form";
 
-import { useLanguage } from "./useLanguage";
+import { useLanguage } from "@/hooks/ui/useLanguage";
 
 export interface FormBinding<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;

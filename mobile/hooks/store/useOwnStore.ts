@@ -1,8 +1,7 @@
 import { getStore } from "@store-stamp/contract/stores/endpoints";
 
+import { useApiQuery } from "@/hooks/api/useApiQuery";
 import { useOwnStoreId } from "@/store/session";
-
-import { useApiQuery } from "./useApiQuery";
 
 /** The store that the signed-in staff, or the locked tablet, belongs to. */
 export function useOwnStore() {

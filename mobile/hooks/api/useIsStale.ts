@@ -1,6 +1,7 @@
 import { pollMs } from "@store-stamp/contract/notices/endpoints";
 
-import { useNow } from "./useNow";
+import { useNow } from "@/hooks/ui/useNow";
+
 import { useOnline } from "./useOnline";
 
 const missedPollsMs = 3 * pollMs;

@@ -4,6 +4,7 @@ import { getCart, saveCart } from "@store-stamp/contract/menu/cartEndpoints";
 import { countOf, indexMenu, priceCart, totalOf } from "@store-stamp/contract/menu/pricing";
 import { use, useEffect, useEffectEvent, useMemo } from "react";
 
+import { useApiQuery, useSetApiData } from "@/hooks/api/useApiQuery";
 import { callApi } from "@/services/api/client";
 import { LinkTokenContext } from "@/services/api/linkToken";
 import {
@@ -18,7 +19,6 @@ import { sendChanges } from "@/services/cart/sendChanges";
 import { currentLanguage } from "@/services/i18n";
 import { changeDraft, moveDraftOnto, queueChanges, reportProblem, useCarts } from "@/store/carts";
 
-import { useApiQuery, useSetApiData } from "./useApiQuery";
 import { useMenu } from "./useMenu";
 
 /** A wait's picks if `waitId` is given, and otherwise the store's cart on this device. */

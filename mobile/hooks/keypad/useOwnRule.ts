@@ -1,8 +1,7 @@
 import { getRule } from "@store-stamp/contract/loyalty/counterEndpoints";
 
+import { useApiQuery } from "@/hooks/api/useApiQuery";
 import { useOwnStoreId } from "@/store/session";
-
-import { useApiQuery } from "./useApiQuery";
 
 /** A counter stays open all day. Between polls, the rule's version guards each earn. */
 const checkEveryMs = 30_000;

@@ -6,10 +6,9 @@ import {
 import { startTransition, useEffect, useState } from "react";
 import { useStore } from "zustand";
 
+import { useApiQuery } from "@/hooks/api/useApiQuery";
 import type { EarnDraft } from "@/store/earnDraft";
 import { wholePhone } from "@/utils/digitFormats";
-
-import { useApiQuery } from "./useApiQuery";
 
 export type Lookup =
   | { state: "typing" | "loading" | "noMatch" }

@@ -1,10 +1,9 @@
 import { type NewOrder, placeOrder } from "@store-stamp/contract/orders/endpoints";
 import { useEffect } from "react";
 
+import { useUnsettledWrites } from "@/hooks/api/useUnsettledWrites";
 import { acknowledgeWrite } from "@/services/api/durableWrites";
 import { clearDraft } from "@/store/carts";
-
-import { useUnsettledWrites } from "./useUnsettledWrites";
 
 /** Empties the cart of an order that went through unseen, so that it is not paid for again. */
 export function useLateOrders(): void {

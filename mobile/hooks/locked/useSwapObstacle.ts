@@ -1,8 +1,7 @@
 import { useTranslation } from "react-i18next";
 
+import { useOnline } from "@/hooks/api/useOnline";
 import { useDurableWrites } from "@/services/api/durableWrites";
-
-import { useOnline } from "./useOnline";
 
 /** Why the tablet cannot be locked or unlocked now. Either would drop a write with no answer. */
 export function useSwapObstacle(): string | undefined {

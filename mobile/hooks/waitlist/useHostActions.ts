@@ -2,9 +2,8 @@ import { getCart, getUpcomingPicks } from "@store-stamp/contract/menu/cartEndpoi
 import * as api from "@store-stamp/contract/waitlist/endpoints";
 import { useMutation } from "@tanstack/react-query";
 
+import { useApiMutation } from "@/hooks/api/useApiMutation";
 import { refresh } from "@/services/api/queryClient";
-
-import { useApiMutation } from "./useApiMutation";
 
 /**
  * An action puts another button under the finger: Seat where Call was, or the next party's row.

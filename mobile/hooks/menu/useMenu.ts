@@ -3,9 +3,8 @@ import { getMenu } from "@store-stamp/contract/menu/menuEndpoints";
 import { indexMenu } from "@store-stamp/contract/menu/pricing";
 import { useQuery } from "@tanstack/react-query";
 
+import { useQueryBasics } from "@/hooks/api/useQueryBasics";
 import { callApi } from "@/services/api/client";
-
-import { useQueryBasics } from "./useQueryBasics";
 
 interface Menu {
   version: number;

@@ -2,9 +2,10 @@ import { listStores } from "@store-stamp/contract/stores/directoryEndpoints";
 import type { ServiceName } from "@store-stamp/contract/stores/store";
 import { useState } from "react";
 
-import { useApiPages } from "./useApiPages";
+import { useApiPages } from "@/hooks/api/useApiPages";
+import { useSettled } from "@/hooks/form/useSettled";
+
 import { usePosition } from "./usePosition";
-import { useSettled } from "./useSettled";
 
 export interface StoreFilters {
   region: string;

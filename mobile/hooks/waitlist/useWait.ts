@@ -1,8 +1,7 @@
 import { getLine, getWait, listWaits } from "@store-stamp/contract/waitlist/endpoints";
 
+import { useApiQuery } from "@/hooks/api/useApiQuery";
 import { useUser } from "@/store/session";
-
-import { useApiQuery } from "./useApiQuery";
 
 /** A wait's live status. Every screen reads it here, so a socket could replace the polling. */
 export function useWait(waitId: string) {

@@ -1,7 +1,7 @@
 import { type cancelWait, getWait, listWaits } from "@store-stamp/contract/waitlist/endpoints";
 
-import { useApiMutation } from "./useApiMutation";
-import { useSetApiData } from "./useApiQuery";
+import { useApiMutation } from "@/hooks/api/useApiMutation";
+import { useSetApiData } from "@/hooks/api/useApiQuery";
 
 /** Something that a party does to its own wait. The reply shows at once. */
 export function useWaitAction(action: typeof cancelWait, waitId: string, onDone?: () => void) {

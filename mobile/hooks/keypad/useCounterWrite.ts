@@ -7,9 +7,8 @@ import {
   searchCustomers,
 } from "@store-stamp/contract/loyalty/counterEndpoints";
 
+import { useApiMutation } from "@/hooks/api/useApiMutation";
 import type { OutputOf } from "@/services/api/client";
-
-import { useApiMutation } from "./useApiMutation";
 
 const staffViewsOfCards = [getCounter, lookUpCustomer, matchLastFour, searchCustomers, listLedger];
 

@@ -6,11 +6,10 @@ import {
 } from "@store-stamp/contract/coupons/endpoints";
 import { useTranslation } from "react-i18next";
 
+import { useApiMutation } from "@/hooks/api/useApiMutation";
+import { useApiPages } from "@/hooks/api/useApiPages";
 import { useUser } from "@/store/session";
 import { announce } from "@/utils/announce";
-
-import { useApiMutation } from "./useApiMutation";
-import { useApiPages } from "./useApiPages";
 
 /** The signed-in user's coupons, which are kept on the device. */
 export function useMyCoupons({ poll = false } = {}) {

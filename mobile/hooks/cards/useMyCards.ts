@@ -1,8 +1,7 @@
 import { listCards } from "@store-stamp/contract/loyalty/cardEndpoints";
 
+import { useApiPages } from "@/hooks/api/useApiPages";
 import { useUser } from "@/store/session";
-
-import { useApiPages } from "./useApiPages";
 
 /** The signed-in user's cards, which are kept on the device. */
 export function useMyCards({ poll = false } = {}) {

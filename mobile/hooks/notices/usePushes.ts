@@ -3,11 +3,10 @@ import type { Notice } from "@store-stamp/contract/notices/notice";
 import { useQuery } from "@tanstack/react-query";
 import { useEffect, useEffectEvent } from "react";
 
+import { useOnline } from "@/hooks/api/useOnline";
 import { callApi } from "@/services/api/client";
 import type { Notifier } from "@/services/notifier/notifier";
 import { useUser } from "@/store/session";
-
-import { useOnline } from "./useOnline";
 
 /** Registers this device for the signed-in user's pushes, and hands each one to `onNotice`. */
 export function usePushes(notifier: Notifier, onNotice: (notice: Notice) => void): void {

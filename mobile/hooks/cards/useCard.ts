@@ -1,10 +1,9 @@
 import { getCard, listLedger } from "@store-stamp/contract/loyalty/cardEndpoints";
 import { useEffect, useRef } from "react";
 
+import { useApiPages } from "@/hooks/api/useApiPages";
+import { useApiQuery } from "@/hooks/api/useApiQuery";
 import { refresh } from "@/services/api/queryClient";
-
-import { useApiPages } from "./useApiPages";
-import { useApiQuery } from "./useApiQuery";
 
 /** A card, kept live, and its history, which loads again whenever the card has changed. */
 export function useCard(id: string, { offlineCopy = false } = {}) {
