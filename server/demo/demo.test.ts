@@ -42,7 +42,7 @@ test("the test phone has a code, and each quick write's notice in the order of t
 
   const bodies = (await messagesTo(phone)).map(({ body }) => body);
   expect(bodies).toEqual(
-    ["was cancelled", "earned 2", "used 10", "earned 10", code].map((words) =>
+    ["was cancelled", "earned: 2", "used: 10", "earned: 10", code].map((words) =>
       expect.stringContaining(words),
     ),
   );

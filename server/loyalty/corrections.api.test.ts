@@ -109,7 +109,9 @@ test("the owner adjusts with a reason, never below zero", async () => {
     points: 40,
     validThrough: "2027-01-20",
   });
-  expect(await templatesTo(phone)).toEqual(expect.arrayContaining(["adjust_up", "adjust_down"]));
+  expect(await templatesTo(phone)).toEqual(
+    expect.arrayContaining(["adjust_up_points", "adjust_down_points"]),
+  );
 });
 
 describe("moving", () => {

@@ -130,7 +130,7 @@ test("one reminder goes out seven days before, between 08:00 and 21:00", async (
   for (const time of ["2027-01-31 08:00", "2027-02-01 12:00"]) {
     await card.at(time);
     expect(await card.reminders()).toMatchObject([
-      { body: expect.stringContaining("617P가 2월 7일이 지나면 소멸돼요.") },
+      { body: expect.stringContaining("617P, 2월 7일 이후 소멸") },
     ]);
   }
 });

@@ -1,11 +1,10 @@
-import { type Bilingual, groupDigits } from "@store-stamp/contract/language";
+import { groupDigits } from "@store-stamp/contract/language";
 import type { EntryKind } from "@store-stamp/contract/loyalty/card";
 import { type CardType, reachesReward } from "@store-stamp/contract/loyalty/rule";
-import { calendarDay, dayMs, seoulDay } from "@store-stamp/contract/time/seoul";
-import { and, eq, gt } from "drizzle-orm";
+import { calendarDay, dayMs } from "@store-stamp/contract/time/seoul";
+import { sql } from "drizzle-orm";
 
-import type { NoticeTemplate } from "../notices/template";
-import { ledgerEntries, lots } from "./tables";
+import type { NoticeTemplate, Wording } from "../notices/template";
 
 /** A card just after an entry, as `app.announce_entry` reports it. */
 export interface CardChange {
@@ -20,107 +19,150 @@ export interface CardChange {
 
 const cardLink = { kind: "cardLink", lastsMs: 30 * dayMs } as const;
 
-function quantity(type: CardType, signed: number): Bilingual {
-  const count = groupDigits(Math.abs(signed));
-  return type === "stamp"
-    ? { ko: `스탬프 ${count}개`, en: `${count} stamp${count === "1" ? "" : "s"}` }
-    : { ko: `${count}P`, en: `${count} P` };
-}
-
-function standing({ type, balance, threshold }: CardChange): Bilingual {
-  return type === "stamp"
-    ? { ko: `현재 ${balance}/${threshold}개`, en: `You have ${balance}/${threshold}.` }
-    : { ko: `잔액 ${groupDigits(balance)}P`, en: `Balance: ${groupDigits(balance)} P.` };
-}
-
-function entryNotice(
+/**
+ * Each event has a wording for stamps, under its own name, and one for points. `amount` is the
+ * entry's size and `total` the balance, both with their digits grouped.
+ */
+function entryNotice<Event extends string>(
   name: EntryKind,
-  event: (amount: Bilingual, change: CardChange) => Bilingual & { variant?: string },
+  events: Record<Event, Record<CardType, Wording>>,
+  eventOf: (change: CardChange) => NoInfer<Event> | EntryKind = () => name,
 ): NoticeTemplate<CardChange> {
+  const nameFor = (event: string, type: string) => (type === "stamp" ? event : `${event}_points`);
   return {
     name,
     kind: "earn",
     link: cardLink,
-    text(change) {
-      const { ko, en, variant } = event(quantity(change.type, change.delta), change);
-      const now = standing(change);
-      return { variant, ko: `${ko} ${now.ko}`, en: `${en} ${now.en}` };
-    },
+    wordings: Object.fromEntries(
+      Object.entries<Record<CardType, Wording>>(events).flatMap(([event, byType]) =>
+        Object.entries(byType).map(([type, wording]) => [nameFor(event, type), wording]),
+      ),
+    ),
+    word: (change) => ({
+      wording: nameFor(eventOf(change), change.type),
+      values: { amount: groupDigits(Math.abs(change.delta)), total: groupDigits(change.balance) },
+    }),
   };
 }
 
+/** For the rarer events, which are worth a whole sentence and a long message. */
+function explained(ko: (amount: string) => string, en: (amount: string) => string) {
+  return {
+    stamp: {
+      ko: `${ko("스탬프 #{amount}개")} 현재 #{total}/#{threshold}개`,
+      en: `${en("#{amount} stamp(s)")} You have #{total}/#{threshold}.`,
+      long: true,
+    },
+    point: {
+      ko: `${ko("#{amount}P")} 잔액 #{total}P`,
+      en: `${en("#{amount} P")} Balance: #{total} P.`,
+      long: true,
+    },
+  } satisfies Record<CardType, Wording>;
+}
+
 const earned: NoticeTemplate<CardChange> = {
-  ...entryNotice("earn", (amount, { type, threshold, balance, delta, rewardText }) => {
-    const given = { ko: `${amount.ko}를 적립했어요.`, en: `You earned ${amount.en}.` };
-    if (!reachesReward(type, threshold, balance - delta, balance)) return given;
-    const ready =
-      type === "stamp"
-        ? {
-            ko: `${rewardText} 혜택을 받을 수 있어요.`,
-            en: `Your reward is ready: ${rewardText}.`,
-          }
-        : { ko: "이제 포인트를 쓸 수 있어요.", en: "You can now use your points." };
-    return {
-      variant: "reward_ready",
-      ko: `${given.ko} ${ready.ko}`,
-      en: `${given.en} ${ready.en}`,
-    };
-  }),
+  ...entryNotice(
+    "earn",
+    {
+      earn: {
+        stamp: {
+          ko: "스탬프 #{amount}개 적립 (#{balance}/#{threshold})",
+          en: "Stamps earned: #{amount} (#{balance}/#{threshold})",
+        },
+        point: { ko: "#{amount}P 적립, 잔액 #{total}P", en: "+#{amount}P, balance #{total}P" },
+      },
+      reward_ready: {
+        stamp: {
+          ko: "스탬프 #{amount}개 적립 (#{balance}/#{threshold}). #{rewardText} 혜택을 받을 수 있어요.",
+          en: "Stamps earned: #{amount} (#{balance}/#{threshold}). Your reward is ready: #{rewardText}.",
+          long: true,
+        },
+        point: {
+          ko: "#{amount}P 적립, 잔액 #{total}P. 이제 포인트를 쓸 수 있어요.",
+          en: "+#{amount}P, balance #{total}P. You can now use your points.",
+          long: true,
+        },
+      },
+    },
+    ({ type, threshold, balance, delta }) =>
+      reachesReward(type, threshold, balance - delta, balance) ? "reward_ready" : "earn",
+  ),
   // Otherwise a retry could announce stamps after the notice that took them back.
-  isStillTrue: async ({ db }, _, { entryId }) =>
-    (await db.$count(ledgerEntries, eq(ledgerEntries.undoesId, entryId))) === 0,
+  stillTrue: () => sql`not exists (
+    select from ledger_entries e where e.undoes_id = (notices.variables ->> 'entryId')::bigint)`,
 };
 
 export const expiryReminder: NoticeTemplate<{ points: number; validThrough: string }> = {
   name: "expiry_reminder",
   kind: "earn",
   link: cardLink,
-  text: ({ points, validThrough }) => ({
-    ko: `${groupDigits(points)}P가 ${calendarDay(validThrough).format("M월 D일")}이 지나면 소멸돼요.`,
-    en: `${groupDigits(points)} P will expire after ${calendarDay(validThrough).format("D MMMM")}.`,
+  wordings: {
+    expiry_reminder: {
+      ko: "#{amount}P, #{day} 이후 소멸",
+      en: "#{amount}P expires after #{day}",
+    },
+  },
+  word: ({ points, validThrough }, language) => ({
+    values: {
+      amount: groupDigits(points),
+      day: calendarDay(validThrough).format({ ko: "M월 D일", en: "D MMM" }[language]),
+    },
   }),
-  isStillTrue: async ({ db, now }, cardId, { validThrough }) =>
-    seoulDay(now) <= validThrough &&
-    (await db.$count(
-      lots,
-      and(eq(lots.cardId, cardId), eq(lots.validThrough, validThrough), gt(lots.remaining, 0)),
-    )) > 0,
+  stillTrue: (today) => sql`exists (
+    select from lots l
+    where l.card_id = notices.subject_id and l.remaining > 0 and l.valid_through >= ${today}
+      and l.valid_through = (notices.variables ->> 'validThrough')::date)`,
 };
 
 export const loyaltyNotices = [
   earned,
   expiryReminder,
-  entryNotice("redeem", (amount) => ({
-    ko: `${amount.ko}를 사용했어요.`,
-    en: `You used ${amount.en}.`,
-  })),
-  entryNotice("undo_earn", (amount) => ({
-    ko: `${amount.ko} 적립이 취소됐어요.`,
-    en: `An earn of ${amount.en} was cancelled.`,
-  })),
-  entryNotice("undo_redeem", (amount) => ({
-    ko: `사용이 취소되어 ${amount.ko}를 돌려드렸어요.`,
-    en: `A redemption was cancelled, and ${amount.en} came back.`,
-  })),
-  entryNotice("adjust", (amount, { delta }) =>
-    delta > 0
-      ? {
-          variant: "adjust_up",
-          ko: `매장에서 ${amount.ko}를 더했어요.`,
-          en: `The store added ${amount.en}.`,
-        }
-      : {
-          variant: "adjust_down",
-          ko: `매장에서 ${amount.ko}를 차감했어요.`,
-          en: `The store took off ${amount.en}.`,
-        },
+  entryNotice("redeem", {
+    redeem: {
+      stamp: {
+        ko: "스탬프 #{amount}개 사용 (#{balance}/#{threshold})",
+        en: "Stamps used: #{amount} (#{balance}/#{threshold})",
+      },
+      point: { ko: "#{amount}P 사용, 잔액 #{total}P", en: "Used #{amount}P, #{total}P left" },
+    },
+  }),
+  entryNotice("undo_earn", {
+    undo_earn: explained(
+      (amount) => `${amount} 적립이 취소됐어요.`,
+      (amount) => `An earn of ${amount} was cancelled.`,
+    ),
+  }),
+  entryNotice("undo_redeem", {
+    undo_redeem: explained(
+      (amount) => `사용이 취소되어 ${amount}를 돌려드렸어요.`,
+      (amount) => `A redemption was cancelled, and ${amount} came back.`,
+    ),
+  }),
+  entryNotice(
+    "adjust",
+    {
+      adjust_up: explained(
+        (amount) => `매장에서 ${amount}를 더했어요.`,
+        (amount) => `The store added ${amount}.`,
+      ),
+      adjust_down: explained(
+        (amount) => `매장에서 ${amount}를 차감했어요.`,
+        (amount) => `The store took off ${amount}.`,
+      ),
+    },
+    ({ delta }) => (delta > 0 ? "adjust_up" : "adjust_down"),
   ),
-  entryNotice("move_out", (amount) => ({
-    ko: `${amount.ko}를 다른 번호로 옮겼어요.`,
-    en: `The store moved ${amount.en} to another number.`,
-  })),
-  entryNotice("move_in", (amount) => ({
-    ko: `다른 번호에서 ${amount.ko}를 옮겨 왔어요.`,
-    en: `The store moved ${amount.en} here from another number.`,
-  })),
+  entryNotice("move_out", {
+    move_out: explained(
+      (amount) => `${amount}를 다른 번호로 옮겼어요.`,
+      (amount) => `The store moved ${amount} to another number.`,
+    ),
+  }),
+  entryNotice("move_in", {
+    move_in: explained(
+      (amount) => `다른 번호에서 ${amount}를 옮겨 왔어요.`,
+      (amount) => `The store moved ${amount} here from another number.`,
+    ),
+  }),
 ];

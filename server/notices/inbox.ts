@@ -1,12 +1,12 @@
 import { pollMs } from "@store-stamp/contract/notices/endpoints";
 import type { Language } from "@store-stamp/contract/language";
-import { after } from "@store-stamp/contract/time/seoul";
+import { after, seoulDay } from "@store-stamp/contract/time/seoul";
 import { type SQL, and, desc, eq, inArray, isNotNull, isNull, lt, ne, or } from "drizzle-orm";
 
 import { users } from "../auth/tables";
 import type { Scope } from "../context";
 import { stores } from "../stores/tables";
-import { renderNotice, templateOf } from "./render";
+import { isStillTrue, renderNotice } from "./render";
 import { notices } from "./tables";
 
 const listeningMs = 4 * pollMs;
@@ -27,7 +27,6 @@ export async function readNotices(
     .orderBy(desc(notices.id))
     .limit(limit);
   return found.map(({ notice, storeName }) => ({
-    row: notice,
     notice: { ...notice, ...renderNotice(scope, notice, storeName, language) },
   }));
 }
@@ -74,15 +73,10 @@ export async function collectPushes(
     eq(notices.state, "queued"),
     eq(notices.channel, "push"),
   );
-  const current = [];
-  for (const { row, notice } of await readNotices(scope, isWaiting, mostPushesAtOnce, language)) {
-    const isStillTrue = await templateOf(scope, row).isStillTrue?.(
-      scope,
-      row.subjectId,
-      row.variables,
-    );
-    if (isStillTrue !== false) current.unshift(notice);
-  }
+  const isCurrent = and(isWaiting, isStillTrue(scope, seoulDay(scope.now)));
+  const current = (await readNotices(scope, isCurrent, mostPushesAtOnce, language))
+    .map(({ notice }) => notice)
+    .reverse();
   if (current.length === 0) return [];
 
   const collected = await scope.db

@@ -45,7 +45,7 @@ describe("the fallback order", () => {
     const inbox = await customer.ok.get("/notices");
     expect(inbox).toMatchObject({
       unread: 1,
-      items: [{ subjectId: cardId, body: "[느린오후 커피] You earned 1 stamp. You have 1/10." }],
+      items: [{ subjectId: cardId, body: "[느린오후 커피] Stamps earned: 1 (1/10)" }],
     });
     await customer.ok.post("/notices/read", { throughId: inbox.items[0].id });
     expect((await customer.ok.get("/notices")).unread).toBe(0);
@@ -145,12 +145,12 @@ describe("texts and links", () => {
       {
         template: "reward_ready",
         body: expect.stringContaining(
-          "[Cafe ] You earned 10 stamps. Your reward is ready: 아메리카노 1잔. You have 10/10.",
+          "[Cafe ] Stamps earned: 10 (10/10). Your reward is ready: 아메리카노 1잔.",
         ),
       },
     ]);
     expect((await server.messagesTo(stranger))[0].body).toMatch(
-      /^\[Café ☕\] 스탬프 2개를 적립했어요. 현재 2\/10개\nhttps:\/\/shop.example\/c#/,
+      /^\[Café ☕\] 스탬프 2개 적립 \(2\/10\)\nhttps:\/\/shop.example\/c#/,
     );
   });
 
@@ -194,6 +194,6 @@ test("the inbox keeps 30 days", async () => {
   }
   await server.work();
   expect((await holder.ok.get("/notices")).items).toMatchObject([
-    { body: expect.stringContaining("2 stamps") },
+    { body: expect.stringContaining("earned: 2") },
   ]);
 });

@@ -1,6 +1,6 @@
 import { localPushTokenPrefix, pollMs } from "@store-stamp/contract/notices/endpoints";
 import { type Channel, channels } from "@store-stamp/contract/notices/notice";
-import { after } from "@store-stamp/contract/time/seoul";
+import { after, seoulDay } from "@store-stamp/contract/time/seoul";
 import { and, eq, lte, sql } from "drizzle-orm";
 
 import { linkTo } from "../auth/links";
@@ -10,7 +10,7 @@ import { metricsOf } from "../operator/metrics";
 import { stores } from "../stores/tables";
 import { backgroundChore } from "../work/backgroundChore";
 import type { RelayMessage } from "./relay";
-import { renderNotice, templateOf } from "./render";
+import { isStillTrue, renderNotice, templateOf } from "./render";
 import { toSmsText } from "./smsText";
 import { type NoticeRow, notices } from "./tables";
 import { relayChannels } from "./template";
@@ -41,6 +41,7 @@ function claimDueNotices(scope: Scope, limit: number) {
     .where(and(sql`${notices.id} = any (array(${due}))`, eq(users.id, notices.userId)))
     .returning({
       notice: notices,
+      isTrue: isStillTrue(scope, seoulDay(now)),
       phone: users.phone,
       pushToken: users.pushToken,
       language: users.language,
@@ -57,7 +58,7 @@ const ended = (state: NoticeRow["state"]): Outcome => ({ state, dueAt: null });
 
 function messageFor(scope: Scope, claim: Claim, channel: Channel): RelayMessage {
   const { notice, storeName } = claim;
-  const { link } = templateOf(scope, notice);
+  const { link } = templateOf(scope, notice.template);
   const url =
     link && linkTo(scope, link.kind, notice.subjectId, after(notice.createdAt, link.lastsMs));
   const rendered = renderNotice(scope, notice, storeName, claim.language);
@@ -67,7 +68,7 @@ function messageFor(scope: Scope, claim: Claim, channel: Channel): RelayMessage 
     id: `notice_${notice.createdAt.getTime()}_${notice.id}_${channel}`,
     channel,
     to: (channel === "push" ? claim.pushToken : claim.phone) ?? "",
-    variables: { ...notice.variables, store: storeName, ...(url && { link: url }) },
+    variables: { ...rendered.variables, ...(url && { link: url }) },
     body: channel === "sms" ? toSmsText(body) : body,
   };
 }
@@ -80,12 +81,7 @@ function fallBackFrom(channel: Channel, now: Date): Outcome {
 
 async function attempt(scope: Scope, claim: Claim): Promise<Outcome> {
   const { notice, channel } = claim;
-  const isStillTrue = templateOf(scope, notice).isStillTrue?.(
-    scope,
-    notice.subjectId,
-    notice.variables,
-  );
-  if ((await isStillTrue) === false) return ended("dropped");
+  if (!claim.isTrue) return ended("dropped");
   if (!channel) return ended("failed");
 
   if (channel === "push" && claim.pushToken?.startsWith(localPushTokenPrefix)) {

@@ -1,22 +1,33 @@
-import type { Bilingual } from "@store-stamp/contract/language";
+import type { Bilingual, Language } from "@store-stamp/contract/language";
 import type { LinkKind } from "@store-stamp/contract/links";
 import type { NoticeKind } from "@store-stamp/contract/notices/notice";
-import { sql } from "drizzle-orm";
+import { type SQL, type SQLWrapper, sql } from "drizzle-orm";
 
 import type { Context, Scope } from "../context";
+
+/** Informational only, with `#{name}` for a variable. The store's name goes before it, the link after. */
+export type Wording = Bilingual & {
+  /** It may pass the 90 bytes of one SMS. A test holds every other wording to them. */
+  long?: true;
+};
+
+export interface Worded {
+  /** Which wording, if not the one with the template's own name. */
+  wording?: string;
+  /** Further variables, written as the text shows them. */
+  values?: Record<string, string | number>;
+}
 
 export interface NoticeTemplate<Variables extends object> {
   /** Stored with each notice, so never renamed. */
   name: string;
   kind: NoticeKind;
-  /**
-   * Informational only. The store's name is put before it and the link after it. Each wording has
-   * its own name for the relay, since messengers approve templates one by one: `variant` gives it.
-   */
-  text(variables: Variables): Bilingual & { variant?: string };
+  /** By the name that the provider is given. Messengers approve each, so a name is one wording. */
+  wordings: Record<string, Wording>;
+  word?(variables: Variables, language: Language): Worded;
   link?: { kind: LinkKind; lastsMs: number };
-  /** Asked before each send. A notice that is no longer true is dropped. */
-  isStillTrue?(scope: Scope, subjectId: string, variables: Variables): Promise<boolean>;
+  /** A condition on the row of `notices`, tested before each send. If it fails, none is made. */
+  stillTrue?(today: string | SQLWrapper): SQL;
 }
 
 export interface Addressee {

@@ -1,34 +1,34 @@
-import { type Bilingual, groupDigits } from "@store-stamp/contract/language";
+import { groupDigits } from "@store-stamp/contract/language";
 import type { CancelReason, OrderState, OrderStep } from "@store-stamp/contract/orders/order";
 import { inSeoul } from "@store-stamp/contract/time/seoul";
-import { eq } from "drizzle-orm";
+import { inArray, sql } from "drizzle-orm";
 
 import type { Scope } from "../context";
-import { type NoticeTemplate, queueNotice } from "../notices/template";
+import { type NoticeTemplate, type Wording, queueNotice } from "../notices/template";
 import { type OrderRow, orders } from "./tables";
 
 interface Numbered {
   orderNo: number;
 }
 
+function numbered({ ko, en, long }: Wording): Wording {
+  return { ko: `주문 #{orderNo}번: ${ko}`, en: `Order #{orderNo}: ${en}`, long };
+}
+
 function orderNotice<Details extends object>(
   name: string,
-  news: (details: Details) => Bilingual & { variant?: string },
-  trueIn?: OrderState[],
+  news: Wording,
+  { trueIn, word }: { trueIn?: OrderState[] } & Pick<NoticeTemplate<Details>, "word">,
 ): NoticeTemplate<Details & Numbered> {
   return {
     name,
     kind: "order",
-    text(details) {
-      const { ko, en, variant } = news(details);
-      const { orderNo } = details;
-      return { variant, ko: `주문 ${orderNo}번: ${ko}`, en: `Order ${orderNo}: ${en}` };
-    },
-    async isStillTrue({ db }, orderId) {
-      if (!trueIn) return true;
-      const [order] = await db.select().from(orders).where(eq(orders.id, orderId));
-      return order !== undefined && trueIn.includes(order.state);
-    },
+    wordings: { [name]: numbered(news) },
+    word,
+    stillTrue:
+      trueIn &&
+      (() => sql`exists (
+        select from orders where orders.id = notices.subject_id and ${inArray(orders.state, trueIn)})`),
   };
 }
 
@@ -39,41 +39,52 @@ export const accountIssued = orderNotice<{
   deadline: string;
 }>(
   "order_account",
-  ({ bank, account, total, deadline }) => ({
-    ko: `${inSeoul(deadline).format("M월 D일 HH:mm")}까지 ${bank} ${account} 계좌로 ${groupDigits(total)}원을 입금해 주세요.`,
-    en: `Send ${groupDigits(total)} won to ${bank} ${account} by ${inSeoul(deadline).format("HH:mm [on] D MMMM")}.`,
-  }),
-  ["pending_payment"],
+  {
+    ko: "#{due}까지 #{bank} #{account} 계좌로 #{won}원을 입금해 주세요.",
+    en: "Send #{won} won to #{bank} #{account} by #{due}.",
+    long: true,
+  },
+  {
+    trueIn: ["pending_payment"],
+    word: ({ total, deadline }, language) => ({
+      values: {
+        won: groupDigits(total),
+        due: inSeoul(deadline).format({ ko: "M월 D일 HH:mm", en: "HH:mm [on] D MMMM" }[language]),
+      },
+    }),
+  },
 );
 
 export const stepReached = {
   // A payment is worth telling of however far the order has come since.
-  paid: orderNotice<{ total: number }>("order_paid", ({ total }) => ({
-    ko: `${groupDigits(total)}원이 결제됐어요.`,
-    en: `You paid ${groupDigits(total)} won.`,
-  })),
+  paid: orderNotice<{ total: number }>(
+    "order_paid",
+    { ko: "#{won}원이 결제됐어요.", en: "You paid #{won} won." },
+    { word: ({ total }) => ({ values: { won: groupDigits(total) } }) },
+  ),
   accepted: orderNotice(
     "order_accepted",
-    () => ({ ko: "매장에서 접수했어요.", en: "The store has accepted it." }),
-    ["accepted", "preparing"],
+    { ko: "매장에서 접수했어요.", en: "The store has accepted it." },
+    { trueIn: ["accepted", "preparing"] },
   ),
   preparing: orderNotice(
     "order_preparing",
-    () => ({ ko: "메뉴를 준비하고 있어요.", en: "It is being prepared." }),
-    ["preparing"],
+    { ko: "메뉴를 준비하고 있어요.", en: "It is being prepared." },
+    { trueIn: ["preparing"] },
   ),
   ready: orderNotice(
     "order_ready",
-    () => ({ ko: "준비됐어요. 매장에서 받아 가세요.", en: "It is ready to pick up." }),
-    ["ready"],
+    { ko: "준비됐어요. 매장에서 받아 가세요.", en: "It is ready to pick up." },
+    { trueIn: ["ready"] },
   ),
-  picked_up: orderNotice("order_picked_up", () => ({
-    ko: "픽업이 완료됐어요.",
-    en: "It has been picked up.",
-  })),
+  picked_up: orderNotice(
+    "order_picked_up",
+    { ko: "픽업이 완료됐어요.", en: "It has been picked up." },
+    {},
+  ),
 } satisfies Record<OrderStep, unknown>;
 
-const cancellations: Record<CancelReason, Bilingual> = {
+const cancellations: Record<CancelReason, Wording> = {
   customer: { ko: "취소했어요.", en: "You cancelled it." },
   store: { ko: "매장에서 취소했어요.", en: "The store cancelled it." },
   declined: {
@@ -86,15 +97,23 @@ const cancellations: Record<CancelReason, Bilingual> = {
   },
 };
 
-export const calledOff = orderNotice<{ reason: CancelReason }>("order_cancelled", ({ reason }) => ({
-  variant: `order_cancelled_${reason}`,
-  ...cancellations[reason],
-}));
+export const calledOff: NoticeTemplate<Numbered & { reason: CancelReason }> = {
+  name: "order_cancelled",
+  kind: "order",
+  wordings: Object.fromEntries(
+    Object.entries(cancellations).map(([reason, news]) => [
+      `order_cancelled_${reason}`,
+      numbered(news),
+    ]),
+  ),
+  word: ({ reason }) => ({ wording: `order_cancelled_${reason}` }),
+};
 
-export const moneyReturned = orderNotice<{ amount: number }>("order_refunded", ({ amount }) => ({
-  ko: `${groupDigits(amount)}원을 환불했어요.`,
-  en: `${groupDigits(amount)} won has been refunded.`,
-}));
+export const moneyReturned = orderNotice<{ amount: number }>(
+  "order_refunded",
+  { ko: "#{won}원을 환불했어요.", en: "#{won} won has been refunded." },
+  { word: ({ amount }) => ({ values: { won: groupDigits(amount) } }) },
+);
 
 export const orderNotices = [
   accountIssued,

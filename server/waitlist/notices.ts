@@ -1,13 +1,12 @@
-import type { Bilingual } from "@store-stamp/contract/language";
 import {
   type Canceller,
   type WaitState,
   noShowAfterMinutes,
 } from "@store-stamp/contract/waitlist/wait";
-import { and, eq, inArray } from "drizzle-orm";
+import { inArray, sql } from "drizzle-orm";
 
 import type { Scope } from "../context";
-import { type NoticeTemplate, queueNotice } from "../notices/template";
+import { type NoticeTemplate, type Wording, queueNotice } from "../notices/template";
 import { longestWaitMs } from "./closingTime";
 import { type WaitRow, waits } from "./tables";
 
@@ -15,102 +14,124 @@ interface Numbered {
   queueNo: number;
 }
 
-/** A notice that holds while the wait has this number and one of these states. */
+/**
+ * A notice that holds while the wait has this number and one of these states. Its wordings are
+ * named by what follows the notice's own name, which is nothing for the usual one.
+ */
 function waitNotice<Details extends object>(
-  name: string,
+  event: string,
   trueWhile: WaitState[],
-  text: NoticeTemplate<Numbered & Details>["text"],
+  bySuffix: Record<string, Wording>,
+  suffixOf: (details: Details) => string = () => "",
 ): NoticeTemplate<Numbered & Details> {
+  const name = `wait_${event}`;
   return {
-    name: `wait_${name}`,
+    name,
     kind: "wait",
     link: { kind: "waitLink", lastsMs: longestWaitMs },
-    text,
-    isStillTrue: async ({ db }, waitId, { queueNo }) =>
-      (await db.$count(
-        waits,
-        and(eq(waits.id, waitId), eq(waits.queueNo, queueNo), inArray(waits.state, trueWhile)),
-      )) > 0,
+    wordings: Object.fromEntries(
+      Object.entries(bySuffix).map(([suffix, wording]) => [name + suffix, wording]),
+    ),
+    word: (details) => ({ wording: name + suffixOf(details) }),
+    stillTrue: () => sql`exists (
+      select from waits where waits.id = notices.subject_id and ${inArray(waits.state, trueWhile)}
+        and waits.queue_no = (notices.variables ->> 'queueNo')::int)`,
   };
 }
 
 export type PlaceNotice = NoticeTemplate<Numbered & { partiesAhead: number }>;
 
-/** Says what happened, and then how many are ahead. */
+/** Says how many are ahead, or that the party is next. */
 function placeNotice(
-  name: string,
+  event: string,
   trueWhile: WaitState[],
-  event: (queueNo: number) => Bilingual,
+  behindOthers: Wording,
+  next: Wording,
 ): PlaceNotice {
-  return waitNotice<{ partiesAhead: number }>(name, trueWhile, ({ queueNo, partiesAhead }) => {
-    const { ko, en } = event(queueNo);
-    if (partiesAhead === 0)
-      return { variant: `wait_${name}_next`, ko: `${ko} 다음 차례예요.`, en: `${en} You're next.` };
-    return {
-      ko: `${ko} 앞에 ${partiesAhead}팀 있어요.`,
-      en: `${en} ${partiesAhead} ${partiesAhead === 1 ? "party is" : "parties are"} ahead of you.`,
-    };
-  });
+  return waitNotice<{ partiesAhead: number }>(
+    event,
+    trueWhile,
+    { "": behindOthers, _next: next },
+    ({ partiesAhead }) => (partiesAhead === 0 ? "_next" : ""),
+  );
 }
-
-const cancellations: Record<Canceller, (queueNo: number) => Bilingual> = {
-  party: (no) => ({
-    ko: `${no}번 웨이팅을 취소했어요.`,
-    en: `You cancelled your wait, No. ${no}.`,
-  }),
-  staff: (no) => ({
-    ko: `매장에서 ${no}번 웨이팅을 취소했어요.`,
-    en: `The store cancelled your wait, No. ${no}.`,
-  }),
-  closing: (no) => ({
-    ko: `영업이 끝나 ${no}번 웨이팅이 취소됐어요.`,
-    en: `Your wait, No. ${no}, was cancelled because the store closed.`,
-  }),
-};
 
 const inLine: WaitState[] = ["waiting", "called"];
 
 export const waitNotices = {
-  joined: placeNotice("joined", inLine, (no) => ({
-    ko: `대기 ${no}번으로 접수됐어요.`,
-    en: `You joined the line as No. ${no}.`,
-  })),
-  postponed: placeNotice("postponed", inLine, (no) => ({
-    ko: `순서를 미뤄 대기 ${no}번이 됐어요.`,
-    en: `You moved to the back and are now No. ${no}.`,
-  })),
-  restored: placeNotice("restored", inLine, (no) => ({
-    ko: `${no}번 웨이팅이 다시 대기 중이에요.`,
-    en: `No. ${no} is back in the line.`,
-  })),
-  nearly: placeNotice("nearly", ["waiting"], (no) => ({
-    ko: `${no}번, 곧 입장해요. 매장 근처에서 기다려 주세요.`,
-    en: `No. ${no}, it's nearly your turn. Please stay close by.`,
-  })),
-  called: waitNotice<{ again: boolean }>("called", ["called"], ({ queueNo, again }) =>
-    again
-      ? {
-          variant: "wait_called_again",
-          ko: `${queueNo}번, 다시 알려 드려요. 지금 입장해 주세요.`,
-          en: `No. ${queueNo}, we're calling you again. Please come in now.`,
-        }
-      : {
-          ko: `${queueNo}번, 입장할 차례예요. ${noShowAfterMinutes}분 안에 와 주세요.`,
-          en: `No. ${queueNo}, it's your turn. Please come within ${noShowAfterMinutes} minutes.`,
-        },
+  joined: placeNotice(
+    "joined",
+    inLine,
+    {
+      ko: "대기 #{queueNo}번, 앞에 #{partiesAhead}팀 있어요",
+      en: "You're No. #{queueNo} (#{partiesAhead} ahead)",
+    },
+    { ko: "대기 #{queueNo}번, 다음 차례예요", en: "You're No. #{queueNo}, and next" },
   ),
-  seated: waitNotice("seated", ["seated"], ({ queueNo }) => ({
-    ko: `${queueNo}번, 입장을 확인했어요.`,
-    en: `No. ${queueNo}, you have been seated.`,
-  })),
-  noshow: waitNotice("noshow", ["noshow"], ({ queueNo }) => ({
-    ko: `호출 후 오지 않아 ${queueNo}번 웨이팅이 끝났어요.`,
-    en: `Your wait, No. ${queueNo}, ended because the call went unanswered.`,
-  })),
-  cancelled: waitNotice<{ by: Canceller }>("cancelled", ["cancelled"], ({ queueNo, by }) => ({
-    variant: `wait_cancelled_by_${by}`,
-    ...cancellations[by](queueNo),
-  })),
+  postponed: placeNotice(
+    "postponed",
+    inLine,
+    {
+      ko: "#{queueNo}번으로 미뤘어요 (앞 #{partiesAhead}팀)",
+      en: "Moved to No. #{queueNo} (#{partiesAhead} ahead)",
+    },
+    { ko: "#{queueNo}번으로 미뤘어요, 다음 차례", en: "Moved to No. #{queueNo}, and next" },
+  ),
+  restored: placeNotice(
+    "restored",
+    inLine,
+    {
+      ko: "#{queueNo}번, 다시 대기 중 (앞 #{partiesAhead}팀)",
+      en: "No. #{queueNo} is back (#{partiesAhead} ahead)",
+    },
+    { ko: "#{queueNo}번 다시 대기, 다음 차례", en: "No. #{queueNo} is back, and next" },
+  ),
+  nearly: placeNotice(
+    "nearly",
+    ["waiting"],
+    {
+      ko: "#{queueNo}번, 곧 차례예요 (앞 #{partiesAhead}팀)",
+      en: "No. #{queueNo}, nearly your turn",
+    },
+    { ko: "#{queueNo}번, 바로 다음 차례예요", en: "No. #{queueNo}, you're next" },
+  ),
+  called: waitNotice<{ again: boolean }>(
+    "called",
+    ["called"],
+    {
+      "": {
+        ko: `#{queueNo}번, ${noShowAfterMinutes}분 안에 입장해 주세요`,
+        en: `No. #{queueNo}: come in within ${noShowAfterMinutes} min`,
+      },
+      _again: {
+        ko: "#{queueNo}번, 지금 바로 입장해 주세요",
+        en: "No. #{queueNo}: please come in now",
+      },
+    },
+    ({ again }) => (again ? "_again" : ""),
+  ),
+  seated: waitNotice("seated", ["seated"], {
+    "": { ko: "#{queueNo}번, 입장을 확인했어요", en: "No. #{queueNo}, you have been seated" },
+  }),
+  noshow: waitNotice("noshow", ["noshow"], {
+    "": { ko: "#{queueNo}번, 미입장으로 취소됐어요", en: "No. #{queueNo} ended: call missed" },
+  }),
+  cancelled: waitNotice<{ by: Canceller }>(
+    "cancelled",
+    ["cancelled"],
+    {
+      _by_party: { ko: "#{queueNo}번 웨이팅을 취소했어요", en: "You cancelled No. #{queueNo}" },
+      _by_staff: {
+        ko: "매장에서 #{queueNo}번을 취소했어요",
+        en: "The store cancelled No. #{queueNo}",
+      },
+      _by_closing: {
+        ko: "영업이 끝나 #{queueNo}번이 취소됐어요",
+        en: "We closed. No. #{queueNo} has ended",
+      },
+    } satisfies Record<`_by_${Canceller}`, Wording>,
+    ({ by }) => `_by_${by}`,
+  ),
 };
 
 export async function tellParty<Details extends object>(
