@@ -4,6 +4,7 @@ import { sql } from "drizzle-orm";
 import { describe, expect, test } from "vitest";
 
 import { grantRole } from "../auth/users";
+import { runWrite } from "../http/write";
 import { collectPushes } from "../notices/inbox";
 import { refused, withKey } from "../testing/client";
 import { newPhone, pointRule } from "../testing/people";
@@ -49,7 +50,12 @@ describe("DELETE /me", () => {
     const join = waitRoutes.find(({ endpoint }) => endpoint === joinWaitlist);
     const caller = { kind: "member", userId, phone, storeId: null };
     await expect(
-      join.handle({ ...server.scope(), caller, body: { storeId: store.id, partySize: 2 } }),
+      runWrite(joinWaitlist, join.handler, {
+        ...server.scope(),
+        caller,
+        request: { headers: {} },
+        body: { storeId: store.id, partySize: 2 },
+      }),
     ).rejects.toMatchObject({ status: 401 });
 
     const erased = sql`select push_token from users where id = ${userId} or phone = ${phone}`;

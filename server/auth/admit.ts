@@ -20,6 +20,10 @@ async function identify(context: Context, token: string): Promise<Caller> {
   throw isLink ? commonRefusals.link_expired() : commonRefusals.not_signed_in();
 }
 
+export function bearerOf(request: FastifyRequest): string | undefined {
+  return /^Bearer (\S+)$/i.exec(request.headers.authorization ?? "")?.[1];
+}
+
 /** The sign-in check of every route: who is calling, and whether the endpoint admits them. */
 export async function admit(
   context: Context,
@@ -29,7 +33,7 @@ export async function admit(
   const isPublic = access.includes("guest");
   if (isPublic && access.length === 1) return guest;
 
-  const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? "")?.[1];
+  const token = bearerOf(request);
   const caller = token ? await identify(context, token) : guest;
 
   const { storeId } = request.params as { storeId?: string };

@@ -2,13 +2,14 @@ import { randomInt, randomUUID } from "node:crypto";
 
 import { resendAfterSeconds } from "@store-stamp/contract/auth/endpoints";
 import { authRefusals } from "@store-stamp/contract/auth/refusals";
-import { Refusal } from "@store-stamp/contract/http/refusal";
+import type { Refusal } from "@store-stamp/contract/http/refusal";
 import type { Language } from "@store-stamp/contract/language";
 import { after, dayMs, hourMs, minuteMs } from "@store-stamp/contract/time/seoul";
 import { and, eq } from "drizzle-orm";
 
 import type { Scope } from "../context";
-import { inTransaction, only } from "../db/query";
+import { type Committing, CountedRefusal } from "../db/commit";
+import { only } from "../db/query";
 import { countEvent, resetCount } from "./counters";
 import { sameSecret } from "./keyring";
 import { signInCodes } from "./tables";
@@ -59,10 +60,8 @@ async function replaceCode(scope: Scope, row: CodeRow, sent: boolean): Promise<s
 }
 
 /** For the operator: sends nothing and counts toward no limit. */
-export function issueUnsentCode(scope: Scope, phone: string): Promise<string> {
-  return inTransaction(scope, async (within) =>
-    replaceCode(within, await takeRow(within, phone), false),
-  );
+export async function issueUnsentCode(scope: Scope, phone: string): Promise<string> {
+  return replaceCode(scope, await takeRow(scope, phone), false);
 }
 
 function codeText(code: string, language: Language): string {
@@ -72,44 +71,44 @@ function codeText(code: string, language: Language): string {
   }[language];
 }
 
-/** A code skips the outbox, where it would be stored. Call this outside any transaction. */
+/** A code skips the outbox, where it would be stored. */
 export async function sendCode(
-  scope: Scope,
+  scope: Committing,
   { phone, address, language }: { phone: string; address: string; language: Language },
 ): Promise<void> {
   const { relay, now } = scope;
   if (!relay?.channels.includes("sms")) throw authRefusals.no_relay();
 
-  const { row, code } = await inTransaction(scope, async (within) => {
-    const row = await takeRow(within, phone);
-    refuseIfLocked(row, now);
-    const secondsLeft = Math.ceil(resendAfterSeconds - unusedCodeAgeMs(row, now) / 1000);
-    if (row.sent && secondsLeft > 0) throw authRefusals.resend_too_soon(secondsLeft);
-    if ((await countEvent(within, sentToNumber, phone)).count > sentToNumber.limit) {
-      throw authRefusals.too_many_codes(sentToNumber.limit);
-    }
-    if ((await countEvent(within, sentFromAddress, address)).count > sentFromAddress.limit) {
-      throw authRefusals.too_many_codes_from_address(sentFromAddress.limit);
-    }
-    return { row, code: await replaceCode(within, row, true) };
-  });
+  const row = await takeRow(scope, phone);
+  refuseIfLocked(row, now);
+  const secondsLeft = Math.ceil(resendAfterSeconds - unusedCodeAgeMs(row, now) / 1000);
+  if (row.sent && secondsLeft > 0) throw authRefusals.resend_too_soon(secondsLeft);
+  if ((await countEvent(scope, sentToNumber, phone)).count > sentToNumber.limit) {
+    throw authRefusals.too_many_codes(sentToNumber.limit);
+  }
+  if ((await countEvent(scope, sentFromAddress, address)).count > sentFromAddress.limit) {
+    throw authRefusals.too_many_codes_from_address(sentFromAddress.limit);
+  }
+  const code = await replaceCode(scope, row, true);
 
-  const accepted = await relay.send({
-    id: `code_${randomUUID()}`,
-    channel: "sms",
-    to: phone,
-    kind: "code",
-    template: "sign_in_code",
-    variables: { code },
-    body: codeText(code, language),
+  scope.afterCommit(async ({ db }) => {
+    const accepted = await relay.send({
+      id: `code_${randomUUID()}`,
+      channel: "sms",
+      to: phone,
+      kind: "code",
+      template: "sign_in_code",
+      variables: { code },
+      body: codeText(code, language),
+    });
+    if (accepted) return;
+    // The text may still arrive, so the code stays good. Only the wait before a resend is lifted.
+    await db
+      .update(signInCodes)
+      .set({ sent: false })
+      .where(and(eq(signInCodes.phoneHash, row.phoneHash), eq(signInCodes.issuedAt, now)));
+    throw authRefusals.code_not_sent();
   });
-  if (accepted) return;
-  // The text may still arrive, so the code stays good. Only the wait before a resend is lifted.
-  await scope.db
-    .update(signInCodes)
-    .set({ sent: false })
-    .where(and(eq(signInCodes.phoneHash, row.phoneHash), eq(signInCodes.issuedAt, now)));
-  throw authRefusals.code_not_sent();
 }
 
 async function countWrongCode(scope: Scope, row: CodeRow, phone: string): Promise<Refusal> {
@@ -125,25 +124,16 @@ async function countWrongCode(scope: Scope, row: CodeRow, phone: string): Promis
   return lockRefusal(lockedUntil, scope.now);
 }
 
-/**
- * Spends the code and runs `work` in the same transaction. Call this outside any other, because a
- * wrong guess has to be committed even though the request fails.
- */
-export async function withVerifiedCode<Result>(
-  scope: Scope,
+/** Call it before the request writes anything: a wrong guess commits, so that it counts. */
+export async function spendCode(
+  scope: Committing,
   { phone, code }: { phone: string; code: string },
-  work: (scope: Scope) => Promise<Result>,
-): Promise<Result> {
-  const outcome = await inTransaction(scope, async (within) => {
-    const row = await takeRow(within, phone);
-    refuseIfLocked(row, scope.now);
-    const isFresh = unusedCodeAgeMs(row, scope.now) < codeMinutes * minuteMs;
-    if (!isFresh || !sameSecret(hashCode(scope, row, code), row.codeHash ?? "")) {
-      return countWrongCode(within, row, phone);
-    }
-    await changeRow(within, row, { codeHash: null, wrongInARow: 0 });
-    return work(within);
-  });
-  if (outcome instanceof Refusal) throw outcome;
-  return outcome;
+): Promise<void> {
+  const row = await takeRow(scope, phone);
+  refuseIfLocked(row, scope.now);
+  const isFresh = unusedCodeAgeMs(row, scope.now) < codeMinutes * minuteMs;
+  if (!isFresh || !sameSecret(hashCode(scope, row, code), row.codeHash ?? "")) {
+    throw new CountedRefusal(await countWrongCode(scope, row, phone));
+  }
+  await changeRow(scope, row, { codeHash: null, wrongInARow: 0 });
 }

@@ -1,10 +1,10 @@
 import { approvalMinutes, tabletRefusals } from "@store-stamp/contract/auth/lockedTablet";
-import { Refusal, commonRefusals } from "@store-stamp/contract/http/refusal";
+import { commonRefusals } from "@store-stamp/contract/http/refusal";
 import { after, dayMs, minuteMs } from "@store-stamp/contract/time/seoul";
 import { and, eq, gt } from "drizzle-orm";
 
 import type { Scope } from "../context";
-import { inTransaction } from "../db/query";
+import { type Committing, CountedRefusal } from "../db/commit";
 import type { LockedTablet, Staff } from "./caller";
 import { countEvent, resetCount } from "./counters";
 import { randomToken, sameSecret } from "./keyring";
@@ -51,47 +51,38 @@ async function refusalOfPin(scope: Scope, tablet: LockedTablet, pin: string) {
   return count < triesInARow.limit ? tabletRefusals.wrong_pin(triesInARow.limit - count) : locked;
 }
 
-/** Call it outside any transaction: a wrong try is committed even though the request fails. */
-async function withPin<Result>(
-  scope: Scope,
-  tablet: LockedTablet,
-  pin: string,
-  work: (scope: Scope) => Promise<Result>,
-): Promise<Result> {
-  const outcome = await inTransaction(
-    scope,
-    async (within) => (await refusalOfPin(within, tablet, pin)) ?? work(within),
-  );
-  if (outcome instanceof Refusal) throw outcome;
-  return outcome;
+async function checkPin(scope: Committing, tablet: LockedTablet, pin: string): Promise<void> {
+  const refusal = await refusalOfPin(scope, tablet, pin);
+  if (refusal) throw new CountedRefusal(refusal);
 }
 
-export function lockTablet(scope: Scope, staff: Staff, pin: string) {
+export async function lockTablet(scope: Scope, staff: Staff, pin: string) {
   const { userId, storeId } = staff;
-  return inTransaction(scope, async (within) => {
-    await takeSignIn(within, staff);
-    await endSignIn(within, staff);
-    const pinHash = hashPin(within, storeId, randomToken(), pin);
-    return { token: await startSignIn(within, userId, pinHash), storeId };
-  });
+  await takeSignIn(scope, staff);
+  await endSignIn(scope, staff);
+  const pinHash = hashPin(scope, storeId, randomToken(), pin);
+  return { token: await startSignIn(scope, userId, pinHash), storeId };
 }
 
-export function unlockTablet(scope: Scope, tablet: LockedTablet, pin: string) {
-  return withPin(scope, tablet, pin, async (within) => {
-    await endSignIn(within, tablet);
-    const { userId } = tablet;
-    return { token: await startSignIn(within, userId), user: await readUser(within, userId) };
-  });
+export async function unlockTablet(scope: Committing, tablet: LockedTablet, pin: string) {
+  await checkPin(scope, tablet, pin);
+  await endSignIn(scope, tablet);
+  const { userId } = tablet;
+  return { token: await startSignIn(scope, userId), user: await readUser(scope, userId) };
 }
 
 /** A new approval replaces the last, so they never pile up. */
-export function approveEarn(scope: Scope, tablet: LockedTablet, pin: string, amount: number) {
-  return withPin(scope, tablet, pin, async ({ db, now }) => {
-    await db
-      .update(signIns)
-      .set({ approvedAmount: amount, approvedUntil: after(now, approvalMinutes * minuteMs) })
-      .where(rowOf(tablet));
-  });
+export async function approveEarn(
+  scope: Committing,
+  tablet: LockedTablet,
+  pin: string,
+  amount: number,
+) {
+  await checkPin(scope, tablet, pin);
+  await scope.db
+    .update(signIns)
+    .set({ approvedAmount: amount, approvedUntil: after(scope.now, approvalMinutes * minuteMs) })
+    .where(rowOf(tablet));
 }
 
 export async function withdrawApproval({ db }: Scope, tablet: LockedTablet): Promise<void> {

@@ -2,29 +2,21 @@ import * as api from "@store-stamp/contract/auth/endpoints";
 import { eq } from "drizzle-orm";
 
 import { route } from "../http/route";
-import { issueUnsentCode, sendCode, withVerifiedCode } from "./codes";
+import { issueUnsentCode, sendCode, spendCode } from "./codes";
 import { endSignIn } from "./signIns";
 import { users } from "./tables";
 import { grantRole, readUser, signInNumber, userIdFor } from "./users";
 
 export const authRoutes = [
-  route(
-    api.requestCode,
-    async (call) => {
-      await sendCode(call, { ...call.body, address: call.request.ip, language: call.language });
-      return { resendAfterSeconds: api.resendAfterSeconds };
-    },
-    { ownTransactions: true },
-  ),
+  route(api.requestCode, async (call) => {
+    await sendCode(call, { ...call.body, address: call.request.ip, language: call.language });
+    return { resendAfterSeconds: api.resendAfterSeconds };
+  }),
 
-  route(
-    api.verifyCode,
-    (call) =>
-      withVerifiedCode(call, call.body, (scope) =>
-        signInNumber(scope, call.body.phone, call.language),
-      ),
-    { ownTransactions: true },
-  ),
+  route(api.verifyCode, async (call) => {
+    await spendCode(call, call.body);
+    return signInNumber(call, call.body.phone, call.language);
+  }),
 
   route(api.signOut, (call) => endSignIn(call, call.caller)),
 
@@ -39,9 +31,7 @@ export const authRoutes = [
     return readUser(call, userId);
   }),
 
-  route(api.issueCode, async (call) => ({ code: await issueUnsentCode(call, call.body.phone) }), {
-    ownTransactions: true,
-  }),
+  route(api.issueCode, async (call) => ({ code: await issueUnsentCode(call, call.body.phone) })),
 
   route(api.nameEditor, async (call) => {
     const id = await userIdFor(call, call.body.phone);

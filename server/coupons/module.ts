@@ -52,16 +52,12 @@ const staffRoutes = [
     changeCoupon(call, call.caller.storeId, call.params.id, call.body),
   ),
   route(api.withdrawCoupon, (call) => withdrawCoupon(call, call.caller.storeId, call.params.id)),
-  route(
-    api.listCounterCoupons,
-    (call) => {
-      const { phone, customerId } = call.body;
-      const holder = customerId ?? sql`(select id from users where phone = ${phone})`;
-      const where = and(eq(coupons.storeId, call.caller.storeId), eq(userCoupons.userId, holder));
-      return pageOf(selectHeld(call, where), { limit: maxPageSize });
-    },
-    { ownTransactions: true },
-  ),
+  route(api.listCounterCoupons, (call) => {
+    const { phone, customerId } = call.body;
+    const holder = customerId ?? sql`(select id from users where phone = ${phone})`;
+    const where = and(eq(coupons.storeId, call.caller.storeId), eq(userCoupons.userId, holder));
+    return pageOf(selectHeld(call, where), { limit: maxPageSize });
+  }),
   route(api.spendCoupon, (call) =>
     spendCoupon(call, call.caller, call.params.id, call.body.purchaseAmount),
   ),

@@ -28,6 +28,7 @@ test("a full disk gives a clear error and loses nothing acknowledged", async () 
   expect(await earn()).toMatchObject(refused(503, "disk_full"));
   expect(await owner.get("/ready")).toMatchObject(refused(503, "disk_full"));
   expect((await owner.ok.get(`/cards/${cardId}`)).balance).toBe(1);
+  await owner.ok.post("/counter/look-up", { phone: "010-0000-5678" });
   diskIs("roomy");
   expect((await earn()).body.balance).toBe(2);
 

@@ -1,7 +1,6 @@
 import * as api from "@store-stamp/contract/stores/directoryEndpoints";
 import { eq } from "drizzle-orm";
 
-import { holdUser } from "../auth/users";
 import { route } from "../http/route";
 import type { Module } from "../module";
 import { readStore } from "../stores/stores";
@@ -17,7 +16,6 @@ export const directoryModule: Module = {
 
     route(api.recordScan, async (call) => {
       const { userId } = call.caller;
-      await holdUser(call, userId);
       const scan = {
         storeId: (await readStore(call, call.params.storeId)).id,
         scannedAt: call.now,

@@ -27,6 +27,7 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
   });
 
   app.decorateRequest("caller");
+  app.decorateRequest("mayOnlyReplay", false);
   app.setErrorHandler(sendError);
   closePromptly(app);
   useContractSchemas(app);

@@ -1,6 +1,6 @@
-import type { Endpoint } from "@store-stamp/contract/http/endpoint";
+import { type Endpoint, isWrite } from "@store-stamp/contract/http/endpoint";
 import { checkHealth } from "@store-stamp/contract/http/health";
-import { commonRefusals, refusalReply } from "@store-stamp/contract/http/refusal";
+import { Refusal, commonRefusals, refusalReply } from "@store-stamp/contract/http/refusal";
 import { getMetrics } from "@store-stamp/contract/operator/endpoints";
 import type {
   FastifyInstance,
@@ -13,17 +13,18 @@ import { z } from "zod";
 
 import { admit } from "../auth/admit";
 import type { Caller } from "../auth/caller";
-import { holdUser } from "../auth/users";
-import { type Context, type Scope, openScope } from "../context";
-import { inTransaction } from "../db/query";
+import { type Context, openScope } from "../context";
 import { capacityOf } from "./capacity";
-import { once, requestKeyOf } from "./idempotency";
+import { isRetryOfCredentials } from "./idempotency";
 import { languageOf } from "./language";
 import type { Download, Route, Upload } from "./route";
+import { type AnyCall, type Write, replayWrite, runWrite } from "./write";
 
 declare module "fastify" {
   interface FastifyRequest {
     caller: Caller;
+    /** Its sign-in has ended, by the first try of this very request. */
+    mayOnlyReplay: boolean;
   }
   interface FastifyContextConfig {
     access?: Endpoint["access"];
@@ -93,33 +94,32 @@ function run(
   request: FastifyRequest,
   file?: Upload,
 ): Promise<unknown> {
-  const { endpoint } = route;
-  const handle = route.handle as (call: Scope) => Promise<unknown>;
-  const isWrite = endpoint.method !== "GET";
-  if (isWrite && !context.database.hasRoom()) throw commonRefusals.disk_full();
-
-  const requestKey = isWrite ? requestKeyOf(request, file) : null;
+  const { endpoint, handler } = route;
   const { caller, params, query, body } = request;
+  const language = languageOf(request);
   const call = Object.assign(openScope(context), {
     caller,
     params,
     query,
     body,
     file,
-    requestKey,
     request,
-    language: languageOf(request),
+    language,
   });
-  if (!isWrite || route.ownTransactions) return handle(call);
+  if (!isWrite(endpoint)) return (handler as (call: AnyCall) => Promise<unknown>)(call);
+  if (request.mayOnlyReplay) return replayWrite(endpoint, call);
+  return runWrite(endpoint, handler as Write, call);
+}
 
-  return inTransaction(call, (within) =>
-    once(within, requestKey, route, async () => {
-      if (caller.kind === "member") await holdUser(within, caller.userId);
-      const result = await handle(within);
-      // Parsed before it is stored, so that a record holds no more than the reply does.
-      return endpoint.reply?.parse(result);
-    }),
-  );
+async function admitOrReplay(context: Context, endpoint: Endpoint, request: FastifyRequest) {
+  try {
+    request.caller = await admit(context, endpoint, request);
+  } catch (error) {
+    const hasEnded = error instanceof Refusal && error.status === 401 && isWrite(endpoint);
+    if (!hasEnded || !(await isRetryOfCredentials(context, endpoint, request))) throw error;
+    request.caller = { kind: "guest" };
+    request.mayOnlyReplay = true;
+  }
 }
 
 /** The one way in which an API route reaches Fastify: admitted, validated, then handled. */
@@ -139,7 +139,7 @@ export function mount(app: FastifyInstance, context: Context, route: Route): voi
     schema: schemaOf(endpoint),
     config: { json: !download, access: endpoint.access },
     async onRequest(request) {
-      request.caller = await withinCapacity(() => admit(context, endpoint, request));
+      await withinCapacity(() => admitOrReplay(context, endpoint, request));
     },
     async handler(request, reply) {
       const result = await (upload

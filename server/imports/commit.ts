@@ -5,8 +5,6 @@ import { after, minuteMs } from "@store-stamp/contract/time/seoul";
 import { and, eq, gt } from "drizzle-orm";
 
 import type { Scope } from "../context";
-import { inTransaction } from "../db/query";
-import { type RequestKey, once } from "../http/idempotency";
 import { inChunks } from "./chunks";
 import { type Problem, causeOf } from "./problems";
 import type { ListedCustomer } from "./reading/list";
@@ -20,7 +18,8 @@ export interface Commit extends Destination {
   fileName: string;
   defaultValidThrough: string | null;
   skipProblems: boolean;
-  requestKey: RequestKey | null;
+  /** The request may be a retry. */
+  hasKey: boolean;
 }
 
 function refuseProblems({ problems, problemCount }: { problems: Problem[]; problemCount: number }) {
@@ -34,7 +33,7 @@ const twinPollMs = 50;
 
 /**
  * Takes the store's one place for an import. A list that is being staged may be this request's
- * first try, so a request with a key is refused only after that: `orFirstReply` then finds it.
+ * first try, so a request with a key is refused only after that: it then gets that reply.
  */
 async function claimImport({ db, now }: Scope, commit: Commit): Promise<number> {
   const replaces = commit.existing === "replace";
@@ -50,30 +49,33 @@ async function claimImport({ db, now }: Scope, commit: Commit): Promise<number> 
     eq(imports.state, "staging"),
     gt(imports.createdAt, after(now, -twinWaitMs)),
   );
-  for (let waitedMs = 0; commit.requestKey && waitedMs < twinWaitMs; waitedMs += twinPollMs) {
+  for (let waitedMs = 0; commit.hasKey && waitedMs < twinWaitMs; waitedMs += twinPollMs) {
     if ((await db.$count(imports, isBeingStaged)) === 0) break;
     await pause(twinPollMs);
   }
   throw importRefusals.import_under_way();
 }
 
-/**
- * Stages a list in short statements and commits it by changing one row, so that nothing waits
- * long for the database. Call it outside any transaction. No balance has changed when it returns.
- * The reply is kept under the request's key in the commit's own transaction.
- */
-export async function commitList<Reply>(
-  scope: Scope,
-  commit: Commit,
-  list: ListFile,
-  replyTo: (review: Review, importId: number | null) => Reply,
-): Promise<Reply> {
+const isStaging = (importId: number) => and(eq(imports.id, importId), eq(imports.state, "staging"));
+
+export interface Staged {
+  importId: number;
+  review: Review;
+  /** How many customers it changes. */
+  customers: number;
+}
+
+export async function dropIfStaging({ db }: Scope, importId: number): Promise<void> {
+  await db.delete(imports).where(isStaging(importId));
+}
+
+/** Stages a list in short statements, outside any transaction, so that nothing waits long. */
+export async function stageList(scope: Scope, commit: Commit, list: ListFile): Promise<Staged> {
   const { db } = scope;
   if (!list.isClear || !commit.skipProblems) refuseProblems(list);
 
   // Claimed before the review, so that two commits of one file cannot both find it new.
   const importId = await claimImport(scope, commit);
-  const isStaging = and(eq(imports.id, importId), eq(imports.state, "staging"));
 
   let position = 0;
   async function stage(changes: ListedCustomer[]): Promise<void> {
@@ -87,21 +89,21 @@ export async function commitList<Reply>(
   try {
     const review = await reviewList(scope, commit, list, stage);
     if (!commit.skipProblems) refuseProblems(review);
-    const total = review.total - review.unchanged.total;
-    return await inTransaction(scope, (within) =>
-      once(within, commit.requestKey, {}, async () => {
-        if (position === 0) return replyTo(review, null);
-        const committed = await within.db
-          .update(imports)
-          .set({ state: "applying", customers: position, total })
-          .where(isStaging)
-          .returning({ id: imports.id });
-        if (committed.length === 0)
-          throw new Error("The import was swept away while it was staged");
-        return replyTo(review, importId);
-      }),
-    );
-  } finally {
-    await db.delete(imports).where(isStaging);
+    return { importId, review, customers: position };
+  } catch (error) {
+    await dropIfStaging(scope, importId);
+    throw error;
   }
+}
+
+/** Commits by changing one row, and no balance yet. A list that changes nothing gives null. */
+export async function commitStaged({ db }: Scope, { importId, review, customers }: Staged) {
+  if (customers === 0) return null;
+  const committed = await db
+    .update(imports)
+    .set({ state: "applying", customers, total: review.total - review.unchanged.total })
+    .where(isStaging(importId))
+    .returning({ id: imports.id });
+  if (committed.length === 0) throw new Error("The import was swept away while it was staged");
+  return importId;
 }

@@ -4,14 +4,12 @@ import { and, desc, eq, lt, ne } from "drizzle-orm";
 
 import { type CallerOf, actorIdOf, worksAt } from "../auth/caller";
 import type { Scope } from "../context";
-import { inTransaction } from "../db/query";
 import { found } from "../http/found";
-import { once, orFirstReply, recallReply } from "../http/idempotency";
 import { toPage } from "../http/paging";
-import { type Call, route } from "../http/route";
+import { type Call, route, routeInSteps } from "../http/route";
 import { currentRule, validThrough } from "../loyalty/rules";
 import { loyaltyRules } from "../loyalty/tables";
-import { commitList } from "./commit";
+import { commitStaged, dropIfStaging, stageList } from "./commit";
 import { customerLines, ledgerLines, toCsv } from "./exports";
 import { causeOf } from "./problems";
 import { readListFile } from "./readListFile";
@@ -32,10 +30,10 @@ async function storeOf(call: StoreCall) {
 }
 
 type ImportCall = Call<typeof api.importCustomers>;
-type Store = Awaited<ReturnType<typeof storeOf>>;
 
-async function previewOrCommit(call: ImportCall, { storeId, rule, staffId }: Store) {
-  const { query, file, requestKey, language } = call;
+async function readUpload(call: ImportCall) {
+  const { storeId, rule, staffId } = await storeOf(call);
+  const { query, file, language } = call;
   const { type } = rule;
   const today = seoulDay(call.now);
   const list = await readListFile(file.bytes, { ...query, type, today });
@@ -49,50 +47,59 @@ async function previewOrCommit(call: ImportCall, { storeId, rule, staffId }: Sto
       message: causeOf(problem)[language],
     })),
   });
-  if (!query.commit)
-    return { ...resultOf(await reviewList(call, destination, list), null), layout: list.layout };
-
-  const source = { staffId, fileName: tidy(file.name ?? ""), skipProblems: query.skipProblems };
-  const commit = { ...destination, ...source, defaultValidThrough, requestKey };
-  // This reply is stored under the request's key, so it holds nothing of the file.
-  return commitList(call, commit, list, (review, importId) => {
-    const { problems, ...result } = resultOf(review, importId);
-    return {
-      ...result,
-      firstRows: undefined,
-      problems: problems.map(({ row, code, message }) => ({ row, code, message })),
-    };
-  });
+  return { list, destination, staffId, defaultValidThrough, resultOf };
 }
 
-async function importCustomers(call: ImportCall) {
-  const { commit, background } = call.query;
-  const store = await storeOf(call);
-  const key = commit ? call.requestKey : null;
-  const run = () => previewOrCommit(call, store);
-  const stored = key && (await recallReply<Awaited<ReturnType<typeof run>>>(call, key));
-  const reply = stored ? stored.reply : await orFirstReply(call, key, run);
-  if (reply.importId && !background) await finishImport(call, reply.importId, store.storeId);
-  return reply;
-}
-
-async function undoImport(call: Call<typeof api.undoImport>) {
-  const { body, requestKey } = call;
-  const { storeId, staffId } = await storeOf(call);
-  const row = await readImport(call, storeId, Number(call.params.importId));
-  await orFirstReply(call, requestKey, async () => {
-    await refuseUnsoundUndo(call, row, body.evenIfSpent);
-    await inTransaction(call, (within) =>
-      once(within, requestKey, {}, () => beginUndo(within, row.id, staffId)),
-    );
-  });
-  if (!body.background) await finishImport(call, row.id, storeId);
-  return readImport(call, storeId, row.id);
+async function preview(call: ImportCall) {
+  const { list, destination, resultOf } = await readUpload(call);
+  return { ...resultOf(await reviewList(call, destination, list), null), layout: list.layout };
 }
 
 export const importRoutes = [
-  route(api.importCustomers, importCustomers, { ownTransactions: true }),
-  route(api.undoImport, undoImport, { ownTransactions: true }),
+  routeInSteps(api.importCustomers, {
+    preview: (call) => (call.query.commit ? null : preview(call)),
+    async before(call) {
+      const { query, file, hasKey } = call;
+      const { list, destination, resultOf, ...terms } = await readUpload(call);
+      const source = { fileName: tidy(file.name ?? ""), skipProblems: query.skipProblems, hasKey };
+      return {
+        staged: await stageList(call, { ...destination, ...terms, ...source }, list),
+        resultOf,
+      };
+    },
+    async commit(call, { staged, resultOf }) {
+      const { problems, ...result } = resultOf(staged.review, await commitStaged(call, staged));
+      // This is stored under the request's key, so it holds nothing of the file.
+      return {
+        ...result,
+        firstRows: undefined,
+        problems: problems.map(({ row, code, message }) => ({ row, code, message })),
+      };
+    },
+    cleanUp: (call, { staged }) => dropIfStaging(call, staged.importId),
+    async after(call, result) {
+      const { storeId } = await storeOf(call);
+      if (result.importId && !call.query.background)
+        await finishImport(call, result.importId, storeId);
+      return result;
+    },
+  }),
+
+  routeInSteps(api.undoImport, {
+    async before(call) {
+      const { storeId } = await storeOf(call);
+      const row = await readImport(call, storeId, Number(call.params.importId));
+      await refuseUnsoundUndo(call, row, call.body.evenIfSpent);
+      return row;
+    },
+    commit: (call, row) => beginUndo(call, row.id, actorIdOf(call.caller)),
+    async after(call) {
+      const { storeId } = await storeOf(call);
+      const importId = Number(call.params.importId);
+      if (!call.body.background) await finishImport(call, importId, storeId);
+      return readImport(call, storeId, importId);
+    },
+  }),
 
   route(api.listImports, async (call) => {
     const { storeId } = await storeOf(call);

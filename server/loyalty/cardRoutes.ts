@@ -15,8 +15,6 @@ import { settleCard } from "./posting";
 import { redeem } from "./redeem";
 import { vouchersOfCard } from "./vouchers";
 
-const makesAnEntry = { keepKeyForGood: true };
-
 export const cardRoutes = [
   route(api.listCards, async (call) => {
     const { cursor, limit } = call.query;
@@ -44,21 +42,11 @@ export const cardRoutes = [
     return toPage(await readLedger(call, id, cursor, limit + 1), limit, (entry) => entry.id);
   }),
 
-  route(
-    api.redeem,
-    (call) => redeem(call, call.caller, call.params.id, call.body.points),
-    makesAnEntry,
+  route(api.redeem, (call) => redeem(call, call.caller, call.params.id, call.body.points)),
+
+  route(adjustEndpoint, (call) =>
+    adjustCard(call, call.caller, call.params.id, call.body.delta, call.body.reason),
   ),
 
-  route(
-    adjustEndpoint,
-    (call) => adjustCard(call, call.caller, call.params.id, call.body.delta, call.body.reason),
-    makesAnEntry,
-  ),
-
-  route(
-    moveEndpoint,
-    (call) => moveCard(call, call.caller, call.params.id, call.body),
-    makesAnEntry,
-  ),
+  route(moveEndpoint, (call) => moveCard(call, call.caller, call.params.id, call.body)),
 ];

@@ -4,7 +4,7 @@ import { eq } from "drizzle-orm";
 
 import { found } from "../http/found";
 import { toPage } from "../http/paging";
-import { route } from "../http/route";
+import { route, routeInOneStatement } from "../http/route";
 import { lockStore } from "../stores/stores";
 import { recentAtCounter } from "./counter";
 import {
@@ -21,12 +21,9 @@ import { undoEntry } from "./undo";
 import { handOverVoucher, waitingVouchers } from "./vouchers";
 
 const customersPerPage = 30;
-const onlyReads = { ownTransactions: true };
 
 export const counterRoutes = [
-  route(api.earn, (call) => earn(call, call.caller, call.body, call.requestKey), {
-    ownTransactions: true,
-  }),
+  routeInOneStatement(api.earn, (call, key) => earn(call, call.caller, call.body, key)),
 
   route(api.getRule, (call) => currentRule(call, call.params.storeId)),
 
@@ -35,49 +32,32 @@ export const counterRoutes = [
     return addRule(call, call.caller.storeId, call.body);
   }),
 
-  route(
-    api.lookUpCustomer,
-    async (call) => {
-      const { storeId } = call.caller;
-      const phone =
-        call.body.phone ?? (await phoneOfCustomer(call, storeId, found(call.body.customerId)));
-      return describeCustomer(call, storeId, phone);
-    },
-    onlyReads,
-  ),
+  route(api.lookUpCustomer, async (call) => {
+    const { storeId } = call.caller;
+    const phone =
+      call.body.phone ?? (await phoneOfCustomer(call, storeId, found(call.body.customerId)));
+    return describeCustomer(call, storeId, phone);
+  }),
 
-  route(
-    api.matchLastFour,
-    async (call) => {
-      const { storeId } = call.caller;
-      const matches = await findCustomers(
-        call,
-        storeId,
-        hasDigits(call.body.lastFour),
-        maxPageSize,
-      );
-      const sole = matches.length === 1 ? matches[0] : undefined;
-      return {
-        matches: matches.length,
-        customer: sole ? await describeCustomer(call, storeId, sole.phone) : null,
-      };
-    },
-    onlyReads,
-  ),
+  route(api.matchLastFour, async (call) => {
+    const { storeId } = call.caller;
+    const matches = await findCustomers(call, storeId, hasDigits(call.body.lastFour), maxPageSize);
+    const sole = matches.length === 1 ? matches[0] : undefined;
+    return {
+      matches: matches.length,
+      customer: sole ? await describeCustomer(call, storeId, sole.phone) : null,
+    };
+  }),
 
-  route(
-    api.searchCustomers,
-    async (call) => {
-      const customers = await listCustomers(
-        call,
-        call.caller.storeId,
-        call.body,
-        customersPerPage + 1,
-      );
-      return toPage(customers, customersPerPage, ({ firstCardId }) => firstCardId);
-    },
-    onlyReads,
-  ),
+  route(api.searchCustomers, async (call) => {
+    const customers = await listCustomers(
+      call,
+      call.caller.storeId,
+      call.body,
+      customersPerPage + 1,
+    );
+    return toPage(customers, customersPerPage, ({ firstCardId }) => firstCardId);
+  }),
 
   route(api.getCounter, async (call) => ({
     now: call.now,
@@ -87,11 +67,7 @@ export const counterRoutes = [
 
   route(api.handOverVoucher, (call) => handOverVoucher(call, call.caller, Number(call.params.id))),
 
-  route(
-    api.undoEntry,
-    (call) => undoEntry(call, call.caller, Number(call.params.id), call.body.reason),
-    {
-      keepKeyForGood: true,
-    },
+  route(api.undoEntry, (call) =>
+    undoEntry(call, call.caller, Number(call.params.id), call.body.reason),
   ),
 ];

@@ -46,13 +46,9 @@ export const noticesModule: Module = {
       savePushToken(call, call.caller.userId, call.body.token),
     ),
 
-    route(
-      api.collectPushes,
-      async (call) => ({
-        items: await collectPushes(call, call.caller.userId, call.body.token, call.language),
-      }),
-      { ownTransactions: true },
-    ),
+    route(api.collectPushes, async (call) => ({
+      items: await collectPushes(call, call.caller.userId, call.body.token, call.language),
+    })),
   ],
   routines: ["notices/queue.sql"],
   chores: [

@@ -8,7 +8,6 @@ import { after, minuteMs } from "@store-stamp/contract/time/seoul";
 import { sql } from "drizzle-orm";
 
 import type { Member } from "../auth/caller";
-import { holdUser } from "../auth/users";
 import type { Scope } from "../context";
 import { only } from "../db/query";
 import { itemsNamedBy } from "../menu/menus";
@@ -38,7 +37,6 @@ export async function createOrder(scope: Scope, caller: Member, request: NewOrde
   const { db, now } = scope;
   const { storeId, waitId, method } = request;
   const { userId } = caller;
-  await holdUser(scope, userId);
   const store = await lockStore(scope, storeId);
   if (!store.services.order || !scope.gateway) throw orderRefusals.ordering_off();
 

@@ -3,6 +3,7 @@ import type { PgColumn } from "drizzle-orm/pg-core";
 
 import { users } from "../auth/tables";
 import { type Scope, openScope, perServer } from "../context";
+import type { Committing } from "../db/commit";
 import { inTransaction } from "../db/query";
 import { backgroundChore } from "../work/backgroundChore";
 import { hasLapsed } from "./lifecycle";
@@ -70,43 +71,38 @@ async function claimRefunds(scope: Scope, limit: number, only?: SQL): Promise<Ca
 
 const chargesByOrder = perServer(() => new Map<string, Promise<void>>());
 
-/**
- * Commits `change`, which gives an order's id, and makes that order's due charge, so that the reply
- * can tell of it. The call is claimed before the commit, or the chore could take it first.
- */
-export async function commitThenCharge(
-  outside: Scope,
-  change: (scope: Scope) => Promise<string>,
-): Promise<string> {
-  const { orderId, charge } = await inTransaction(outside, async (scope) => {
-    const orderId = await change(scope);
-    const [charge] = await claimCharges(scope, 1, eq(orders.id, orderId));
-    return { orderId, charge };
-  });
-  const underWay = chargesByOrder(outside);
-  if (charge)
+async function awaitCharge(scope: Scope, orderId: string, claimed?: Call): Promise<void> {
+  const underWay = chargesByOrder(scope);
+  if (claimed)
     underWay.set(
       orderId,
-      charge().finally(() => underWay.delete(orderId)),
+      claimed().finally(() => underWay.delete(orderId)),
     );
   // A twin request waits for the same call.
   await underWay.get(orderId);
-  return orderId;
+}
+
+/**
+ * Makes a new order's charge once the write has committed, so that the reply can tell of it. The
+ * call is claimed before the commit, or the chore could take it first.
+ */
+export async function chargeAfterCommit(scope: Committing, orderId: string): Promise<void> {
+  const [claimed] = await claimCharges(scope, 1, eq(orders.id, orderId));
+  scope.afterCommit((outside) => awaitCharge(outside, orderId, claimed));
+}
+
+/** Outside any transaction: makes an order's charge if it is due, or waits for one under way. */
+export async function finishCharge(scope: Scope, orderId: string): Promise<void> {
+  const [claimed] = await claimCharges(scope, 1, eq(orders.id, orderId));
+  await awaitCharge(scope, orderId, claimed);
 }
 
 const refundsAtOnce = 10;
 
-/** The same for the refunds that `change` makes due on an order. */
-export async function commitThenRefund(
-  outside: Scope,
-  orderId: string,
-  change: (scope: Scope) => Promise<void>,
-): Promise<void> {
-  const refunds = await inTransaction(outside, async (scope) => {
-    await change(scope);
-    return claimRefunds(scope, refundsAtOnce, eq(payments.orderId, orderId));
-  });
-  await Promise.all(refunds.map((refund) => refund()));
+/** The same for the refunds that the write has made due on an order. */
+export async function refundAfterCommit(scope: Committing, orderId: string): Promise<void> {
+  const refunds = await claimRefunds(scope, refundsAtOnce, eq(payments.orderId, orderId));
+  for (const refund of refunds) scope.afterCommit(refund);
 }
 
 /** Finishes whatever a failure, a timeout or a crash left. It never gives up. */

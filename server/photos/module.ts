@@ -4,11 +4,8 @@ import { after, dayMs } from "@store-stamp/contract/time/seoul";
 import { eq, lte, sql } from "drizzle-orm";
 
 import { countEvent } from "../auth/counters";
-import { holdUser } from "../auth/users";
-import { inTransaction } from "../db/query";
 import { found } from "../http/found";
-import { once } from "../http/idempotency";
-import { route } from "../http/route";
+import { route, routeInSteps } from "../http/route";
 import type { Module } from "../module";
 import { sweep } from "../work/chore";
 import { encodePhoto } from "./encode";
@@ -21,22 +18,17 @@ const uploadsPerDay = { customer: 50, staff: 500, editor: 500 };
 
 export const photosModule: Module = {
   routes: [
-    route(
-      api.uploadPhoto,
-      async (call) => {
+    routeInSteps(api.uploadPhoto, {
+      // The embedded database serves nobody else while a transaction waits for the encoder.
+      async before(call) {
         const { userId, role } = call.caller;
         const { count } = await countEvent(call, uploads, userId);
         const most = uploadsPerDay[role];
         if (count > most) throw photoRefusals.too_many_photos_today(most);
-        const encoded = await encodePhoto(call.file.bytes);
-        return inTransaction(call, async (within) => {
-          await holdUser(within, userId);
-          return once(within, call.requestKey, {}, () => savePhoto(within, userId, encoded));
-        });
+        return encodePhoto(call.file.bytes);
       },
-      // The embedded database serves nobody else while a transaction waits for the encoder.
-      { ownTransactions: true },
-    ),
+      commit: (call, encoded) => savePhoto(call, call.caller.userId, encoded),
+    }),
 
     route(api.getPhoto, async ({ db, params }) => {
       const [photo] = await db

@@ -62,7 +62,7 @@ test("a retry gives the same photo, and a customer's fifty-first of a day is ref
   const first = await upload(withKey("one"));
   expect((await upload(withKey("one"))).body).toEqual(first.body);
 
-  for (let sent = 2; sent < 50; sent += 1) await uploadPhoto(customer);
+  for (let sent = 1; sent < 50; sent += 1) await uploadPhoto(customer);
   expect(await upload()).toMatchObject(refused(429, "too_many_photos_today"));
   server.advance(dayMs);
   expect((await upload()).status).toBe(200);

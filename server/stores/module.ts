@@ -13,10 +13,8 @@ export const storesModule: Module = {
   routes: [
     route(api.createStore, async (call) => ({ id: await createStore(call, call.body) })),
 
-    route(
-      api.setUpFirstStore,
-      (call) => setUpFirstStore(call, call.body.setupToken, call.body, call.language),
-      { ownTransactions: true },
+    route(api.setUpFirstStore, (call) =>
+      setUpFirstStore(call, call.body.setupToken, call.body, call.language),
     ),
 
     route(api.getStore, async (call) =>

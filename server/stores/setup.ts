@@ -6,7 +6,6 @@ import { sql } from "drizzle-orm";
 import { sameSecret } from "../auth/keyring";
 import { signInNumber } from "../auth/users";
 import type { Scope } from "../context";
-import { inTransaction } from "../db/query";
 import { createStore } from "./stores";
 import { stores } from "./tables";
 
@@ -16,13 +15,16 @@ export async function setupTokenIfNeeded({ db, keyring }: Scope): Promise<string
   return anyStore ? null : keyring.digest("set-up link", "");
 }
 
-export function setUpFirstStore(scope: Scope, token: string, store: NewStore, language: Language) {
-  return inTransaction(scope, async (within) => {
-    await within.db.execute(sql`select pg_advisory_xact_lock(hashtext('first store'))`);
-    const expected = await setupTokenIfNeeded(within);
-    if (!expected) throw storeRefusals.already_set_up();
-    if (!sameSecret(token, expected)) throw storeRefusals.setup_link_invalid();
-    await createStore(within, store);
-    return signInNumber(within, store.ownerPhone, language);
-  });
+export async function setUpFirstStore(
+  scope: Scope,
+  token: string,
+  store: NewStore,
+  language: Language,
+) {
+  await scope.db.execute(sql`select pg_advisory_xact_lock(hashtext('first store'))`);
+  const expected = await setupTokenIfNeeded(scope);
+  if (!expected) throw storeRefusals.already_set_up();
+  if (!sameSecret(token, expected)) throw storeRefusals.setup_link_invalid();
+  await createStore(scope, store);
+  return signInNumber(scope, store.ownerPhone, language);
 }

@@ -9,7 +9,7 @@ import { and, eq, gt } from "drizzle-orm";
 import type { Member, Staff } from "../auth/caller";
 import { countEvent, resetCount } from "../auth/counters";
 import { users } from "../auth/tables";
-import { grantRole, holdUser } from "../auth/users";
+import { grantRole } from "../auth/users";
 import type { Scope } from "../context";
 import { lockTeam } from "./members";
 import { invitations } from "./tables";
@@ -18,7 +18,6 @@ const triesOfUser = { name: "invitation tries", windowMs: hourMs, limit: 5 };
 
 const hashOf = ({ keyring }: Scope, code: string) => keyring.digest("invitation", code);
 
-/** Call it in a transaction. */
 export async function invite(scope: Scope, owner: Staff) {
   await lockTeam(scope, owner);
   await scope.db.delete(invitations).where(eq(invitations.ownerId, owner.userId));
@@ -54,7 +53,6 @@ export async function acceptInvitation(
   { code, name }: { code: string; name?: string },
 ): Promise<void> {
   const { db, now } = scope;
-  await holdUser(scope, userId);
   const [invitation] = await db
     .delete(invitations)
     .where(and(eq(invitations.codeHash, hashOf(scope, code)), gt(invitations.expiresAt, now)))

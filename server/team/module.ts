@@ -2,10 +2,8 @@ import * as api from "@store-stamp/contract/team/endpoints";
 import { eq, lte, sql } from "drizzle-orm";
 
 import { readUser } from "../auth/users";
-import { inTransaction } from "../db/query";
-import { once, recallReply } from "../http/idempotency";
 import { toPage } from "../http/paging";
-import { route } from "../http/route";
+import { route, routeInSteps } from "../http/route";
 import type { Module } from "../module";
 import { sweep } from "../work/chore";
 import { acceptInvitation, countTry, invite } from "./invitations";
@@ -19,28 +17,15 @@ const routes = [
     return toPage(members, limit, ({ id }) => id);
   }),
 
-  route(
-    api.inviteEmployee,
-    (call) => inTransaction(call, (within) => invite(within, call.caller)),
-    {
-      ownTransactions: true,
-    },
-  ),
+  route(api.inviteEmployee, (call) => invite(call, call.caller)),
 
-  route(
-    api.joinStore,
-    async (call) => {
-      const { caller, requestKey } = call;
-      if (!(requestKey && (await recallReply(call, requestKey)))) {
-        await countTry(call, caller);
-        await inTransaction(call, (within) =>
-          once(within, requestKey, {}, () => acceptInvitation(within, caller.userId, call.body)),
-        );
-      }
-      return readUser(call, caller.userId);
+  routeInSteps(api.joinStore, {
+    before: (call) => countTry(call, call.caller),
+    async commit(call) {
+      await acceptInvitation(call, call.caller.userId, call.body);
+      return readUser(call, call.caller.userId);
     },
-    { ownTransactions: true },
-  ),
+  }),
 
   route(api.changeTeamMember, (call) =>
     changeMember(call, call.caller, call.params.userId, call.body),

@@ -6,11 +6,8 @@ import { type Wait, wait as waitReply } from "@store-stamp/contract/waitlist/wai
 
 import { type Caller, worksAt } from "../auth/caller";
 import { linkTo } from "../auth/links";
-import { holdUser } from "../auth/users";
 import type { Scope } from "../context";
-import { inTransaction } from "../db/query";
-import { once } from "../http/idempotency";
-import { route } from "../http/route";
+import { route, routeInSteps } from "../http/route";
 import { lockStore, readStore } from "../stores/stores";
 import { waitSeenBy } from "./access";
 import * as actions from "./actions";
@@ -47,24 +44,17 @@ function linkFor(scope: Scope, kind: LinkKind, wait: { id: string; createdAt: Da
 const partyRoutes = [
   route(api.getLine, async (call) => readLine(call, await readStore(call, call.params.storeId))),
 
-  route(
-    api.joinWaitlist,
-    async (call) => {
+  routeInSteps(api.joinWaitlist, {
+    async commit(call) {
       const { caller, body } = call;
       const phone = numberToJoin(caller, body);
       const viewer = caller.kind === "member" && caller.phone === phone ? "party" : "staff";
-      // The link is added afterwards, so that no stored reply holds one.
-      const wait = await inTransaction(call, (within) =>
-        once(within, call.requestKey, {}, async () => {
-          await holdUser(within, caller.userId);
-          const status = await joinLine(within, { ...body, phone });
-          return waitReply.parse(describeWait(status, viewer, call.now));
-        }),
-      );
-      return { ...wait, link: linkFor(call, "waitLink", wait) };
+      const status = await joinLine(call, { ...body, phone });
+      return waitReply.parse(describeWait(status, viewer, call.now));
     },
-    { ownTransactions: true },
-  ),
+    // The link is added afterwards, so that no stored reply holds one.
+    after: async (call, wait) => ({ ...wait, link: linkFor(call, "waitLink", wait) }),
+  }),
 
   route(api.listWaits, async (call) => ({
     items: await ownWaits(call, call.caller.userId),
