@@ -13,8 +13,8 @@ export interface Database {
   exclusively(work: () => Promise<void>): Promise<void>;
   /** A connection of the caller's own, for cursors. The embedded database has only the one. */
   connect(): Promise<Connection>;
-  /** False while the embedded database's disk is nearly full. */
-  hasRoom(): boolean;
+  /** Whether the embedded database's disk has its reserve free, and this much beyond it. */
+  hasRoom(bytes?: number): boolean;
   close(): Promise<void>;
 }
 
