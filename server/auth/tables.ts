@@ -61,6 +61,9 @@ export const signInCodes = pgTable(
     /** Null once used. */
     codeHash: text(),
     issuedAt: moment(),
+    /** The code before it, whose text may be the one that arrives. */
+    earlierCodeHash: text(),
+    earlierIssuedAt: moment(),
     /** False for a code from the operator, which holds up no resend. */
     sent: boolean().notNull().default(false),
     wrongInARow: integer().notNull().default(0),
