@@ -1,9 +1,11 @@
+import type { NewStore } from "@store-stamp/contract/stores/endpoints";
 import type { SQL } from "drizzle-orm";
 
 import type { Scope } from "./context";
 import type { Page } from "./http/page";
 import type { Route } from "./http/route";
 import type { NoticeTemplate } from "./notices/template";
+import type { StoreRow } from "./stores/tables";
 import type { Chore } from "./work/chore";
 
 /** Everything that one domain adds to the server. */
@@ -21,4 +23,11 @@ export interface Module {
    * blank, so no notice reaches them. Pass `phone` to `maskQuotes` for each column of typed text.
    */
   erase?(scope: Scope, userId: string, phone: string): Promise<void>;
+
+  // A folder imports only those below it, so these are how it calls upward, in its transaction.
+  storeCreated?(scope: Scope, storeId: string, store: NewStore): Promise<unknown>;
+  /** Its hours or days off. The store is locked. */
+  hoursChanged?(scope: Scope, store: StoreRow): Promise<void>;
+  /** They are losing their numbers, by age or by a deletion. Whatever else tells of them must go. */
+  waitsForgotten?(scope: Scope, waitIds: string[]): Promise<void>;
 }

@@ -1,9 +1,9 @@
 import type { FastifyInstance } from "fastify";
 
+import { buildApp } from "./api/app";
 import { loadKeyring } from "./auth/keyring";
 import type { Context, Parts } from "./context";
 import { migrate } from "./db/migrate";
-import { buildApp } from "./http/app";
 import { type Worker, createWorker } from "./work/worker";
 
 export interface Server {

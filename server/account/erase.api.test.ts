@@ -3,8 +3,8 @@ import { joinWaitlist } from "@store-stamp/contract/waitlist/endpoints";
 import { sql } from "drizzle-orm";
 import { describe, expect, test } from "vitest";
 
+import { runWrite } from "../api/write";
 import { grantRole } from "../auth/users";
-import { runWrite } from "../http/write";
 import { collectPushes } from "../notices/inbox";
 import { refused, withKey } from "../testing/client";
 import { newPhone, pointRule } from "../testing/people";

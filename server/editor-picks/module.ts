@@ -1,7 +1,7 @@
 import * as api from "@store-stamp/contract/editor-picks/endpoints";
 import { sql } from "drizzle-orm";
 
-import { maskQuotes } from "../account/quotes";
+import { maskQuotes } from "../db/quotes";
 import { route } from "../http/route";
 import type { Module } from "../module";
 import { addEditorPick, changeEditorPick, listEditorPicks, readEditorPick } from "./editorPicks";

@@ -2,7 +2,7 @@ import { checkHealth, checkReadiness } from "@store-stamp/contract/http/health";
 import { commonRefusals } from "@store-stamp/contract/http/refusal";
 import { isNotNull, lte, sql } from "drizzle-orm";
 
-import { maskQuotes } from "../account/quotes";
+import { maskQuotes } from "../db/quotes";
 import type { Module } from "../module";
 import { sweep } from "../work/chore";
 import { forgetRepliesTo } from "./idempotency";

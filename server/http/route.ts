@@ -74,7 +74,7 @@ type Handler<E extends Endpoint> = (
   call: Call<E> & (E extends ReadEndpoint ? unknown : Committing),
 ) => Promise<Result<E>>;
 
-/** A read's handler gets the database. A write's runs in the transaction that `write.ts` opens. */
+/** A read's handler gets the database. A write's runs in the transaction that `api/write.ts` opens. */
 export function route<E extends Endpoint>(endpoint: E, handler: Handler<E>): Route {
   return { endpoint, handler: isWrite(endpoint) ? { commit: handler } : handler };
 }

@@ -1,7 +1,7 @@
 import { sql } from "drizzle-orm";
 
-import { maskQuotes } from "../account/quotes";
 import type { Scope } from "../context";
+import { maskQuotes } from "../db/quotes";
 import { imports } from "./tables";
 
 /** A staged row keeps its place and amounts, so the import still adds up. See `app.import_customer`. */

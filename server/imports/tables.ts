@@ -15,8 +15,8 @@ import {
   uuid,
 } from "drizzle-orm/pg-core";
 
-import { hasEightDigits } from "../account/quotes";
 import { moment, serialKey, serialRef } from "../db/columns";
+import { hasEightDigits } from "../db/quotes";
 import { stores } from "../stores/tables";
 
 /** The change from `staging` to `applying` is the commit. From then on it is certain to finish. */

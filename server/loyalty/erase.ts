@@ -1,7 +1,7 @@
 import { and, eq } from "drizzle-orm";
 
-import { maskQuotes } from "../account/quotes";
 import type { Scope } from "../context";
+import { maskQuotes } from "../db/quotes";
 import { postEntry, settleCard } from "./posting";
 import { cards, ledgerEntries, vouchers } from "./tables";
 

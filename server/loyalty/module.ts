@@ -5,6 +5,7 @@ import { eraseCards } from "./erase";
 import { expirePoints, remindOfExpiry } from "./expiry";
 import { loyaltyInvariants } from "./invariants";
 import { loyaltyNotices } from "./notices";
+import { addRule } from "./rules";
 
 export const loyaltyModule: Module = {
   routes: [...cardRoutes, ...counterRoutes],
@@ -13,4 +14,5 @@ export const loyaltyModule: Module = {
   notices: loyaltyNotices,
   invariants: loyaltyInvariants,
   erase: eraseCards,
+  storeCreated: (scope, storeId, { rule }) => addRule(scope, storeId, rule),
 };

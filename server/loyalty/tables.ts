@@ -15,9 +15,9 @@ import {
   uuid,
 } from "drizzle-orm/pg-core";
 
-import { hasEightDigits } from "../account/quotes";
 import { users } from "../auth/tables";
 import { moment, randomId, serialKey, serialRef } from "../db/columns";
+import { hasEightDigits } from "../db/quotes";
 import { stores } from "../stores/tables";
 
 /** A change of rule adds a version. No version is ever edited. */

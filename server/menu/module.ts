@@ -2,11 +2,11 @@ import * as cartApi from "@store-stamp/contract/menu/cartEndpoints";
 import * as menuApi from "@store-stamp/contract/menu/menuEndpoints";
 import { sql } from "drizzle-orm";
 
-import { maskQuotes } from "../account/quotes";
+import { maskQuotes } from "../db/quotes";
 import { toPage } from "../http/paging";
 import { route } from "../http/route";
 import type { Module } from "../module";
-import { markSeen, readCart, saveCart } from "./carts";
+import { erasePicks, markSeen, readCart, saveCart } from "./carts";
 import { listContent, readArticle } from "./content";
 import { addItem, arrangeMenu, changeItem, removeItem, renameCategory } from "./editing";
 import { lastPicks, upcomingPicks } from "./lookups";
@@ -58,6 +58,7 @@ export const menuModule: Module = {
       await maskQuotes(db, column, phone);
     }
   },
+  waitsForgotten: erasePicks,
   invariants: {
     "an item's category is on its menu": sql`
       select i.id from menu_items i left join menus m using (store_id)

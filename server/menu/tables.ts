@@ -2,8 +2,8 @@ import type { EditorMark, SavedLine } from "@store-stamp/contract/menu/cart";
 import type { OptionGroup } from "@store-stamp/contract/menu/item";
 import { boolean, index, integer, jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
 
-import { hasEightDigits } from "../account/quotes";
 import { moment, randomId, serialRef } from "../db/columns";
+import { hasEightDigits } from "../db/quotes";
 import { stores } from "../stores/tables";
 import { waits } from "../waitlist/tables";
 

@@ -6,7 +6,7 @@ import { and, eq, lte, sql } from "drizzle-orm";
 import { linkTo } from "../auth/links";
 import { users } from "../auth/tables";
 import type { Scope } from "../context";
-import { metricsOf } from "../operator/metrics";
+import { metricsOf } from "../metrics";
 import { stores } from "../stores/tables";
 import { backgroundChore } from "../work/backgroundChore";
 import type { RelayMessage } from "./relay";

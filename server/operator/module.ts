@@ -4,8 +4,8 @@ import { sql } from "drizzle-orm";
 import type { Scope } from "../context";
 import { rows } from "../db/query";
 import { route } from "../http/route";
+import { readMetrics } from "../metrics";
 import type { Module } from "../module";
-import { readMetrics } from "./metrics";
 
 const mostPerRule = 100;
 

@@ -11,9 +11,10 @@ import type { Member } from "../auth/caller";
 import type { Scope } from "../context";
 import { only } from "../db/query";
 import { itemsNamedBy } from "../menu/menus";
+import { markPicksOrdered } from "../menu/orderedPicks";
 import { lockStore } from "../stores/stores";
 import { orders } from "./tables";
-import { markPicksOrdered, picksToOrder } from "./waitPicks";
+import { picksToOrder } from "./waitPicks";
 
 /** Food that is confirmed as paid later than this is no longer wanted. */
 const confirmWithinMs = 10 * minuteMs;

@@ -15,7 +15,7 @@ import { type Member, worksAt } from "../auth/caller";
 import type { Scope } from "../context";
 import { inTransaction, only } from "../db/query";
 import { found } from "../http/found";
-import { carts } from "../menu/tables";
+import { reopenPicks } from "../menu/orderedPicks";
 import { readStore } from "../stores/stores";
 import type { Chore } from "../work/chore";
 import { calledOff, stepReached, tellCustomer } from "./notices";
@@ -44,12 +44,7 @@ export async function cancelOrder(scope: Scope, order: OrderRow, reason: CancelR
     .update(payments)
     .set({ refundOwedAt: now, refundDueAt: now })
     .where(and(eq(payments.orderId, order.id), isNull(payments.refundOwedAt)));
-  if (order.waitId) {
-    await db
-      .update(carts)
-      .set({ orderId: null, version: sql`${carts.version} + 1` })
-      .where(and(eq(carts.waitId, order.waitId), eq(carts.orderId, order.id)));
-  }
+  if (order.waitId) await reopenPicks(scope, order.waitId, order.id);
   await tellCustomer(scope, order, calledOff, { reason });
   return updateOrder(scope, order.id, { state: "cancelled", cancelReason: reason, note: "" });
 }

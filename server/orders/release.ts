@@ -1,8 +1,8 @@
 import { unacceptedStates } from "@store-stamp/contract/orders/order";
 import { and, eq, inArray } from "drizzle-orm";
 
-import { maskQuotes } from "../account/quotes";
 import type { Scope } from "../context";
+import { maskQuotes } from "../db/quotes";
 import { cancelOrder } from "./lifecycle";
 import { orders } from "./tables";
 

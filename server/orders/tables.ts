@@ -18,9 +18,9 @@ import {
   uuid,
 } from "drizzle-orm/pg-core";
 
-import { hasEightDigits } from "../account/quotes";
 import { users } from "../auth/tables";
 import { moment, randomId, serialRef } from "../db/columns";
+import { hasEightDigits } from "../db/quotes";
 import { stores } from "../stores/tables";
 
 /** Spelled out, so that the planner can match a query to the partial index. */

@@ -4,12 +4,11 @@ import { lineKey } from "@store-stamp/contract/menu/pricing";
 import { menuRefusals } from "@store-stamp/contract/menu/refusals";
 import type { NewOrder } from "@store-stamp/contract/orders/endpoints";
 import { isActive } from "@store-stamp/contract/waitlist/wait";
-import { and, eq, isNull, sql } from "drizzle-orm";
+import { and, eq, isNull } from "drizzle-orm";
 
 import type { Member } from "../auth/caller";
 import type { Scope } from "../context";
 import { lockCart, saveCart } from "../menu/carts";
-import { carts } from "../menu/tables";
 import { lockOrder } from "./lifecycle";
 import { orders } from "./tables";
 
@@ -47,11 +46,4 @@ export async function picksToOrder(
   // A companion may have changed the picks after the customer last saw them.
   if (items.length > 0 && !samePicks(items, cart.lines)) throw menuRefusals.cart_stale();
   return cart;
-}
-
-export async function markPicksOrdered({ db }: Scope, waitId: string, orderId: string) {
-  await db
-    .update(carts)
-    .set({ orderId, version: sql`${carts.version} + 1` })
-    .where(eq(carts.waitId, waitId));
 }

@@ -1,8 +1,8 @@
 import * as api from "@store-stamp/contract/reviews/endpoints";
 import { eq, sql } from "drizzle-orm";
 
-import { maskQuotes } from "../account/quotes";
 import type { CallerOf } from "../auth/caller";
+import { maskQuotes } from "../db/quotes";
 import { toPage } from "../http/paging";
 import { route } from "../http/route";
 import type { Module } from "../module";

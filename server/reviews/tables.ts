@@ -9,9 +9,9 @@ import {
   uuid,
 } from "drizzle-orm/pg-core";
 
-import { hasEightDigits } from "../account/quotes";
 import { users } from "../auth/tables";
 import { moment, randomId, serialRef } from "../db/columns";
+import { hasEightDigits } from "../db/quotes";
 import { stores } from "../stores/tables";
 
 /** Every change is made under its store's lock, together with the store's rating. */

@@ -9,8 +9,6 @@ import { grantRole, userIdFor } from "../auth/users";
 import type { Scope } from "../context";
 import { only } from "../db/query";
 import { found } from "../http/found";
-import { addRule } from "../loyalty/rules";
-import { followNewHours } from "../waitlist/closingTime";
 import { type StoreRow, stores } from "./tables";
 
 type StoreChange = Partial<Omit<NewStore, "ownerPhone" | "rule">>;
@@ -49,10 +47,8 @@ function applyChange(
   return { ...changed, services: { ...before.services, ...change.services } };
 }
 
-export async function createStore(
-  scope: Scope,
-  { ownerPhone, rule, ...details }: NewStore,
-): Promise<string> {
+export async function createStore(scope: Scope, store: NewStore): Promise<string> {
+  const { ownerPhone, ...details } = store;
   // Uploading takes a sign-in, and nobody has signed in for this store yet.
   if (details.photos?.length) throw photoRefusals.photo_unknown();
   const values = applyChange(scope, { lat: null, lng: null, services: firstServices }, details);
@@ -62,7 +58,7 @@ export async function createStore(
       .values({ ...values, name: details.name, createdAt: scope.now })
       .returning({ id: stores.id }),
   );
-  await addRule(scope, storeId, rule);
+  for (const module of scope.modules) await module.storeCreated?.(scope, storeId, store);
   await grantRole(scope, await userIdFor(scope, ownerPhone), {
     role: "staff",
     storeId,
@@ -80,6 +76,7 @@ export async function changeStore(
   const store = only(
     await scope.db.update(stores).set(values).where(eq(stores.id, storeId)).returning(),
   );
-  if (change.hours || change.datesOff) await followNewHours(scope, store);
+  if (change.hours || change.datesOff)
+    for (const module of scope.modules) await module.hoursChanged?.(scope, store);
   return store;
 }

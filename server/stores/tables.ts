@@ -3,8 +3,8 @@ import type { Services } from "@store-stamp/contract/stores/store";
 import { sql } from "drizzle-orm";
 import { check, doublePrecision, index, integer, jsonb, pgTable, text } from "drizzle-orm/pg-core";
 
-import { hasEightDigits } from "../account/quotes";
 import { moment, randomId } from "../db/columns";
+import { hasEightDigits } from "../db/quotes";
 import { storePoint } from "./distance";
 import { namePieces, nameInOrder, regionInOrder } from "./nameSearch";
 

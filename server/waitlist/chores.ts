@@ -5,7 +5,6 @@ import { users } from "../auth/tables";
 import type { Scope } from "../context";
 import { inTransaction } from "../db/query";
 import { cards } from "../loyalty/tables";
-import { erasePicks } from "../menu/carts";
 import { notices } from "../notices/tables";
 import { stores } from "../stores/tables";
 import { type Chore, sweep } from "../work/chore";
@@ -84,7 +83,7 @@ export const forgetNumbers = inSteps("forget waits' numbers", hourMs, async (sco
   if (old.length === 0) return 0;
 
   const waitIds = old.map(({ id }) => id);
-  await erasePicks(scope, waitIds);
+  for (const module of scope.modules) await module.waitsForgotten?.(scope, waitIds);
   await db.update(waits).set({ userId: null }).where(inArray(waits.id, waitIds));
   await eraseBarePlaceholders(
     scope,

@@ -4,7 +4,6 @@ import { eq } from "drizzle-orm";
 import type { Scope } from "../context";
 import { only } from "../db/query";
 import { forgetRepliesTo } from "../http/idempotency";
-import { erasePicks } from "../menu/carts";
 import { lockStore } from "../stores/stores";
 import { cancel } from "./actions";
 import { activeWaitsOf } from "./status";
@@ -25,6 +24,6 @@ export async function eraseWaitsOf(scope: Scope, userId: string): Promise<void> 
     .returning({ id: waits.id });
   // Only now, with the waits locked, can no companion save a cart again.
   const waitIds = released.map(({ id }) => id);
-  await erasePicks(scope, waitIds);
+  for (const module of scope.modules) await module.waitsForgotten?.(scope, waitIds);
   await forgetRepliesTo(scope, waitIds);
 }

@@ -7,6 +7,7 @@ import { sql } from "drizzle-orm";
 
 import type { Module } from "../module";
 import { closeLines, forgetNumbers, sweepOldWaits } from "./chores";
+import { followNewHours } from "./closingTime";
 import { eraseWaitsOf } from "./erase";
 import { waitNotices } from "./notices";
 import { waitRoutes } from "./routes";
@@ -16,6 +17,7 @@ export const waitlistModule: Module = {
   chores: [closeLines, forgetNumbers, sweepOldWaits],
   notices: Object.values(waitNotices),
   erase: eraseWaitsOf,
+  hoursChanged: followNewHours,
   invariants: {
     "a line is within its limit": sql`
       select store_id as id from waits where ended_at is null

@@ -1,5 +1,5 @@
 import type { Context } from "../context";
-import { metricsOf } from "../operator/metrics";
+import { metricsOf } from "../metrics";
 
 export function reportFailure(context: Context, chore: string, err: unknown): void {
   context.log.error({ err, chore }, "A chore failed");

@@ -12,9 +12,9 @@ import {
   orFirstReply,
   recallReply,
   rememberReply,
-  requestKeyOf,
-} from "./idempotency";
-import type { OneStatement, Steps, Upload } from "./route";
+} from "../http/idempotency";
+import type { OneStatement, Steps, Upload } from "../http/route";
+import { requestKeyOf } from "./requestKey";
 
 export type AnyCall = Scope & { caller: Caller; request: FastifyRequest; file?: Upload };
 export type AnySteps = Steps<AnyCall, unknown, unknown, unknown>;

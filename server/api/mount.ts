@@ -14,10 +14,10 @@ import { z } from "zod";
 import { admit } from "../auth/admit";
 import type { Caller } from "../auth/caller";
 import { type Context, openScope } from "../context";
+import { languageOf } from "../http/language";
+import type { Download, Route, Upload } from "../http/route";
 import { capacityOf } from "./capacity";
-import { isRetryOfCredentials } from "./idempotency";
-import { languageOf } from "./language";
-import type { Download, Route, Upload } from "./route";
+import { isRetryOfCredentials } from "./requestKey";
 import { type AnyCall, type Write, replayWrite, runWrite } from "./write";
 
 declare module "fastify" {

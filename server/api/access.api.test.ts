@@ -1,10 +1,10 @@
 import { endpoint } from "@store-stamp/contract/http/endpoint";
 import { expect, test } from "vitest";
 
+import { route } from "../http/route";
 import { everyRoute, sharedStore, storeWithEverything } from "../testing/everyRoute";
 import { useServer } from "../testing/useServer";
 import { buildApp } from "./app";
-import { route } from "./route";
 
 const server = useServer();
 const store = sharedStore(server);

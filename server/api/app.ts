@@ -2,12 +2,12 @@ import multipart from "@fastify/multipart";
 import Fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } from "fastify";
 
 import type { Context } from "../context";
-import { measureRequests } from "../operator/metrics";
+import { mountPage } from "../http/page";
+import { measureRequests } from "../metrics";
 import { closePromptly } from "./closing";
 import { maxJsonKilobytes, sendError } from "./errors";
 import { mount, requireAccessRule } from "./mount";
 import { serveOpenApi } from "./openapi";
-import { mountPage } from "./page";
 import { sendSecurityHeaders } from "./securityHeaders";
 import { useContractSchemas } from "./validation";
 import { serveWebApp } from "./webApp";

@@ -2,8 +2,8 @@ import { sql } from "drizzle-orm";
 import type { FastifyInstance } from "fastify";
 import { Counter, Gauge, Histogram, Registry, collectDefaultMetrics } from "prom-client";
 
-import { type Context, type Scope, perServer } from "../context";
-import { only, rows } from "../db/query";
+import { type Context, type Scope, perServer } from "./context";
+import { only, rows } from "./db/query";
 
 export const metricsOf = perServer(() => {
   const registry = new Registry();

@@ -3,7 +3,7 @@ import { type SQL, sql } from "drizzle-orm";
 import { toSnakeCase } from "drizzle-orm/casing";
 import type { PgColumn } from "drizzle-orm/pg-core";
 
-import type { Db } from "../db/database";
+import type { Db } from "./database";
 
 // Written as escapes, which both PostgreSQL's patterns and the migration file keep as they are.
 const digit = String.raw`[0-9\uff10-\uff19]`;

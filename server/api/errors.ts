@@ -3,8 +3,8 @@ import { loyaltyRefusals } from "@store-stamp/contract/loyalty/refusals";
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
 
 import { cardFullState, isDiskFull, isUnreachable, sqlState } from "../db/errors";
-import { keyReusedState } from "./idempotency";
-import { languageOf } from "./language";
+import { keyReusedState } from "../http/idempotency";
+import { languageOf } from "../http/language";
 
 export const maxJsonKilobytes = 256;
 

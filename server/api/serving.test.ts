@@ -4,12 +4,12 @@ import { setImmediate as nextTurn } from "node:timers/promises";
 import { endpoint } from "@store-stamp/contract/http/endpoint";
 import { describe, expect, test } from "vitest";
 
+import { route } from "../http/route";
 import { modules } from "../modules";
 import { httpClient, refused, tally, times } from "../testing/client";
 import { newPhone } from "../testing/people";
 import { useServer } from "../testing/useServer";
 import { mostRequestsUnderWay } from "./capacity";
-import { route } from "./route";
 
 /** A route that answers only when told to. */
 function slowRoute() {
