@@ -15,10 +15,10 @@ export const maxImportBytes = importLimits.megabytes * 2 ** 20;
 /** A reply counts every problem, and names this many. */
 export const maxNamedProblems = 5_000;
 
-export const columnRoles = ["phone", "balance", "expiry"] as const;
+export const columnRoles = ["phone", "balance", "expiry", "name", "memo", "visits"] as const;
 export type ColumnRole = (typeof columnRoles)[number];
 
-/** The `expiryColumn` of a list that has no dates. */
+/** The column of what a list does not have, such as dates or names. */
 export const noColumn = 0;
 
 const position = (least: number) =>
@@ -30,6 +30,9 @@ const layoutChoice = z.object({
   phoneColumn: position(1),
   balanceColumn: position(1),
   expiryColumn: position(noColumn),
+  nameColumn: position(noColumn),
+  memoColumn: position(noColumn),
+  visitsColumn: position(noColumn),
 });
 export type LayoutChoice = z.output<typeof layoutChoice>;
 
@@ -46,6 +49,9 @@ const layout = z.object({
   phoneColumn: z.int().nullable(),
   balanceColumn: z.int().nullable(),
   expiryColumn: z.int().nullable(),
+  nameColumn: z.int(),
+  memoColumn: z.int(),
+  visitsColumn: z.int(),
 });
 export type ImportLayout = z.infer<typeof layout>;
 

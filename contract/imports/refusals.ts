@@ -15,8 +15,8 @@ export const importRefusals = defineRefusals({
   }),
   empty_file: {
     status: 400,
-    ko: "파일에 고객이 한 명도 없어요.",
-    en: "The file lists no customers.",
+    ko: "파일에 가져올 내용이 없어요.",
+    en: "The file lists nothing to import.",
   },
   too_many_rows: {
     status: 413,
@@ -35,7 +35,7 @@ export const importRefusals = defineRefusals({
   }),
   too_large_unpacked: {
     status: 413,
-    ko: `엑셀 파일은 압축을 풀었을 때 ${importLimits.unpackedMegabytes} MB까지 읽을 수 있어요. 고객 목록만 CSV로 저장해 주세요.`,
+    ko: `엑셀 파일은 압축을 풀었을 때 ${importLimits.unpackedMegabytes} MB까지 읽을 수 있어요. 목록만 CSV로 저장해 주세요.`,
     en: `A workbook may unpack to ${importLimits.unpackedMegabytes} MB at most. Save the list alone as CSV.`,
   },
   no_such_column: {

@@ -7,7 +7,7 @@ import { and, eq, gt } from "drizzle-orm";
 import type { Scope } from "../context";
 import { inChunks } from "./chunks";
 import { type Problem, causeOf } from "./problems";
-import type { ListedCustomer } from "./reading/list";
+import type { ListedCustomer } from "./reading/customerList";
 import type { ListFile } from "./reading/thread";
 import { type Destination, type Review, reviewList } from "./review";
 import { lotsPerStep } from "./steps";

@@ -1,4 +1,3 @@
-import { importLimits } from "@store-stamp/contract/imports/endpoints";
 import { type Bilingual, groupDigits } from "@store-stamp/contract/language";
 import type { CardType } from "@store-stamp/contract/loyalty/rule";
 import { notAMobileNumber } from "@store-stamp/contract/phone";
@@ -8,7 +7,7 @@ export const maxBalance: Record<CardType, number> = { stamp: 9_999, point: 100_0
 
 const causes = {
   sheet_unclear: () => ({
-    ko: "고객 목록이 든 시트가 여러 개예요. 가져올 시트를 골라 주세요.",
+    ko: "목록이 든 시트가 여러 개예요. 가져올 시트를 골라 주세요.",
     en: "Several sheets hold a list. Pick the one to import.",
   }),
   phone_column_unclear: () => ({
@@ -19,6 +18,14 @@ const causes = {
     ko: "이 매장의 스탬프나 포인트로 가져올 열을 골라 주세요.",
     en: "It is unclear which column holds the balance in this store's stamps or points. Pick it.",
   }),
+  list_of_stamps: () => ({
+    ko: "스탬프 목록인데 이 매장은 포인트를 적립해요. 적립 규칙을 스탬프로 바꾸거나, 파일에 포인트 열을 만들어 주세요.",
+    en: "This file lists stamps, and the store gives points. Switch the rule to stamps, or add a column of points to the file.",
+  }),
+  list_of_points: () => ({
+    ko: "포인트 목록인데 이 매장은 스탬프를 적립해요. 적립 규칙을 포인트로 바꾸거나, 파일에 스탬프 열을 만들어 주세요.",
+    en: "This file lists points, and the store gives stamps. Switch the rule to points, or add a column of stamps to the file.",
+  }),
   expiry_column_unclear: () => ({
     ko: "유효기간이 어느 열인지 고르거나 '없음'을 골라 주세요.",
     en: "It is unclear which column holds the expiry date. Pick it, or none.",
@@ -27,6 +34,15 @@ const causes = {
     ko: "제목 줄보다 칸이 많아요. 숫자 안의 쉼표 때문에 칸이 나뉘었는지 확인해 주세요.",
     en: "The row has more cells than the header. Check whether a comma split a number in two.",
   }),
+  hidden_row: () => ({
+    ko: "숨겨졌거나 필터에 가려진 행이에요. 가져오려면 엑셀에서 보이게 한 뒤 다시 저장해 주세요.",
+    en: "The row is hidden or filtered out. To import it, show it in the spreadsheet and save again.",
+  }),
+  formula_without_result: () => ({
+    ko: "수식의 계산 결과가 파일에 없어요. 엑셀에서 열어 다시 저장해 주세요.",
+    en: "The formula was saved without its result. Open the file in a spreadsheet and save it again.",
+  }),
+  not_accepted: () => ({ ko: "쓸 수 없는 값이에요.", en: "This value cannot be used." }),
   phone_missing: () => ({ ko: "휴대폰 번호가 비어 있어요.", en: "The mobile number is missing." }),
   phone_not_mobile: () => notAMobileNumber,
   rounded_by_excel: () => ({
@@ -50,6 +66,10 @@ const causes = {
   balance_too_large: (most: number) => ({
     ko: `한 고객의 잔액은 ${groupDigits(most)}까지 가져올 수 있어요.`,
     en: `An import may leave one customer with ${groupDigits(most)} at most.`,
+  }),
+  visits_unreadable: () => ({
+    ko: "방문 횟수는 12처럼 정수로 적거나 비워 주세요.",
+    en: "Write the number of visits as a whole number, such as 12, or leave it blank.",
   }),
   too_many_dates: (most: number) => ({
     ko: `한 고객의 유효기간은 ${groupDigits(most)}가지까지 가져올 수 있어요.`,
@@ -84,18 +104,18 @@ export interface Problem {
   code: ProblemCode;
   /** The cell as the file has it. */
   value?: string;
-  /** The figure that the cause names. */
-  detail?: number;
+  /** The figure that the cause names, or the cause in a form's own words. */
+  detail?: number | Bilingual;
 }
 
 export function causeOf({ code, detail = 0 }: Problem): Bilingual {
-  return causes[code](detail);
+  return typeof detail === "number" ? causes[code](detail) : detail;
 }
 
 /** Thrown by the readers of single cells. It is no Error, as a bad file throws one for every row. */
 export class BadCell {
-  constructor(readonly code: ProblemCode) {}
+  constructor(
+    readonly code: ProblemCode,
+    readonly detail?: Problem["detail"],
+  ) {}
 }
-
-/** A header, a title and a total may stand around the rows of a full list. */
-export const maxSheetRows = importLimits.rows + 1_000;

@@ -6,7 +6,7 @@ import { importRefusals } from "@store-stamp/contract/imports/refusals";
 
 import { packagePath } from "../paths";
 import { oneAtATime } from "../work/oneAtATime";
-import type { ListTerms } from "./reading/layout";
+import type { ListTerms } from "./reading/customerLayout";
 import type { ListFile, ThreadReply } from "./reading/thread";
 
 // Far above what a file within the limits needs. They end one that lies about its size.

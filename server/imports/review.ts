@@ -11,7 +11,7 @@ import { sql } from "drizzle-orm";
 import type { Scope } from "../context";
 import { rows } from "../db/query";
 import { type Problem, maxBalance } from "./problems";
-import type { ListedCustomer } from "./reading/list";
+import type { ListedCustomer } from "./reading/customerList";
 import type { ListFile } from "./reading/thread";
 
 export interface Destination {

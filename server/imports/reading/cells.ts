@@ -1,12 +1,17 @@
+import { explainInput } from "@store-stamp/contract/http/inputProblems";
 import type { CardType } from "@store-stamp/contract/loyalty/rule";
 import { toE164 } from "@store-stamp/contract/phone";
+import type { z } from "zod";
 
 import { BadCell } from "../problems";
 
 const longestCell = 100;
+/** Most cells of a long list, and they need nothing done. */
+const plainFigures = /^[\d-]{0,20}$/;
 
 /** A cell without its spacing, and without the `="…"` or `'` that keep Excel from changing it. */
 export function tidy(cell: string): string {
+  if (plainFigures.test(cell)) return cell;
   return cell
     .trim()
     .slice(0, longestCell)
@@ -15,6 +20,21 @@ export function tidy(cell: string): string {
     .replace(/[\s\p{Cc}]+/gu, " ")
     .replace(/^=?"(.*)"$|^'/, "$1")
     .trim();
+}
+
+/** Words without the `'` that an export puts before what would run as a formula. */
+export function asTyped(cell: string): string {
+  return cell.replace(/^'(?=[=+\-@＝＋－＠])/, "").replace(/\r\n?/g, "\n");
+}
+
+/** Holds a value to the rules of the form that it would otherwise be typed into. */
+export function checked<Schema extends z.ZodType>(
+  schema: Schema,
+  value: unknown,
+): z.output<Schema> {
+  const { success, data } = schema.safeParse(value);
+  if (!success) throw new BadCell("not_accepted", explainInput(schema, value));
+  return data;
 }
 
 const scientific = /^(\d)(?:[.,](\d+))?e\+?(\d{1,2})$/i;
@@ -45,19 +65,32 @@ const units: Record<CardType, RegExp> = {
   point: /^(?:[₩\\]|krw) ?| ?(?:p|pts?|points?|포인트|점|원|won|krw|₩)$/gi,
   stamp: / ?(?:개|회|장|stamps?|스탬프|도장)$/gi,
 };
-const otherType = { point: "stamp", stamp: "point" } as const;
+export const otherType = { point: "stamp", stamp: "point" } as const;
 
 /** `12.000` is left out: a point before three digits may mean twelve or twelve thousand. */
 const wholeNumber = /^\+?(\d+|\d{1,3}(?:[, '’]\d{3})+|\d{1,3}(?:\.\d{3}){2,})(?:[.,]0{1,2})?$/;
+
+function wholeNumberIn(text: string): number | null {
+  // Excel's accounting format writes zero as a dash.
+  if (text === "-") return 0;
+  const digits = wholeNumber.exec(text)?.[1];
+  return digits ? Number(digits.replace(/\D/g, "")) : null;
+}
+
+const mostVisits = 99_999;
+
+export function readCount(cell: string): number {
+  const count = cell ? wholeNumberIn(cell.replace(/ ?(?:회|번|건|visits?|times?)$/i, "")) : 0;
+  if (count === null || count > mostVisits) throw new BadCell("visits_unreadable");
+  return count;
+}
 
 export function readAmount(cell: string, type: CardType): number {
   if (!cell) throw new BadCell("balance_missing");
   const text = inFull(cell.replace(units[type], ""));
   if (text === null) throw new BadCell("rounded_by_excel");
-  // Excel's accounting format writes zero as a dash.
-  if (text === "-") return 0;
-  const digits = wholeNumber.exec(text)?.[1];
-  if (digits) return Number(digits.replace(/\D/g, ""));
+  const amount = wholeNumberIn(text);
+  if (amount !== null) return amount;
 
   if (/^[-−–△▲(].*\d|\d-$/.test(text)) throw new BadCell("balance_negative");
   if (/^[\d, ]*[.,]\d+$/.test(text)) throw new BadCell("balance_fraction");

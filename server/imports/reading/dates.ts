@@ -1,6 +1,7 @@
 import { addDays, calendarDay, seoulDay } from "@store-stamp/contract/time/seoul";
 
 import { BadCell } from "../problems";
+import { excelDayZero } from "./sheet";
 
 export type DayOrder = "dayFirst" | "monthFirst";
 
@@ -21,7 +22,6 @@ const nameThenDay =
   /^(?<name>[a-z]{3})[a-z]*[-. ]+(?<day>\d{1,2})(?:st|nd|rd|th)?[-, ]+(?<year>\d{4})$/;
 /** Days since Excel's day zero, which is what a date shows in a cell formatted as a number. */
 const excelSerial = /^([3-7]\d{4})(?:\.\d+)?$/;
-const excelDayZero = "1899-12-30";
 /** Other services write "never" as 9999-12-31. */
 const lastYear = 2999;
 
@@ -48,13 +48,17 @@ function orderShownBy(text: string): DayOrder | null {
 }
 
 /** A column that holds 31/03/2031 settles its 03/04/2031, unless it also holds 03/31/2031. */
-export function orderOfColumn(cells: Iterable<string>): DayOrder | null {
-  const shown = new Set([...cells].flatMap((cell) => orderShownBy(withoutTime(cell)) ?? []));
+export function orderOfColumn(cells: string[]): DayOrder | null {
+  const shown = new Set(cells.flatMap((cell) => orderShownBy(withoutTime(cell)) ?? []));
   return shown.size === 1 ? ([...shown][0] ?? null) : null;
 }
 
 /** The last day that a cell gives, or null for never. */
-export function readLastDay(cell: string, columnOrder: DayOrder | null): string | null {
+export function readLastDay(
+  cell: string,
+  columnOrder: DayOrder | null,
+  dayZero = excelDayZero,
+): string | null {
   if (never.test(cell)) return null;
   if (zonedMoment.test(cell) && Date.parse(cell))
     return toDay(...seoulDay(Date.parse(cell)).split("-"));
@@ -64,7 +68,7 @@ export function readLastDay(cell: string, columnOrder: DayOrder | null): string 
   if (inOrder) return toDay(...inOrder.slice(1).filter(Boolean));
 
   const serial = excelSerial.exec(text)?.[1];
-  if (serial) return addDays(excelDayZero, Number(serial));
+  if (serial) return addDays(dayZero, Number(serial));
 
   const { day, name, year } = (dayThenName.exec(text) ?? nameThenDay.exec(text))?.groups ?? {};
   if (name) return toDay(year?.padStart(4, "20"), monthNames.indexOf(name) + 1, day);

@@ -4,14 +4,16 @@ import iconv from "iconv-lite";
 import { describe, expect, test } from "vitest";
 
 import { listOf, sampleList, workbookOf } from "../../testing/lists";
-import { readList } from "./list";
-import { readSheets } from "./sheets";
+import { readCustomers } from "./customerList";
 
 const phone = "010-0000-1001";
 
 async function read(content, terms = {}) {
-  const sheets = await readSheets(Buffer.from(content));
-  const list = readList(sheets, { type: "point", today: "2027-01-08", ...terms });
+  const list = readCustomers(Buffer.from(content), {
+    type: "point",
+    today: "2027-01-08",
+    ...terms,
+  });
   return {
     ...list,
     lots: list.customers.flatMap(({ phone, lots }) =>
@@ -131,7 +133,6 @@ describe("columns", () => {
 
   test.each([
     [`phone,points,balance\n${phone},1,2`, "balance", { balanceColumn: 3 }],
-    [`phone,스탬프\n${phone},2`, "balance", { balanceColumn: 2 }],
     [`${phone},2`, "balance", { balanceColumn: 2 }],
     [`a,b,points\n010-0000-1002,${phone},2`, "phone", { phoneColumn: 2 }],
     [`phone,points,끝\n${phone},2,2031-03-31`, "expiry", { expiryColumn: 0 }],
@@ -141,6 +142,34 @@ describe("columns", () => {
       codes: [],
       lots: [["+821000001001", 2, null]],
     });
+  });
+
+  test("a list of the other kind of card says so, and the owner may still pick its column", async () => {
+    const stamps = `phone,스탬프\n${phone},2`;
+    expect((await read(stamps)).codes).toEqual(["list_of_stamps"]);
+    expect((await read(stamps, { balanceColumn: 2 })).lots).toEqual([["+821000001001", 2, null]]);
+    expect((await read(`phone,적립금\n${phone},2`, { type: "stamp" })).codes).toEqual([
+      "list_of_points",
+    ]);
+  });
+
+  test("names, memos and visits are read as typed, from whichever of a number's rows has them", async () => {
+    const { customers, problems } = await read(
+      [
+        "닉네임,고객명,연락처,포인트,만료일,최근 방문일,방문 횟수,비고",
+        `밤톨,,${phone},5,2031-03-31,2026-12-01,,"'=오트밀크\r\n얼음 적게"`,
+        `밤톨,㈜한결 👨‍👩‍👧,${phone},6,2031-04-30,2026-12-01,"1,204회",`,
+        `,${"가".repeat(41)},010-0000-1002,7,,,,`,
+        ",,010-0000-1003,7,,,자주,",
+      ].join("\n"),
+    );
+    expect(customers).toMatchObject([
+      { name: "㈜한결 👨‍👩‍👧", memo: "=오트밀크\n얼음 적게", visits: 1_204, total: 11 },
+    ]);
+    expect(problems).toMatchObject([
+      { row: 4, code: "not_accepted", detail: { en: "The name must be at most 40 characters." } },
+      { row: 5, code: "visits_unreadable", value: "자주" },
+    ]);
   });
 
   test("a column that the file lacks, or one picked twice, is refused", async () => {

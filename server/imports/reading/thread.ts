@@ -3,22 +3,16 @@ import { parentPort, workerData } from "node:worker_threads";
 
 import { Refusal } from "@store-stamp/contract/http/refusal";
 import { maxNamedProblems } from "@store-stamp/contract/imports/endpoints";
-import { importRefusals } from "@store-stamp/contract/imports/refusals";
 
 import { inChunks } from "../chunks";
-import type { ListTerms } from "./layout";
-import { readList } from "./list";
-import { readSheets } from "./sheets";
+import type { ListTerms } from "./customerLayout";
+import { readCustomers } from "./customerList";
 
 const lotsPerChunk = 500;
 
 async function readFile(bytes: Uint8Array, terms: ListTerms) {
-  const sheets = await readSheets(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length)).catch(
-    (error: unknown) => {
-      throw error instanceof Refusal ? error : importRefusals.unreadable_file();
-    },
-  );
-  const { customers, problems, ...list } = readList(sheets, terms);
+  const file = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
+  const { customers, problems, ...list } = readCustomers(file, terms);
   return {
     ...list,
     /** Each a `ListedCustomer[]` as JSON, which the server's thread takes over at no cost. */
