@@ -9,6 +9,7 @@ import CrashScreen from "@/components/navigation/CrashScreen";
 import LockGuard from "@/components/navigation/LockGuard";
 import SessionUpkeep from "@/components/navigation/SessionUpkeep";
 import NoticeBanner from "@/components/notices/NoticeBanner";
+import TapShield from "@/components/ui/TapShield";
 import { isLockedRoute, stackOptions } from "@/constants/navigation";
 import { offlineCopyOptions, queryClient } from "@/services/api/queryClient";
 
@@ -29,6 +30,7 @@ export default function RootLayout() {
       />
       <SessionUpkeep />
       <NoticeBanner />
+      <TapShield />
     </PersistQueryClientProvider>
   );
 }

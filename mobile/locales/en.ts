@@ -31,3 +31,4 @@ export { default as store } from "./en/store";
 export { default as tabs } from "./en/tabs";
 export { default as team } from "./en/team";
 export { default as wait } from "./en/wait";
+export { default as writes } from "./en/writes";

@@ -31,3 +31,4 @@ export { default as store } from "./ko/store";
 export { default as tabs } from "./ko/tabs";
 export { default as team } from "./ko/team";
 export { default as wait } from "./ko/wait";
+export { default as writes } from "./ko/writes";

@@ -5,8 +5,8 @@ import { toE164 } from "@store-stamp/contract/phone";
 import { parseTypedNumber } from "./typedNumber";
 
 export interface DigitFormat {
-  /** The digits after one more key. A key that does not fit changes nothing. */
-  append: (digits: string, key: string) => string;
+  /** The digits after one more key. Null for a key that does not fit. */
+  append: (digits: string, key: string) => string | null;
   /** The digits in a pasted text, or null. Never a part of it, which would be another number. */
   read: (text: string) => string | null;
 }
@@ -25,7 +25,7 @@ export const phoneFormat: DigitFormat = {
     const longer = digits + key;
     if (longer.length <= phoneDigitCount) return longer;
     // Many type the 010 from habit. A ninth digit shows that they did.
-    return digits.startsWith(phonePrefix) ? longer.slice(phonePrefix.length) : digits;
+    return digits.startsWith(phonePrefix) ? longer.slice(phonePrefix.length) : null;
   },
   read(text) {
     if (/^\d{4}$/.test(text.trim())) return text.trim();
@@ -36,7 +36,8 @@ export const phoneFormat: DigitFormat = {
 export const wonFormat: DigitFormat = {
   append(digits, key) {
     const won = Number(digits + key);
-    return won > 0 && won <= maxPurchaseWon ? String(won) : digits;
+    if (won > maxPurchaseWon) return null;
+    return won > 0 ? String(won) : "";
   },
   read(text) {
     const won = parseTypedNumber(text.replace(/^\s*[₩￦]|원\s*$/g, ""));

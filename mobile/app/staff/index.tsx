@@ -1,14 +1,20 @@
 import Keypad from "@/components/keypad/Keypad";
 import LockButton from "@/components/locked/LockButton";
 import StaffScreen from "@/components/staff/StaffScreen";
-import QueryState from "@/components/ui/QueryState";
+import QueryState, { usableData } from "@/components/ui/QueryState";
 import { useOwnRule } from "@/hooks/keypad/useOwnRule";
 
 export default function StaffEarnRoute() {
+  const rule = useOwnRule();
   return (
-    <StaffScreen section="earn" scroll={false} action={<LockButton />}>
-      <QueryState compact query={useOwnRule()}>
-        {(rule) => <Keypad key={rule.type} rule={rule} />}
+    <StaffScreen
+      section="earn"
+      scroll={false}
+      ownTray={usableData(rule) !== undefined}
+      action={<LockButton />}
+    >
+      <QueryState compact query={rule}>
+        {(loaded) => <Keypad key={loaded.type} rule={loaded} />}
       </QueryState>
     </StaffScreen>
   );

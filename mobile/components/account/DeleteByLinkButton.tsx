@@ -1,5 +1,4 @@
 import { deleteCardHolder, requestDeletionCode } from "@store-stamp/contract/account/endpoints";
-import { getMe } from "@store-stamp/contract/auth/endpoints";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -26,7 +25,6 @@ export default function DeleteByLinkButton({ cardId, maskedPhone }: DeleteByLink
   const params = { id: cardId };
   const deletion = useApiMutation(deleteCardHolder, {
     // If this device is signed in with that number, the 401 clears it.
-    refreshes: [getMe],
     onSuccess: leaveAfterDeletion,
   });
   const request = useApiMutation(requestDeletionCode, {

@@ -29,8 +29,6 @@ export default function ActionButton({
   const { t } = useTranslation();
   const online = useOnline();
   const { actions } = useHost();
-  const underWay =
-    actions.isPending && actions.variables.id === party.id && actions.variables.action;
   const name = t(`board.actions.${action === "call" && party.calls > 0 ? "callAgain" : action}`);
   return (
     <Button
@@ -38,10 +36,11 @@ export default function ActionButton({
       {...look}
       label={label ?? name}
       aria-label={forParty(party, label ?? name)}
-      loading={underWay === action}
+      loading={actions.isUnderWay(action, party.id)}
       disabled={disabled || !online}
       onPress={() => {
-        if (!underWay) actions.mutate({ action, id: party.id }, { onSuccess: onDone });
+        actions.run(action, party.id, forParty(party, name));
+        onDone?.();
       }}
     />
   );

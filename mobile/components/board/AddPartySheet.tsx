@@ -1,5 +1,5 @@
 import { privacyVersion } from "@store-stamp/contract/privacy";
-import { getBoard, joinWaitlist } from "@store-stamp/contract/waitlist/endpoints";
+import { joinWaitlist } from "@store-stamp/contract/waitlist/endpoints";
 import { useTranslation } from "react-i18next";
 
 import FormPhoneField from "@/components/form/FormPhoneField";
@@ -30,7 +30,7 @@ export default function AddPartySheet({ onClose }: AddPartySheetProps) {
     privacyVersion,
   });
   const size = useFormField({ control, name: "partySize" });
-  const join = useApiMutation(joinWaitlist, { refreshes: [getBoard] });
+  const join = useApiMutation(joinWaitlist);
   const submit = handleSubmit((body) => {
     if (!join.isPending) join.mutate({ body });
   });

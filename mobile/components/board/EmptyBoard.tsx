@@ -1,6 +1,5 @@
-import { getStore, updateStore } from "@store-stamp/contract/stores/endpoints";
+import { updateStore } from "@store-stamp/contract/stores/endpoints";
 import { hasHours } from "@store-stamp/contract/stores/wording";
-import { getBoard } from "@store-stamp/contract/waitlist/endpoints";
 import type { Board } from "@store-stamp/contract/waitlist/line";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
@@ -24,7 +23,7 @@ export default function EmptyBoard({ board, view }: EmptyBoardProps) {
   const { t } = useTranslation();
   const storeId = useOwnStoreId();
   const store = useOwnStore().data;
-  const turnOn = useApiMutation(updateStore, { refreshes: [getStore, getBoard] });
+  const turnOn = useApiMutation(updateStore);
   const texts = (kind: "hours" | "off" | "closed" | "all" | "ended") => ({
     title: t(`board.empty.${kind}`),
     message: t(`board.empty.${kind}Help`),

@@ -13,7 +13,6 @@ import { useIsWide } from "@/hooks/ui/useIsWide";
 import BoardOverview from "./BoardOverview";
 import { type BoardView, boardViews, findParty, partiesIn } from "./boardViews";
 import EmptyBoard from "./EmptyBoard";
-import { useHost } from "./hostContext";
 import PartyRow from "./PartyRow";
 import PartySheet from "./PartySheet";
 
@@ -26,7 +25,6 @@ interface LineBoardProps {
 export default function LineBoard({ board, controls }: LineBoardProps) {
   const { t } = useTranslation();
   const isWide = useIsWide();
-  const { actions } = useHost();
   const [view, setView] = useState<BoardView>("all");
   const panel = useRef<ScrollView>(null);
   const [selectedId, setSelectedId] = useState<string | null>(null);
@@ -69,9 +67,6 @@ export default function LineBoard({ board, controls }: LineBoardProps) {
         {state !== "open" && !isExplainedByEmptyBoard && (
           <Banner tone="warn" icon="pause-circle-outline" message={t(`board.states.${state}`)} />
         )}
-        {!sheetOpen && (
-          <Banner tone="danger" message={actions.error?.message} onDismiss={actions.reset} />
-        )}
         <FlashList
           key={view}
           data={partiesIn(board, view)}
@@ -83,7 +78,6 @@ export default function LineBoard({ board, controls }: LineBoardProps) {
                 selected={item.id === selected?.id}
                 onSelect={() => select(item.id)}
                 onMore={() => {
-                  actions.reset();
                   select(item.id);
                   setSheetOpen(true);
                 }}

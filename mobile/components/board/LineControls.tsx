@@ -1,4 +1,4 @@
-import { getBoard, pauseLine } from "@store-stamp/contract/waitlist/endpoints";
+import { pauseLine } from "@store-stamp/contract/waitlist/endpoints";
 import type { Board } from "@store-stamp/contract/waitlist/line";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -29,7 +29,7 @@ export default function LineControls({ board, fill, onAdd }: LineControlsProps) 
   const storeId = useOwnStoreId();
   const isWide = useIsWide();
   const [overviewOpen, setOverviewOpen] = useState(false);
-  const pause = useApiMutation(pauseLine, { refreshes: [getBoard] });
+  const pause = useApiMutation(pauseLine);
   const { state, paused } = board;
   const size = fill && isWide ? "large" : "medium";
 

@@ -1,4 +1,4 @@
-import { getBoard, resizeParty } from "@store-stamp/contract/waitlist/endpoints";
+import { resizeParty } from "@store-stamp/contract/waitlist/endpoints";
 import type { BoardParty } from "@store-stamp/contract/waitlist/line";
 import { maxPartySize, noShowFrom } from "@store-stamp/contract/waitlist/wait";
 import type { ComponentProps, ReactNode } from "react";
@@ -42,8 +42,8 @@ interface PartySheetProps {
 /** Everything a host can do to one party. */
 export default function PartySheet({ party, onClose, children }: PartySheetProps) {
   const { t } = useTranslation();
-  const { actions, now } = useHost();
-  const resize = useApiMutation(resizeParty, { refreshes: [getBoard] });
+  const { now } = useHost();
+  const resize = useApiMutation(resizeParty);
   const on = { party, onDone: onClose };
   const half = { ...on, className: "flex-1" };
   const isCalled = party.state === "called";
@@ -70,7 +70,7 @@ export default function PartySheet({ party, onClose, children }: PartySheetProps
       onClose={onClose}
       footer={
         <>
-          <Banner tone="danger" message={(actions.error ?? resize.error)?.message} />
+          <Banner tone="danger" message={resize.error?.message} />
           {buttons}
         </>
       }

@@ -27,9 +27,9 @@ test("a double tap on Call does not seat the party", async () => {
   await openApp("/staff/waitlist", owner);
   const rowButton = () => screen.getByRole("button", { name: /^7번 (호출|착석)$/ });
 
-  fireEvent.press(rowButton());
+  fireEvent.press(rowButton(), { nativeEvent: { pageX: 300, pageY: 200 } });
   await passTime(250);
-  fireEvent.press(rowButton());
+  fireEvent.press(rowButton(), { nativeEvent: { pageX: 300, pageY: 200 } });
   await passTime(1_000);
   expect(server.requestsTo(callParty)).toHaveLength(1);
   expect(server.requestsTo(seatParty)).toHaveLength(0);

@@ -1,10 +1,8 @@
-import { redeem } from "@store-stamp/contract/loyalty/cardEndpoints";
 import { useTranslation } from "react-i18next";
 
 import BackHeader from "@/components/ui/BackHeader";
 import QueryState, { usableData } from "@/components/ui/QueryState";
 import Screen from "@/components/ui/Screen";
-import UnsettledWrites from "@/components/ui/UnsettledWrites";
 import { useCard } from "@/hooks/cards/useCard";
 import { useMyCards } from "@/hooks/cards/useMyCards";
 
@@ -39,7 +37,6 @@ export default function CardDetail({ id }: CardDetailProps) {
       header={<BackHeader title={card?.storeName ?? t("tabs.cards")} fallback="/cards" />}
       footer={card?.redeemable && <RedeemFooter card={card} />}
     >
-      <UnsettledWrites endpoints={[redeem]} />
       <QueryState query={query}>
         {({ vouchers, ...shown }) => (
           <LedgerList ledger={ledger} type={shown.type}>

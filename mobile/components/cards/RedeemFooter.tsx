@@ -1,5 +1,5 @@
 import type { Card, Voucher } from "@store-stamp/contract/loyalty/card";
-import { getCard, listCards, redeem } from "@store-stamp/contract/loyalty/cardEndpoints";
+import { redeem } from "@store-stamp/contract/loyalty/cardEndpoints";
 import { router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -7,7 +7,7 @@ import { useTranslation } from "react-i18next";
 import Button from "@/components/ui/Button";
 import { useApiMutation } from "@/hooks/api/useApiMutation";
 import { useOnline } from "@/hooks/api/useOnline";
-import { useUnsettledWrites } from "@/hooks/api/useUnsettledWrites";
+import { useWritesUnderWay } from "@/hooks/api/useWritesUnderWay";
 
 import RedeemPointsSheet from "./RedeemPointsSheet";
 import RedeemStampsSheet from "./RedeemStampsSheet";
@@ -21,21 +21,15 @@ export default function RedeemFooter({ card }: RedeemFooterProps) {
   const online = useOnline();
   // Counts redemptions, so that the next one starts with an empty form.
   const [{ open, round }, setSheet] = useState({ open: false, round: 0 });
-  const awaitsAnswer = useUnsettledWrites(redeem).some(
-    ({ state, input }) => state === "unsettled" && input.params?.id === card.id,
-  );
+  const awaitsAnswer = useWritesUnderWay(redeem).some(({ input }) => input.params.id === card.id);
 
   function showVoucher({ voucher }: { voucher: Voucher }) {
     setSheet({ open: false, round: round + 1 });
     router.push(`/cards/${card.id}/${voucher.id}`);
   }
   const request = useApiMutation(redeem, {
-    refreshes: [getCard, listCards],
     onSuccess: showVoucher,
-    durable: {
-      label: () => `${card.storeName} ${t("cards.voucher.title")}`,
-      onSettledLater: showVoucher,
-    },
+    label: `${card.storeName} ${t("cards.voucher.title")}`,
   });
   const RedeemSheet = card.type === "stamp" ? RedeemStampsSheet : RedeemPointsSheet;
 

@@ -1,5 +1,4 @@
 import { getCart, markCartSeen } from "@store-stamp/contract/menu/cartEndpoints";
-import { getBoard } from "@store-stamp/contract/waitlist/endpoints";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -24,7 +23,7 @@ export default function PartyPicks({ waitId }: PartyPicksProps) {
   const { t } = useTranslation();
   const params = { id: waitId };
   const query = useApiQuery(getCart, { params }, { poll: true });
-  const markSeen = useApiMutation(markCartSeen, { refreshes: [getCart, getBoard] });
+  const markSeen = useApiMutation(markCartSeen);
   return (
     <QueryState compact query={query}>
       {({ items, note, total, version, unseen, changedAt, partySize, orderId }) => {

@@ -1,5 +1,4 @@
 import { isAvailable } from "@store-stamp/contract/menu/pricing";
-import { placeOrder } from "@store-stamp/contract/orders/endpoints";
 import type { PayMethod } from "@store-stamp/contract/orders/order";
 import { getStore } from "@store-stamp/contract/stores/endpoints";
 import { type Href, router } from "expo-router";
@@ -15,7 +14,6 @@ import EmptyState from "@/components/ui/EmptyState";
 import QueryState, { usableData } from "@/components/ui/QueryState";
 import Screen from "@/components/ui/Screen";
 import Sections from "@/components/ui/Sections";
-import UnsettledWrites from "@/components/ui/UnsettledWrites";
 import { useApiQuery } from "@/hooks/api/useApiQuery";
 import { type Cart, useCart } from "@/hooks/menu/useCart";
 import { useTakesOrders } from "@/hooks/orders/useTakesOrders";
@@ -64,7 +62,6 @@ export default function Checkout({ storeId, waitId }: CheckoutProps) {
     const orderId = cart.saved?.orderId;
     return (
       <Screen header={header}>
-        <UnsettledWrites endpoints={[placeOrder]} />
         <EmptyState icon="bag-handle-outline" title={t(`orders.checkout.obstacles.${obstacle}`)}>
           <Button
             label={t(orderId ? "orders.checkout.seeOrder" : "orders.checkout.seeMenu")}

@@ -1,8 +1,5 @@
-import { getCart } from "@store-stamp/contract/menu/cartEndpoints";
-import { getMenu } from "@store-stamp/contract/menu/menuEndpoints";
 import { type NewOrder, placeOrder } from "@store-stamp/contract/orders/endpoints";
 import type { Order, PayMethod } from "@store-stamp/contract/orders/order";
-import { getStore } from "@store-stamp/contract/stores/endpoints";
 import type { Store } from "@store-stamp/contract/stores/store";
 import { router } from "expo-router";
 import { useState } from "react";
@@ -15,10 +12,9 @@ import ConfirmSheet from "@/components/ui/ConfirmSheet";
 import OfflineBanner from "@/components/ui/OfflineBanner";
 import Summary from "@/components/ui/Summary";
 import Text from "@/components/ui/Text";
-import UnsettledWrites from "@/components/ui/UnsettledWrites";
 import { useApiMutation } from "@/hooks/api/useApiMutation";
 import { useOnline } from "@/hooks/api/useOnline";
-import { useUnsettledWrites } from "@/hooks/api/useUnsettledWrites";
+import { useWritesUnderWay } from "@/hooks/api/useWritesUnderWay";
 import type { Cart } from "@/hooks/menu/useCart";
 import { clearDraft } from "@/store/carts";
 import { formatWon } from "@/utils/format";
@@ -44,8 +40,8 @@ export default function PayFooter({ store, cart, method }: PayFooterProps) {
   const online = useOnline();
   // The sheet shows, and sends, the cart as it was when it opened.
   const [confirming, setConfirming] = useState<Cart>();
-  const awaitsAnswer = useUnsettledWrites(placeOrder).some(
-    ({ state, input }) => state === "unsettled" && (input.body as NewOrder).storeId === store.id,
+  const awaitsAnswer = useWritesUnderWay(placeOrder).some(
+    ({ input }) => input.body.storeId === store.id,
   );
 
   function showOrder({ id }: Order) {
@@ -54,25 +50,20 @@ export default function PayFooter({ store, cart, method }: PayFooterProps) {
     router.replace(`/orders/${id}`);
   }
   const pay = useApiMutation(placeOrder, {
-    refreshes: [getCart, getMenu, getStore],
     onSuccess: showOrder,
     onError: () => setConfirming(undefined),
-    durable: {
-      label: () => t("orders.checkout.write", { store: store.name }),
-      onSettledLater: showOrder,
-    },
+    label: t("orders.checkout.write", { store: store.name }),
   });
   const isSettled = !cart.saving && cart.items.every(({ flag }) => flag === null);
 
   return (
     <>
-      <UnsettledWrites endpoints={[placeOrder]} />
-      {pay.error?.code !== "unsettled" && <Banner tone="danger" message={pay.error?.message} />}
+      <Banner tone="danger" message={pay.error?.message} />
       {!awaitsAnswer && <OfflineBanner message={t("orders.checkout.offline")} />}
       <Button
         label={t("orders.checkout.pay")}
         total={formatWon(cart.total)}
-        disabled={!online || awaitsAnswer || !isSettled}
+        disabled={!pay.isPending && (!online || awaitsAnswer || !isSettled)}
         loading={pay.isPending}
         onPress={() => {
           pay.reset();

@@ -18,10 +18,12 @@ interface CounterCouponsProps {
   /** Give it a `key` that changes with the customer. */
   of: { phone: string } | { customerId: string };
   empty?: ReactNode;
+  /** Takes the confirmation, in place of showing it here. */
+  onSpent?: (message: string) => void;
 }
 
 /** A customer's coupons of this store, for staff to mark as used. */
-export default function CounterCoupons({ of: body, empty }: CounterCouponsProps) {
+export default function CounterCoupons({ of: body, empty, onSpent }: CounterCouponsProps) {
   const { t } = useTranslation();
   const online = useOnline();
   const coupons = useApiQuery(listCounterCoupons, { body });
@@ -58,7 +60,7 @@ export default function CounterCoupons({ of: body, empty }: CounterCouponsProps)
           onSpent={({ discount, payable }) => {
             setChosen(null);
             const amounts = { discount: formatWon(discount), payable: formatWon(payable) };
-            setOutcome(t("coupons.counter.done", amounts));
+            (onSpent ?? setOutcome)(t("coupons.counter.done", amounts));
           }}
         />
       )}

@@ -1,5 +1,5 @@
 import { type Coupon, couponInput, discountTypes } from "@store-stamp/contract/coupons/coupon";
-import { addCoupon, changeCoupon, getIssuedCoupon } from "@store-stamp/contract/coupons/endpoints";
+import { addCoupon, changeCoupon } from "@store-stamp/contract/coupons/endpoints";
 import { addDays, seoulDay } from "@store-stamp/contract/time/seoul";
 import { useTranslation } from "react-i18next";
 
@@ -48,7 +48,7 @@ export default function CouponForm({ coupon }: CouponFormProps) {
   const { control, handleSubmit, formState } = useSchemaForm(couponInput, coupon ?? blankCoupon());
   const type = useFormField({ control, name: "discountType" });
   const add = useApiMutation(addCoupon, { onSuccess: leave });
-  const change = useApiMutation(changeCoupon, { refreshes: [getIssuedCoupon], onSuccess: leave });
+  const change = useApiMutation(changeCoupon, { onSuccess: leave });
   const save = coupon ? change : add;
   const submit = handleSubmit((body) =>
     coupon

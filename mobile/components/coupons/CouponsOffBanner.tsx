@@ -1,4 +1,4 @@
-import { getStore, updateStore } from "@store-stamp/contract/stores/endpoints";
+import { updateStore } from "@store-stamp/contract/stores/endpoints";
 import { useTranslation } from "react-i18next";
 
 import Banner from "@/components/ui/Banner";
@@ -9,7 +9,7 @@ import { useOwnStore } from "@/hooks/store/useOwnStore";
 export default function CouponsOffBanner() {
   const { t } = useTranslation();
   const store = useOwnStore().data;
-  const save = useApiMutation(updateStore, { refreshes: [getStore] });
+  const save = useApiMutation(updateStore);
   if (!store || store.services.coupons) return null;
   return (
     <Banner

@@ -1,5 +1,5 @@
 import { discountOn, type UserCoupon } from "@store-stamp/contract/coupons/coupon";
-import { listCounterCoupons, spendCoupon } from "@store-stamp/contract/coupons/endpoints";
+import { spendCoupon } from "@store-stamp/contract/coupons/endpoints";
 import type { ReplyOf } from "@store-stamp/contract/http/endpoint";
 import { useTranslation } from "react-i18next";
 
@@ -23,10 +23,7 @@ export default function SpendCouponSheet({ coupon, onSpent, onClose }: SpendCoup
   const { t } = useTranslation();
   const form = useSchemaForm(spendCoupon.body, { purchaseAmount: NaN });
   const amount = useFormField({ control: form.control, name: "purchaseAmount" });
-  const spend = useApiMutation(spendCoupon, {
-    refreshes: [listCounterCoupons],
-    onSuccess: onSpent,
-  });
+  const spend = useApiMutation(spendCoupon, { onSuccess: onSpent });
   const submit = form.handleSubmit((body) => spend.mutate({ params: { id: coupon.id }, body }));
   const won = spendCoupon.body.shape.purchaseAmount.safeParse(amount.value).data ?? 0;
   const discount = won < coupon.minSpend ? 0 : discountOn(coupon, won);

@@ -10,8 +10,8 @@ import type { Redeemable } from "@/components/keypad/CounterRedeemSheet";
 import ConfirmSheet from "@/components/ui/ConfirmSheet";
 import PillSelector from "@/components/ui/PillSelector";
 import Summary from "@/components/ui/Summary";
+import { useApiMutation } from "@/hooks/api/useApiMutation";
 import { useSchemaForm } from "@/hooks/form/useSchemaForm";
-import { useCounterWrite } from "@/hooks/keypad/useCounterWrite";
 import { formatBalance } from "@/utils/format";
 
 const directions = ["add", "take"] as const;
@@ -38,7 +38,10 @@ export default function AdjustSheet({ card, onClose }: AdjustSheetProps) {
   });
   const change = sign * (size.safeParse(useWatch({ control, name: "delta" })).data ?? 0);
   const title = t("customers.adjust.title");
-  const request = useCounterWrite(adjustCard, `${card.maskedPhone} ${title}`, onClose);
+  const request = useApiMutation(adjustCard, {
+    label: `${card.maskedPhone} ${title}`,
+    onSuccess: onClose,
+  });
 
   return (
     <ConfirmSheet

@@ -1,10 +1,4 @@
-import { redeem } from "@store-stamp/contract/loyalty/cardEndpoints";
-import { adjustCard, moveCard } from "@store-stamp/contract/loyalty/correctionEndpoints";
-import {
-  handOverVoucher,
-  lookUpCustomer,
-  undoEntry,
-} from "@store-stamp/contract/loyalty/counterEndpoints";
+import { lookUpCustomer } from "@store-stamp/contract/loyalty/counterEndpoints";
 import type { CardType } from "@store-stamp/contract/loyalty/rule";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -17,7 +11,6 @@ import PillSelector from "@/components/ui/PillSelector";
 import QueryState, { usableData } from "@/components/ui/QueryState";
 import Screen from "@/components/ui/Screen";
 import Text from "@/components/ui/Text";
-import UnsettledWrites from "@/components/ui/UnsettledWrites";
 import { useApiQuery } from "@/hooks/api/useApiQuery";
 
 import CardHistory from "./CardHistory";
@@ -34,7 +27,6 @@ export default function CustomerDetail({ customerId }: CustomerDetailProps) {
 
   return (
     <Screen scroll={false} header={<BackHeader title={title} fallback="/staff/customers" />}>
-      <UnsettledWrites endpoints={[redeem, undoEntry, adjustCard, moveCard, handOverVoucher]} />
       <QueryState query={query}>
         {(customer) => {
           const { maskedPhone, visits, waitingVouchers } = customer;

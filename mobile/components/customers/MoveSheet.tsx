@@ -12,10 +12,10 @@ import FormTextField from "@/components/form/FormTextField";
 import type { Redeemable } from "@/components/keypad/CounterRedeemSheet";
 import { namedAmount } from "@/components/keypad/keypadText";
 import ConfirmSheet from "@/components/ui/ConfirmSheet";
+import { useApiMutation } from "@/hooks/api/useApiMutation";
 import type { PagesQuery } from "@/hooks/api/useApiPages";
 import { useApiQuery } from "@/hooks/api/useApiQuery";
 import { useSchemaForm } from "@/hooks/form/useSchemaForm";
-import { useCounterWrite } from "@/hooks/keypad/useCounterWrite";
 
 import MoveChoices from "./MoveChoices";
 
@@ -33,10 +33,13 @@ export default function MoveSheet({ card, ledger, onMoved, onClose }: MoveSheetP
   const [entryIds, setEntryIds] = useState<string[] | undefined>([]);
   const { control, handleSubmit } = useSchemaForm(moveForm, { phone: "", reason: "" });
   const title = t("customers.move.title");
-  const request = useCounterWrite(moveCard, `${card.maskedPhone} ${title}`, ({ moved, target }) => {
-    const [amount, balance] = [moved, target.balance].map((size) => namedAmount(card.type, size));
-    onMoved(t("customers.move.done", { amount, balance }));
-    onClose();
+  const request = useApiMutation(moveCard, {
+    label: `${card.maskedPhone} ${title}`,
+    onSuccess({ moved, target }) {
+      const [amount, balance] = [moved, target.balance].map((size) => namedAmount(card.type, size));
+      onMoved(t("customers.move.done", { amount, balance }));
+      onClose();
+    },
   });
 
   // Says whose number it is, so that a move does not repeat the slip it is meant to fix.

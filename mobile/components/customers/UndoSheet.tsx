@@ -7,9 +7,9 @@ import { z } from "zod";
 import FormTextField from "@/components/form/FormTextField";
 import { namedAmount } from "@/components/keypad/keypadText";
 import ConfirmSheet from "@/components/ui/ConfirmSheet";
+import { useApiMutation } from "@/hooks/api/useApiMutation";
 import { useSchemaForm } from "@/hooks/form/useSchemaForm";
-import { useCounterWrite } from "@/hooks/keypad/useCounterWrite";
-import { acknowledgeWrites } from "@/services/api/durableWrites";
+import { acknowledgeWrites } from "@/services/writes/queue";
 import { announce } from "@/utils/announce";
 import { formatMoment } from "@/utils/format";
 
@@ -34,11 +34,14 @@ export default function UndoSheet({ entry, asksReason, onClose }: UndoSheetProps
   const kind = entry.kind === "redeem" ? "redeem" : "earn";
   const action = t(`cards.entry.undo_${kind}`);
   const { control, handleSubmit } = useSchemaForm(undoForm, { reason: "" });
-  const request = useCounterWrite(undoEntry, `${entry.maskedPhone} ${action}`, () => {
-    // The same earn entered after this is a new one, not a retry of what was undone.
-    acknowledgeWrites();
-    announce(action);
-    onClose();
+  const request = useApiMutation(undoEntry, {
+    label: `${entry.maskedPhone} ${action}`,
+    onSuccess() {
+      // The same earn entered after this is a new one, not a retry of what was undone.
+      acknowledgeWrites();
+      announce(action);
+      onClose();
+    },
   });
   return (
     <ConfirmSheet

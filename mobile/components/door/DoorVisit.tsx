@@ -41,7 +41,7 @@ export default function DoorVisit({ onOver }: DoorVisitProps) {
   const line = useApiQuery(getLine, { params: { storeId } }, { poll: true });
   const { entry, phone } = usePhoneEntry();
   const [partySize, setPartySize] = useState(usualPartySize);
-  const join = useApiMutation(joinWaitlist, { refreshes: [getLine] });
+  const join = useApiMutation(joinWaitlist);
 
   const forgetIfTouched = useEffectEvent(() => {
     const isTouched = entry.digits() !== "" || partySize !== usualPartySize || join.isError;

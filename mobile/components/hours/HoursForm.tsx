@@ -1,9 +1,8 @@
 import { day as daySchema } from "@store-stamp/contract/http/fields";
 import { explainInput, problemText } from "@store-stamp/contract/http/inputProblems";
-import { getStore, updateStore } from "@store-stamp/contract/stores/endpoints";
+import { updateStore } from "@store-stamp/contract/stores/endpoints";
 import { type Weekday, businessDayAt, weekdays } from "@store-stamp/contract/stores/hours";
 import type { Store } from "@store-stamp/contract/stores/store";
-import { getBoard } from "@store-stamp/contract/waitlist/endpoints";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -41,10 +40,7 @@ export default function HoursForm({ store }: HoursFormProps) {
   const change = (part: Partial<typeof first>) => setDraft((before) => ({ ...before, ...part }));
   const [triedToSave, setTriedToSave] = useState(false);
   const [dateProblem, setDateProblem] = useState<string>();
-  const save = useApiMutation(updateStore, {
-    refreshes: [getStore, getBoard],
-    onSuccess: () => goBack("/staff/store"),
-  });
+  const save = useApiMutation(updateStore, { onSuccess: () => goBack("/staff/store") });
 
   const { hours, problems } = checkHours(draft.hours);
   const problemAt = (path: string) => {

@@ -1,6 +1,7 @@
 import type { exportCustomers, exportLedger } from "@store-stamp/contract/imports/endpoints";
 import type { CardType } from "@store-stamp/contract/loyalty/rule";
 import { seoulDay } from "@store-stamp/contract/time/seoul";
+import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -9,7 +10,7 @@ import Banner from "@/components/ui/Banner";
 import Button from "@/components/ui/Button";
 import type { IconName } from "@/components/ui/Icon";
 import Row from "@/components/ui/Row";
-import { useApiMutation } from "@/hooks/api/useApiMutation";
+import { callApi } from "@/services/api/client";
 import { useOwnStoreId } from "@/store/session";
 import { saveFile } from "@/utils/saveFile";
 
@@ -25,7 +26,8 @@ export default function ExportRow({ endpoint, type, ...row }: ExportRowProps) {
   const { t } = useTranslation();
   const params = { storeId: useOwnStoreId() };
   const [savedAs, setSavedAs] = useState<string>();
-  const download = useApiMutation(endpoint, {
+  const download = useMutation({
+    mutationFn: () => callApi<typeof endpoint>(endpoint, { params, query: { type } }),
     onSuccess(file) {
       const name = `${row.title} ${seoulDay(Date.now())}.csv`;
       saveFile?.(file, name);
@@ -45,7 +47,7 @@ export default function ExportRow({ endpoint, type, ...row }: ExportRowProps) {
             label={t("imports.download")}
             aria-label={t("imports.downloadOf", { name: row.title })}
             loading={download.isPending}
-            onPress={() => download.mutate({ params, query: { type } })}
+            onPress={() => download.mutate()}
           />
         }
       />

@@ -1,8 +1,4 @@
-import {
-  importCustomers,
-  type ImportResult,
-  listImports,
-} from "@store-stamp/contract/imports/endpoints";
+import { importCustomers, type ImportResult } from "@store-stamp/contract/imports/endpoints";
 import { groupDigits } from "@store-stamp/contract/language";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -42,7 +38,6 @@ export default function ImportFooter({
   const [skippedIn, setSkippedIn] = useState<ImportResult | null>(null);
   const skipProblems = skippedIn === preview;
   const commit = useApiMutation(importCustomers, {
-    refreshes: [listImports],
     onSuccess: ({ importId }) => onCommitted(importId),
   });
 

@@ -1,4 +1,4 @@
-import { listImports, type PastImport, undoImport } from "@store-stamp/contract/imports/endpoints";
+import { type PastImport, undoImport } from "@store-stamp/contract/imports/endpoints";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -23,7 +23,6 @@ export default function UndoImportSheet({ past, onClose }: UndoImportSheetProps)
   const params = { storeId: useOwnStoreId(), importId: past.id };
   const [spent, setSpent] = useState<string | null>(null);
   const undo = useApiMutation(undoImport, {
-    refreshes: [listImports],
     timeoutMs: checkWithinMs,
     onSuccess: onClose,
     onError: ({ code, message }) => code === "import_spent" && setSpent(message),

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import RedeemPointsSheet from "@/components/cards/RedeemPointsSheet";
 import RedeemStampsSheet, { type RedeemSheetProps } from "@/components/cards/RedeemStampsSheet";
 import { voucherTitle } from "@/components/cards/voucherText";
-import { useCounterWrite } from "@/hooks/keypad/useCounterWrite";
+import { useApiMutation } from "@/hooks/api/useApiMutation";
 import { announce } from "@/utils/announce";
 
 export type Redeemable = RedeemSheetProps["card"] & { maskedPhone: string };
@@ -19,11 +19,14 @@ interface CounterRedeemSheetProps {
 export default function CounterRedeemSheet({ card, onRedeemed, onClose }: CounterRedeemSheetProps) {
   const { t } = useTranslation();
   const title = t(`keypad.redeem.${card.type}`);
-  const request = useCounterWrite(redeem, `${card.maskedPhone} ${title}`, ({ voucher }) => {
-    const message = t("keypad.redeem.done", { reward: voucherTitle(voucher) });
-    announce(message);
-    onRedeemed?.(message);
-    onClose();
+  const request = useApiMutation(redeem, {
+    label: `${card.maskedPhone} ${title}`,
+    onSuccess({ voucher }) {
+      const message = t("keypad.redeem.done", { reward: voucherTitle(voucher) });
+      announce(message);
+      onRedeemed?.(message);
+      onClose();
+    },
   });
   const RedeemSheet = card.type === "stamp" ? RedeemStampsSheet : RedeemPointsSheet;
   return (

@@ -1,40 +1,42 @@
+import { earn } from "@store-stamp/contract/loyalty/counterEndpoints";
 import type { Rule } from "@store-stamp/contract/loyalty/rule";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import Banner from "@/components/ui/Banner";
 import Button from "@/components/ui/Button";
+import { useWritesUnderWay } from "@/hooks/api/useWritesUnderWay";
 import type { Lookup } from "@/hooks/keypad/useCustomerLookup";
-import type { EarnDraft } from "@/store/earnDraft";
+import { type Till, useSale } from "@/hooks/keypad/useSale";
+import type { FoundCustomer } from "@/store/sale";
 
 import type { Redeemable } from "./CounterRedeemSheet";
 import EarnPreview from "./EarnPreview";
-import type { WaitingVoucher } from "./HandOverSheet";
 import { ruleSummary } from "./keypadText";
 import OfferedCustomer from "./OfferedCustomer";
 import PadHint from "./PadHint";
-import ReceiptView, { type Receipt } from "./ReceiptView";
+import ReceiptView from "./ReceiptView";
+import SpentView from "./SpentView";
 
 export interface CustomerViewProps {
-  draft: EarnDraft;
+  till: Till;
   rule: Rule;
   /** The store's category, which chooses the stamp's icon. */
   category: string;
   compact: boolean;
   isEarning: boolean;
-  receipt: Receipt | null;
-  onRedeem: (card: Redeemable) => void;
-  onHandOver: (voucher: WaitingVoucher) => void;
+  onEarn: (found: FoundCustomer) => void;
 }
 
 interface CustomerCardProps extends CustomerViewProps {
   lookup: Lookup;
-  isSending: boolean;
 }
 
-function Content({ lookup, isSending, ...view }: CustomerCardProps) {
+function Content({ lookup, ...view }: CustomerCardProps) {
   const { t } = useTranslation();
-  const { draft, rule, compact, receipt } = view;
+  const { till, rule, compact } = view;
+  const receipt = useSale(till, (sale) => sale.receipt);
+  const isSending = useWritesUnderWay(earn).some(({ state }) => state === "sending");
   switch (lookup.state) {
     case "found":
       return <EarnPreview customer={lookup.customer} {...view} />;
@@ -43,7 +45,7 @@ function Content({ lookup, isSending, ...view }: CustomerCardProps) {
         <OfferedCustomer
           customer={lookup.customer}
           compact={compact}
-          onChoose={() => draft.choose(lookup.customerId)}
+          onChoose={() => till.dispatch({ type: "chosen", customerId: lookup.customerId })}
         />
       );
     case "failed":
@@ -76,7 +78,12 @@ function Content({ lookup, isSending, ...view }: CustomerCardProps) {
         />
       );
   }
-  if (receipt) return <ReceiptView {...view} receipt={receipt} />;
+  if (receipt?.kind === "spent") return <SpentView {...view} {...receipt} />;
+  if (receipt) {
+    const onRedeem = (card: Redeemable) =>
+      till.dispatch({ type: "goTo", step: { name: "redeeming", card } });
+    return <ReceiptView {...view} {...{ receipt, onRedeem }} />;
+  }
   const waitingFor = lookup.state === "loading" ? "looking" : isSending ? "sending" : null;
   return (
     <PadHint

@@ -2,21 +2,21 @@ import { earnedBy, type Rule } from "@store-stamp/contract/loyalty/rule";
 import { useTranslation } from "react-i18next";
 
 import Button from "@/components/ui/Button";
-import { useDraftAmount } from "@/hooks/keypad/useDraftAmount";
-import type { EarnDraft } from "@/store/earnDraft";
+import { type Till, useSale } from "@/hooks/keypad/useSale";
+import { amountOf } from "@/store/sale";
 
 import { namedAmount } from "./keypadText";
 
 interface EarnButtonProps {
-  draft: EarnDraft;
+  till: Till;
   rule: Rule;
   disabled: boolean;
   onPress: () => void;
 }
 
-export default function EarnButton({ draft, rule, disabled, onPress }: EarnButtonProps) {
+export default function EarnButton({ till, rule, disabled, onPress }: EarnButtonProps) {
   const { t } = useTranslation();
-  const amount = useDraftAmount(draft);
+  const amount = useSale(till, amountOf);
   const delta = earnedBy(rule, amount);
   const whyNot = t(amount === 0 ? "keypad.earnPoints" : "keypad.tooSmall");
   return (

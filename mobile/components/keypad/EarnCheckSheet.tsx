@@ -6,8 +6,8 @@ import { useTranslation } from "react-i18next";
 
 import PrivacyText from "@/components/pad/PrivacyText";
 import ConfirmSheet from "@/components/ui/ConfirmSheet";
-import type { EarnCheck } from "@/hooks/keypad/useCounterEarn";
 import { isFirstEarn } from "@/hooks/keypad/useCustomerLookup";
+import type { EarnCheck } from "@/store/sale";
 import { formatTime } from "@/utils/format";
 
 interface EarnCheckSheetProps {

@@ -10,10 +10,13 @@ import Badge from "@/components/ui/Badge";
 import Button from "@/components/ui/Button";
 import Text from "@/components/ui/Text";
 import { isFirstEarn } from "@/hooks/keypad/useCustomerLookup";
-import { useDraftAmount } from "@/hooks/keypad/useDraftAmount";
+import { useSale } from "@/hooks/keypad/useSale";
+import { amountOf } from "@/store/sale";
 import { formatBalance, formatDay, formatPoints } from "@/utils/format";
 
+import type { Redeemable } from "./CounterRedeemSheet";
 import type { CustomerViewProps } from "./CustomerCard";
+import type { WaitingVoucher } from "./HandOverSheet";
 import { ruleSummary, visitLine } from "./keypadText";
 import RedeemButton from "./RedeemButton";
 
@@ -24,29 +27,30 @@ interface EarnPreviewProps extends CustomerViewProps {
 /** The customer's card as it is, and as this earn would leave it. */
 export default function EarnPreview({
   customer,
-  draft,
+  till,
   rule,
   category,
   compact,
   isEarning,
-  receipt,
-  onRedeem,
-  onHandOver,
 }: EarnPreviewProps) {
   const { t } = useTranslation();
-  const amount = useDraftAmount(draft);
+  const amount = useSale(till, amountOf);
   const { type } = rule;
-  const { cards, maskedPhone, waitingVouchers } = customer;
+  const { customerId, cards, maskedPhone, waitingVouchers } = customer;
   const card = cards.find((held) => held.type === type);
   const goal = card?.threshold ?? (type === "stamp" ? rule.stampsForReward : rule.minRedeemPoints);
   const before = card?.balance ?? 0;
   const adding = isEarning ? earnedBy(rule, amount) : 0;
   const after = type === "stamp" ? String(before + adding) : formatPoints(before + adding);
 
-  const isNew = customer.customerId === null;
+  const mayEarn = customerId === null ? undefined : { customerId, maskedPhone };
+  const onRedeem = (held: Redeemable) =>
+    till.dispatch({ type: "goTo", step: { name: "redeeming", card: held, mayEarn } });
+  const onHandOver = (voucher: WaitingVoucher) =>
+    till.dispatch({ type: "goTo", step: { name: "handingOver", voucher, mayEarn } });
+
+  const isNew = customerId === null;
   const redeemable = cards.filter((held) => held.redeemable);
-  const justRedeemed =
-    receipt && "message" in receipt && cards.some(({ id }) => id === receipt.cardId) && receipt;
   const badge = customer.justEarned ? (
     <Badge tone="warn" label={t("keypad.justEarned")} />
   ) : (
@@ -80,12 +84,8 @@ export default function EarnPreview({
   return (
     <>
       <View aria-live="polite">
-        <Text
-          variant={justRedeemed ? "label" : "caption"}
-          color={justRedeemed ? "brand" : "muted"}
-          numberOfLines={compact ? 1 : undefined}
-        >
-          {justRedeemed ? justRedeemed.message : visitLine(customer)}
+        <Text variant="caption" numberOfLines={compact ? 1 : undefined}>
+          {visitLine(customer)}
         </Text>
         <View
           className={`min-h-11 flex-row items-center justify-between gap-x-2 gap-y-1 ${compact ? "" : "flex-wrap"}`}

@@ -5,23 +5,29 @@ import { useTranslation } from "react-i18next";
 import { voucherTitle } from "@/components/cards/voucherText";
 import ConfirmSheet from "@/components/ui/ConfirmSheet";
 import Summary from "@/components/ui/Summary";
-import { useCounterWrite } from "@/hooks/keypad/useCounterWrite";
+import { useApiMutation } from "@/hooks/api/useApiMutation";
 import { announce } from "@/utils/announce";
 
 export type WaitingVoucher = Voucher & { maskedPhone: string };
 
 interface HandOverSheetProps {
   voucher: WaitingVoucher;
+  onHandedOver?: (message: string) => void;
   onClose: () => void;
 }
 
 /** Keep it apart from the voucher's row, which goes away if another till hands it over first. */
-export default function HandOverSheet({ voucher, onClose }: HandOverSheetProps) {
+export default function HandOverSheet({ voucher, onHandedOver, onClose }: HandOverSheetProps) {
   const { t } = useTranslation();
   const reward = voucherTitle(voucher);
-  const request = useCounterWrite(handOverVoucher, `${voucher.maskedPhone} ${reward}`, () => {
-    announce(t("keypad.redeem.done", { reward }));
-    onClose();
+  const request = useApiMutation(handOverVoucher, {
+    label: `${voucher.maskedPhone} ${reward}`,
+    onSuccess() {
+      const message = t("keypad.redeem.done", { reward });
+      announce(message);
+      onHandedOver?.(message);
+      onClose();
+    },
   });
   return (
     <ConfirmSheet

@@ -1,20 +1,19 @@
 import type { Rule } from "@store-stamp/contract/loyalty/rule";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useStore } from "zustand";
 
 import DigitPad from "@/components/pad/DigitPad";
 import PadSurface from "@/components/pad/PadSurface";
-import PhoneDigits from "@/components/pad/PhoneDigits";
-import type { EarnDraft } from "@/store/earnDraft";
+import { type Till, useSale } from "@/hooks/keypad/useSale";
 
 import EarnButton from "./EarnButton";
 import FieldTile from "./FieldTile";
+import SaleNumber from "./SaleNumber";
 import StampsStepper from "./StampsStepper";
 import WonDigits from "./WonDigits";
 
 interface PadCardProps {
-  draft: EarnDraft;
+  till: Till;
   rule: Rule;
   compact: boolean;
   /** The masked number of a regular who was chosen by the last four digits. */
@@ -25,7 +24,7 @@ interface PadCardProps {
 }
 
 export default function PadCard({
-  draft,
+  till,
   rule,
   compact,
   standIn,
@@ -34,11 +33,11 @@ export default function PadCard({
   onSubmit,
 }: PadCardProps) {
   const { t } = useTranslation();
-  const field = useStore(draft.store, (choices) => choices.field);
+  const isTypingWon = useSale(till, (sale) => sale.step.name === "amount");
   const isPoints = rule.type === "point";
   const number = (
-    <PhoneDigits
-      entry={draft.phone}
+    <SaleNumber
+      till={till}
       label={t("keypad.customerPhone")}
       standIn={standIn}
       hideLabel={compact}
@@ -51,26 +50,26 @@ export default function PadCard({
       <View className={compact ? "gap-1.5" : "gap-2"}>
         {isPoints ? (
           <>
-            <FieldTile draft={draft} field="phone">
+            <FieldTile till={till} step="number">
               {number}
             </FieldTile>
-            <FieldTile draft={draft} field="won">
-              <WonDigits entry={draft.won} compact={compact} />
+            <FieldTile till={till} step="amount">
+              <WonDigits till={till} compact={compact} />
             </FieldTile>
           </>
         ) : (
           number
         )}
-        {compact && !isPoints && <StampsStepper draft={draft} />}
+        {compact && !isPoints && <StampsStepper till={till} />}
       </View>
       <DigitPad
-        entry={draft}
-        thousands={field === "won"}
+        entry={till}
+        thousands={isTypingWon}
         large={!compact}
         disabled={disabled}
         onSubmit={onSubmit}
       />
-      <EarnButton draft={draft} rule={rule} disabled={disabled || !canEarn} onPress={onSubmit} />
+      <EarnButton till={till} rule={rule} disabled={disabled || !canEarn} onPress={onSubmit} />
     </PadSurface>
   );
 }

@@ -4,18 +4,17 @@ import { View } from "react-native";
 import StampGrid from "@/components/cards/StampGrid";
 import Icon from "@/components/ui/Icon";
 import Text from "@/components/ui/Text";
-import type { Earned } from "@/hooks/keypad/useCounterEarn";
+import type { Earned } from "@/store/sale";
 
 import type { Redeemable } from "./CounterRedeemSheet";
 import { cardProgress, namedAmount } from "./keypadText";
 import PadHint from "./PadHint";
 import RedeemButton from "./RedeemButton";
 
-/** How long a confirmation stays before it makes way for the next customer. */
-export const receiptMs = 6_000;
-
-/** Of an earn, or of a redemption. */
-export type Receipt = { earned: Earned; maskedPhone: string } | { message: string; cardId: string };
+export interface Receipt {
+  earned: Earned;
+  maskedPhone: string;
+}
 
 interface ReceiptViewProps {
   receipt: Receipt;
@@ -27,9 +26,6 @@ interface ReceiptViewProps {
 
 export default function ReceiptView({ receipt, category, compact, onRedeem }: ReceiptViewProps) {
   const { t } = useTranslation();
-  if ("message" in receipt)
-    return <PadHint icon="gift" title={receipt.message} compact={compact} />;
-
   const { earned, maskedPhone } = receipt;
   const { type, balance, delta, threshold } = earned;
   const title = t("keypad.earned", { amount: namedAmount(type, delta) });

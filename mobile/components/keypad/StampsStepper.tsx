@@ -3,22 +3,22 @@ import { memo } from "react";
 import { useTranslation } from "react-i18next";
 
 import Stepper from "@/components/ui/Stepper";
-import { useDraftAmount } from "@/hooks/keypad/useDraftAmount";
-import type { EarnDraft } from "@/store/earnDraft";
+import { type Till, useSale } from "@/hooks/keypad/useSale";
+import { amountOf } from "@/store/sale";
 
 interface StampsStepperProps {
-  draft: EarnDraft;
+  till: Till;
 }
 
-export default memo(function StampsStepper({ draft }: StampsStepperProps) {
+export default memo(function StampsStepper({ till }: StampsStepperProps) {
   const { t } = useTranslation();
   return (
     <Stepper
       label={t("keypad.stampsToEarn")}
-      value={useDraftAmount(draft)}
+      value={useSale(till, amountOf)}
       min={1}
       max={maxStampsPerEarn}
-      onChange={(stamps) => draft.store.setState({ stamps })}
+      onChange={(stamps) => till.dispatch({ type: "counted", stamps })}
     />
   );
 });

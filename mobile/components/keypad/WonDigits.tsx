@@ -1,27 +1,29 @@
+import { maxPurchaseWon } from "@store-stamp/contract/loyalty/rule";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useStore } from "zustand";
 
 import Text from "@/components/ui/Text";
-import type { DigitEntry } from "@/store/digitEntry";
+import { type Till, useSale } from "@/hooks/keypad/useSale";
 import { formatWon } from "@/utils/format";
 
 interface WonDigitsProps {
-  entry: DigitEntry;
+  till: Till;
   compact: boolean;
 }
 
-export default function WonDigits({ entry, compact }: WonDigitsProps) {
+export default function WonDigits({ till, compact }: WonDigitsProps) {
   const { t } = useTranslation();
-  const { digits, pasteRefused } = useStore(entry.store);
+  const { digits, problem } = useSale(till, (sale) => sale.won);
   return (
     <View aria-live="polite" className="flex-row items-center gap-3">
       <Text
         variant="caption"
-        color={pasteRefused ? "danger" : "muted"}
-        className={`flex-1 ${pasteRefused ? "" : "line-clamp-1"}`}
+        color={problem ? "danger" : "muted"}
+        className={`flex-1 ${problem ? "" : "line-clamp-1"}`}
       >
-        {t(pasteRefused ? "pad.notAnAmount" : "keypad.purchase")}
+        {problem
+          ? t(`pad.won.${problem}`, { most: formatWon(maxPurchaseWon) })
+          : t("keypad.purchase")}
       </Text>
       <Text variant={compact ? "heading" : "figure"} color={digits ? "ink" : "faint"}>
         {formatWon(Number(digits))}

@@ -155,7 +155,7 @@ test("an earn that was answered late and then undone can be entered again", asyn
   expect(new Set(server.keysSentTo(earn)).size).toBe(2);
 });
 
-test("a refused earn says why, and keeps the number", async () => {
+test("a refused earn names its customer, says why, and can be entered again", async () => {
   server.on(earn, () => refusal(409, "earning_off", "적립을 받지 않아요."));
   await openApp("/staff", owner);
   await tap(..."00005678");
@@ -171,7 +171,10 @@ test("a refused earn says why, and keeps the number", async () => {
   await tap("스탬프 1개 적립");
   await passTime();
 
-  expect(screen.getByText("적립을 받지 않아요.")).toBeOnTheScreen();
+  expect(screen.getByText(/5678 \+1: .*적립을 받지 않아요/)).toBeOnTheScreen();
+  expect(screen.queryByText("010-0000-5678")).toBeNull();
+  await tap(/다시 입력/);
+  expect(screen.queryByText(/적립을 받지 않아요/)).toBeNull();
   expect(screen.getByText("010-0000-5678")).toBeOnTheScreen();
   expect(screen.getByText(/적립이 꺼져 있어요/)).toBeOnTheScreen();
   expect(button("스탬프 1개 적립")).toBeDisabled();

@@ -14,7 +14,9 @@ import Text from "@/components/ui/Text";
 import { useApiMutation } from "@/hooks/api/useApiMutation";
 import { useOnline } from "@/hooks/api/useOnline";
 import { useCounterLayout } from "@/hooks/keypad/useCounterLayout";
-import { createEarnDraft } from "@/store/earnDraft";
+import { useTill } from "@/hooks/keypad/useSale";
+import type { DigitTarget } from "@/store/digitEntry";
+import { amountOf } from "@/store/sale";
 
 import StepLayout from "./StepLayout";
 
@@ -29,13 +31,24 @@ export default function ApprovalStep({ rule, onApproved, onCancel }: ApprovalSte
   const { t } = useTranslation();
   const compact = useCounterLayout() === "phone";
   const online = useOnline();
-  const [draft] = useState(() => createEarnDraft(rule.type));
+  const till = useTill(rule.type);
+  // Staff give only the amount here, so the keys never go to the number.
+  const amountKeys: DigitTarget = {
+    press(key) {
+      till.dispatch({ type: "goTo", step: { name: "amount" } });
+      till.press(key);
+    },
+    paste(text) {
+      till.dispatch({ type: "goTo", step: { name: "amount" } });
+      till.paste(text);
+    },
+  };
   const isPoints = rule.type === "point";
   const [typingWon, setTypingWon] = useState(isPoints);
   const approve = useApiMutation(approveEarn, {
     onSuccess: (_, { body }) => onApproved(body.amount),
   });
-  const toPin = () => setTypingWon(earnedBy(rule, draft.amount()) === 0);
+  const toPin = () => setTypingWon(earnedBy(rule, amountOf(till.store.getState())) === 0);
   const ghost = { variant: "ghost", size: "medium" } as const;
 
   const about = (
@@ -45,11 +58,7 @@ export default function ApprovalStep({ rule, onApproved, onCancel }: ApprovalSte
         action={<Button {...ghost} label={t("common.cancel")} onPress={onCancel} />}
       />
       {!compact && <Text color="muted">{t("locked.staffHelp")}</Text>}
-      {isPoints ? (
-        <WonDigits entry={draft.won} compact={compact} />
-      ) : (
-        <StampsStepper draft={draft} />
-      )}
+      {isPoints ? <WonDigits till={till} compact={compact} /> : <StampsStepper till={till} />}
       {isPoints && !typingWon && (
         <Button {...ghost} label={t("locked.changeAmount")} onPress={() => setTypingWon(true)} />
       )}
@@ -60,8 +69,8 @@ export default function ApprovalStep({ rule, onApproved, onCancel }: ApprovalSte
     <StepLayout about={about}>
       {typingWon ? (
         <>
-          <DigitPad entry={draft.won} thousands large={!compact} onSubmit={toPin} />
-          <EarnButton draft={draft} rule={rule} disabled={false} onPress={toPin} />
+          <DigitPad entry={amountKeys} thousands large={!compact} onSubmit={toPin} />
+          <EarnButton till={till} rule={rule} disabled={false} onPress={toPin} />
         </>
       ) : (
         <PinPad
@@ -69,7 +78,9 @@ export default function ApprovalStep({ rule, onApproved, onCancel }: ApprovalSte
           large={!compact}
           error={approve.error?.message}
           disabled={!online || approve.isPending}
-          onEntered={(pin) => approve.mutate({ body: { pin, amount: draft.amount() } })}
+          onEntered={(pin) =>
+            approve.mutate({ body: { pin, amount: amountOf(till.store.getState()) } })
+          }
         />
       )}
     </StepLayout>

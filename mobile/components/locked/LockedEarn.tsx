@@ -1,20 +1,19 @@
 import { approvalMinutes, withdrawApproval } from "@store-stamp/contract/auth/lockedTablet";
-import { earn, getRule } from "@store-stamp/contract/loyalty/counterEndpoints";
+import { earn } from "@store-stamp/contract/loyalty/counterEndpoints";
 import { earnedBy, type VersionedRule } from "@store-stamp/contract/loyalty/rule";
 import { maskPhone } from "@store-stamp/contract/phone";
 import { privacyVersion } from "@store-stamp/contract/privacy";
-import { getStore } from "@store-stamp/contract/stores/endpoints";
 import { minuteMs } from "@store-stamp/contract/time/seoul";
 import { useTranslation } from "react-i18next";
 
 import { namedAmount } from "@/components/keypad/keypadText";
-import { type Receipt, receiptMs } from "@/components/keypad/ReceiptView";
+import type { Receipt } from "@/components/keypad/ReceiptView";
 import Banner from "@/components/ui/Banner";
 import OfflineBanner from "@/components/ui/OfflineBanner";
-import UnsettledWrites from "@/components/ui/UnsettledWrites";
 import { useApiMutation } from "@/hooks/api/useApiMutation";
+import { receiptMs } from "@/hooks/keypad/useSale";
 import { useFleeting } from "@/hooks/ui/useFleeting";
-import { acknowledgeWrites } from "@/services/api/durableWrites";
+import { acknowledgeWrites } from "@/services/writes/queue";
 import { announce } from "@/utils/announce";
 
 import ApprovalStep from "./ApprovalStep";
@@ -32,22 +31,20 @@ export default function LockedEarn({ rule }: LockedEarnProps) {
   const { t } = useTranslation();
   const [turn, setTurn] = useFleeting<Turn>(approvalMinutes * minuteMs);
   const [receipt, showReceipt] = useFleeting<Receipt>(receiptMs);
-  const withdraw = useApiMutation(withdrawApproval);
+  const withdraw = useApiMutation(withdrawApproval, { background: true });
   const request = useApiMutation(earn, {
-    refreshes: [getRule, getStore],
-    // The next customer may read this label, so it holds no part of the number.
-    durable: {
-      label: ({ body }) =>
-        t("keypad.earn", { amount: namedAmount(rule.type, earnedBy(rule, body.amount)) }),
-    },
+    label: ({ body }) =>
+      `${maskPhone(body.phone ?? null)} ${namedAmount(rule.type, earnedBy(rule, body.amount))}`,
     onSuccess(earned, { body }) {
       showReceipt({ earned, maskedPhone: maskPhone(body.phone ?? null) });
       announce(t("keypad.earned", { amount: namedAmount(earned.type, earned.delta) }));
       setTurn(null);
     },
-    onError: ({ code }) => (code === "unsettled" || code === "not_approved") && setTurn(null),
+    onError({ code }) {
+      if (code === "unsettled") request.reset();
+      if (code === "unsettled" || code === "not_approved") setTurn(null);
+    },
   });
-  const refusal = request.error?.code === "unsettled" ? undefined : request.error?.message;
 
   function start() {
     request.reset();
@@ -58,8 +55,7 @@ export default function LockedEarn({ rule }: LockedEarnProps) {
   return (
     <>
       <OfflineBanner message={t("keypad.offline")} />
-      <UnsettledWrites endpoints={[earn]} />
-      <Banner tone="danger" message={refusal} onDismiss={request.reset} />
+      <Banner tone="danger" message={request.error?.message} onDismiss={request.reset} />
       {turn === null && <WelcomeStep rule={rule} receipt={receipt} onStart={start} />}
       {turn?.step === "approval" && (
         <ApprovalStep

@@ -27,7 +27,7 @@ export default function WelcomeStep({ rule, receipt, onStart }: WelcomeStepProps
   const store = useOwnStore().data;
   const category = store?.category ?? "";
   const isEarning = store?.services.stamps !== false;
-  const earned = receipt && "earned" in receipt ? receipt.earned : null;
+  const earned = receipt?.earned;
 
   return (
     <Card className="grow items-center">

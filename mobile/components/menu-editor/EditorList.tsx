@@ -1,6 +1,6 @@
 import { FlashList } from "@shopify/flash-list";
 import type { MenuItem } from "@store-stamp/contract/menu/item";
-import { arrangeMenu, getMenu } from "@store-stamp/contract/menu/menuEndpoints";
+import { arrangeMenu } from "@store-stamp/contract/menu/menuEndpoints";
 import { router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -32,8 +32,8 @@ interface EditorListProps {
 export default function EditorList({ items, typed, arranging }: EditorListProps) {
   const { t } = useTranslation();
   const params = { storeId: useOwnStoreId() };
-  const arrange = useApiMutation(arrangeMenu, { refreshes: [getMenu] });
-  const soldOut = useSoldOut();
+  const arrange = useApiMutation(arrangeMenu);
+  const switchFor = useSoldOut();
   const [renaming, setRenaming] = useState<string>();
   const sections = sectionsOf(items, typed);
 
@@ -60,7 +60,7 @@ export default function EditorList({ items, typed, arranging }: EditorListProps)
 
   function itemAction(item: MenuItem, section: number) {
     if (!arranging) {
-      const { value, onChange } = soldOut.switchFor(item);
+      const { value, onChange } = switchFor(item);
       const label = t("menu.soldOut");
       return (
         <Pill
@@ -101,7 +101,7 @@ export default function EditorList({ items, typed, arranging }: EditorListProps)
 
   return (
     <>
-      <Banner tone="danger" message={arrange.error?.message ?? soldOut.error} />
+      <Banner tone="danger" message={arrange.error?.message} />
       {sections.length === 0 && <NoItems searching />}
       <FlashList
         data={rowsOf(sections)}

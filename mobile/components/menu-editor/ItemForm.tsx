@@ -7,7 +7,6 @@ import {
 import {
   addMenuItem,
   changeMenuItem,
-  getMenu,
   removeMenuItem,
 } from "@store-stamp/contract/menu/menuEndpoints";
 import { useState } from "react";
@@ -49,9 +48,9 @@ export default function ItemForm({ item, categories }: ItemFormProps) {
   const category = useFormField({ control, name: "category" });
   const minQty = useFormField({ control, name: "minQty" });
   const [uploading, setUploading] = useState(false);
-  const add = useApiMutation(addMenuItem, { refreshes: [getMenu] });
-  const change = useApiMutation(changeMenuItem, { refreshes: [getMenu] });
-  const remove = useApiMutation(removeMenuItem, { refreshes: [getMenu] });
+  const add = useApiMutation(addMenuItem);
+  const change = useApiMutation(changeMenuItem);
+  const remove = useApiMutation(removeMenuItem);
 
   const save = handleSubmit((values) => {
     if (!item) return add.mutate({ params: { storeId }, body: values });

@@ -1,10 +1,5 @@
 import { type Article, postDetails } from "@store-stamp/contract/menu/content";
-import {
-  addPost,
-  changePost,
-  listPosts,
-  removePost,
-} from "@store-stamp/contract/menu/menuEndpoints";
+import { addPost, changePost, removePost } from "@store-stamp/contract/menu/menuEndpoints";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -31,9 +26,9 @@ export default function PostForm({ post }: PostFormProps) {
   );
   const { isDirty, errors } = formState;
   const [uploading, setUploading] = useState(false);
-  const add = useApiMutation(addPost, { refreshes: [listPosts] });
-  const change = useApiMutation(changePost, { refreshes: [listPosts] });
-  const remove = useApiMutation(removePost, { refreshes: [listPosts] });
+  const add = useApiMutation(addPost);
+  const change = useApiMutation(changePost);
+  const remove = useApiMutation(removePost);
   return (
     <FormFrame
       title={t(post ? "menu.posts.edit" : "menu.posts.add")}

@@ -1,4 +1,4 @@
-import { getMenu, renameCategory } from "@store-stamp/contract/menu/menuEndpoints";
+import { renameCategory } from "@store-stamp/contract/menu/menuEndpoints";
 import { useTranslation } from "react-i18next";
 
 import FormTextField from "@/components/form/FormTextField";
@@ -19,7 +19,7 @@ export default function RenameCategorySheet({ category, onClose }: RenameCategor
     from: category,
     to: category,
   });
-  const rename = useApiMutation(renameCategory, { refreshes: [getMenu], onSuccess: onClose });
+  const rename = useApiMutation(renameCategory, { onSuccess: onClose });
   return (
     <ConfirmSheet
       open

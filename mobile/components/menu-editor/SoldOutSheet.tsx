@@ -5,7 +5,6 @@ import { View } from "react-native";
 import { sectionsOf } from "@/components/menu/boardRows";
 import MenuSearchField from "@/components/menu/MenuSearchField";
 import NoItems from "@/components/menu/NoItems";
-import Banner from "@/components/ui/Banner";
 import Button from "@/components/ui/Button";
 import QueryState from "@/components/ui/QueryState";
 import Sheet from "@/components/ui/Sheet";
@@ -25,7 +24,7 @@ interface SoldOutSheetProps {
 export default function SoldOutSheet({ onClose }: SoldOutSheetProps) {
   const { t } = useTranslation();
   const query = useMenu(useOwnStoreId());
-  const { switchFor, error } = useSoldOut();
+  const switchFor = useSoldOut();
   const [typed, setTyped] = useState("");
   const [shown, setShown] = useState(rowsAtATime);
   const items = sectionsOf(query.data?.items ?? [], typed).flatMap(({ entries }) => entries);
@@ -35,7 +34,6 @@ export default function SoldOutSheet({ onClose }: SoldOutSheetProps) {
       title={t("cart.host.soldOut")}
       subtitle={t("cart.host.soldOutHelp")}
       onClose={onClose}
-      footer={error && <Banner tone="danger" message={error} />}
     >
       <MenuSearchField value={typed} onChange={setTyped} />
       <QueryState query={query}>

@@ -1,34 +1,17 @@
-import { getCart, getUpcomingPicks } from "@store-stamp/contract/menu/cartEndpoints";
 import type { MenuItem } from "@store-stamp/contract/menu/item";
-import { changeMenuItem, getMenu } from "@store-stamp/contract/menu/menuEndpoints";
-import { useState } from "react";
+import { changeMenuItem } from "@store-stamp/contract/menu/menuEndpoints";
 
-import { toApiError } from "@/services/api/apiError";
-import { callApi } from "@/services/api/client";
-import { refresh } from "@/services/api/queryClient";
+import { useApiMutation } from "@/hooks/api/useApiMutation";
+import { useWritesUnderWay } from "@/hooks/api/useWritesUnderWay";
 
-/** Sold-out switches that move at once, several at a time, and move back if the server fails. */
+/** Sold-out switches that move at once, several at a time, and move back if the server refuses. */
 export function useSoldOut() {
-  const [sending, setSending] = useState<Record<string, boolean | undefined>>({});
-  const [error, setError] = useState<string>();
-
-  async function mark({ id, name }: MenuItem, soldOut: boolean) {
-    setError(undefined);
-    setSending((others) => ({ ...others, [id]: soldOut }));
-    try {
-      await callApi(changeMenuItem, { params: { id }, body: { soldOut } });
-      await refresh(getMenu, getCart, getUpcomingPicks);
-    } catch (thrown) {
-      setError(`${name}: ${toApiError(thrown).message}`);
-    }
-    setSending((others) => ({ ...others, [id]: undefined }));
-  }
-
-  const switchFor = (item: MenuItem) => ({
-    value: sending[item.id] ?? item.soldOut,
-    onChange: (soldOut: boolean) => {
-      if (sending[item.id] === undefined) void mark(item, soldOut);
-    },
+  const mark = useApiMutation(changeMenuItem);
+  const underWay = useWritesUnderWay(changeMenuItem);
+  return ({ id, name, soldOut }: MenuItem) => ({
+    value:
+      underWay.filter(({ input }) => input.params.id === id).pop()?.input.body?.soldOut ?? soldOut,
+    onChange: (next: boolean) =>
+      mark.mutate({ params: { id }, body: { soldOut: next } }, { label: name }),
   });
-  return { switchFor, error };
 }

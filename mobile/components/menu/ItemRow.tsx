@@ -33,6 +33,7 @@ function ItemRow({ item, count, onOpen, onAdd }: ItemRowProps) {
       </Touchable>
       {onAdd && !item.soldOut && (
         <Touchable
+          repeats
           aria-label={count > 0 ? t("menu.addAnother", { name, count }) : t("menu.add", { name })}
           onPress={() => onAdd(item)}
           className={`items-center justify-center rounded-full ${count > 0 ? "bg-brand" : "bg-brand-soft"}`}

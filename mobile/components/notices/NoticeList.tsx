@@ -17,7 +17,7 @@ export default function NoticeList() {
   const [seenNow, setSeenNow] = useState<string[]>([]);
   const unread = notices.data?.filter(({ read }) => !read).map(({ id }) => id) ?? [];
   const { mutate: markRead } = useApiMutation(markNoticesRead, {
-    refreshes: [listNotices],
+    background: true,
     onSuccess: () => setSeenNow([...seenNow, ...unread]),
   });
   const [throughId] = unread;

@@ -1,8 +1,7 @@
-import { listMyOrders, placeOrder } from "@store-stamp/contract/orders/endpoints";
+import { listMyOrders } from "@store-stamp/contract/orders/endpoints";
 import { useTranslation } from "react-i18next";
 
 import RowsCard from "@/components/ui/RowsCard";
-import UnsettledWrites from "@/components/ui/UnsettledWrites";
 import { useApiQuery } from "@/hooks/api/useApiQuery";
 import { useUser } from "@/store/session";
 
@@ -13,16 +12,12 @@ export default function ActiveOrders() {
   const { t } = useTranslation();
   const input = useUser() && { query: { active: "true" } };
   const orders = useApiQuery(listMyOrders, input, { poll: true }).data?.items ?? [];
+  if (orders.length === 0) return null;
   return (
-    <>
-      <UnsettledWrites endpoints={[placeOrder]} />
-      {orders.length > 0 && (
-        <RowsCard title={t("orders.list.active")}>
-          {orders.map((order) => (
-            <OrderRow key={order.id} order={order} />
-          ))}
-        </RowsCard>
-      )}
-    </>
+    <RowsCard title={t("orders.list.active")}>
+      {orders.map((order) => (
+        <OrderRow key={order.id} order={order} />
+      ))}
+    </RowsCard>
   );
 }

@@ -1,4 +1,4 @@
-import { getOrder, makeDemoDeposit } from "@store-stamp/contract/orders/endpoints";
+import { makeDemoDeposit } from "@store-stamp/contract/orders/endpoints";
 import type { Order } from "@store-stamp/contract/orders/order";
 import { useTranslation } from "react-i18next";
 
@@ -19,7 +19,7 @@ interface DepositCardProps {
 export default function DepositCard({ order }: DepositCardProps) {
   const { t } = useTranslation();
   const isDemo = useServerInfo()?.demo;
-  const deposit = useApiMutation(makeDemoDeposit, { refreshes: [getOrder] });
+  const deposit = useApiMutation(makeDemoDeposit);
   const { id, state, vaccountBank = "", vaccountNumber = "", vaccountDeadline } = order;
   if (state !== "pending_payment" || !vaccountDeadline) return null;
   return (

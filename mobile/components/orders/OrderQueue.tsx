@@ -3,12 +3,12 @@ import type { QueuedOrder } from "@store-stamp/contract/orders/order";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import Banner from "@/components/ui/Banner";
 import ConfirmSheet from "@/components/ui/ConfirmSheet";
 import PagedList from "@/components/ui/PagedList";
 import { useApiMutation } from "@/hooks/api/useApiMutation";
 import { useApiPages } from "@/hooks/api/useApiPages";
 import { useOnline } from "@/hooks/api/useOnline";
+import { useWritesUnderWay } from "@/hooks/api/useWritesUnderWay";
 import { useOwnStoreId } from "@/store/session";
 import { formatWon } from "@/utils/format";
 
@@ -21,21 +21,16 @@ export default function OrderQueue() {
   const params = { storeId: useOwnStoreId() };
   const queue = useApiPages(listOrderQueue, { params, query: {} }, { poll: true });
   const [rejecting, setRejecting] = useState<QueuedOrder>();
-  const refreshes = [listOrderQueue];
-  const move = useApiMutation(setOrderState, { refreshes });
-  const reject = useApiMutation(setOrderState, {
-    refreshes,
-    onSuccess: () => setRejecting(undefined),
-  });
+  const move = useApiMutation(setOrderState);
+  const reject = useApiMutation(setOrderState, { onSuccess: () => setRejecting(undefined) });
+  const underWay = useWritesUnderWay(setOrderState);
 
   /** Until the list shows the move, the order's buttons are those of its old step. */
-  const isMoving = ({ id, state }: QueuedOrder) =>
-    move.variables?.params.id === id &&
-    (move.isPending || (move.isSuccess && move.data.state !== state && queue.isFetching));
+  const isMoving = ({ id }: QueuedOrder) => underWay.some(({ input }) => input.params.id === id);
+  const labelOf = ({ orderNo }: QueuedOrder) => `${t("writes.topics.orders")} ${orderNo}`;
 
   return (
     <>
-      <Banner tone="danger" message={move.error?.message} onDismiss={move.reset} />
       <PagedList
         query={queue}
         empty={<EmptyQueue />}
@@ -43,7 +38,9 @@ export default function OrderQueue() {
           <QueueCard
             order={order}
             disabled={!online || isMoving(order)}
-            onMove={(state) => move.mutate({ params: { id: order.id }, body: { state } })}
+            onMove={(state) =>
+              move.mutate({ params: { id: order.id }, body: { state } }, { label: labelOf(order) })
+            }
             onReject={() => {
               reject.reset();
               setRejecting(order);
@@ -61,7 +58,10 @@ export default function OrderQueue() {
           loading={reject.isPending}
           error={reject.error?.message}
           onConfirm={() =>
-            reject.mutate({ params: { id: rejecting.id }, body: { state: "cancelled" } })
+            reject.mutate(
+              { params: { id: rejecting.id }, body: { state: "cancelled" } },
+              { label: labelOf(rejecting) },
+            )
           }
           onClose={() => setRejecting(undefined)}
         />

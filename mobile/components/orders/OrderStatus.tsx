@@ -29,7 +29,6 @@ export default function OrderStatus({ id }: OrderStatusProps) {
   const show = useSetApiData(getOrder, { params });
   const [asking, setAsking] = useState(false);
   const cancel = useApiMutation(setOrderState, {
-    refreshes: [getOrder],
     onSuccess(cancelled) {
       show(cancelled);
       setAsking(false);

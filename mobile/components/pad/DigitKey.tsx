@@ -7,8 +7,6 @@ import Text from "@/components/ui/Text";
 import Touchable from "@/components/ui/Touchable";
 import type { DigitTarget, PadKey } from "@/store/digitEntry";
 
-import { quickTap } from "./quickTap";
-
 interface DigitKeyProps {
   value: PadKey;
   entry: DigitTarget;
@@ -37,7 +35,7 @@ export default memo(function DigitKey({ value, entry, large, disabled }: DigitKe
     );
   }
   return (
-    <Touchable {...key} {...quickTap(key.onPress)}>
+    <Touchable {...key} isKey repeats>
       <Text
         variant="plain"
         color={color}

@@ -2,6 +2,7 @@ import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { noteOtherKey, takeTap } from "@/services/tapGuard";
 import type { DigitTarget, PadKey } from "@/store/digitEntry";
 
 import DigitKey from "./DigitKey";
@@ -42,6 +43,15 @@ interface DigitPadProps extends KeysProps {
 /** Twelve keys that grow into the room they are given. A hardware keyboard and paste work too. */
 export default function DigitPad({ onSubmit, className = "", ...keys }: DigitPadProps) {
   const { t } = useTranslation();
+  const press = (key: PadKey) => {
+    noteOtherKey();
+    keys.entry.press(key);
+  };
+  const paste = (text: string) => {
+    noteOtherKey();
+    keys.entry.paste(text);
+  };
+  const submit = () => takeTap("enter") && onSubmit?.();
   return (
     <View
       role="group"
@@ -49,7 +59,7 @@ export default function DigitPad({ onSubmit, className = "", ...keys }: DigitPad
       className={`grow ${keys.large ? "gap-3" : "gap-1.5"} ${className}`}
     >
       <Keys {...keys} />
-      {!keys.disabled && <HardwareKeys entry={keys.entry} onSubmit={onSubmit} />}
+      {!keys.disabled && <HardwareKeys entry={{ press, paste }} onSubmit={submit} />}
     </View>
   );
 }

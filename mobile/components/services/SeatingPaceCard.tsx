@@ -1,4 +1,4 @@
-import { getStore, updateStore } from "@store-stamp/contract/stores/endpoints";
+import { updateStore } from "@store-stamp/contract/stores/endpoints";
 import { type Store, storeDetails } from "@store-stamp/contract/stores/store";
 import { getSeatingPace } from "@store-stamp/contract/waitlist/endpoints";
 import { useTranslation } from "react-i18next";
@@ -27,7 +27,6 @@ export default function SeatingPaceCard({ store }: SeatingPaceCardProps) {
   const form = useSchemaForm(paceForm, { avgSeatMinutes: store.avgSeatMinutes });
   const { isDirty } = form.formState;
   const save = useApiMutation(updateStore, {
-    refreshes: [getStore],
     onSuccess: ({ avgSeatMinutes }) => form.reset({ avgSeatMinutes }),
   });
   const submit = form.handleSubmit((body) => save.mutate({ params, body }));

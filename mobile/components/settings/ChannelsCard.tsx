@@ -1,4 +1,4 @@
-import { getMe, updateMe } from "@store-stamp/contract/auth/endpoints";
+import { updateMe } from "@store-stamp/contract/auth/endpoints";
 import type { User } from "@store-stamp/contract/auth/user";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -22,7 +22,7 @@ interface ChannelsCardProps {
 
 export default function ChannelsCard({ user }: ChannelsCardProps) {
   const { t } = useTranslation();
-  const save = useApiMutation(updateMe, { refreshes: [getMe], onSuccess: refreshSessionUser });
+  const save = useApiMutation(updateMe, { onSuccess: refreshSessionUser });
   // A switch moves at once, and moves back if the save fails.
   const saving = save.isPending ? save.variables.body : undefined;
   const shown = { ...user, ...saving };

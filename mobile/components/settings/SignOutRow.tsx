@@ -7,7 +7,7 @@ import Banner from "@/components/ui/Banner";
 import ConfirmSheet from "@/components/ui/ConfirmSheet";
 import Row from "@/components/ui/Row";
 import { useApiMutation } from "@/hooks/api/useApiMutation";
-import { useDurableWrites } from "@/services/api/durableWrites";
+import { useHasOpenWrites } from "@/hooks/api/useWritesUnderWay";
 import { endSession } from "@/store/session";
 import { dropAllWaitLinks } from "@/store/waitLinks";
 
@@ -20,9 +20,7 @@ function leave(): void {
 export default function SignOutRow() {
   const { t } = useTranslation();
   const [asking, setAsking] = useState(false);
-  const hasUnsettled = useDurableWrites(({ writes }) =>
-    writes.some(({ state }) => state === "unsettled"),
-  );
+  const hasUnsettled = useHasOpenWrites();
   // The device forgets the user even if the server cannot be told.
   const request = useApiMutation(signOut, { onSuccess: leave, onError: leave });
 

@@ -1,8 +1,6 @@
-import { getMe } from "@store-stamp/contract/auth/endpoints";
 import {
   changeTeamMember,
   handOverStore,
-  listTeam,
   removeTeamMember,
   type TeamMember,
 } from "@store-stamp/contract/team/endpoints";
@@ -35,7 +33,6 @@ export default function MemberSheet({ member, isMe, hasOtherOwner, onClose }: Me
   const [action, setAction] = useState<Action | null>(null);
 
   const afterwards = {
-    refreshes: [listTeam, getMe],
     onSuccess() {
       onClose();
       // This screen is for owners, which the caller no longer is.

@@ -34,6 +34,8 @@ interface ButtonProps {
   total?: string;
   loading?: boolean;
   disabled?: boolean;
+  /** Takes every tap, as "add one more" does. */
+  repeats?: boolean;
   /** For a label that needs its row to make sense, such as "Undo". */
   "aria-label"?: string;
   className?: string;
@@ -57,6 +59,7 @@ export default function Button({
     <Touchable
       disabled={disabled || loading}
       aria-busy={loading}
+      meaning={label}
       className={`flex-row items-center justify-center gap-2 rounded-2xl ${box} ${scale.box} ${className}`}
       {...rest}
     >

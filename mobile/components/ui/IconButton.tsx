@@ -19,6 +19,8 @@ interface IconButtonProps {
   onPress: () => void;
   variant?: keyof typeof variants;
   disabled?: boolean;
+  /** Takes every tap, as a stepper does. */
+  repeats?: boolean;
   /** A dot for something new. The label should say so too. */
   marked?: boolean;
 }

@@ -50,7 +50,7 @@ export default function Row({
   );
   if (!onPress) return <View className={layout}>{content}</View>;
   return (
-    <Touchable onPress={onPress} disabled={disabled} className={layout}>
+    <Touchable meaning={title} onPress={onPress} disabled={disabled} className={layout}>
       {content}
       <Icon name="chevron-forward" size={18} color={disabled ? "outline" : "faint"} />
     </Touchable>

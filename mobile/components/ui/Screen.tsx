@@ -1,8 +1,11 @@
-import { type ReactNode, use } from "react";
+import { type ReactNode, use, useLayoutEffect } from "react";
 import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { noteChange } from "@/services/tapGuard";
+
 import { AboveTabBarContext } from "./aboveTabBar";
+import WriteTray from "./WriteTray";
 
 export interface ScreenProps {
   /** Stays in place above the content. */
@@ -13,11 +16,21 @@ export interface ScreenProps {
   scroll?: boolean;
   /** Uses a tablet's whole width instead of one column. */
   wide?: boolean;
+  /** For a screen that places the `WriteTray` itself, where it moves no keys. */
+  ownTray?: boolean;
   children?: ReactNode;
 }
 
 /** The frame of every route. It stacks its children 12 points apart, inside the safe area. */
-export default function Screen({ header, footer, scroll = true, wide, children }: ScreenProps) {
+export default function Screen({
+  header,
+  footer,
+  scroll = true,
+  wide,
+  ownTray,
+  children,
+}: ScreenProps) {
+  useLayoutEffect(() => noteChange(), []);
   const insets = useSafeAreaInsets();
   const column = `w-full gap-3 self-center ${wide ? "max-w-7xl px-5 md:px-6" : "max-w-xl px-5"}`;
   const sides = { paddingLeft: insets.left, paddingRight: insets.right };
@@ -41,6 +54,8 @@ export default function Screen({ header, footer, scroll = true, wide, children }
             {children}
           </View>
         )}
+        {/* Below the content, so that no row moves under a finger when it appears. */}
+        {!ownTray && <WriteTray className={`${column} py-2`} marginBottom={bottomInset} />}
         {footer ? (
           <View className="border-t border-line bg-surface" style={{ paddingBottom: bottom }}>
             <View className={`${column} py-3.5`}>{footer}</View>

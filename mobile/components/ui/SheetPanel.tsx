@@ -1,13 +1,16 @@
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { colors } from "@/constants/colors";
+import { handOpenWritesToTray } from "@/services/writes/queue";
 
 import IconButton from "./IconButton";
 import SheetSlide, { SlideArea } from "./SheetSlide";
+import TapShield from "./TapShield";
 import Text from "./Text";
+import WriteTray from "./WriteTray";
 
 export interface SheetPanelProps {
   title: string;
@@ -36,6 +39,8 @@ export default function SheetPanel({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const [room, setRoom] = useState<number>();
+  const [openedAt] = useState(Date.now);
+  useEffect(() => handOpenWritesToTray, []);
 
   return (
     <Modal
@@ -90,12 +95,14 @@ export default function SheetPanel({
                   ) : null}
                   <View className="gap-3 px-5 pb-4 pt-1">{children}</View>
                 </ScrollView>
+                <WriteTray since={openedAt} className="px-5 pb-2" />
                 {footer ? <View className="gap-2 px-5 pb-5 pt-1">{footer}</View> : null}
               </View>
             </SheetSlide>
           </View>
         </SlideArea>
       </KeyboardAvoidingView>
+      <TapShield />
     </Modal>
   );
 }

@@ -33,6 +33,7 @@ export default function Stepper({
         </Text>
       )}
       <IconButton
+        repeats
         icon="remove"
         label={t("common.decrease", { label })}
         disabled={disabled || value <= min}
@@ -42,6 +43,7 @@ export default function Stepper({
         {value}
       </Text>
       <IconButton
+        repeats
         icon="add"
         label={t("common.increase", { label })}
         disabled={disabled || value >= max}

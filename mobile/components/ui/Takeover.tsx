@@ -1,6 +1,8 @@
 import type { ReactNode } from "react";
 import { Modal } from "react-native";
 
+import TapShield from "./TapShield";
+
 export interface TakeoverProps {
   label: string;
   /** Escape, or Android's Back. */
@@ -18,6 +20,7 @@ export default function Takeover({ label, onClose, children }: TakeoverProps) {
       onRequestClose={onClose}
     >
       {children}
+      <TapShield />
     </Modal>
   );
 }

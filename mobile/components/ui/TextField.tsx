@@ -2,6 +2,7 @@ import { type Ref, useState } from "react";
 import { TextInput, type TextInputProps, View } from "react-native";
 
 import { colors } from "@/constants/colors";
+import { noteOtherKey, takeTap } from "@/services/tapGuard";
 
 import Icon, { type IconName } from "./Icon";
 import Text from "./Text";
@@ -27,6 +28,8 @@ export default function TextField({
   icon,
   unit,
   onBlur,
+  onChangeText,
+  onSubmitEditing,
   className = "",
   ...input
 }: TextFieldProps) {
@@ -57,6 +60,13 @@ export default function TextField({
             setFocused(false);
             onBlur?.();
           }}
+          onChangeText={(text) => {
+            noteOtherKey();
+            onChangeText?.(text);
+          }}
+          onSubmitEditing={
+            onSubmitEditing && ((event) => takeTap("enter") && onSubmitEditing(event))
+          }
           className={`min-w-0 flex-1 py-3 text-[16px] text-ink web:!text-ink web:outline-none web:placeholder:text-faint ${input.multiline ? "min-h-28" : "min-h-12"}`}
           {...input}
         />

@@ -1,10 +1,14 @@
 import type { AriaAttributes, ReactNode } from "react";
-import { Pressable } from "react-native";
+import { type GestureResponderEvent, Pressable } from "react-native";
 
-export interface TouchableProps {
-  onPress: () => void;
+import { type TapProps, useTap } from "@/hooks/ui/useTap";
+import type { Point } from "@/services/tapGuard";
+
+export interface TouchableProps extends TapProps {
   role?: "button" | "link" | "tab" | "radio" | "checkbox" | "switch";
   disabled?: boolean;
+  /** A pad's key, which two thumbs may overlap on. A phone needs nothing special for that. */
+  isKey?: boolean;
   className?: string;
   children?: ReactNode;
   "aria-label"?: string;
@@ -15,17 +19,27 @@ export interface TouchableProps {
   "aria-current"?: AriaAttributes["aria-current"];
 }
 
-/** The base of everything that can be tapped: a role, a 44-point target and a pressed look. */
+/** A screen reader's tap has no place. */
+function placeOf(event?: GestureResponderEvent): Point | null {
+  const { pageX: x, pageY: y } = event?.nativeEvent ?? {};
+  return x && y ? { x, y } : null;
+}
+
+/** The base of everything that can be tapped: a role, a 44-point target and the double-tap guard. */
 export default function Touchable({
   role = "button",
   className = "",
   onPress,
+  repeats,
+  meaning,
+  isKey: _isKey,
   ...rest
 }: TouchableProps) {
+  const tap = useTap({ onPress, repeats, meaning: rest["aria-label"] ?? meaning });
   return (
     <Pressable
       role={role}
-      onPress={() => onPress()}
+      onPress={(event) => tap(placeOf(event))}
       className={`min-h-11 min-w-11 active:opacity-70 ${className}`}
       {...rest}
     />

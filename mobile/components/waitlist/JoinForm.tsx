@@ -1,7 +1,7 @@
 import { displayPhone } from "@store-stamp/contract/phone";
 import { privacyVersion } from "@store-stamp/contract/privacy";
 import { getStore } from "@store-stamp/contract/stores/endpoints";
-import { getLine, joinWaitlist, listWaits } from "@store-stamp/contract/waitlist/endpoints";
+import { joinWaitlist } from "@store-stamp/contract/waitlist/endpoints";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
@@ -46,7 +46,6 @@ export default function JoinForm({ storeId }: JoinFormProps) {
   const size = useFormField({ control: form.control, name: "partySize" });
   const partySize = Number(size.value);
   const join = useApiMutation(joinWaitlist, {
-    refreshes: [getLine, listWaits],
     onSuccess: ({ id }) => router.replace(`/wait/${id}`),
   });
 

@@ -44,7 +44,6 @@ export function useApiPages<E extends Endpoint>(
       return (await callApi(endpoint, paged as InputOf<E>, {
         linkToken,
         signal,
-        idempotencyKey: null,
       })) as Page<ItemOf<E>>;
     },
     initialPageParam: null as string | null,

@@ -20,8 +20,7 @@ export function useApiQuery<E extends Endpoint>(
   return useQuery({
     ...settings,
     queryKey,
-    queryFn: ({ signal }) =>
-      callApi(endpoint, input as InputOf<E>, { linkToken, signal, idempotencyKey: null }),
+    queryFn: ({ signal }) => callApi(endpoint, input as InputOf<E>, { linkToken, signal }),
     placeholderData: options.keepPrevious ? keepPreviousData : undefined,
   });
 }

@@ -41,7 +41,7 @@ export function useQueryBasics(endpoint: Endpoint, input: unknown, options: Quer
     settings: {
       enabled: inView && input !== null,
       staleTime: options.staleMs,
-      meta: { offlineCopy },
+      meta: { offlineCopy, reads: endpoint.reads },
       ...(offlineCopy && { gcTime: Infinity }),
       // Polling would replace a retry prompt with a spinner, and never changes a refusal.
       refetchInterval: ({ state }: Polled) =>

@@ -1,12 +1,11 @@
 import { getMe, updateMe } from "@store-stamp/contract/auth/endpoints";
-import { pollMs } from "@store-stamp/contract/notices/endpoints";
 import { useEffect } from "react";
 
 import { useApiMutation } from "@/hooks/api/useApiMutation";
 import { useApiQuery } from "@/hooks/api/useApiQuery";
 import { useOnline } from "@/hooks/api/useOnline";
 import { useLanguage } from "@/hooks/ui/useLanguage";
-import { settleWrites } from "@/services/api/durableWrites";
+import { resumeWrites } from "@/services/writes/queue";
 import { refreshSessionUser, useSession } from "@/store/session";
 import { preloadScreens } from "@/utils/preloadScreens";
 
@@ -23,18 +22,13 @@ export function useSessionUpkeep(): void {
   useEffect(() => me && refreshSessionUser(me), [me]);
 
   // Notices are written in the language that the server has for the user.
-  const { mutate: saveSettings } = useApiMutation(updateMe, { refreshes: [getMe] });
+  const { mutate: saveSettings } = useApiMutation(updateMe, { background: true });
   const languageDiffers = me !== undefined && me.language !== language;
   useEffect(() => {
     if (languageDiffers && online) saveSettings({ body: { language } });
   }, [languageDiffers, language, online, saveSettings]);
 
-  useEffect(() => {
-    if (!token) return;
-    void settleWrites();
-    const timer = setInterval(settleWrites, pollMs);
-    return () => clearInterval(timer);
-  }, [token, online]);
+  useEffect(() => void resumeWrites(), []);
 
   const screens = user?.role === "customer" ? customerScreens : allScreens;
   useEffect(

@@ -1,9 +1,4 @@
-import {
-  claimCoupon,
-  listMyCoupons,
-  listNearbyOffers,
-  listStoreOffers,
-} from "@store-stamp/contract/coupons/endpoints";
+import { claimCoupon, listMyCoupons } from "@store-stamp/contract/coupons/endpoints";
 import { useTranslation } from "react-i18next";
 
 import { useApiMutation } from "@/hooks/api/useApiMutation";
@@ -18,10 +13,7 @@ export function useMyCoupons({ poll = false } = {}) {
 
 export function useClaim() {
   const { t } = useTranslation();
-  return useApiMutation(claimCoupon, {
-    refreshes: [listMyCoupons, listStoreOffers, listNearbyOffers],
-    onSuccess: () => announce(t("coupons.claimed")),
-  });
+  return useApiMutation(claimCoupon, { onSuccess: () => announce(t("coupons.claimed")) });
 }
 
 export type Claim = ReturnType<typeof useClaim>;

@@ -1,26 +1,22 @@
-import { earn, getCounter, getRule } from "@store-stamp/contract/loyalty/counterEndpoints";
+import { earn } from "@store-stamp/contract/loyalty/counterEndpoints";
 import { earnedBy, type VersionedRule } from "@store-stamp/contract/loyalty/rule";
 import { privacyVersion } from "@store-stamp/contract/privacy";
-import { getStore } from "@store-stamp/contract/stores/endpoints";
-import { useState } from "react";
+import { useTranslation } from "react-i18next";
 
-import { toApiError } from "@/services/api/apiError";
-import { type OutputOf, readReply } from "@/services/api/client";
-import { openInputsTo, sendDurably } from "@/services/api/durableWrites";
+import { namedAmount } from "@/components/keypad/keypadText";
 import { refresh } from "@/services/api/queryClient";
-import type { EarnDraft } from "@/store/earnDraft";
+import { enqueue, openInputsTo } from "@/services/writes/queue";
+import type { Write } from "@/services/writes/write";
+import { amountOf, type EarnCheck, type Earned, type FoundCustomer, hasBegun } from "@/store/sale";
+import { announce } from "@/utils/announce";
 import { formatChange } from "@/utils/format";
 
-import { isFirstEarn, type Lookup } from "./useCustomerLookup";
-
-export type Earned = OutputOf<typeof earn>;
-export type FoundCustomer = Extract<Lookup, { state: "found" }>;
-
-/** What staff are asked before an earn. An `open` one has had no answer, or had it only just. */
-export type EarnCheck = "open" | "repeat" | "consent";
+import { useCounterLayout } from "./useCounterLayout";
+import { isFirstEarn } from "./useCustomerLookup";
+import type { Till } from "./useSale";
 
 /** The look-up cannot know of an earn that is still on its way, so the device is asked too. */
-export function repeatCheckFor({ customer, who }: FoundCustomer): EarnCheck | null {
+function repeatCheckFor({ customer, who }: FoundCustomer): EarnCheck | null {
   const hasOpenEarn = openInputsTo(earn).some(({ body }) => {
     if (body.phone === undefined) return body.customerId === customer.customerId;
     // Of a customer who was chosen, the device knows only the last four digits.
@@ -30,46 +26,53 @@ export function repeatCheckFor({ customer, who }: FoundCustomer): EarnCheck | nu
   return customer.justEarned ? "repeat" : null;
 }
 
-/**
- * Sends the draft and empties it at once, so that the next customer need not wait for the reply.
- * Several earns may therefore be under way, which one mutation could not keep apart.
- */
-export function useCounterEarn(
-  draft: EarnDraft,
-  rule: VersionedRule,
-  onEarned: (earned: Earned, maskedPhone: string) => void,
-) {
-  const [underWay, setUnderWay] = useState(0);
-  const [refusal, setRefusal] = useState<{ label: string; message: string } | null>(null);
+/** An earn ends its sale at once, so that the next customer need not wait for the reply. */
+export function useCounterEarn({ store, dispatch }: Till, rule: VersionedRule) {
+  const { t } = useTranslation();
+  const layout = useCounterLayout();
 
-  async function send({ customer, who }: FoundCustomer, confirmed?: EarnCheck) {
-    const amount = draft.amount();
-    const label = `${customer.maskedPhone} ${formatChange(earnedBy(rule, amount))}`;
+  function send({ customer, who }: FoundCustomer, confirmed?: EarnCheck): void {
+    const { maskedPhone } = customer;
+    const amount = amountOf(store.getState());
     const body = {
       ...{ ...who, amount, ruleVersion: rule.version },
       ...(isFirstEarn(customer) && { privacyVersion }),
     };
-    // Staff have confirmed a second earn, so it must not pass for a retry of the first.
-    const isAnother = confirmed === "open" || confirmed === "repeat";
-
-    const putBack = draft.handOff();
-    setRefusal(null);
-    setUnderWay((count) => count + 1);
-    try {
-      const reply = await sendDurably(earn, { body }, label, { isAnother });
-      onEarned(readReply(earn, reply), customer.maskedPhone);
-      void refresh(getCounter);
-    } catch (cause) {
-      const { code, message } = toApiError(cause);
-      // It is stored and will be settled. Putting it back would invite a second tap.
-      if (code === "unsettled") return;
-      putBack();
-      setRefusal({ label, message });
-      void refresh(getRule, getStore);
-    } finally {
-      setUnderWay((count) => count - 1);
+    function onOutcome({ state, reply, settledLateAt }: Write) {
+      if (state === "refused") void refresh(["rule", "store"]);
+      // The tray tells of a late answer. By now the receipt is someone else's.
+      if (state !== "settled" || settledLateAt) return;
+      const earned = reply as Earned;
+      dispatch({ type: "earned", earned, maskedPhone });
+      announce(t("keypad.earned", { amount: namedAmount(earned.type, earned.delta) }));
     }
+    dispatch({ type: "earning" });
+    enqueue(
+      earn,
+      { body },
+      {
+        label: `${maskedPhone} ${formatChange(earnedBy(rule, amount))}`,
+        // Staff have confirmed a second earn, so it must not pass for a retry of the first.
+        isAnother: confirmed === "open" || confirmed === "repeat",
+        onOutcome,
+      },
+    );
   }
 
-  return { send, isSending: underWay > 0, refusal, dismissRefusal: () => setRefusal(null) };
+  return {
+    /** Earns the sale's amount, or asks first. */
+    earnFor(found: FoundCustomer): void {
+      if (earnedBy(rule, amountOf(store.getState())) === 0) return;
+      // Only a tablet on its side has room for the whole privacy text beside the keys.
+      const hasShownPrivacyText = layout === "sideways" && hasBegun(store.getState());
+      const needsPrivacyText = isFirstEarn(found.customer) && !hasShownPrivacyText;
+      const check = repeatCheckFor(found) ?? (needsPrivacyText ? "consent" : null);
+      if (check) dispatch({ type: "goTo", step: { name: "checking", found, check } });
+      else send(found);
+    },
+    confirm(): void {
+      const { step } = store.getState();
+      if (step.name === "checking") send(step.found, step.check);
+    },
+  };
 }

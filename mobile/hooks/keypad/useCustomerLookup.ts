@@ -4,57 +4,60 @@ import {
   matchLastFour,
 } from "@store-stamp/contract/loyalty/counterEndpoints";
 import { startTransition, useEffect, useState } from "react";
-import { useStore } from "zustand";
 
 import { useApiQuery } from "@/hooks/api/useApiQuery";
-import type { EarnDraft } from "@/store/earnDraft";
+import { usableDigits } from "@/store/digitEntry";
+import type { FoundCustomer, Sale } from "@/store/sale";
 import { wholePhone } from "@/utils/digitFormats";
+
+import { type Till, useSale } from "./useSale";
 
 export type Lookup =
   | { state: "typing" | "loading" | "noMatch" }
   | { state: "failed"; message: string; retry: () => void }
   | { state: "tie"; matches: number }
   | { state: "offered"; customer: CounterCustomer; customerId: string }
-  | { state: "found"; customer: CounterCustomer; who: { phone: string } | { customerId: string } };
+  | ({ state: "found" } & FoundCustomer);
 
 /** It calls for the privacy text, even if the customer has a card that came from an import. */
 export function isFirstEarn({ lastEarnAt }: CounterCustomer): boolean {
   return lastEarnAt === null;
 }
 
-export function searchableDigits({ phone }: EarnDraft): string {
-  const digits = phone.digits();
+export function searchableDigits({ phone }: Sale): string {
+  const digits = usableDigits(phone);
   return digits.length === 4 || wholePhone(digits) ? digits : "";
 }
 
-/** Follows the draft in a transition, so that a digit is drawn before what it sets off. */
-export function useSearchedDigits(draft: EarnDraft): string {
+/** Follows the sale in a transition, so that a digit is drawn before what it sets off. */
+export function useSearchedDigits({ store }: Till): string {
   const [searched, setSearched] = useState("");
-  useEffect(() => {
-    let last = "";
-    return draft.phone.store.subscribe(() => {
-      const digits = searchableDigits(draft);
-      if (digits !== last) startTransition(() => setSearched(digits));
-      last = digits;
-    });
-  }, [draft]);
+  useEffect(
+    () =>
+      store.subscribe((sale, before) => {
+        const digits = searchableDigits(sale);
+        if (digits !== searchableDigits(before)) startTransition(() => setSearched(digits));
+      }),
+    [store],
+  );
   return searched;
 }
 
-/** Who the last four digits, or all eight, name. */
-export function useCustomerLookup(draft: EarnDraft, digits: string): Lookup {
+/** Who the last four digits, or all eight, name. With none, the regular whom the sale has chosen. */
+export function useCustomerLookup(till: Till, digits: string): Lookup {
   const phone = wholePhone(digits);
   const lastFour = phone ? "" : digits;
-  const chosenId = useStore(draft.store, (choices) => choices.chosenId);
-  const byPhone = useApiQuery(lookUpCustomer, phone ? { body: { phone } } : null);
+  const chosenId = useSale(till, (sale) => sale.chosenId);
+  const who = phone ? { phone } : chosenId && !lastFour ? { customerId: chosenId } : null;
+  const named = useApiQuery(lookUpCustomer, who && { body: who });
   const byLastFour = useApiQuery(matchLastFour, lastFour ? { body: { lastFour } } : null);
 
-  if (!phone && !lastFour) return { state: "typing" };
-  const { error, isFetchedAfterMount, refetch } = phone ? byPhone : byLastFour;
+  if (!who && !lastFour) return { state: "typing" };
+  const { error, isFetchedAfterMount, refetch } = who ? named : byLastFour;
   // A reply kept from this customer's last turn would show an old balance, and miss a repeat.
   if (!isFetchedAfterMount) return { state: "loading" };
   if (error) return { state: "failed", message: error.message, retry: () => void refetch() };
-  if (phone && byPhone.data) return { state: "found", customer: byPhone.data, who: { phone } };
+  if (who && named.data) return { state: "found", customer: named.data, who };
 
   const { matches = 0, customer } = byLastFour.data ?? {};
   const customerId = customer?.customerId;

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useStore } from "zustand";
 
-import { createDigitEntry, type DigitEntry } from "@/store/digitEntry";
+import { createDigitEntry, type DigitEntry, usableDigits } from "@/store/digitEntry";
 import { type DigitFormat, phoneFormat, wholePhone } from "@/utils/digitFormats";
 
 /** An entry that lasts as long as the component, and never redraws it. */
@@ -15,5 +15,5 @@ export function useDigitEntry(format: DigitFormat): DigitEntry {
  */
 export function usePhoneEntry(): { entry: DigitEntry; phone: string | null } {
   const entry = useDigitEntry(phoneFormat);
-  return { entry, phone: useStore(entry.store, ({ digits }) => wholePhone(digits)) };
+  return { entry, phone: useStore(entry.store, (typed) => wholePhone(usableDigits(typed))) };
 }

@@ -2,7 +2,7 @@ import { recordScan } from "@store-stamp/contract/stores/directoryEndpoints";
 import { router, useLocalSearchParams } from "expo-router";
 import { useEffect } from "react";
 
-import { callApi } from "@/services/api/client";
+import { enqueue } from "@/services/writes/queue";
 import { useSession } from "@/store/session";
 
 let unsentStoreId: string | null = null;
@@ -12,7 +12,7 @@ function sendScan(): void {
   const params = { storeId: unsentStoreId };
   unsentStoreId = null;
   // Nothing on screen depends on it, and a visit to the store has the same effect.
-  callApi(recordScan, { params }, { idempotencyKey: null }).catch(() => {});
+  enqueue(recordScan, { params }, { shownBy: "nobody", evenOffline: true });
 }
 
 // Whoever scans as a guest usually signs in next.

@@ -1,4 +1,4 @@
-import { type cancelWait, getWait, listWaits } from "@store-stamp/contract/waitlist/endpoints";
+import { type cancelWait, getWait } from "@store-stamp/contract/waitlist/endpoints";
 
 import { useApiMutation } from "@/hooks/api/useApiMutation";
 import { useSetApiData } from "@/hooks/api/useApiQuery";
@@ -8,7 +8,6 @@ export function useWaitAction(action: typeof cancelWait, waitId: string, onDone?
   const input = { params: { id: waitId } };
   const showWait = useSetApiData(getWait, input);
   const mutation = useApiMutation(action, {
-    refreshes: [getWait, listWaits],
     onSuccess(wait) {
       showWait(wait);
       onDone?.();

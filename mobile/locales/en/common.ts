@@ -37,11 +37,7 @@ export default {
     slow: "This is taking too long. Please try again.",
     unexpected: "Something went wrong. Please try again.",
     unsettled: "No answer yet. It will go through once, when you reconnect.",
-  },
-  writes: {
-    unsettled: "{{label}}: waiting for an answer. It will go through once, when you reconnect.",
-    settled: "{{label}}: done.",
-    refused: "{{label}}: not done. {{reason}}",
+    tooLate: "After a day it is not sent again. Please check it.",
   },
   discard: { title: "Leave without saving?", help: "Your changes will be lost.", confirm: "Leave" },
   crashed: "Couldn't open this screen",

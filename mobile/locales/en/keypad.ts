@@ -30,7 +30,8 @@ export default {
   earnPoints: "Give points",
   tooSmall: "Amount too small",
   earned: "{{amount}} earned",
-  notEarned: "{{label}} was not earned",
+  enterAgain: "Enter again",
+  earnToo: { long: "This customer: {{what}}", short: "Earn too" },
   offline: "You're offline. Earning resumes when you reconnect.",
   earningOff: "Earning is off. Rewards can still be redeemed. Turn it on under Store.",
   repeat: {

@@ -5,8 +5,11 @@ export default {
   label: "Number pad",
   clear: "Clear",
   erase: "Erase one digit",
-  notAPhone: "What you pasted is not a mobile number.",
-  notAnAmount: "What you pasted is not an amount.",
+  phone: {
+    paste: "What you pasted is not a mobile number.",
+    tooLong: "Too many digits. Clear and type it again.",
+  },
+  won: { paste: "What you pasted is not an amount.", tooLong: "The limit is {{most}}." },
   pinProgress: "{{typed}} of {{total}} PIN digits entered",
   privacy: "How we use your number",
 } satisfies Translation<typeof ko>;

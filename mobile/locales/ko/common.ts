@@ -33,11 +33,7 @@ export default {
     slow: "응답이 늦어지고 있어요. 다시 시도해 주세요.",
     unexpected: "문제가 생겼어요. 잠시 후 다시 시도해 주세요.",
     unsettled: "결과를 아직 확인하지 못했어요. 연결되면 한 번만 처리돼요.",
-  },
-  writes: {
-    unsettled: "{{label}}: 결과를 확인하고 있어요. 연결되면 한 번만 처리돼요.",
-    settled: "{{label}}: 처리됐어요.",
-    refused: "{{label}}: 처리되지 않았어요. {{reason}}",
+    tooLate: "하루가 지나 더 보내지 않아요. 직접 확인해 주세요.",
   },
   discard: { title: "저장하지 않고 나갈까요?", help: "작성한 내용이 사라져요.", confirm: "나가기" },
   crashed: "화면을 열지 못했어요",

@@ -26,7 +26,8 @@ export default {
   earnPoints: "포인트 적립",
   tooSmall: "금액이 너무 적어요",
   earned: "{{amount}} 적립했어요",
-  notEarned: "{{label}} 적립하지 못했어요",
+  enterAgain: "다시 입력",
+  earnToo: { long: "이 고객에게 {{what}}", short: "이 고객 적립" },
   offline: "오프라인이에요. 연결되면 다시 적립할 수 있어요.",
   earningOff: "적립이 꺼져 있어요. 모아 둔 혜택은 쓸 수 있고, 매장 탭에서 다시 켤 수 있어요.",
   repeat: {

@@ -1,6 +1,6 @@
 import { i18n } from "@/services/i18n";
 
-type Failure = "unreachable" | "slow" | "unexpected" | "unsettled";
+type Failure = "unreachable" | "slow" | "unexpected" | "unsettled" | "tooLate";
 
 /** Why a call failed. `message` is always fit to show, in the app's language. */
 export class ApiError extends Error {
@@ -14,7 +14,7 @@ export class ApiError extends Error {
     super(message);
   }
 
-  static refusal(status: number, reply: { code: string; message: string }): ApiError {
+  static refusal(status: number | null, reply: { code: string; message: string }): ApiError {
     return new ApiError(reply.code, reply.message, status);
   }
 

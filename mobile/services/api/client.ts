@@ -1,5 +1,6 @@
 import {
   type Endpoint,
+  isWrite,
   pathOf,
   type ReplyOf,
   type RequestOf,
@@ -39,11 +40,10 @@ export interface RawInput {
 export interface CallOptions {
   /** Sent in place of the sign-in, to the endpoints that take a link. */
   linkToken?: string | null;
-  /** A new one by default. Null for a POST that only reads, whose reply need not be stored. */
+  /** A new one by default. Null for a write whose reply need not be stored. */
   idempotencyKey?: string | null;
   signal?: AbortSignal;
   timeoutMs?: number;
-  onUploadProgress?: (fraction: number) => void;
 }
 
 const replyWithinMs = 15_000;
@@ -81,8 +81,7 @@ async function exchange(
   const timer = setTimeout(giveUp, options.timeoutMs ?? (movesFile ? fileWithinMs : replyWithinMs));
   options.signal?.addEventListener("abort", giveUp);
   const data = payloadOf(endpoint, input);
-  const { onUploadProgress, idempotencyKey = endpoint.method === "GET" ? null : randomId() } =
-    options;
+  const { idempotencyKey = isWrite(endpoint) ? randomId() : null } = options;
   try {
     return await http.request({
       method: endpoint.method,
@@ -99,7 +98,6 @@ async function exchange(
       },
       responseType: endpoint.download ? "blob" : "json",
       signal: patience.signal,
-      onUploadProgress: onUploadProgress && (({ progress }) => onUploadProgress(progress ?? 0)),
     });
   } catch {
     if (!options.signal?.aborted) noteReachable(false);
@@ -120,11 +118,7 @@ async function errorOf({ status, data }: AxiosResponse): Promise<ApiError> {
 }
 
 /** Makes a call and returns the reply unchecked. */
-export async function send(
-  endpoint: Endpoint,
-  input: RawInput,
-  options: CallOptions,
-): Promise<unknown> {
+async function send(endpoint: Endpoint, input: RawInput, options: CallOptions): Promise<unknown> {
   const token = tokenFor(endpoint, options.linkToken);
   const response = await exchange(endpoint, input, token, options);
   if (response.status < 300) {
@@ -138,7 +132,7 @@ export async function send(
   throw error;
 }
 
-export function readReply<E extends Endpoint>(endpoint: E, data: unknown): OutputOf<E> {
+function readReply<E extends Endpoint>(endpoint: E, data: unknown): OutputOf<E> {
   if (!endpoint.reply) return (endpoint.download ? data : undefined) as OutputOf<E>;
   const reply = endpoint.reply.safeParse(data);
   if (!reply.success) throw ApiError.failure("unexpected");

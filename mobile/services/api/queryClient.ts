@@ -1,7 +1,7 @@
 import { getMe } from "@store-stamp/contract/auth/endpoints";
-import type { Endpoint } from "@store-stamp/contract/http/endpoint";
+import type { Topic } from "@store-stamp/contract/http/topics";
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
-import { MutationCache, QueryCache, QueryClient } from "@tanstack/react-query";
+import { QueryCache, QueryClient } from "@tanstack/react-query";
 import type {
   PersistedClient,
   PersistQueryClientOptions,
@@ -17,12 +17,12 @@ import { endpointName } from "./client";
 declare module "@tanstack/react-query" {
   interface Register {
     defaultError: ApiError;
-    queryMeta: { offlineCopy?: boolean };
+    queryMeta: { offlineCopy?: boolean; reads?: readonly Topic[] };
   }
 }
 
-// A refusal for the wrong role may be the first sign that the user's role has changed.
-function recheckRole(error: ApiError): void {
+/** A refusal for the wrong role may be the first sign that the user's role has changed. */
+export function recheckRole(error: ApiError): void {
   if (error.code !== "forbidden") return;
   void queryClient.invalidateQueries({
     queryKey: [endpointName(getMe)],
@@ -33,7 +33,6 @@ function recheckRole(error: ApiError): void {
 // A call is always tried and fails at once, so that a screen can say why instead of hanging.
 export const queryClient: QueryClient = new QueryClient({
   queryCache: new QueryCache({ onError: recheckRole }),
-  mutationCache: new MutationCache({ onError: recheckRole }),
   defaultOptions: {
     queries: { networkMode: "always", retry: false, refetchOnReconnect: true },
     mutations: { networkMode: "always", gcTime: 0 },
@@ -42,10 +41,11 @@ export const queryClient: QueryClient = new QueryClient({
 
 onSessionEnd(() => queryClient.clear());
 
-/** Loads again whatever is on screen from these endpoints, and the rest when it next shows. */
-export async function refresh(...endpoints: Endpoint[]): Promise<void> {
-  const names: unknown[] = endpoints.map(endpointName);
-  await queryClient.invalidateQueries({ predicate: ({ queryKey }) => names.includes(queryKey[0]) });
+/** Loads again whatever on screen shows these topics, and the rest when it next shows. */
+export async function refresh(topics: readonly Topic[]): Promise<void> {
+  await queryClient.invalidateQueries({
+    predicate: ({ meta }) => topics.some((topic) => meta?.reads?.includes(topic)),
+  });
 }
 
 // The copy is the last good reply, whatever became of later calls.

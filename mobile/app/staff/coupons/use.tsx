@@ -1,9 +1,10 @@
-import { notAMobileNumber, toE164 } from "@store-stamp/contract/phone";
+import { maskPhone, notAMobileNumber, toE164 } from "@store-stamp/contract/phone";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import CounterCoupons from "@/components/coupons/CounterCoupons";
 import BackHeader from "@/components/ui/BackHeader";
+import Banner from "@/components/ui/Banner";
 import Card from "@/components/ui/Card";
 import EmptyState from "@/components/ui/EmptyState";
 import PhoneField from "@/components/ui/PhoneField";
@@ -17,6 +18,7 @@ export default function SpendCouponRoute() {
   const { t } = useTranslation();
   const language = useLanguage();
   const [typed, setTyped] = useState("");
+  const [outcome, setOutcome] = useState<string | null>(null);
   const phone = toE164(typed);
   const isWrong = !phone && typed.replace(/\D/g, "").length >= digitsInANumber;
 
@@ -32,10 +34,15 @@ export default function SpendCouponRoute() {
           onChangeText={setTyped}
         />
       </Card>
+      {!typed && <Banner icon="checkmark-circle" message={outcome} />}
       {phone && (
         <CounterCoupons
           key={phone}
           of={{ phone }}
+          onSpent={(message) => {
+            setOutcome(`${maskPhone(phone)}: ${message}`);
+            setTyped("");
+          }}
           empty={
             <EmptyState
               icon="ticket-outline"

@@ -1,0 +1,29 @@
+import type ko from "../ko/writes";
+import type { Translation } from "../translation";
+
+export default {
+  title: "Needs your attention",
+  unsettled:
+    "{{label}}: waiting for an answer. It will go through once, when you reconnect. {{reason}}",
+  unknown: "{{label}}: it may not have gone through. {{reason}}",
+  settled: "{{label}}: done.",
+  refused: "{{label}}: not done. {{reason}}",
+  topics: {
+    account: "Your account",
+    cards: "Card",
+    cart: "Picks",
+    coupons: "Coupon",
+    editorPicks: "Editor pick",
+    imports: "Import",
+    line: "Waitlist",
+    menu: "Menu",
+    notices: "Notices",
+    orders: "Order",
+    posts: "Post",
+    reviews: "Review",
+    rule: "Earning rule",
+    store: "Store details",
+    team: "Team",
+    other: "Request",
+  },
+} satisfies Translation<typeof ko>;
