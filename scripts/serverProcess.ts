@@ -11,11 +11,11 @@ export interface ServerProcess {
 
 /** Starts the built server on a free port, with no setting but those given. It rejects with the output. */
 export function startServerProcess(
-  command: "serve" | "demo",
+  command: "serve" | "serve --lan" | "demo",
   settings: Record<string, string>,
   repositoryRoot = ".",
 ): Promise<ServerProcess> {
-  const child = spawn(process.execPath, ["dist/store-stamp.js", command], {
+  const child = spawn(process.execPath, ["dist/store-stamp.js", ...command.split(" ")], {
     cwd: repositoryRoot,
     env: { PATH: process.env.PATH, PORT: "0", ...settings },
   });

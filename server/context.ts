@@ -18,6 +18,8 @@ export interface Parts {
   adminToken: string;
   /** Where links point. Without it, none is offered. */
   publicUrl: string | null;
+  /** There is no public address, so each request is given the server's own on the shop's network. */
+  linksToLan?: boolean;
   trustProxy: boolean | string[];
   demo: boolean;
 }

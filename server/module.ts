@@ -1,4 +1,5 @@
 import type { NewStore } from "@store-stamp/contract/stores/endpoints";
+import type { BackupStatus } from "@store-stamp/contract/operator/status";
 import type { SQL } from "drizzle-orm";
 
 import type { Scope } from "./context";
@@ -16,6 +17,8 @@ export interface Module {
   routines?: string[];
   chores?: Chore[];
   notices?: NoticeTemplate<never>[];
+  /** For the owner's status, from the module that makes backups by itself. */
+  backupStatus?(scope: Scope): Promise<BackupStatus>;
   /** For the audit: each rule with a query for the `id` of every row that breaks it. */
   invariants?: Record<string, SQL>;
   /**

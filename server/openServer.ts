@@ -1,12 +1,15 @@
 import { readOrCreateAdminToken } from "./auth/adminToken";
 import { dailyBackups } from "./backup/daily";
-import { systemClock } from "./clock";
+import { GuardedClock, systemClock } from "./clock";
+import { openScope } from "./context";
 import type { Database } from "./db/database";
 import { openEmbedded } from "./db/embedded";
 import { openPostgres } from "./db/postgres";
+import { isLoopback } from "./http/lan";
 import { type Log, createLog } from "./log";
 import { modules } from "./modules";
 import { httpRelay } from "./notices/relay";
+import { recallClockMark } from "./operator/clockMark";
 import { httpGateway } from "./orders/httpGateway";
 import { type Server, assembleServer } from "./server";
 import type { Settings } from "./settings";
@@ -20,9 +23,9 @@ export async function openServer(settings: Settings): Promise<Server> {
   const { RELAY_URL, RELAY_SECRET } = settings;
   const { PAYMENT_URL, PAYMENT_SECRET } = settings;
   const log = createLog();
-  return assembleServer({
+  const server = await assembleServer({
     database: await openDatabase(settings, log),
-    clock: systemClock,
+    clock: new GuardedClock(systemClock),
     log,
     modules: settings.DATABASE_URL ? modules : [...modules, dailyBackups(settings.DATA_DIR)],
     relay:
@@ -35,7 +38,10 @@ export async function openServer(settings: Settings): Promise<Server> {
         : null,
     adminToken: readOrCreateAdminToken(settings),
     publicUrl: settings.PUBLIC_URL ?? null,
+    linksToLan: !settings.PUBLIC_URL && !isLoopback(settings.HOST),
     trustProxy: settings.TRUST_PROXY,
     demo: false,
   });
+  await recallClockMark(openScope(server.context));
+  return server;
 }

@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { endpoint } from "../http/endpoint";
+import { instant } from "../http/fields";
 
 export const audit = endpoint({
   method: "GET",
@@ -21,6 +22,8 @@ export const getServerInfo = endpoint({
     demo: z.boolean(),
     /** Where links point. Null means that no link or QR code can be offered. */
     publicUrl: z.string().nullable(),
+    /** That address is on the shop's own network, so a phone must be on its Wi-Fi. */
+    linksNeedWifi: z.boolean(),
     canSendMessages: z.boolean(),
     canTakePayments: z.boolean(),
   }),
@@ -42,4 +45,14 @@ export const downloadBackup = endpoint({
   access: ["operator"],
   reads: [],
   download: "application/gzip",
+});
+
+export const acceptClock = endpoint({
+  method: "POST",
+  path: "/server/accept-clock",
+  summary:
+    "Take the date on the server's clock as right after a jump. An owner may if theirs is the only store",
+  access: ["owner", "operator"],
+  changes: ["store"],
+  reply: z.object({ now: instant }),
 });

@@ -15,4 +15,9 @@ export const clockRefusals = defineRefusals({
     ko: `서버 컴퓨터의 날짜가 ${seen}에서 ${shown}(으)로 바뀌어 저장을 멈췄어요. 사장님께 알려 주세요.`,
     en: `The date on the server's computer jumped from ${seen} to ${shown}, so nothing is being saved. Please tell the owner.`,
   }),
+  operator_decides: {
+    status: 409,
+    ko: "여러 매장이 함께 쓰는 서버라서 서버 관리자만 할 수 있어요.",
+    en: "Several stores share this server, so only whoever runs it can do that.",
+  },
 });

@@ -14,6 +14,7 @@ import { z } from "zod";
 import { admit } from "../auth/admit";
 import type { Caller } from "../auth/caller";
 import { type Context, openScope } from "../context";
+import { linkOriginFor } from "../http/lan";
 import { languageOf } from "../http/language";
 import type { Download, Route, Upload } from "../http/route";
 import { capacityOf } from "./capacity";
@@ -105,6 +106,7 @@ function run(
     file,
     request,
     language,
+    publicUrl: linkOriginFor(context, request),
   });
   if (!isWrite(endpoint)) return (handler as (call: AnyCall) => Promise<unknown>)(call);
   if (request.mayOnlyReplay) return replayWrite(endpoint, call);

@@ -1,11 +1,13 @@
 import type { WriteEndpoint } from "@store-stamp/contract/http/endpoint";
 import { Refusal, commonRefusals } from "@store-stamp/contract/http/refusal";
+import { acceptClock } from "@store-stamp/contract/operator/endpoints";
 import type { FastifyRequest } from "fastify";
 
 import type { Caller } from "../auth/caller";
 import { holdUser } from "../auth/users";
 import type { Scope } from "../context";
 import { commit } from "../db/commit";
+import { whyReadOnly } from "../db/readOnly";
 import {
   type RequestKey,
   forgetReply,
@@ -77,7 +79,8 @@ async function prepareAndCommit(
 export async function runWrite(endpoint: WriteEndpoint, write: Write, call: AnyCall) {
   const preview = "preview" in write && write.preview?.(call);
   if (preview) return preview;
-  if (!call.database.hasRoom()) throw commonRefusals.disk_full();
+  const refusal = whyReadOnly(call);
+  if (refusal && !(endpoint === acceptClock && refusal.code === "clock_jumped")) throw refusal;
 
   const key = requestKeyOf(endpoint, call.request, call.file);
   if ("oneStatement" in write) return write.oneStatement(call, key);

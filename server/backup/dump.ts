@@ -1,26 +1,24 @@
-import { randomBytes } from "node:crypto";
 import { Readable, pipeline } from "node:stream";
 import { createGzip } from "node:zlib";
 
+import { getTableName } from "drizzle-orm";
+
 import type { Scope } from "../context";
-import type { Connection } from "../db/database";
 import { appliedMigrations } from "../db/migrate";
+import { clockMark } from "../db/tables";
 import { type BackupHeader, batchLine, trailer } from "./format";
+import { type Snapshot, transactionSnapshot } from "./snapshot";
 import { tableNames } from "./tableNames";
+import { triggerSnapshot } from "./triggerSnapshot";
 
 const batchBytes = 500_000;
 
 /** A row is a few bytes or a whole photo, so each batch is sized by the one before it. */
-async function* batchesOf(connection: Connection, cursor: string, table: string) {
-  for (let count = 1; ;) {
-    const fetched = await connection.run<{ json: string }>(`fetch ${count} from ${cursor}`);
-    if (fetched.length === 0) return;
-    const line = batchLine(
-      table,
-      fetched.map(({ json }) => json),
-    );
-    yield line;
-    count = Math.min(2 * count, Math.ceil((count * batchBytes) / line.length));
+async function* linesOfTable(snapshot: Snapshot, table: string) {
+  for (let most = 1, batch; (batch = await snapshot.read(table, most));) {
+    if (batch.count === 0) continue;
+    yield batchLine(table, batch.jsonRows);
+    most = Math.min(2 * most, Math.ceil((batch.count * batchBytes) / batch.jsonRows.length));
   }
 }
 
@@ -30,28 +28,19 @@ async function* backupLines({ database, db, now }: Scope) {
     createdAt: now.toISOString(),
     migrations: await appliedMigrations(db),
   };
-  const cursors = (await tableNames(db)).map((table) => ({
-    table,
-    name: `backup_${randomBytes(8).toString("hex")}`,
-  }));
-  // The embedded database has one connection. Held cursors copy their rows at once and free it.
-  const isHeld = database.kind !== "postgres";
-  const declarations = cursors.map(
-    ({ table, name }) =>
-      `declare ${name} no scroll cursor ${isHeld ? "with hold" : ""} for select row_to_json(t.*)::text as json from "${table}" t;`,
-  );
+  // Without the mark, a restored server accepts whatever date it starts at.
+  const tables = (await tableNames(db)).filter((table) => table !== getTableName(clockMark));
+  const takeSnapshot = database.kind === "postgres" ? transactionSnapshot : triggerSnapshot;
 
   const connection = await database.connect();
   try {
-    await connection.run(
-      `${isHeld ? "" : "begin isolation level repeatable read;"}${declarations.join("")}`,
-    );
+    const snapshot = await takeSnapshot(connection, tables);
     try {
       yield `${JSON.stringify(header)}\n`;
-      for (const { table, name } of cursors) yield* batchesOf(connection, name, table);
+      for (const table of tables) yield* linesOfTable(snapshot, table);
       yield `${trailer}\n`;
     } finally {
-      if (isHeld) await connection.run(cursors.map(({ name }) => `close ${name};`).join(""));
+      await snapshot.close();
     }
   } finally {
     connection.release();

@@ -21,8 +21,8 @@ export type BackupHeader = z.infer<typeof backupHeader>;
 
 export const trailer = '"end"';
 
-export function batchLine(table: string, jsonRows: string[]): string {
-  return `[${JSON.stringify(table)},[${jsonRows.join(",")}]]\n`;
+export function batchLine(table: string, jsonRows: string): string {
+  return `[${JSON.stringify(table)},[${jsonRows}]]\n`;
 }
 
 /** The rows stay text, so that the database alone reads their numbers and dates. */
@@ -40,6 +40,12 @@ export function linesOf(file: string): AsyncIterable<string> {
     splitLines({ readableHighWaterMark: 1 }),
     () => {},
   );
+}
+
+/** For a file that was checked when it was saved. */
+export async function readHeader(file: string): Promise<BackupHeader> {
+  for await (const line of linesOf(file)) return backupHeader.parse(JSON.parse(line));
+  throw new Error("The backup is empty");
 }
 
 /** Reads the whole file, and gives its header if all of it is there. */

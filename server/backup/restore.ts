@@ -13,7 +13,7 @@ import { type BackupHeader, linesOf, readBatch } from "./format";
 import { tableNames } from "./tableNames";
 
 /** All that a server writes before it has a store or a user. */
-const bookkeeping = ["secrets", "counters", "sign_in_codes"];
+const bookkeeping = ["secrets", "counters", "sign_in_codes", "clock_mark"];
 
 async function refuseUnlessEmpty({ db }: Database): Promise<void> {
   const server = await firstRow(

@@ -4,6 +4,7 @@ import manifest from "../../package.json";
 import { OperatorError } from "../operatorError";
 import { readSettings } from "../settings";
 import { addBackupCommands } from "./backupCommands";
+import { addClockCommand } from "./clockCommand";
 import { addImportCommands } from "./importCommands";
 import { addOperatorCommands } from "./operatorCommands";
 
@@ -23,7 +24,12 @@ const program = new Command("store-stamp")
 program
   .command("serve")
   .description("serve the API and the app, with data in DATA_DIR or at DATABASE_URL")
-  .action(async () => (await import("./serve")).serve(readSettings(process.env)));
+  .option("--lan", "let the shop's tablets and phones in, as HOST=0.0.0.0 does")
+  .action(async ({ lan }: { lan?: true }) =>
+    (await import("./serve")).serve(
+      readSettings({ ...process.env, ...(lan && { HOST: "0.0.0.0" }) }),
+    ),
+  );
 
 program
   .command("demo")
@@ -38,6 +44,7 @@ program
 addOperatorCommands(program);
 addBackupCommands(program);
 addImportCommands(program);
+addClockCommand(program);
 
 await program.parseAsync().catch((error: unknown) => {
   // A system error, such as a folder that cannot be written, names its own cause.

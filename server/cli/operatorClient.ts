@@ -10,6 +10,8 @@ import { OperatorError } from "../operatorError";
 import { localUrl, readSettings } from "../settings";
 import { readAdminToken } from "../auth/adminToken";
 
+export class NoServerError extends OperatorError {}
+
 interface AnyRequest {
   params?: Record<string, unknown>;
   query?: Record<string, string>;
@@ -36,7 +38,7 @@ export async function fetchAsOperator(
       body: isJson ? JSON.stringify(body) : body,
     },
   ).catch(() => {
-    throw new OperatorError(
+    throw new NoServerError(
       `No server answers at ${server}. Start it, or set HOST and PORT as it has them.`,
     );
   });

@@ -7,7 +7,7 @@ import { beforeAll, expect, test, vi } from "vitest";
 import { scratchFolder } from "../testing/databases";
 import { engineVersion, openEmbedded } from "./embedded";
 import { firstRow } from "./query";
-import { embeddedUpkeep } from "./upkeep";
+import { checkpoint, vacuum } from "./upkeep";
 
 const dataDir = scratchFolder();
 
@@ -62,7 +62,8 @@ test("with upkeep, 200,000 writes leave a directory in proportion to its data", 
       await db.execute(
         sql`update tallies set total = total + 1, note = repeat(${round % 10}::text, 500)`,
       );
-      if (round % 10 === 0) await embeddedUpkeep.run({ database, db });
+      if (round % 10 === 0)
+        for (const chore of [vacuum, checkpoint]) await chore.run({ database, db });
     }
     // Left alone, the table grows past 100 MB, and so does the log.
     const megabytes = await firstRow(
@@ -71,4 +72,28 @@ test("with upkeep, 200,000 writes leave a directory in proportion to its data", 
     );
     expect(megabytes.rows).toBeLessThan(10);
     expect(megabytes.log).toBeLessThan(90);
+  }));
+
+test("upkeep keeps the engine's own catalogs from growing", () =>
+  withDatabase(async (database) => {
+    const { db } = database;
+    const catalogBytes = async (rounds) => {
+      for (let round = 1; round <= rounds; round += 1) {
+        await database.runScript(
+          `create table brief as select n as a, n as b, n as c, md5(n::text) from generate_series(1, 200) n;
+           analyze brief; drop table brief`
+            .concat(";")
+            .repeat(20),
+        );
+        await vacuum.run({ database, db });
+      }
+      const { bytes } = await firstRow(
+        db,
+        sql`select sum(pg_table_size(relid)) as bytes from pg_stat_sys_tables where schemaname = 'pg_catalog'`,
+      );
+      return bytes;
+    };
+    const settled = await catalogBytes(8);
+    // Left alone, these rounds add a megabyte.
+    expect((await catalogBytes(24)) - settled).toBeLessThan(200_000);
   }));

@@ -1,8 +1,8 @@
 import { checkHealth, checkReadiness } from "@store-stamp/contract/http/health";
-import { commonRefusals } from "@store-stamp/contract/http/refusal";
 import { isNotNull, lte, sql } from "drizzle-orm";
 
 import { maskQuotes } from "../db/quotes";
+import { whyReadOnly } from "../db/readOnly";
 import type { Module } from "../module";
 import { sweep } from "../work/chore";
 import { forgetRepliesTo } from "./idempotency";
@@ -13,9 +13,10 @@ export const httpModule: Module = {
   routes: [
     route(checkHealth, async () => {}),
 
-    route(checkReadiness, async ({ db, database }) => {
-      await db.execute(sql`select`);
-      if (!database.hasRoom()) throw commonRefusals.disk_full();
+    route(checkReadiness, async (call) => {
+      await call.db.execute(sql`select`);
+      const refusal = whyReadOnly(call);
+      if (refusal) throw refusal;
     }),
   ],
   routines: ["http/idempotency.sql"],

@@ -1,4 +1,5 @@
-import { audit, getMetrics, getServerInfo } from "@store-stamp/contract/operator/endpoints";
+import * as api from "@store-stamp/contract/operator/endpoints";
+import { clockRefusals } from "@store-stamp/contract/operator/refusals";
 import { sql } from "drizzle-orm";
 
 import type { Scope } from "../context";
@@ -6,6 +7,8 @@ import { rows } from "../db/query";
 import { route } from "../http/route";
 import { readMetrics } from "../metrics";
 import type { Module } from "../module";
+import { stores } from "../stores/tables";
+import { acceptClock, markTheTime } from "./clockMark";
 
 const mostPerRule = 100;
 
@@ -26,15 +29,24 @@ export async function findProblems({ db, modules }: Scope) {
 
 export const operatorModule: Module = {
   routes: [
-    route(getMetrics, async (call) => ({ content: await readMetrics(call) })),
+    route(api.getMetrics, async (call) => ({ content: await readMetrics(call) })),
 
-    route(audit, async (call) => ({ problems: await findProblems(call) })),
+    route(api.audit, async (call) => ({ problems: await findProblems(call) })),
 
-    route(getServerInfo, async ({ demo, publicUrl, relay, gateway }) => ({
+    route(api.getServerInfo, async ({ demo, publicUrl, linksToLan = false, relay, gateway }) => ({
       demo,
       publicUrl,
+      linksNeedWifi: linksToLan,
       canSendMessages: relay !== null,
       canTakePayments: gateway !== null,
     })),
+
+    route(api.acceptClock, async (call) => {
+      const speaksForServer =
+        call.caller.kind === "operator" || (await call.db.$count(stores)) === 1;
+      if (!speaksForServer) throw clockRefusals.operator_decides();
+      return { now: await acceptClock(call) };
+    }),
   ],
+  chores: [markTheTime],
 };

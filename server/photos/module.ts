@@ -4,6 +4,7 @@ import { after, dayMs } from "@store-stamp/contract/time/seoul";
 import { eq, lte, sql } from "drizzle-orm";
 
 import { countEvent } from "../auth/counters";
+import { requireRoomFor } from "../db/room";
 import { found } from "../http/found";
 import { route, routeInSteps } from "../http/route";
 import type { Module } from "../module";
@@ -21,6 +22,7 @@ export const photosModule: Module = {
     routeInSteps(api.uploadPhoto, {
       // The embedded database serves nobody else while a transaction waits for the encoder.
       async before(call) {
+        requireRoomFor(call);
         const { userId, role } = call.caller;
         const { count } = await countEvent(call, uploads, userId);
         const most = uploadsPerDay[role];

@@ -7,8 +7,8 @@ import { startServerProcess } from "../../scripts/serverProcess";
 import { httpClient } from "./client";
 
 /** The built server as its own process, stopped when the test ends. */
-export async function serve(settings) {
-  const server = await startServerProcess("serve", settings);
+export async function serve(settings, command = "serve") {
+  const server = await startServerProcess(command, settings);
   onTestFinished(() => server.stop());
   return {
     ...server,

@@ -9,6 +9,8 @@ import { rows } from "../db/query";
 export interface Chore {
   name: string;
   everyMs: number;
+  /** Other chores wait while the disk is full or the clock has jumped. */
+  runsWhileReadOnly?: true;
   /** One bounded step. */
   run(scope: Scope): Promise<"more" | "done">;
   /** Resolves once what earlier steps left running has ended, and says whether there was any. */

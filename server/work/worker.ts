@@ -2,7 +2,8 @@ import { setMaxListeners } from "node:events";
 import { setTimeout as pause } from "node:timers/promises";
 
 import { type Context, openScope } from "../context";
-import { embeddedUpkeep } from "../db/upkeep";
+import { whyReadOnly } from "../db/readOnly";
+import { checkpoint, vacuum } from "../db/upkeep";
 import type { Chore } from "./chore";
 import { reportFailure } from "./reportFailure";
 
@@ -38,13 +39,18 @@ export function createWorker(context: Context): Worker {
   setMaxListeners(0, stopping.signal);
   let loops: Promise<void>[] = [];
 
+  async function step(chore: Chore) {
+    if (!chore.runsWhileReadOnly && whyReadOnly(context)) return "held";
+    return chore.run(openScope(context));
+  }
+
   async function repeat(chore: Chore): Promise<void> {
     while (!stopping.signal.aborted) {
-      const outcome = await chore.run(openScope(context)).catch((err: unknown) => {
+      const outcome = await step(chore).catch((err: unknown) => {
         reportFailure(context, chore.name, err);
-        return "failed";
+        return "failed" as const;
       });
-      const waitMs = { more: 0, done: chore.everyMs }[outcome] ?? 5_000;
+      const waitMs = { more: 0, done: chore.everyMs, held: 1_000, failed: 5_000 }[outcome];
       await pause(waitMs, null, { signal: stopping.signal }).catch(() => {});
     }
     await chore.drain?.(context);
@@ -52,7 +58,7 @@ export function createWorker(context: Context): Worker {
 
   return {
     start() {
-      loops = [...choresOf(context), embeddedUpkeep].map(repeat);
+      loops = [...choresOf(context), vacuum, checkpoint].map(repeat);
     },
     async stop() {
       stopping.abort();

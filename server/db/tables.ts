@@ -1,6 +1,6 @@
 import { boolean, pgTable } from "drizzle-orm/pg-core";
 
-import { moment } from "../db/columns";
+import { moment } from "./columns";
 
 /** One row: the latest time at which a server worked on this database. No backup holds it. */
 export const clockMark = pgTable("clock_mark", {
