@@ -62,6 +62,10 @@ const config: ExpoConfig = {
     ["expo-router", { asyncRoutes: { web: true, default: false }, sitemap: false }],
     ["react-native-maps", { androidGoogleMapsApiKey }],
     ["expo-splash-screen", { image: "./assets/mark.png", imageWidth: 120 }],
+    [
+      "expo-audio",
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+    ],
     ["expo-localization", { supportedLocales: ["ko", "en"] }],
     ["expo-secure-store", { faceIDPermission: false, configureAndroidBackup: false }],
     [

@@ -26,6 +26,8 @@ const allowed = {
     "ACCESS_COARSE_LOCATION",
     "ACCESS_FINE_LOCATION",
     "INTERNET",
+    // For the chime. Android grants it without asking.
+    "MODIFY_AUDIO_SETTINGS",
     "READ_EXTERNAL_STORAGE",
     "WRITE_EXTERNAL_STORAGE",
   ],

@@ -34,6 +34,10 @@ jest.mock("react-native-maps", () => {
   }
   return { __esModule: true, default: MapView, Marker: View };
 });
+jest.mock("expo-audio", () => {
+  const player = { seekTo: async () => {}, play: jest.fn() };
+  return { createAudioPlayer: () => player, setAudioModeAsync: async () => {} };
+});
 jest.mock("expo-localization", () => ({ getLocales: () => [{ languageCode: "ko" }] }));
 jest.mock("expo-crypto", () => ({
   getRandomValues: (bytes) => globalThis.crypto.getRandomValues(bytes),

@@ -1,10 +1,13 @@
 import { useMemo } from "react";
+import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { encode } from "uqr";
 
 import { colors } from "@/constants/colors";
+import { useServerInfo } from "@/hooks/api/useServerInfo";
 
 import { Path, Rect, Svg } from "./shapes";
+import Text from "./Text";
 
 interface QrCodeProps {
   value: string;
@@ -14,6 +17,8 @@ interface QrCodeProps {
 }
 
 export default function QrCode({ value, label, size = 200 }: QrCodeProps) {
+  const { t } = useTranslation();
+  const needsWifi = useServerInfo()?.linksNeedWifi;
   const { modules, squares } = useMemo(() => {
     const code = encode(value, { ecc: "M", border: 4 });
     const dark = code.data.flatMap((row, y) =>
@@ -23,11 +28,18 @@ export default function QrCode({ value, label, size = 200 }: QrCodeProps) {
   }, [value]);
 
   return (
-    <View accessible role="img" aria-label={label} className="self-center">
-      <Svg width={size} height={size} viewBox={`0 0 ${modules} ${modules}`}>
-        <Rect width={modules} height={modules} fill={colors.surface} />
-        <Path d={squares} fill={colors.ink} />
-      </Svg>
+    <View className="items-center gap-1">
+      <View accessible role="img" aria-label={label}>
+        <Svg width={size} height={size} viewBox={`0 0 ${modules} ${modules}`}>
+          <Rect width={modules} height={modules} fill={colors.surface} />
+          <Path d={squares} fill={colors.ink} />
+        </Svg>
+      </View>
+      {needsWifi && (
+        <Text variant="caption" className="text-center">
+          {t("common.needsWifi")}
+        </Text>
+      )}
     </View>
   );
 }

@@ -17,6 +17,7 @@ export default {
   loading: "Loading",
   goHome: "Go to Home",
   signIn: "Sign in",
+  needsWifi: "Opens only on the shop's Wi-Fi.",
   phone: "Mobile number",
   increase: "Increase {{label}}",
   decrease: "Decrease {{label}}",

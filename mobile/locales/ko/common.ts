@@ -14,6 +14,7 @@ export default {
   loading: "불러오는 중",
   goHome: "홈으로",
   signIn: "로그인",
+  needsWifi: "매장 와이파이에 연결해야 열려요.",
   phone: "휴대폰 번호",
   increase: "{{label}} 늘리기",
   decrease: "{{label}} 줄이기",
