@@ -1,7 +1,10 @@
 import { z } from "zod";
 
 import { day, id, instant, serialId } from "../http/fields";
+import { cardLook } from "./look";
+import { offer } from "./promotion";
 import { cardTypes } from "./rule";
+import { goal, purchase, reward } from "./terms";
 
 export const card = z.object({
   id,
@@ -13,11 +16,18 @@ export const card = z.object({
   /** Stamps for a reward, or the least points that can be used. */
   threshold: z.int(),
   rewardText: z.string(),
+  /** The threshold is met. A smaller reward may be within reach before that. */
   redeemable: z.boolean(),
+  /** The goals that a stamp card may redeem by, cheapest first. The first gives `threshold`. */
+  goals: z.array(goal),
+  smallerRewards: z.array(reward),
+  /** Redemptions that stand. */
   rewardsEarned: z.int(),
   pointRatePct: z.number().nullable(),
   /** False once the store has switched type or turned the service off. */
   stillEarning: z.boolean(),
+  promotion: offer.nullable(),
+  look: cardLook,
   nextExpiry: z.object({ points: z.int(), validThrough: day }).nullable(),
   updatedAt: instant,
 });
@@ -30,7 +40,11 @@ export const entryKinds = [
   "expire",
   "undo_earn",
   "undo_redeem",
+  "return",
   "adjust",
+  "convert_out",
+  "convert_in",
+  "undo_convert",
   "move_out",
   "move_in",
   "import",
@@ -48,7 +62,13 @@ export const ledgerEntry = z.object({
   reason: z.enum(entryReasons),
   kind: z.enum(entryKinds),
   balanceAfter: z.int(),
+  /** Won paid or, for a return, given back. */
   purchaseAmount: z.int().nullable(),
+  /** Set if part of its purchase can still be returned. */
+  returnable: purchase.nullable(),
+  promotion: offer.nullable(),
+  /** What a redemption of stamps was for. */
+  rewardText: z.string().nullable(),
   /** The owner's reason for a correction. */
   note: z.string().nullable(),
   /** An earn, made here or moved here from another number. It can be undone or moved. */

@@ -12,7 +12,7 @@ import {
   wholeNumber,
 } from "../http/fields";
 import { card, ledgerEntry, voucher } from "./card";
-import { maxPurchaseWon } from "./rule";
+import { maxPurchaseWon, maxStampsForReward } from "./rule";
 
 export const listCards = endpoint({
   method: "GET",
@@ -60,6 +60,20 @@ export const redeem = endpoint({
   changes: ["cards"],
   keyLastsForGood: true,
   params: idParams,
-  body: z.object({ points: pointsToUse.optional() }),
+  body: z.object({
+    points: pointsToUse.optional(),
+    /** Names a reward of a stamp card. Without it, the goal's. */
+    stamps: wholeNumber(
+      { ko: "사용할 스탬프", en: "Stamps to use" },
+      1,
+      maxStampsForReward,
+    ).optional(),
+    /** Tells apart two rewards that take the same stamps, and refuses one that has since changed. */
+    rewardText: z.string().max(200).optional(),
+    /** As the writer saw it. If the card has been redeemed since, this redemption is refused. */
+    seenRewardsEarned: z.int32().optional(),
+    /** Staff spend their own card at their own counter: it is handed over at once. */
+    atCounter: z.boolean().optional(),
+  }),
   reply: z.object({ entryId: serialId, balance: z.int(), rewardsEarned: z.int(), voucher }),
 });

@@ -7,6 +7,8 @@ import { phone } from "../phone";
 import { correctionReason, optionalReason } from "./counterEndpoints";
 import { maxPurchaseWon } from "./rule";
 
+export const maxStampsAdded = 1_000;
+
 export const adjustCard = endpoint({
   method: "POST",
   path: "/cards/:id/adjust",

@@ -1,36 +1,18 @@
 import { z } from "zod";
 
 import { endpoint } from "../http/endpoint";
-import { id, instant, pageOf, serialId, storeParams, text } from "../http/fields";
+import { id, instant, pageOf, serialId, storeParams, text, wholeNumber } from "../http/fields";
 import { problem } from "../http/inputProblems";
 import { delivery } from "../notices/notice";
 import { phone } from "../phone";
 import { card, voucher } from "./card";
-import { cardTypes, ruleInput, versionedRule } from "./rule";
+import { offer } from "./promotion";
+import { cardTypes, maxPurchaseWon } from "./rule";
+import { goal, reward } from "./terms";
 
 export const staffUndoMinutes = 10;
 export const repeatEarnMinutes = 2;
-
-export const getRule = endpoint({
-  method: "GET",
-  path: "/stores/:storeId/rule",
-  summary: "A store's current loyalty rule",
-  access: ["guest"],
-  reads: ["rule"],
-  params: storeParams,
-  reply: versionedRule,
-});
-
-export const setRule = endpoint({
-  method: "PUT",
-  path: "/stores/:storeId/rule",
-  summary: "Change the loyalty rule from now on",
-  access: ["staff"],
-  changes: ["rule"],
-  params: storeParams,
-  body: ruleInput,
-  reply: versionedRule,
-});
+export const promotionGraceMinutes = 15;
 
 /** A number, or the id of a customer of this store whom staff chose from a search. */
 export const customerReference = z
@@ -61,6 +43,8 @@ export const earn = endpoint({
     ),
     /** The rule that the preview used. If it has changed since, the earn is refused. */
     ruleVersion: z.int32().optional(),
+    /** The promotion that the preview showed. It is honoured for a while after it ends. */
+    promotionId: id.optional(),
     /** The version of the privacy text that the tablet showed. */
     privacyVersion: z.int().min(1).max(1000).optional(),
   }),
@@ -72,6 +56,10 @@ export const earn = endpoint({
     balance: z.int(),
     threshold: z.int(),
     rewardText: z.string(),
+    // A reply stored by an earlier release has none of these.
+    goals: z.array(goal).default([]),
+    smallerRewards: z.array(reward).default([]),
+    promotion: offer.nullable().default(null),
   }),
 });
 
@@ -127,8 +115,11 @@ export const counterEntry = z.object({
   type: z.enum(cardTypes),
   delta: z.int(),
   undone: z.boolean(),
+  promotion: offer.nullable(),
   /** Until then any staff may undo it; afterwards only the owner, with a reason. */
   undoableUntil: instant,
+  /** The customer has deleted their account, so there is nothing to undo or to open. */
+  erased: z.boolean(),
   delivery: delivery.nullable(),
   createdAt: instant,
 });
@@ -169,16 +160,29 @@ export const optionalReason = z
   .pipe(correctionReason.optional())
   .optional();
 
+export const returnedWon = wholeNumber(
+  { ko: "반품 금액", en: "The amount returned" },
+  1,
+  maxPurchaseWon,
+);
+
 export const undoEntry = endpoint({
   method: "POST",
   path: "/ledger/:id/undo",
-  summary: "Undo an earn or a redemption",
+  summary:
+    "Undo an earn or a redemption, or with `amount` take back what that part of a purchase earned",
   access: ["staff"],
   changes: ["cards"],
   keyLastsForGood: true,
   params: entryParams,
-  body: z.object({ reason: optionalReason }),
-  reply: z.object({ entryId: serialId, delta: z.int(), balance: z.int() }),
+  body: z.object({ reason: optionalReason, amount: returnedWon.optional() }),
+  reply: z.object({
+    entryId: serialId,
+    delta: z.int(),
+    balance: z.int(),
+    /** Of the points that a redemption gave back, those past their last day. */
+    lapsed: z.int().default(0),
+  }),
 });
 
 const customerSummary = z.object({
@@ -210,3 +214,5 @@ export const searchCustomers = endpoint({
   }),
   reply: pageOf(customerSummary),
 });
+
+export { getRule, setRule } from "./ruleEndpoints";

@@ -1,6 +1,7 @@
 import { defineRefusals } from "../http/refusal";
 import { groupDigits } from "../language";
 import { inSeoul } from "../time/seoul";
+import { maxStampsAdded } from "./correctionEndpoints";
 import { staffUndoMinutes } from "./counterEndpoints";
 
 export const loyaltyRefusals = defineRefusals({
@@ -18,6 +19,21 @@ export const loyaltyRefusals = defineRefusals({
     status: 409,
     ko: "적립 규칙이 방금 바뀌었어요. 확인하고 다시 적립해 주세요.",
     en: "The store's rule has just changed. Check the amount and try again.",
+  },
+  promotion_over: {
+    status: 409,
+    ko: "적립 행사가 끝났어요. 확인하고 다시 적립해 주세요.",
+    en: "That promotion is over. Check the amount and try again.",
+  },
+  card_changed: (balance: number) => ({
+    status: 409,
+    ko: `이 카드는 방금 다른 곳에서 사용되었거나 사용이 취소됐어요. 지금 잔액은 ${groupDigits(balance)}예요.`,
+    en: `A redemption on this card was just made or undone elsewhere. Its balance is now ${groupDigits(balance)}.`,
+  }),
+  no_such_reward: {
+    status: 409,
+    ko: "지금 이 카드에는 그런 혜택이 없어요. 받을 수 있는 혜택을 다시 확인해 주세요.",
+    en: "This card has no such reward now. Check which rewards it offers.",
   },
   points_required: {
     status: 400,
@@ -44,6 +60,11 @@ export const loyaltyRefusals = defineRefusals({
     ko: "카드 한 장의 잔액은 1,000,000,000까지예요.",
     en: "A card holds at most 1,000,000,000.",
   },
+  too_many_stamps: {
+    status: 400,
+    ko: `스탬프는 한 번에 ${groupDigits(maxStampsAdded)}개까지 더할 수 있어요.`,
+    en: `At most ${groupDigits(maxStampsAdded)} stamps can be added at once.`,
+  },
   voucher_used: (usedAt: Date) => ({
     status: 409,
     ko: `${inSeoul(usedAt).format("M월 D일 HH:mm")}에 이미 사용한 교환권이에요.`,
@@ -55,6 +76,16 @@ export const loyaltyRefusals = defineRefusals({
     ko: "적립과 사용 내역만 취소할 수 있어요.",
     en: "Only an earn or a redemption can be undone.",
   },
+  not_a_purchase: {
+    status: 409,
+    ko: "결제 금액으로 포인트를 적립한 내역만 일부 반품할 수 있어요.",
+    en: "Only a purchase that earned points can be returned in part.",
+  },
+  return_too_large: (leftWon: number) => ({
+    status: 409,
+    ko: `반품할 수 있는 금액은 ${groupDigits(leftWon)}원까지예요.`,
+    en: `At most ${groupDigits(leftWon)} won of this purchase can be returned.`,
+  }),
   already_undone: {
     status: 409,
     ko: "이미 취소했거나 옮긴 내역이에요.",

@@ -1,7 +1,8 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
 
-import { pointsFor, ruleInput } from "./rule";
+import { ruleInput } from "./rule";
+import { pointsFor } from "./terms";
 
 test("every rate with two decimals is accepted, and points are the exact floor", () => {
   fc.assert(

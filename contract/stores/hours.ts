@@ -11,7 +11,9 @@ const timeProblem = problem({
   ko: "시각은 17:00처럼 적어 주세요.",
   en: "Write the time as 17:00.",
 });
-const clockTime = z.string(timeProblem).regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/, timeProblem);
+export const clockTime = z
+  .string(timeProblem)
+  .regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/, timeProblem);
 
 const dayHoursFields = z.object({
   open: clockTime,

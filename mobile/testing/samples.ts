@@ -34,11 +34,20 @@ export const stampCard = {
   threshold: 10,
   rewardText: "아메리카노 1잔",
   redeemable: false,
+  goals: [{ stamps: 10, rewardText: "아메리카노 1잔", heldStamps: null }],
+  smallerRewards: [],
+  promotion: null,
+  look: { color: "green", icon: null },
   rewardsEarned: 0,
   pointRatePct: null,
   stillEarning: true,
   nextExpiry: null,
   updatedAt: "2027-01-04T00:00:00.000Z",
+};
+
+export const stampRule = {
+  ...{ type: "stamp", stampsForReward: 10, rewardText: "아메리카노 1잔", smallerRewards: [] },
+  ...{ version: 3, promotion: null, today: "2027-01-08", look: stampCard.look },
 };
 
 export const pageWith = (...items) => ({ items, nextCursor: null });

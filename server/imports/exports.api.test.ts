@@ -34,7 +34,7 @@ test("the customer export imports into an empty store with the same balances and
 test("stamps left from before a switch to points are exported apart", async () => {
   const store = await server.openStore();
   const phone = displayPhone(newPhone());
-  await store.earn(phone, 3);
+  await store.earn(phone, 10);
   await store.owner.ok.put(`/stores/${store.id}/rule`, pointRule);
   await store.earn(phone, 1_000);
   expect(await store.owner.ok.get(`/stores/${store.id}/card-types`)).toEqual({
@@ -44,7 +44,7 @@ test("stamps left from before a switch to points are exported apart", async () =
 
   const empty = listsOf(await server.openStore({ rule: stampRule }));
   await empty.commit(await listsOf(store).exported("customers?type=stamp"));
-  expect(await empty.lots()).toEqual([`${phone},3`]);
+  expect(await empty.lots()).toEqual([`${phone},10`]);
 });
 
 test("the ledger keeps typed text as text, in Seoul's time, and no erased number", async () => {

@@ -54,16 +54,12 @@ begin
     continue when (lot ->> 'amount')::int = 0;
     credit_ids := credit_ids || app.post_entry(
       card_id, 'import', (lot ->> 'amount')::int, p_business_day, p_today, p_now, p_import.staff_id,
-      coalesce((lot ->> 'validThrough')::date, p_import.default_valid_through));
+      coalesce((lot ->> 'validThrough')::date, p_import.default_valid_through), p_terms_from => clearing_id);
   end loop;
   -- Erased since it was staged: the amounts go to a nameless card, which is emptied as theirs were.
   if not p_customer ? 'phone' then
     perform app.post_entry(card_id, 'erase', -held.balance, p_business_day, p_today, p_now)
     from app.settle_card(card_id, p_today, p_now) held where held.balance > 0;
-  end if;
-  -- The card was empty only in passing, so it keeps the goal that it was filling under.
-  if clearing_id is not null then
-    update cards set rule_version = card.rule_version where id = card.id;
   end if;
   insert into imported_cards (import_id, position, card_id, digest, clearing_id, credit_ids)
   values (p_import.id, p_position, card_id, p_customer ->> 'digest', clearing_id, credit_ids);

@@ -1,13 +1,13 @@
+import { maxStampsAdded } from "@store-stamp/contract/loyalty/correctionEndpoints";
+import { loyaltyRefusals } from "@store-stamp/contract/loyalty/refusals";
 import { seoulDay } from "@store-stamp/contract/time/seoul";
-import { and, desc, eq } from "drizzle-orm";
 
 import type { Staff } from "../auth/caller";
 import type { Scope } from "../context";
-import { only } from "../db/query";
+import { found } from "../http/found";
 import { cardOfStore } from "./cards";
 import { announceEntry, postEntry } from "./posting";
-import { validThrough } from "./rules";
-import { loyaltyRules } from "./tables";
+import { ruleInForce, validThrough } from "./rules";
 
 /** Added points last as long as an earn under the store's latest points rule would. */
 export async function adjustCard(
@@ -18,14 +18,8 @@ export async function adjustCard(
   note: string,
 ) {
   const card = await cardOfStore(scope, owner, cardId);
-  const { expiryDays } = only(
-    await scope.db
-      .select()
-      .from(loyaltyRules)
-      .where(and(eq(loyaltyRules.storeId, card.storeId), eq(loyaltyRules.type, card.type)))
-      .orderBy(desc(loyaltyRules.version))
-      .limit(1),
-  );
+  if (card.type === "stamp" && delta > maxStampsAdded) throw loyaltyRefusals.too_many_stamps();
+  const { expiryDays } = found(await ruleInForce(scope, card.storeId, card.type));
   const posting = {
     ...({ kind: "adjust", delta, note, staffId: owner.userId } as const),
     validThrough: validThrough(expiryDays, seoulDay(scope.now)),

@@ -42,7 +42,7 @@ export const cardRoutes = [
     return toPage(await readLedger(call, id, cursor, limit + 1), limit, (entry) => entry.id);
   }),
 
-  route(api.redeem, (call) => redeem(call, call.caller, call.params.id, call.body.points)),
+  route(api.redeem, (call) => redeem(call, call.caller, call.params.id, call.body)),
 
   route(adjustEndpoint, (call) =>
     adjustCard(call, call.caller, call.params.id, call.body.delta, call.body.reason),

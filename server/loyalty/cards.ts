@@ -1,4 +1,8 @@
 import type { Card } from "@store-stamp/contract/loyalty/card";
+import { type CardLook, plainLook } from "@store-stamp/contract/loyalty/look";
+import { type Promotion, promotionsAt } from "@store-stamp/contract/loyalty/promotion";
+import { reachesThreshold } from "@store-stamp/contract/loyalty/terms";
+import type { Schedule } from "@store-stamp/contract/stores/hours";
 import { seoulDay } from "@store-stamp/contract/time/seoul";
 import { type SQL, eq, sql } from "drizzle-orm";
 
@@ -11,17 +15,23 @@ import { cards } from "./tables";
 
 export type HeldCard = Card & { userId: string };
 
+type CardColumns = Omit<HeldCard, "redeemable" | "promotion" | "look"> & {
+  look: CardLook | null;
+  promoted: (Schedule & { promotions: Promotion[] }) | null;
+};
+
 /** Cards (`c`) as they stand today: lapsed points are left out even before they are written off. */
 function cardsQuery(today: unknown, rest: SQL): SQL {
   return sql`
     select c.id, c.user_id as "userId", c.store_id as "storeId", s.name as "storeName",
            s.category as "storeCategory", c.type, live.balance, terms.threshold,
-           terms.reward_text as "rewardText", live.balance >= greatest(terms.threshold, 1) as redeemable,
+           terms.reward_text as "rewardText", terms.goals, terms.smaller_rewards as "smallerRewards",
            c.rewards_earned as "rewardsEarned", c.updated_at as "updatedAt",
            nullif(terms.rate_basis_points, 0)::float8 / 100 as "pointRatePct",
-           (s.services -> 'stamps')::boolean and c.type = (
-             select type from loyalty_rules where store_id = s.id order by version desc limit 1
-           ) as "stillEarning",
+           (s.services -> 'stamps')::boolean and terms.is_store_type as "stillEarning",
+           (select json_build_object('hours', s.hours, 'datesOff', s.dates_off, 'promotions', promotions)
+            from app.promotions_around(s.id, ${today}) where promotions is not null) as promoted,
+           (select json_build_object('color', color, 'icon', icon) from card_looks where store_id = s.id) as look,
            (select json_build_object('points', sum(remaining), 'validThrough', valid_through) from lots
             where card_id = c.id and remaining > 0 and valid_through >= ${today}
             group by valid_through order by valid_through limit 1) as "nextExpiry"
@@ -29,15 +39,26 @@ function cardsQuery(today: unknown, rest: SQL): SQL {
     join stores s on s.id = c.store_id,
     lateral (select c.balance - coalesce(sum(remaining), 0) as balance from lots
              where card_id = c.id and remaining > 0 and valid_through < ${today}) live,
-    app.card_terms(c.store_id, c.type, c.rule_version, c.balance) terms
+    app.card_terms(c.store_id, c.type, c.held_terms) terms
     ${rest}`;
 }
 
-export function readCards({ db, now }: Scope, where: SQL): Promise<HeldCard[]> {
-  return rows(
+function toCard({ promoted, look, ...card }: CardColumns, now: Date): HeldCard {
+  const running = promoted && card.stillEarning && promotionsAt(promoted.promotions, promoted, now);
+  return {
+    ...card,
+    redeemable: reachesThreshold(card),
+    promotion: (running && running[0]) || null,
+    look: look ?? plainLook,
+  };
+}
+
+export async function readCards({ db, now }: Scope, where: SQL): Promise<HeldCard[]> {
+  const held = await rows<CardColumns>(
     db,
     cardsQuery(seoulDay(now), sql`where ${where} order by c.updated_at desc, c.id desc`),
   );
+  return held.map((card) => toCard(card, now));
 }
 
 export async function readCard(scope: Scope, cardId: string): Promise<HeldCard> {
@@ -48,7 +69,7 @@ const afterCard = sql.placeholder("cursor");
 
 const selectOwnCards = prepared<
   { userId: string; today: string; cursor: string | null; limit: number },
-  HeldCard
+  CardColumns
 >(
   "own cards",
   cardsQuery(
@@ -59,13 +80,15 @@ const selectOwnCards = prepared<
   ),
 );
 
-export function ownCards(
+export async function ownCards(
   { db, now }: Scope,
   userId: string,
   cursor: string | undefined,
   limit: number,
 ) {
-  return selectOwnCards(db, { userId, today: seoulDay(now), cursor: cursor ?? null, limit });
+  const today = seoulDay(now);
+  const held = await selectOwnCards(db, { userId, today, cursor: cursor ?? null, limit });
+  return held.map((card) => toCard(card, now));
 }
 
 /** The card, if the caller is its holder, works at its store or holds its link. */

@@ -52,7 +52,7 @@ test("visits count business days with an earn that stands, and a repeat is flagg
 test("four digits find a regular without showing the number, and a tie names nobody", async () => {
   const store = await server.openStore();
   const match = () => store.owner.ok.post("/counter/last-four", { lastFour: "5678" });
-  await store.earn("010-0000-5678", 9);
+  await store.earn("010-0000-5678", 10);
   await store.owner.ok.put(`/stores/${store.id}/rule`, pointRule);
   const { customer } = await match();
   expect(customer.maskedPhone).toBe("010-****-5678");
@@ -119,6 +119,7 @@ test("the audit finds a balance that was corrupted", async () => {
   await server.query(sql`update cards set balance = 4 where id = ${cardId}`);
   expect((await server.operator.ok.get("/admin/audit")).problems).toEqual([
     { rule: "a balance is the sum of its entries", id: cardId },
+    { rule: "a stamp card's balance is the sum of its held terms", id: cardId },
   ]);
   await server.query(sql`update cards set balance = 3 where id = ${cardId}`);
 });

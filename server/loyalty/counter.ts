@@ -17,7 +17,8 @@ export async function recentAtCounter({ db, now }: Scope, storeId: string) {
   const recent = await rows<RecentRow>(
     db,
     sql`select e.id, e.kind, e.delta, e.undone, e.created_at as "createdAt", c.type,
-               u.id as "customerId", u.phone,
+               u.id as "customerId", u.phone, u.phone is null as erased,
+               app.offer_of(e.promotion_id, e.multiplier) as promotion,
                (select json_build_object('state', state, 'channel', channel) from notices
                 where user_id = u.id and subject_id = c.id and (variables ->> 'entryId')::bigint = e.id
                 order by id desc limit 1) as delivery

@@ -5,7 +5,6 @@ import { eq } from "drizzle-orm";
 import { found } from "../http/found";
 import { toPage } from "../http/paging";
 import { route, routeInOneStatement } from "../http/route";
-import { lockStore } from "../stores/stores";
 import { recentAtCounter } from "./counter";
 import {
   describeCustomer,
@@ -15,7 +14,6 @@ import {
   phoneOfCustomer,
 } from "./customers";
 import { earn } from "./earn";
-import { addRule, currentRule } from "./rules";
 import { vouchers } from "./tables";
 import { undoEntry } from "./undo";
 import { handOverVoucher, waitingVouchers } from "./vouchers";
@@ -24,13 +22,6 @@ const customersPerPage = 30;
 
 export const counterRoutes = [
   routeInOneStatement(api.earn, (call, key) => earn(call, call.caller, call.body, key)),
-
-  route(api.getRule, (call) => currentRule(call, call.params.storeId)),
-
-  route(api.setRule, async (call) => {
-    await lockStore(call, call.caller.storeId);
-    return addRule(call, call.caller.storeId, call.body);
-  }),
 
   route(api.lookUpCustomer, async (call) => {
     const { storeId } = call.caller;
@@ -67,7 +58,5 @@ export const counterRoutes = [
 
   route(api.handOverVoucher, (call) => handOverVoucher(call, call.caller, Number(call.params.id))),
 
-  route(api.undoEntry, (call) =>
-    undoEntry(call, call.caller, Number(call.params.id), call.body.reason),
-  ),
+  route(api.undoEntry, (call) => undoEntry(call, call.caller, Number(call.params.id), call.body)),
 ];

@@ -2,7 +2,7 @@
 create type app.priced_earn as (
   "keyHash" uuid, "requestHash" uuid, "storeId" uuid, "staffId" uuid, phone text, "customerId" uuid,
   type text, delta int, "purchaseAmount" int, "validThrough" date, "ruleVersion" int, "privacyVersion" int,
-  "businessDay" date, today date, "relayChannels" text[], now timestamptz
+  promotion jsonb, "businessDay" date, today date, "relayChannels" text[], now timestamptz
 );
 
 -- A whole earn: the key, the customer, the card, the entry and the notice.
@@ -29,10 +29,13 @@ begin
 
   card_id := app.card_for(earn."storeId", earn.phone, earn.type, earn.now);
   entry_id := app.post_entry(
-    card_id, 'earn', earn.delta, earn."businessDay", earn.today, earn.now, earn."staffId",
-    earn."validThrough", earn."purchaseAmount", earn."businessDay", earn."ruleVersion",
-    earn."privacyVersion");
-  reply := app.announce_entry(card_id, entry_id, 'earn', earn.delta, earn."relayChannels", earn.now);
+    p_card_id => card_id, p_kind => 'earn', p_delta => earn.delta, p_staff_id => earn."staffId",
+    p_business_day => earn."businessDay", p_visit_day => earn."businessDay", p_today => earn.today, p_now => earn.now,
+    p_valid_through => earn."validThrough", p_purchase_amount => earn."purchaseAmount",
+    p_rule_version => earn."ruleVersion", p_privacy_version => earn."privacyVersion",
+    p_promotion_id => (earn.promotion ->> 'id')::uuid, p_multiplier => (earn.promotion -> 'multiplier')::int);
+  reply := app.announce_entry(
+    card_id, entry_id, 'earn', earn.delta, jsonb_build_object('promotion', earn.promotion), earn."relayChannels", earn.now);
 
   if earn."keyHash" is not null then
     perform app.remember_reply(earn."keyHash", earn."requestHash", earn."staffId", reply, null);

@@ -3,41 +3,27 @@ import { explainInput } from "@store-stamp/contract/http/inputProblems";
 import { commonRefusals } from "@store-stamp/contract/http/refusal";
 import type { earn as earnEndpoint } from "@store-stamp/contract/loyalty/counterEndpoints";
 import { loyaltyRefusals } from "@store-stamp/contract/loyalty/refusals";
-import { earnAmount, earnedBy } from "@store-stamp/contract/loyalty/rule";
-import { type Schedule, businessDayAt } from "@store-stamp/contract/stores/hours";
+import { earnAmount } from "@store-stamp/contract/loyalty/rule";
+import { earnedBy } from "@store-stamp/contract/loyalty/terms";
+import { businessDayAt } from "@store-stamp/contract/stores/hours";
 import { seoulDay } from "@store-stamp/contract/time/seoul";
-import { sql } from "drizzle-orm";
 
 import type { LockedTablet, Staff } from "../auth/caller";
 import { spendApproval } from "../auth/lockedTablet";
 import type { Scope } from "../context";
-import { anyIn, batched, inTransaction, prepared } from "../db/query";
+import { inTransaction } from "../db/query";
 import { found } from "../http/found";
 import { type RequestKey, orFirstReply, recallReply } from "../http/idempotency";
 import { relayChannels } from "../notices/template";
 import { phoneOfCustomer } from "./customers";
 import { type PricedEarn, postEarn, postEarnWithOthers } from "./earnBatch";
+import { loadTerms, promotionFor } from "./earningTerms";
 import type { CardChange } from "./notices";
-import { type RuleColumns, toRule, validThrough } from "./rules";
+import { toRule, validThrough } from "./rules";
 
 type EarnInput = ValidRequestOf<typeof earnEndpoint>["body"];
 
 type Counter = (Pick<Staff, "storeId" | "userId"> & { kind?: "member" }) | LockedTablet;
-
-const selectTerms = prepared<
-  { storeIds: string[] },
-  RuleColumns & Schedule & { key: string; earning: boolean }
->(
-  "earning terms",
-  sql`select s.id as key, s.hours, s.dates_off as "datesOff", s.services -> 'stamps' as earning,
-             r.version, r.type, r.threshold, r.reward_text as "rewardText",
-             r.rate_basis_points as "rateBasisPoints", r.expiry_days as "expiryDays"
-      from stores s,
-           lateral (select * from loyalty_rules where store_id = s.id order by version desc limit 1) r
-      where s.id = ${anyIn("storeIds", "uuid")}`,
-);
-
-const loadTerms = batched(({ db }, storeIds) => selectTerms(db, { storeIds }));
 
 async function priceEarn(
   scope: Scope,
@@ -53,7 +39,8 @@ async function priceEarn(
     throw commonRefusals.bad_input(explainInput(earnAmount[type], input.amount));
   }
   if (!terms.earning) throw loyaltyRefusals.earning_off();
-  const delta = earnedBy(toRule(terms), input.amount);
+  const promotion = await promotionFor(scope, terms, input.promotionId);
+  const delta = earnedBy({ ...toRule(terms), promotion }, input.amount);
   if (delta === 0) throw loyaltyRefusals.nothing_to_earn();
 
   const today = seoulDay(scope.now);
@@ -71,6 +58,7 @@ async function priceEarn(
     purchaseAmount: type === "point" ? input.amount : null,
     validThrough: validThrough(terms.expiryDays, today),
     ruleVersion: version,
+    promotion,
     privacyVersion: input.privacyVersion,
     businessDay: businessDayAt(terms, scope.now),
     relayChannels: relayChannels(scope),

@@ -1,3 +1,4 @@
+import type { Offer } from "@store-stamp/contract/loyalty/promotion";
 import type { CardType } from "@store-stamp/contract/loyalty/rule";
 import type { Channel } from "@store-stamp/contract/notices/notice";
 import { sql } from "drizzle-orm";
@@ -22,6 +23,7 @@ export interface PricedEarn {
   purchaseAmount: number | null;
   validThrough: string | null;
   ruleVersion: number;
+  promotion: Offer | null;
   privacyVersion?: number;
   businessDay: string;
   today: string;

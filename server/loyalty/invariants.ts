@@ -16,6 +16,16 @@ export const loyaltyInvariants = {
     left join (select card_id, sum(remaining) as total from lots group by card_id) l on l.card_id = c.id
     where coalesce(l.total, 0) <> case c.type when 'point' then c.balance else 0 end`,
 
+  "a stamp card's balance is the sum of its held terms": sql`
+    select id from cards
+    where (select coalesce(sum(value::int), 0) from jsonb_each(held_terms)) <> case type when 'stamp' then balance else 0 end`,
+
+  "returns stay within their purchase": sql`
+    select e.id from ledger_entries e
+    join (select returns_id, sum(purchase_amount) as won, sum(delta) as delta from ledger_entries
+          where returns_id is not null group by returns_id) r on r.returns_id = e.id
+    where r.won >= e.purchase_amount or e.delta + r.delta < 0`,
+
   "rewardsEarned counts the redemptions that stand": sql`
     select c.id from cards c
     left join (select card_id, sum(case kind when 'redeem' then 1 else -1 end) as standing

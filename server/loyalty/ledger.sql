@@ -1,14 +1,3 @@
--- The rule that a card redeems by. A card that holds stamps keeps the lowest goal that the store
--- has had since it began to fill; any other card follows the latest rule of its type.
-create function app.card_terms(p_store_id uuid, p_type text, p_since_version int, p_balance int)
-returns setof loyalty_rules language sql stable as $$
-  select * from loyalty_rules
-  where store_id = p_store_id and type = p_type and version >= p_since_version
-  order by case when p_type = 'stamp' and p_balance > 0 then threshold end,
-           case when p_type = 'stamp' and p_balance > 0 then version else -version end
-  limit 1
-$$;
-
 -- A number's card of this type at a store, made if there is none.
 create function app.card_for(p_store_id uuid, p_phone text, p_type text, p_now timestamptz)
 returns uuid language plpgsql as $$
@@ -42,7 +31,9 @@ begin
       where card_id = p_card_id and remaining > 0 and valid_through < p_today
       group by valid_through order by valid_through
     loop
-      perform app.post_entry(p_card_id, 'expire', -lapsed.points, lapsed.valid_through + 1, p_today, p_now);
+      perform app.post_entry(
+        p_card_id => p_card_id, p_kind => 'expire', p_delta => -lapsed.points,
+        p_business_day => lapsed.valid_through + 1, p_today => p_today, p_now => p_now);
       card.balance := card.balance - lapsed.points;
     end loop;
   end if;
@@ -90,30 +81,53 @@ end $$;
 create function app.last_day_to_remind_of(p_today date)
 returns date language sql immutable as $$ select p_today + 7 $$;
 
--- The one routine that changes a balance. It gives the new entry's id.
+-- The one routine that changes a balance. Call it with named arguments. It gives the new entry's id.
 -- A credit of points makes one lot, valid through p_valid_through, unless it gives back a debit:
 -- an undone redemption refills its own lots, and p_dates_from copies the dates of a moved debit.
+-- An entry takes over the rule, the promotion and the stamps' terms of the one that it undoes or
+-- returns, or of the debit p_terms_from. Only a goal's redemption takes stamps p_oldest_first.
 create function app.post_entry(
   p_card_id uuid, p_kind text, p_delta int, p_business_day date, p_today date, p_now timestamptz,
   p_staff_id uuid default null, p_valid_through date default null, p_purchase_amount int default null,
   p_visit_day date default null, p_rule_version int default null, p_privacy_version int default null,
-  p_undoes_id bigint default null, p_dates_from bigint default null, p_note text default null
+  p_undoes_id bigint default null, p_dates_from bigint default null, p_note text default null,
+  p_returns_id bigint default null, p_terms_from bigint default null, p_oldest_first boolean default false,
+  p_promotion_id uuid default null, p_multiplier int default null
 ) returns bigint language plpgsql as $$
 declare
   card cards;
+  source_id bigint := coalesce(p_terms_from, p_undoes_id, p_returns_id);
+  source ledger_entries;
+  held jsonb;
+  taken jsonb;
   new_id bigint;
 begin
   if p_kind <> 'expire' then
     card := app.settle_card(p_card_id, p_today, p_now);
   end if;
+  if source_id is not null then
+    select * into strict source from ledger_entries where id = source_id;
+    p_promotion_id := source.promotion_id;
+    p_multiplier := source.multiplier;
+  end if;
 
-  update cards c set
+  if card.type = 'stamp' and p_delta > 0 then
+    if p_rule_version is null then
+      select version into p_rule_version from app.rule_in_force(card.store_id, 'stamp');
+    end if;
+    held := app.add_stamps(card.held_terms, p_delta, source.taken_terms, p_rule_version);
+  elsif card.type = 'stamp' and p_delta < 0 then
+    select * into held, taken from app.take_stamps(card.held_terms, -p_delta, p_oldest_first, source.rule_version);
+    -- What stays was counted in whole rewards by the last goal, so that goal must hold for it.
+    if p_kind = 'convert_out' and held <> '{}' then
+      select jsonb_build_object(version, 0) || held into held from app.rule_in_force(card.store_id, 'stamp');
+    end if;
+  end if;
+
+  update cards set
     balance = balance + p_delta,
     rewards_earned = rewards_earned + case p_kind when 'redeem' then 1 when 'undo_redeem' then -1 else 0 end,
-    rule_version = case when balance = 0 or p_kind = 'redeem' then (
-        select version from loyalty_rules where store_id = c.store_id and type = c.type
-        order by version desc limit 1)
-      else rule_version end,
+    held_terms = coalesce(held, held_terms),
     updated_at = p_now
   where id = p_card_id returning * into strict card;
   -- An undo may pass the limit, which leaves it room within an int.
@@ -122,17 +136,18 @@ begin
   end if;
 
   insert into ledger_entries (
-    card_id, store_id, kind, delta, balance_after, staff_id, purchase_amount, undoes_id, note,
-    visit_day, business_day, rule_version, privacy_version, created_at)
+    card_id, store_id, kind, delta, balance_after, staff_id, purchase_amount, undoes_id, returns_id, note,
+    visit_day, business_day, rule_version, taken_terms, promotion_id, multiplier, bonus, privacy_version, created_at)
   values (
-    p_card_id, card.store_id, p_kind, p_delta, card.balance, p_staff_id, p_purchase_amount, p_undoes_id, p_note,
-    p_visit_day, p_business_day, p_rule_version, p_privacy_version, p_now)
+    p_card_id, card.store_id, p_kind, p_delta, card.balance, p_staff_id, p_purchase_amount, p_undoes_id, p_returns_id, p_note,
+    p_visit_day, p_business_day, coalesce(source.rule_version, p_rule_version), taken,
+    p_promotion_id, p_multiplier, p_delta - p_delta / p_multiplier, p_privacy_version, p_now)
   returning id into new_id;
 
   if card.type = 'stamp' or p_delta = 0 then
     return new_id;
   elsif p_delta < 0 then
-    perform app.debit_lots(p_card_id, new_id, -p_delta, p_undoes_id, p_kind = 'expire');
+    perform app.debit_lots(p_card_id, new_id, -p_delta, coalesce(p_undoes_id, p_returns_id), p_kind = 'expire');
   elsif p_kind = 'undo_redeem' then
     update lots set remaining = remaining + d.points
     from lot_debits d where d.entry_id = p_undoes_id and lots.card_id = p_card_id and lots.id = d.lot_id;
@@ -149,18 +164,19 @@ begin
   return new_id;
 end $$;
 
--- Tells a card's holder of a change, and gives what the notice says.
+-- Tells a card's holder of a change, and gives what the notice says: CardChange in notices.ts.
 create function app.announce_entry(
-  p_card_id uuid, p_entry_id bigint, p_kind text, p_delta int, p_relay_channels text[], p_now timestamptz
+  p_card_id uuid, p_entry_id bigint, p_kind text, p_delta int, p_details jsonb, p_relay_channels text[], p_now timestamptz
 ) returns jsonb language plpgsql as $$
 declare
   card record;
 begin
-  select c.user_id, c.store_id, jsonb_build_object(
+  select c.user_id, c.store_id, p_details || jsonb_build_object(
     'entryId', p_entry_id, 'cardId', c.id, 'type', c.type, 'delta', p_delta, 'balance', c.balance,
-    'threshold', terms.threshold, 'rewardText', terms.reward_text) as change
+    'threshold', terms.threshold, 'rewardText', terms.reward_text,
+    'goals', terms.goals, 'smallerRewards', terms.smaller_rewards) as change
   into strict card
-  from cards c, app.card_terms(c.store_id, c.type, c.rule_version, c.balance) terms
+  from cards c, app.card_terms(c.store_id, c.type, c.held_terms) terms
   where c.id = p_card_id;
   perform app.queue_notice(card.user_id, card.store_id, p_card_id, p_kind, card.change, p_relay_channels, p_now);
   return card.change;

@@ -1,16 +1,23 @@
 import type { Module } from "../module";
 import { cardRoutes } from "./cardRoutes";
+import { convertStamps } from "./conversion";
 import { counterRoutes } from "./counterRoutes";
 import { eraseCards } from "./erase";
 import { expirePoints, remindOfExpiry } from "./expiry";
 import { loyaltyInvariants } from "./invariants";
 import { loyaltyNotices } from "./notices";
+import { ruleRoutes } from "./ruleRoutes";
 import { addRule } from "./rules";
 
 export const loyaltyModule: Module = {
-  routes: [...cardRoutes, ...counterRoutes],
-  routines: ["loyalty/ledger.sql", "loyalty/earn.sql"],
-  chores: [expirePoints, remindOfExpiry],
+  routes: [...cardRoutes, ...counterRoutes, ...ruleRoutes],
+  routines: [
+    "loyalty/terms.sql",
+    "loyalty/ledger.sql",
+    "loyalty/earn.sql",
+    "loyalty/conversion.sql",
+  ],
+  chores: [expirePoints, remindOfExpiry, convertStamps],
   notices: loyaltyNotices,
   invariants: loyaltyInvariants,
   erase: eraseCards,

@@ -6,14 +6,7 @@ import type { Staff } from "../auth/caller";
 import type { Scope } from "../context";
 import { found } from "../http/found";
 import { cardOfStore } from "./cards";
-import {
-  type Posting,
-  announceEntry,
-  cardIdFor,
-  holdRuleVersion,
-  postEntry,
-  settleCard,
-} from "./posting";
+import { type Posting, announceEntry, cardIdFor, postEntry, settleCard } from "./posting";
 import type { CardRow } from "./tables";
 import { entryOfStore, refuseIfUndone, standingPartOf } from "./undo";
 
@@ -32,10 +25,10 @@ async function transfersOfEarns(
   const transfers = [];
   for (const earnId of new Set(entryIds.map(Number))) {
     const entry = await entryOfStore(scope, source.storeId, earnId);
-    const { visitDay, purchaseAmount } = found(entry.cardId === source.id ? entry : null);
+    const { visitDay } = found(entry.cardId === source.id ? entry : null);
     if (!visitDay) throw loyaltyRefusals.only_earns_move();
     await refuseIfUndone(scope, entry);
-    const { amount, validThrough } = await standingPartOf(scope, entry);
+    const { amount, validThrough, purchaseAmount } = await standingPartOf(scope, entry);
     transfers.push({ amount, earnId, arrival: { validThrough, visitDay, purchaseAmount } });
   }
   return transfers;
@@ -74,10 +67,10 @@ export async function moveCard(
       ...by,
       kind: "move_in",
       delta: amount,
+      termsFrom: outId,
       ...(arrival ?? { datesFrom: outId }),
     });
   }
-  if (!entryIds) await holdRuleVersion(scope, targetId, source.ruleVersion);
 
   const { balance } = await announceEntry(scope, sourceId, outId, {
     kind: "move_out",

@@ -10,7 +10,7 @@ import type { Scope } from "../context";
 import { only, rows } from "../db/query";
 import { relayChannels } from "../notices/template";
 import { readStore } from "../stores/stores";
-import type { CardChange } from "./notices";
+import type { CardChange, ChangeDetails } from "./notices";
 import { type CardRow, cards } from "./tables";
 
 export interface Posting {
@@ -19,6 +19,11 @@ export interface Posting {
   staffId?: string | null;
   note?: string;
   undoesId?: number;
+  returnsId?: number;
+  /** For a credit: the debit whose rule, promotion and stamps' terms it takes over. */
+  termsFrom?: number;
+  /** A goal's redemption takes the oldest stamps, and so uses up the terms that they held. */
+  oldestFirst?: boolean;
   /** For a credit of points: its last day, or the debit whose dates it takes over. */
   validThrough?: string | null;
   datesFrom?: number;
@@ -57,7 +62,10 @@ export async function postEntry(scope: Scope, cardId: string, posting: Posting):
   const posted = await rows<{ id: number }>(
     db,
     sql`select app.post_entry(
-          ${cardId}, ${posting.kind}, ${posting.delta}, ${businessDay}, ${seoulDay(now)}, ${now},
+          p_card_id => ${cardId}, p_kind => ${posting.kind}, p_delta => ${posting.delta},
+          p_business_day => ${businessDay}, p_today => ${seoulDay(now)}, p_now => ${now},
+          p_returns_id => ${posting.returnsId ?? null}, p_terms_from => ${posting.termsFrom ?? null},
+          p_oldest_first => ${posting.oldestFirst ?? false},
           p_staff_id => ${posting.staffId ?? null}, p_note => ${posting.note ?? null},
           p_undoes_id => ${posting.undoesId ?? null}, p_valid_through => ${posting.validThrough ?? null},
           p_dates_from => ${posting.datesFrom ?? null}, p_visit_day => ${posting.visitDay ?? null},
@@ -71,23 +79,12 @@ export async function announceEntry(
   cardId: string,
   entryId: number,
   { kind, delta }: Pick<Posting, "kind" | "delta">,
+  details: ChangeDetails = {},
 ): Promise<CardChange> {
   const announced = await rows<{ change: CardChange }>(
     scope.db,
-    sql`select app.announce_entry(${cardId}, ${entryId}, ${kind}, ${delta},
+    sql`select app.announce_entry(${cardId}, ${entryId}, ${kind}, ${delta}, ${JSON.stringify(details)}::text::jsonb,
                                   ${sql.param(relayChannels(scope))}, ${scope.now}) as change`,
   );
   return only(announced).change;
-}
-
-/** Has the card keep the terms that it, or a card merged into it, held under an earlier rule. */
-export async function holdRuleVersion(
-  { db }: Scope,
-  cardId: string,
-  version: number,
-): Promise<void> {
-  await db
-    .update(cards)
-    .set({ ruleVersion: sql`least(${cards.ruleVersion}, ${version})` })
-    .where(eq(cards.id, cardId));
 }

@@ -1,22 +1,14 @@
+import { dayMs } from "@store-stamp/contract/time/seoul";
 import { describe, expect, test } from "vitest";
 
+import { cardHolder } from "../testing/cardHolder";
 import { refused, withKey } from "../testing/client";
 import { newPhone, pointRule, stampRule } from "../testing/people";
 import { useServer } from "../testing/useServer";
 
 const server = useServer();
 
-async function customerWith(amounts, rule = stampRule) {
-  const [store, customer] = [await server.openStore({ rule }), await server.signIn()];
-  let cardId;
-  for (const amount of amounts) ({ cardId } = await store.earn(customer.phone, amount));
-  return {
-    ...{ store, customer, cardId },
-    card: () => customer.ok.get(`/cards/${cardId}`),
-    redeem: (body, headers) => customer.post(`/cards/${cardId}/redeem`, body, headers),
-    changeRule: (change) => store.owner.ok.put(`/stores/${store.id}/rule`, { ...rule, ...change }),
-  };
-}
+const customerWith = (...setUp) => cardHolder(server, ...setUp);
 
 describe("redeeming", () => {
   test("9 stamps + 3, redeemed, leave 2 and one reward", async () => {
@@ -84,46 +76,112 @@ describe("redeeming", () => {
   });
 });
 
-describe("rules that change", () => {
-  test("a card at 9 redeems at 10 with its old reward after the goal rises, then needs 12", async () => {
-    const { store, customer, card, redeem, changeRule } = await customerWith([9]);
-    await changeRule({ stampsForReward: 12, rewardText: "쿠키" });
-    expect(await store.earn(customer.phone)).toMatchObject({ balance: 10, threshold: 10 });
-    expect((await redeem()).body).toMatchObject({
-      balance: 0,
-      voucher: { rewardText: "아메리카노 1잔" },
+describe("smaller rewards", () => {
+  const cookie = { stamps: 5, rewardText: "쿠키" };
+  const withCookie = { ...stampRule, smallerRewards: [cookie] };
+
+  test("at 7, the cookie leaves 2 and the coffee is refused; naming none means the coffee", async () => {
+    const { customer, card, ledger, redeem } = await customerWith([7], withCookie);
+    expect(await card()).toMatchObject({ threshold: 10, smallerRewards: [cookie] });
+    for (const body of [{}, { stamps: 10 }])
+      expect(await redeem(body)).toMatchObject(refused(409, "not_enough_stamps"));
+    expect(await redeem({ stamps: 6 })).toMatchObject(refused(409, "no_such_reward"));
+    expect((await redeem({ stamps: 5 })).body).toMatchObject({
+      balance: 2,
+      rewardsEarned: 1,
+      voucher: { amount: 5, rewardText: "쿠키" },
     });
-    await store.earn(customer.phone, 10);
-    expect(await card()).toMatchObject({ threshold: 12, rewardText: "쿠키", redeemable: false });
-  });
-
-  test("a lower goal applies at once, and is kept if the goal rises again", async () => {
-    const { card, changeRule } = await customerWith([8]);
-    await changeRule({ stampsForReward: 8 });
-    expect(await card()).toMatchObject({ threshold: 8, redeemable: true });
-    await changeRule({ stampsForReward: 12 });
-    expect(await card()).toMatchObject({ threshold: 8, redeemable: true });
-  });
-
-  test("after a switch to points, the stamp card stays redeemable beside the new one", async () => {
-    const { store, customer, redeem, changeRule } = await customerWith([10]);
-    await changeRule(pointRule);
-    await store.earn(customer.phone, 10_000);
-    expect(
-      (await customer.ok.get("/cards")).items.toSorted((a, b) => a.balance - b.balance),
-    ).toMatchObject([
-      { type: "stamp", balance: 10, redeemable: true, stillEarning: false },
-      { type: "point", balance: 500, pointRatePct: 5, stillEarning: true },
+    expect((await ledger())[0].rewardText).toBe("쿠키");
+    expect((await server.messagesTo(customer.phone)).map(({ body }) => body)).toEqual([
+      expect.stringContaining("(7/10). Your reward is ready: 쿠키."),
+      expect.stringContaining("Stamps used for 쿠키: 5 (2/10)"),
     ]);
-    expect((await redeem()).body.balance).toBe(0);
   });
 
-  test("turning the service off stops earning only", async () => {
-    const { store, customer, redeem } = await customerWith([10]);
-    await store.owner.ok.patch(`/stores/${store.id}`, { services: { stamps: false } });
-    expect(await store.owner.post("/earn", { phone: customer.phone, amount: 1 })).toMatchObject(
-      refused(409, "earning_off"),
-    );
-    expect((await redeem()).status).toBe(200);
+  test("they follow the rule at once, and taking one keeps the goal that the card began under", async () => {
+    const { card, redeem, changeRule } = await customerWith([9]);
+    await changeRule({ stampsForReward: 12, smallerRewards: [cookie] });
+    await redeem({ stamps: 5 });
+    await changeRule({ stampsForReward: 12 });
+    expect(await card()).toMatchObject({ balance: 4, threshold: 10, smallerRewards: [] });
   });
+
+  test.each([
+    [[{ ...cookie, stamps: 10 }], /fewer stamps than the goal/],
+    [[{ ...cookie, stamps: 0 }], /whole number from 1/],
+    [[{ ...cookie, rewardText: "" }], /1 to 60 characters/],
+    [[cookie, cookie], /same number of stamps/],
+    [[1, 2, 3, 4, 5, 6].map((stamps) => ({ ...cookie, stamps })), /at most 5/],
+  ])("%j is refused with the reason", async (smallerRewards, reason) => {
+    const { owner, at } = await customerWith([], withCookie);
+    const { status, body } = await owner.put(`${at}/rule`, { ...stampRule, smallerRewards });
+    expect([status, body.message]).toEqual([400, expect.stringMatching(reason)]);
+    expect(await owner.ok.get(`${at}/rule`)).toMatchObject({ ...withCookie, version: 1 });
+  });
+
+  test("a notice calls a reward ready only when it is, under a kept goal too", async () => {
+    const { customer, earn, changeRule } = await customerWith([9]);
+    await changeRule({ stampsForReward: 15, rewardText: "케이크" });
+    for (const amount of [1, 4, 1, 5, 5]) await earn(amount);
+    const ready = (await server.messagesTo(customer.phone)).map(
+      ({ body }) => /(\d+)\/10\)\. Your reward is ready: (.*)\./.exec(body)?.slice(1) ?? [],
+    );
+    expect(ready.flat()).toEqual(["10", "아메리카노 1잔", "15", "케이크", "25", "케이크"]);
+  });
+});
+
+describe("a redemption says what it saw", () => {
+  test("another redemption since refuses it, and an earn does not", async () => {
+    const { owner, cardId, card, earn, redeem } = await customerWith([10, 10]);
+    const atCounter = (seenRewardsEarned) =>
+      owner.post(`/cards/${cardId}/redeem`, { seenRewardsEarned });
+    await earn(1);
+    expect((await redeem({ seenRewardsEarned: 0 })).status).toBe(200);
+    expect(await atCounter(0)).toMatchObject(refused(409, "card_changed"));
+    expect((await card()).balance).toBe(11);
+    expect((await atCounter(1)).body.balance).toBe(1);
+  });
+
+  test("a reward that has been replaced since is refused", async () => {
+    const smaller = (rewardText) => ({ smallerRewards: [{ stamps: 5, rewardText }] });
+    const { redeem, changeRule } = await customerWith([7], { ...stampRule, ...smaller("쿠키") });
+    await changeRule(smaller("사탕"));
+    expect(await redeem({ stamps: 5, rewardText: "쿠키" })).toMatchObject(
+      refused(409, "no_such_reward"),
+    );
+  });
+});
+
+test("staff who spend their own points at their counter leave no voucher waiting", async () => {
+  const { store, owner, redeem } = await customerWith([10_000], pointRule);
+  const { cardId } = await store.earn(owner.phone, 10_000);
+  const spend = { points: 100, atCounter: true };
+  expect((await owner.ok.post(`/cards/${cardId}/redeem`, spend)).voucher.state).toBe("used");
+  expect((await owner.ok.post(`/cards/${cardId}/redeem`, { points: 1 })).voucher.state).toBe(
+    "waiting",
+  );
+  expect((await redeem(spend)).body.voucher.state).toBe("waiting");
+});
+
+test("undoing a redemption after its points' last day says that they expired", async () => {
+  const rule = { ...pointRule, pointExpiryDays: 1 };
+  const { owner, customer, redeem } = await customerWith([10_000], rule);
+  const { entryId } = (await redeem({ points: 300 })).body;
+  server.advance(2 * dayMs);
+  expect(await owner.ok.post(`/ledger/${entryId}/undo`, { reason: "정정" })).toMatchObject({
+    balance: 0,
+    lapsed: 300,
+  });
+  expect((await server.messagesTo(customer.phone)).at(-1).body).toContain(
+    "but 300 P of it had expired. Balance: 0 P.",
+  );
+});
+
+test("an adjustment adds at most 1,000 stamps, and Recent marks a deleted customer", async () => {
+  const { owner, customer, cardId } = await customerWith([1]);
+  const adjust = (delta) => owner.post(`/cards/${cardId}/adjust`, { delta, reason: "정정" });
+  expect(await adjust(10_000_000)).toMatchObject(refused(400, "too_many_stamps"));
+  expect((await adjust(1_000)).body.balance).toBe(1_001);
+  await customer.ok.delete("/me");
+  expect((await owner.ok.get("/counter")).recent).toMatchObject([{ erased: true }]);
 });

@@ -1,30 +1,57 @@
-import { type Rule, type VersionedRule, toBasisPoints } from "@store-stamp/contract/loyalty/rule";
+import {
+  type CardType,
+  type Rule,
+  type VersionedRule,
+  toBasisPoints,
+} from "@store-stamp/contract/loyalty/rule";
 import { addDays } from "@store-stamp/contract/time/seoul";
-import { desc, eq, sql } from "drizzle-orm";
+import { sql } from "drizzle-orm";
 
 import type { Scope } from "../context";
-import { only } from "../db/query";
+import { firstRow, only } from "../db/query";
 import { found } from "../http/found";
-import { loyaltyRules } from "./tables";
+import { type RuleRow, loyaltyRules } from "./tables";
 
-export type RuleColumns = Omit<typeof loyaltyRules.$inferSelect, "storeId" | "createdAt">;
+export type RuleColumns = Pick<
+  RuleRow,
+  | "version"
+  | "type"
+  | "threshold"
+  | "rewardText"
+  | "rateBasisPoints"
+  | "expiryDays"
+  | "smallerRewards"
+>;
 
-export function toRule({ type, version, rewardText, ...columns }: RuleColumns): VersionedRule {
-  if (type === "stamp") return { type, version, rewardText, stampsForReward: columns.threshold };
+/** `RuleColumns`, for a query that calls a rule `r`. */
+export const ruleColumns = sql`r.version, r.type, r.threshold, r.reward_text as "rewardText",
+  r.rate_basis_points as "rateBasisPoints", r.expiry_days as "expiryDays", r.smaller_rewards as "smallerRewards"`;
+
+export function toRule(columns: RuleColumns): VersionedRule {
+  const { type, version, rewardText, threshold, smallerRewards } = columns;
+  if (type === "stamp")
+    return { type, version, rewardText, stampsForReward: threshold, smallerRewards };
   return {
     type,
     version,
     rewardText,
-    minRedeemPoints: columns.threshold,
+    minRedeemPoints: threshold,
     pointRatePct: columns.rateBasisPoints / 100,
     pointExpiryDays: columns.expiryDays,
   };
 }
 
-function toColumns(rule: Rule) {
-  if (rule.type === "stamp")
-    return { threshold: rule.stampsForReward, rateBasisPoints: 0, expiryDays: 0 };
+export function toColumns(rule: Rule): Omit<RuleColumns, "version"> {
+  const { type, rewardText } = rule;
+  if (rule.type === "stamp") {
+    return {
+      ...{ type, rewardText, rateBasisPoints: 0, expiryDays: 0 },
+      threshold: rule.stampsForReward,
+      smallerRewards: rule.smallerRewards.toSorted((a, b) => a.stamps - b.stamps),
+    };
+  }
   return {
+    ...{ type, rewardText, smallerRewards: [] },
     threshold: rule.minRedeemPoints,
     rateBasisPoints: toBasisPoints(rule.pointRatePct),
     expiryDays: rule.pointExpiryDays,
@@ -36,27 +63,27 @@ export async function addRule(
   { db, now }: Scope,
   storeId: string,
   rule: Rule,
-): Promise<VersionedRule> {
+  change: Partial<Pick<RuleRow, "createdBy" | "pointsPerStamp" | "converting">> = {},
+): Promise<RuleRow> {
   const version = sql`(select coalesce(max(version), 0) + 1 from ${loyaltyRules} where store_id = ${storeId})`;
-  const { type, rewardText } = rule;
-  return toRule(
-    only(
-      await db
-        .insert(loyaltyRules)
-        .values({ storeId, version, type, rewardText, ...toColumns(rule), createdAt: now })
-        .returning(),
-    ),
+  return only(
+    await db
+      .insert(loyaltyRules)
+      .values({ storeId, version, ...toColumns(rule), ...change, createdAt: now })
+      .returning(),
   );
 }
 
-export async function currentRule({ db }: Scope, storeId: string): Promise<VersionedRule> {
-  const [latest] = await db
-    .select()
-    .from(loyaltyRules)
-    .where(eq(loyaltyRules.storeId, storeId))
-    .orderBy(desc(loyaltyRules.version))
-    .limit(1);
-  return toRule(found(latest));
+/** The store's rule, or its last of one type. */
+export function ruleInForce({ db }: Scope, storeId: string, type: CardType | null = null) {
+  return firstRow<RuleColumns>(
+    db,
+    sql`select ${ruleColumns} from app.rule_in_force(${storeId}, ${type}) r`,
+  );
+}
+
+export async function currentRule(scope: Scope, storeId: string): Promise<VersionedRule> {
+  return toRule(found(await ruleInForce(scope, storeId)));
 }
 
 /** The last day of points given today. Null means never. */

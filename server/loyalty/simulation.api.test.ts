@@ -1,3 +1,4 @@
+import { wholeRewards } from "@store-stamp/contract/loyalty/terms";
 import { addDays, dayMs } from "@store-stamp/contract/time/seoul";
 import fc from "fast-check";
 import { expect, test } from "vitest";
@@ -8,6 +9,8 @@ import { useServer } from "../testing/useServer";
 
 const server = useServer();
 
+const dayAt = (day) => addDays("2027-01-08", day);
+
 const steps = 250;
 const weights = {
   earn: 9,
@@ -16,7 +19,10 @@ const weights = {
   adjust: 1,
   moveEarn: 2,
   moveCard: 1,
-  changeRule: 2,
+  changeRule: 3,
+  undoRule: 1,
+  promote: 1,
+  giveBack: 2,
   passDays: 3,
 };
 const deck = Object.entries(weights).flatMap(([action, weight]) => Array(weight).fill(action));
@@ -24,12 +30,12 @@ const deck = Object.entries(weights).flatMap(([action, weight]) => Array(weight)
 test.each([1, 2, 3])(
   "seed %i: the server agrees with a simple model at every step",
   async (seed) => {
-    const draws = fc.sample(fc.noBias(fc.nat(1e6)), { seed, numRuns: steps * 8 });
+    const draws = fc.sample(fc.noBias(fc.nat(1e6)), { seed, numRuns: steps * 12 });
     const between = (least, most) => least + (draws.pop() % (most - least + 1));
     const anyOf = (items) => items[between(0, items.length - 1)];
 
     const model = new LedgerModel();
-    model.setRule(stampRule);
+    model.setRule({ ...stampRule, smallerRewards: [] });
     const { id: storeId, owner } = await server.openStore();
     const phones = [newPhone(), newPhone(), newPhone()];
     const entries = [];
@@ -45,6 +51,19 @@ test.each([1, 2, 3])(
         entries.push(Object.assign(expected, { id: reply.body.entryId }));
     }
 
+    async function rewardsReached() {
+      const reached = [];
+      for (const { id, type } of model.cards.values()) {
+        const card = type === "stamp" && (await owner.ok.get(`/cards/${id}`));
+        const earnedOn = (card.goals ?? []).filter(({ heldStamps }) => heldStamps !== null);
+        for (const { rewardText } of earnedOn) {
+          const goals = earnedOn.filter((one) => one.rewardText === rewardText);
+          reached.push({ id, rewardText, count: wholeRewards({ ...card, goals }) });
+        }
+      }
+      return reached;
+    }
+
     const actions = {
       earn() {
         const [phone, amount] = [
@@ -54,7 +73,26 @@ test.each([1, 2, 3])(
         return agree("earn", model.earn(phone, amount), "/earn", { phone, amount });
       },
       redeem(card = anyCard(), points = between(1, 60)) {
-        return agree("redeem", model.redeem(card, points), `/cards/${card.id}/redeem`, { points });
+        const { stamps, rewardText } =
+          (card.type === "stamp" && anyOf(model.choicesOf(card))) || {};
+        const body = between(0, 1) ? { points } : { points, stamps, rewardText };
+        return agree("redeem", model.redeem(card, body), `/cards/${card.id}/redeem`, body);
+      },
+      giveBack(entry = recentEntry(), amount = between(1, 500)) {
+        return agree("giveBack", model.giveBack(entry, amount), `/ledger/${entry.id}/undo`, {
+          amount,
+          reason: "반품",
+        });
+      },
+      promote(multiplier = between(2, 3), lastDay = model.today + between(0, 2)) {
+        model.promotions.push({ multiplier, lastDay });
+        const [from, to] = [dayAt(model.today), dayAt(lastDay)];
+        return owner.ok.post(`/stores/${storeId}/promotions`, {
+          title: "행사",
+          multiplier,
+          from,
+          to,
+        });
       },
       undo(entry = recentEntry()) {
         return agree("undo", model.undo(entry), `/ledger/${entry.id}/undo`, { reason: "정정" });
@@ -74,16 +112,33 @@ test.each([1, 2, 3])(
       moveCard(card = anyCard(), phone = anyOf(phones)) {
         return agree("moveCard", model.moveCard(card, phone), `/cards/${card.id}/move`, { phone });
       },
-      changeRule() {
+      async changeRule() {
         const points = {
           ...pointRule,
           pointRatePct: between(1, 10),
           pointExpiryDays: anyOf([0, 2, 5, 12]),
           minRedeemPoints: between(1, 40),
         };
-        model.setRule(anyOf([points, points, { ...stampRule, stampsForReward: between(2, 15) }]));
-        return owner.ok.put(`/stores/${storeId}/rule`, model.rule);
+        const goal = between(2, 15);
+        const stamps = {
+          ...{ type: "stamp", stampsForReward: goal, rewardText: anyOf(["커피", "커피", "차"]) },
+          smallerRewards: anyOf([[], [{ stamps: between(1, goal - 1), rewardText: "쿠키" }]]),
+        };
+        const rule = anyOf([points, { ...points, pointsPerStamp: between(1, 9) }, stamps, stamps]);
+        const reached = await rewardsReached();
+        const { status } = await owner.put(`/stores/${storeId}/rule`, rule);
+        expect(status).toBe(model.setRule(rule) ? 200 : 409);
+        outcomes.add(`changeRule ${status}`);
+
+        // No change costs a card a reward that it reached under the terms it earned on.
+        for (const { id, rewardText, count } of reached) {
+          const card = await owner.ok.get(`/cards/${id}`);
+          const goals = card.goals.filter((one) => one.rewardText === rewardText);
+          expect(wholeRewards({ ...card, goals })).toBeGreaterThanOrEqual(count);
+          if (count > 0) outcomes.add("reward kept");
+        }
       },
+      undoRule: () => agree("undoRule", model.undoRule(), `/stores/${storeId}/rule/undo`),
       async passDays(days = between(1, 4)) {
         model.passDays(days);
         server.advance(days * dayMs);
@@ -108,7 +163,7 @@ test.each([1, 2, 3])(
             rewardsEarned: card.rewards,
             nextExpiry: expiry && {
               points: expiry.points,
-              validThrough: addDays("2027-01-08", expiry.lastDay),
+              validThrough: dayAt(expiry.lastDay),
             },
           });
         }
@@ -122,6 +177,10 @@ test.each([1, 2, 3])(
         "undo 409",
         "moveEarn 200",
         "moveCard 200",
+        "giveBack 200",
+        "undoRule 200",
+        "changeRule 409",
+        "reward kept",
       ]),
     );
   },

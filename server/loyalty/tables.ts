@@ -1,5 +1,8 @@
 import { entryKinds } from "@store-stamp/contract/loyalty/card";
+import { cardColors, stampIcons } from "@store-stamp/contract/loyalty/look";
 import { cardTypes } from "@store-stamp/contract/loyalty/rule";
+import type { Reward } from "@store-stamp/contract/loyalty/terms";
+import type { Weekday } from "@store-stamp/contract/stores/hours";
 import { isNotNull, sql } from "drizzle-orm";
 import {
   boolean,
@@ -7,6 +10,7 @@ import {
   date,
   index,
   integer,
+  jsonb,
   pgTable,
   primaryKey,
   smallint,
@@ -20,7 +24,7 @@ import { moment, randomId, serialKey, serialRef } from "../db/columns";
 import { hasEightDigits } from "../db/quotes";
 import { stores } from "../stores/tables";
 
-/** A change of rule adds a version. No version is ever edited. */
+/** A change of rule adds a version. Its terms are never edited. See `app.rule_in_force`. */
 export const loyaltyRules = pgTable(
   "loyalty_rules",
   {
@@ -34,10 +38,56 @@ export const loyaltyRules = pgTable(
     rewardText: text().notNull(),
     rateBasisPoints: integer().notNull(),
     expiryDays: integer().notNull(),
+    smallerRewards: jsonb().$type<Reward[]>().notNull().default([]),
+    /** Set if this change converts the stamps beyond whole rewards. */
+    pointsPerStamp: integer(),
+    /** The conversion, or its undo, has yet to reach the cards after `convertedThrough`. */
+    converting: boolean().notNull().default(false),
+    convertedThrough: uuid(),
     createdAt: moment().notNull(),
+    createdBy: uuid(),
+    undoneAt: moment(),
+    undoneBy: uuid(),
   },
-  (table) => [primaryKey({ columns: [table.storeId, table.version] })],
+  (table) => [
+    primaryKey({ columns: [table.storeId, table.version] }),
+    index("rules_converting")
+      .on(table.storeId)
+      .where(sql`${table.converting}`),
+  ],
 );
+
+/** One that was ended stays, because entries name it. */
+export const promotions = pgTable(
+  "promotions",
+  {
+    id: randomId(),
+    storeId: uuid()
+      .notNull()
+      .references(() => stores.id),
+    title: text().notNull(),
+    multiplier: smallint().notNull(),
+    from: date("first_day").notNull(),
+    to: date("last_day").notNull(),
+    days: jsonb().$type<Weekday[]>(),
+    start: text("start_time"),
+    end: text("end_time"),
+    createdAt: moment().notNull(),
+    endedAt: moment(),
+  },
+  (table) => [index().on(table.storeId, table.to)],
+);
+
+export const cardLooks = pgTable("card_looks", {
+  storeId: uuid()
+    .primaryKey()
+    .references(() => stores.id),
+  color: text({ enum: cardColors }).notNull(),
+  icon: text({ enum: stampIcons }),
+});
+
+/** Stamps by the version of the rule that they were earned under. */
+type StampsByRule = Record<string, number>;
 
 export const cards = pgTable(
   "cards",
@@ -55,8 +105,8 @@ export const cards = pgTable(
     /** Changed only by `app.post_entry`. It may still include points that have just lapsed. */
     balance: integer().notNull().default(0),
     rewardsEarned: integer().notNull().default(0),
-    /** The rule in force when the card was last empty or redeemed. See `app.card_terms`. */
-    ruleVersion: integer().notNull().default(0),
+    /** A stamp card's balance, split so that it keeps its terms. See `terms.sql`. */
+    heldTerms: jsonb().$type<StampsByRule>().notNull().default({}),
     createdAt: moment().notNull(),
     updatedAt: moment().notNull(),
   },
@@ -85,11 +135,20 @@ export const ledgerEntries = pgTable(
     purchaseAmount: integer(),
     /** The entry that this one undoes or moves away. */
     undoesId: serialRef(),
+    /** The earn whose purchase this returns in part. */
+    returnsId: serialRef(),
     note: text(),
     /** For an earn, and an earn moved here: the business day of the visit. */
     visitDay: date(),
     businessDay: date().notNull(),
     ruleVersion: integer(),
+    /** What a debit took from `cards.held_terms`, so that it can be given back or moved. */
+    takenTerms: jsonb().$type<StampsByRule>(),
+    /** On a promoted earn, and on whatever undoes, returns or moves it. */
+    promotionId: uuid(),
+    multiplier: smallint(),
+    /** The promotion's part of `delta`. */
+    bonus: integer(),
     privacyVersion: smallint(),
     createdAt: moment().notNull(),
   },
@@ -98,6 +157,7 @@ export const ledgerEntries = pgTable(
     index().on(table.storeId, table.businessDay, table.id),
     index("ledger_notes_with_digits").on(table.id).where(hasEightDigits(table.note)),
     uniqueIndex().on(table.undoesId).where(isNotNull(table.undoesId)),
+    index().on(table.returnsId).where(isNotNull(table.returnsId)),
   ],
 );
 
@@ -154,8 +214,6 @@ export const vouchers = pgTable(
     type: text({ enum: cardTypes }).notNull(),
     amount: integer().notNull(),
     rewardText: text().notNull(),
-    /** The card's rule version before the redemption, which an undo puts back. */
-    heldRuleVersion: integer().notNull(),
     state: text({ enum: ["waiting", "used", "void"] }).notNull(),
     createdAt: moment().notNull(),
     usedAt: moment(),
@@ -169,5 +227,6 @@ export const vouchers = pgTable(
   ],
 );
 
+export type RuleRow = typeof loyaltyRules.$inferSelect;
 export type CardRow = typeof cards.$inferSelect;
 export type EntryRow = typeof ledgerEntries.$inferSelect;

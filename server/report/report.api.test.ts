@@ -84,7 +84,7 @@ test("an undone entry leaves the day and the employee that it was made under", a
 test("stamps and points are never added together, and an imported regular is not new", async () => {
   const store = await server.openStore();
   const [stamped, imported] = [newPhone(), newPhone()];
-  await store.earn(stamped, 4);
+  await store.earn(stamped, 10);
   await store.owner.ok.put(`/stores/${store.id}/rule`, pointRule);
   await listsOf(store).commit(listOf([imported, 900], [newPhone(), 100]));
   server.setTime("2027-01-09 12:00");
@@ -101,8 +101,8 @@ test("stamps and points are never added together, and an imported regular is not
     },
   });
   expect((await reportOf(store, "type=stamp")).total).toMatchObject({
-    earned: 4,
-    outstanding: 4,
+    earned: 10,
+    outstanding: 10,
     newCustomers: 1,
   });
 });

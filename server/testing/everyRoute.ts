@@ -23,6 +23,7 @@ const couponFields = {
 };
 const article = { title: "제목", body: "본문입니다" };
 const reviewFields = { rating: 5, text: "열 글자가 넘는 리뷰입니다" };
+const promotion = { title: "행사", multiplier: 2, from: "2027-12-01", to: "2027-12-31" };
 const customerList = () => fileForm(`phone,balance\n${newPhone()},3\n`);
 
 /** A store with one of everything that a route can name, and someone in each role around it. */
@@ -56,6 +57,7 @@ export async function storeWithEverything(server) {
     photos: await uploadPhoto(owner),
     "editor-picks": (await editor.ok.post("/editor-picks", { ...article, published: true })).id,
     imports: (await owner.ok.post(`${at}/imports?commit=true`, customerList())).importId,
+    promotions: (await owner.ok.post(`${at}/promotions`, promotion)).id,
     stores: storeId,
     staff: staff.id,
   };
@@ -139,7 +141,9 @@ export async function storeWithEverything(server) {
       const declared = Object.entries(fields).filter(
         ([name]) => name in (endpoint.body.shape ?? {}),
       );
-      const body = endpoint.path.endsWith("/rule") ? pointRule : Object.fromEntries(declared);
+      let body = Object.fromEntries(declared);
+      if (/\/rule(\/preview)?$/.test(endpoint.path)) body = { ...pointRule, pointsPerStamp: 100 };
+      if (endpoint.path.includes("/promotions")) body = promotion;
       if (endpoint.path === "/me/store") body.code = "0".repeat(invitationDigits);
       endpoint.body.parse(body);
       return { ...request, body };

@@ -1,32 +1,104 @@
+import { isDeepStrictEqual } from "node:util";
+
 /**
  * The loyalty rules again, as plainly as they can be written, for the simulation to compare with.
- * A card is a list of single stamps or points. Each action returns null if it must be refused.
+ * A card is a list of single stamps or points. A stamp knows the change of rule that it was earned
+ * under, and its card the changes that it `keeps`. Each action returns null if it must be refused.
  */
 export class LedgerModel {
   today = 0;
-  rules = {};
+  changes = [];
+  promotions = [];
   cards = new Map();
+  lotsMade = 0;
 
-  setRule(rule) {
-    this.rule = this.rules[rule.type] = rule;
-    for (const card of this.cards.values()) {
-      if (card.type !== "stamp" || rule.type !== "stamp") continue;
-      if (rule.stampsForReward < card.goal) card.goal = rule.stampsForReward;
-      for (const redemption of card.redemptions)
-        redemption.goal = Math.min(redemption.goal, rule.stampsForReward);
+  inForce(type, asOf = Infinity) {
+    const made = this.changes.filter(
+      ({ version, rule }) => version <= asOf && rule.type === (type ?? rule.type),
+    );
+    return made.findLast(({ undone }) => !undone) ?? made.at(-1);
+  }
+
+  get rule() {
+    return this.inForce().rule;
+  }
+
+  setRule({ pointsPerStamp, ...rule }) {
+    const before = this.inForce();
+    const loose = [...this.cards.values()]
+      .map((card) => ({ card, stamps: card.type === "stamp" ? this.looseStampsOf(card) : 0 }))
+      .filter(({ stamps }) => stamps > 0);
+    const isSwitch = rule.type === "point" && before.rule.type === "stamp";
+    if (isSwitch && loose.length > 0 && !pointsPerStamp) return null;
+    const converted = pointsPerStamp ? loose : [];
+    if (converted.length === 0 && isDeepStrictEqual(rule, before?.rule)) return before;
+
+    const change = { version: this.changes.length, day: this.today, rule, pointsPerStamp };
+    this.changes.push(change);
+    change.conversions = converted.map(({ card, stamps }) => {
+      const taken = this.take(card, stamps);
+      if (card.units.length > 0) card.keeps.add(this.inForce("stamp").version);
+      return {
+        card,
+        taken,
+        points: this.give(this.cardOf(card.phone, "point"), stamps * pointsPerStamp),
+      };
+    });
+    return change;
+  }
+
+  undoRule() {
+    const last = this.changes.at(-1);
+    if (last.version === 0 || last.undone || last.day < this.today) return null;
+    last.undone = true;
+    for (const { card, taken, points } of last.conversions) {
+      const left = points.card.units.filter(({ lot }) => lot === points.lot).length;
+      const stamps = Math.floor(left / last.pointsPerStamp);
+      if (stamps === 0) continue;
+      this.take(points.card, stamps * last.pointsPerStamp, points);
+      const oldestFirst = taken.units.toSorted((a, b) => a.version - b.version);
+      this.putBack(card, { ...taken, units: oldestFirst.slice(0, stamps) });
     }
+    return last;
   }
 
   cardOf(phone, type) {
     const key = `${phone} ${type}`;
     if (!this.cards.has(key))
-      this.cards.set(key, { phone, type, units: [], redemptions: [], rewards: 0 });
+      this.cards.set(key, { phone, type, units: [], keeps: new Set(), rewards: 0 });
     return this.cards.get(key);
   }
 
+  /** The goals that a stamp card could redeem by once its oldest `spent` stamps were gone. */
+  goalsOf(card, spent = 0) {
+    const oldest = card.units.map(({ version }) => version).sort((a, b) => a - b)[spent];
+    const kept = [...card.keeps].filter((version) => version >= oldest).sort((a, b) => a - b);
+    return [...kept, Infinity]
+      .map((version) => this.inForce("stamp", version).rule)
+      .map(({ stampsForReward: stamps, rewardText }) => ({ stamps, rewardText, isGoal: true }))
+      .sort((a, b) => a.stamps - b.stamps);
+  }
+
+  choicesOf(card) {
+    const goals = this.goalsOf(card);
+    return [
+      ...goals.filter((one) => one === goals.find((any) => any.rewardText === one.rewardText)),
+      ...(this.rule.smallerRewards ?? []),
+    ];
+  }
+
+  looseStampsOf(card) {
+    const leftPreferring = (rewardText, spent = 0) => {
+      const left = card.units.length - spent;
+      const inReach = this.goalsOf(card, spent).filter(({ stamps }) => stamps <= left);
+      const next = inReach.find((one) => one.rewardText === rewardText) ?? inReach[0];
+      return next ? leftPreferring(rewardText, spent + next.stamps) : left;
+    };
+    return Math.min(...this.goalsOf(card).map(({ rewardText }) => leftPreferring(rewardText)));
+  }
+
   thresholdOf(card) {
-    if (card.type === "point") return this.rules.point.minRedeemPoints;
-    return card.units.length > 0 ? card.goal : this.rules.stamp.stampsForReward;
+    return card.type === "stamp" ? this.goalsOf(card)[0].stamps : (this.rule.minRedeemPoints ?? 1);
   }
 
   passDays(days) {
@@ -37,77 +109,122 @@ export class LedgerModel {
     }
   }
 
-  lotsMade = 0;
-
-  give(card, count, lastDay) {
-    card.goal = this.thresholdOf(card);
-    const lot = { lastDay, expired: 0, order: (this.lotsMade += 1) };
-    card.units.push(...Array.from({ length: count }, () => ({ lot })));
-    return { card, count, lot };
+  newLot(lastDay) {
+    return { lastDay, expired: 0, order: (this.lotsMade += 1) };
   }
 
-  take(card, count, firstFrom) {
+  give(card, count) {
+    const { version, rule } = this.inForce(card.type);
+    const lot = this.newLot(rule.pointExpiryDays ? this.today + rule.pointExpiryDays : Infinity);
+    this.putBack(card, {
+      units: Array.from({ length: count }, () => ({ lot, version })),
+      keeps: [version],
+    });
+    return { card, count, lot, version };
+  }
+
+  putBack(card, { units, keeps }) {
+    card.units.push(...units);
+    for (const version of keeps) card.keeps.add(version);
+  }
+
+  /** Points go by their last day, and stamps newest first. Those of the entry `from` go before all. */
+  take(card, count, from, oldestFirst = false) {
     if (count > card.units.length) return null;
-    const rank = ({ lot }) =>
-      lot === firstFrom ? -1 : Math.min(lot.lastDay, 1e6) * 1e6 + lot.order;
-    return card.units.sort((a, b) => rank(a) - rank(b)).splice(0, count);
-  }
-
-  lastDayOfNew(type) {
-    const days = type === "point" && this.rules.point.pointExpiryDays;
-    return days ? this.today + days : Infinity;
+    if (card.type === "point") {
+      const rank = ({ lot }) =>
+        lot === from?.lot ? -1 : Math.min(lot.lastDay, 1e6) * 1e6 + lot.order;
+      return { units: card.units.sort((a, b) => rank(a) - rank(b)).splice(0, count), keeps: [] };
+    }
+    const rank = (version) => (version === from?.version ? -1e6 : oldestFirst ? version : -version);
+    const units = card.units.sort((a, b) => rank(a.version) - rank(b.version)).splice(0, count);
+    const left = card.units.map(({ version }) => version);
+    const passed = [...card.keeps].filter((version) => rank(version) <= rank(units.at(-1).version));
+    const lapsed = [...card.keeps].filter(
+      (version) =>
+        version < Math.min(...left) || (version === from?.version && !left.includes(version)),
+    );
+    for (const version of lapsed) card.keeps.delete(version);
+    return { units, keeps: [...passed, ...lapsed] };
   }
 
   earn(phone, amount) {
     const { type, pointRatePct } = this.rule;
-    const count = type === "stamp" ? amount : Math.floor((amount * pointRatePct) / 100);
-    return count === 0 ? null : this.give(this.cardOf(phone, type), count, this.lastDayOfNew(type));
+    const running = this.promotions.filter(({ lastDay }) => lastDay >= this.today);
+    const times = Math.max(1, ...running.map(({ multiplier }) => multiplier));
+    const earnedBy = (won) => Math.floor((won * pointRatePct) / 100) * times;
+    const count = type === "stamp" ? amount * times : earnedBy(amount);
+    if (count === 0) return null;
+    const purchase = type === "point" && { won: amount, earnedBy };
+    return { ...this.give(this.cardOf(phone, type), count), ...purchase };
   }
 
-  redeem(card, points) {
-    const goal = this.thresholdOf(card);
-    const units =
-      card.units.length >= goal ? this.take(card, card.type === "stamp" ? goal : points) : null;
-    if (!units) return null;
+  redeem(card, { points, stamps, rewardText }) {
+    const isNamed = (one) => !stamps || (one.stamps === stamps && one.rewardText === rewardText);
+    const reward = card.type === "stamp" && this.choicesOf(card).find(isNamed);
+    const taken = reward
+      ? this.take(card, reward.stamps, null, reward.isGoal)
+      : card.units.length >= this.thresholdOf(card) && this.take(card, points);
+    if (!taken) return null;
     card.rewards += 1;
-    card.goal = this.rules.stamp?.stampsForReward;
-    card.redemptions.push({ card, units, goal });
-    return card.redemptions.at(-1);
+    return { card, ...taken };
+  }
+
+  standingOf(earn) {
+    return Math.max(earn.count - earn.lot.expired, 0);
   }
 
   undo(entry) {
     const { card } = entry;
     if (entry.undone) return null;
     if (entry.units) {
-      card.goal = Math.min(this.thresholdOf(card), entry.goal);
-      card.units.push(...entry.units);
+      this.putBack(card, entry);
       card.rewards -= 1;
       this.passDays(0);
-    } else if (!this.take(card, entry.count - entry.lot.expired, entry.lot)) return null;
+    } else if (!(entry.taken = this.take(card, this.standingOf(entry), entry))) return null;
     return Object.assign(entry, { undone: true });
   }
 
+  giveBack(earn, won) {
+    if (earn.undone || !earn.won || won > earn.won) return null;
+    if (won === earn.won) return this.undo(earn);
+    const owed = Math.max(this.standingOf(earn) - earn.earnedBy(earn.won - won), 0);
+    if (!this.take(earn.card, owed, earn)) return null;
+    return Object.assign(earn, { won: earn.won - won, count: earn.count - owed });
+  }
+
   adjust(card, delta) {
-    return delta > 0
-      ? this.give(card, delta, this.lastDayOfNew(card.type))
-      : this.take(card, -delta);
+    return delta > 0 ? this.give(card, delta) : this.take(card, -delta);
+  }
+
+  receive(phone, type, { units, keeps }, lastDayOf) {
+    const target = this.cardOf(phone, type);
+    const lastDays = [...new Set(units.map(lastDayOf))];
+    const lots = lastDays.map((lastDay) => this.newLot(lastDay));
+    const arrived = units.map((unit) => ({
+      ...unit,
+      lot: lots[lastDays.indexOf(lastDayOf(unit))],
+    }));
+    this.putBack(target, { units: arrived, keeps });
+    this.passDays(0);
+    return target;
   }
 
   moveEarn(earn, phone) {
-    if (earn.units) return null;
-    const count = earn.count - earn.lot.expired;
-    if (phone === earn.card.phone || count === 0 || !this.undo(earn)) return null;
-    return this.give(this.cardOf(phone, earn.card.type), count, earn.lot.lastDay);
+    if (earn.units || phone === earn.card.phone || this.standingOf(earn) === 0) return null;
+    return (
+      this.undo(earn) && this.receive(phone, earn.card.type, earn.taken, () => earn.lot.lastDay)
+    );
   }
 
   moveCard(card, phone) {
     if (phone === card.phone || card.units.length === 0) return null;
-    const [target, goal] = [this.cardOf(phone, card.type), card.goal];
-    const lastDays = card.units.splice(0).map(({ lot }) => lot.lastDay);
-    for (const lastDay of new Set(lastDays))
-      this.give(target, lastDays.filter((day) => day === lastDay).length, lastDay);
-    target.goal = Math.min(target.goal, goal);
-    return target;
+    return this.receive(
+      phone,
+      card.type,
+      this.take(card, card.units.length),
+      ({ lot }) => lot.lastDay,
+    );
   }
 
   nextExpiryOf(card) {

@@ -76,6 +76,9 @@ test("the history names every kind of entry", async () => {
     isEarn: false,
     undone: false,
     undoableBy: null,
+    returnable: null,
+    promotion: null,
+    rewardText: null,
     createdAt,
   };
   server.on(listLedger, () =>

@@ -31,8 +31,7 @@ const earned = { ...stampCard, entryId: "1", cardId: stampCard.id, delta: 1, bal
 let server;
 beforeEach(() => {
   server = stubServer();
-  const rule = { type: "stamp", stampsForReward: 10, rewardText: "아메리카노 1잔", version: 3 };
-  server.on(getRule, () => reply(rule));
+  server.on(getRule, () => reply(stampRule));
   server.on(getCounter, () => reply({ now, recent: [], waitingVouchers: [] }));
   server.on(lookUpCustomer, () => reply(regular));
   server.on(matchLastFour, () => reply({ matches: 1, customer: regular }));
@@ -140,6 +139,8 @@ test("an earn that was answered late and then undone can be entered again", asyn
   const entry = {
     ...{ id: "1", customerId: customer.id, maskedPhone: regular.maskedPhone, delivery: null },
     ...{ kind: "earn", type: "stamp", delta: 1, undone: false, createdAt: now },
+    promotion: null,
+    erased: false,
     undoableUntil: "2027-01-08T03:10:00.000Z",
   };
   server.on(getCounter, () => reply({ now, recent: [entry], waitingVouchers: [] }));
@@ -182,6 +183,7 @@ test("a refused earn names its customer, says why, and can be entered again", as
 
 test("only a notice that was sent is called sent, and Undo ends by the server's clock", async () => {
   const entry = (id, state, undoableUntil) => ({
+    ...{ promotion: null, erased: false },
     ...{ id, undoableUntil, customerId: customer.id, maskedPhone: `010-****-000${id}` },
     ...{ kind: "earn", type: "stamp", delta: 1, undone: false, createdAt: now },
     delivery: { state, channel: "sms" },
