@@ -19,7 +19,7 @@ async function purchaseOf(won, rule = pointRule) {
 test("10,000 at 5%: return 1,000 → 450, 2,000 more → 350, and an undo takes the rest", async () => {
   const { customer, giveBack, ledger, changeRule } = await purchaseOf(10_000);
   await changeRule({ pointRatePct: 1 });
-  for (const _ of ["first", "retry"])
+  for (let attempt = 0; attempt < 2; attempt += 1)
     expect((await giveBack(1_000, undefined, withKey("a"))).body.balance).toBe(450);
   expect((await giveBack(2_000)).body).toMatchObject({ delta: -100, balance: 350 });
   expect(await ledger()).toMatchObject([

@@ -12,7 +12,7 @@ import { fireEvent, screen } from "expo-router/testing-library";
 
 import * as surface from "@/components/pad/PadSurface";
 import { openApp, passTime } from "@/testing/openApp";
-import { customer, owner, stampCard, storeId } from "@/testing/samples";
+import { customer, owner, stampCard, stampRule, storeId } from "@/testing/samples";
 import { lostReply, refusal, reply, stubServer } from "@/testing/stubServer";
 
 const now = "2027-01-08T03:00:00.000Z";
