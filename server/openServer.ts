@@ -8,7 +8,7 @@ import { openPostgres } from "./db/postgres";
 import { isLoopback } from "./http/lan";
 import { type Log, createLog } from "./log";
 import { modules } from "./modules";
-import { httpRelay } from "./notices/relay";
+import { openRelay } from "./notices/openRelay";
 import { recallClockMark } from "./operator/clockMark";
 import { httpGateway } from "./orders/httpGateway";
 import { type Server, assembleServer } from "./server";
@@ -20,18 +20,15 @@ export function openDatabase({ DATABASE_URL, DATA_DIR }: Settings, log: Log): Pr
 
 /** The real server that these settings describe. */
 export async function openServer(settings: Settings): Promise<Server> {
-  const { RELAY_URL, RELAY_SECRET } = settings;
   const { PAYMENT_URL, PAYMENT_SECRET } = settings;
   const log = createLog();
+  const relay = openRelay(settings, log);
   const server = await assembleServer({
     database: await openDatabase(settings, log),
     clock: new GuardedClock(systemClock),
     log,
     modules: settings.DATABASE_URL ? modules : [...modules, dailyBackups(settings.DATA_DIR)],
-    relay:
-      RELAY_URL && RELAY_SECRET
-        ? httpRelay({ url: RELAY_URL, secret: RELAY_SECRET }, settings.RELAY_CHANNELS, log)
-        : null,
+    relay,
     gateway:
       PAYMENT_URL && PAYMENT_SECRET
         ? httpGateway({ url: PAYMENT_URL, secret: PAYMENT_SECRET }, log)

@@ -39,6 +39,9 @@ test.each([
   ["RELAY_SECRET", "hunter2"],
   ["RELAY_SECRET", ""],
   ["RELAY_CHANNELS", "sms,fax"],
+  ["SENDER_FILE", "sender.json"],
+  ["DAILY_MESSAGES", "0"],
+  ["DAILY_MESSAGES", "5,000"],
   ["PAYMENT_URL", "ftp://pay.example"],
 ])("%s=%j is refused by name", (name, value) => {
   expect(() => readSettings({ ...relay, [name]: value })).toThrow(new RegExp(`^${name} must`));

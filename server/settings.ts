@@ -11,7 +11,10 @@ const signingSecret = z
     "must be whsec_ and 24 to 64 random bytes in base64",
   );
 const commaList = z.string().transform((list) => list.split(",").map((item) => item.trim()));
+const limitProblem = "must be a whole number from 1 up";
 const portProblem = "must be a number from 0 to 65535";
+
+export const defaultDailyMessages = 5_000;
 
 const variables = z.object({
   PORT: z.coerce
@@ -50,6 +53,12 @@ const variables = z.object({
   RELAY_CHANNELS: commaList
     .pipe(z.array(z.enum(channels, `must list some of ${channels.join(", ")}`)))
     .default(["messenger", "sms"]),
+  SENDER_FILE: z.string().optional(),
+  DAILY_MESSAGES: z.coerce
+    .number(limitProblem)
+    .int(limitProblem)
+    .min(1, limitProblem)
+    .default(defaultDailyMessages),
   PAYMENT_URL: webAddress.optional(),
   PAYMENT_SECRET: signingSecret.optional(),
 });
@@ -59,6 +68,7 @@ export type Settings = z.output<typeof variables>;
 const needs: [keyof Settings, keyof Settings][] = [
   ["RELAY_URL", "RELAY_SECRET"],
   ["RELAY_URL", "PUBLIC_URL"],
+  ["SENDER_FILE", "PUBLIC_URL"],
   ["PAYMENT_URL", "PAYMENT_SECRET"],
 ];
 
@@ -70,6 +80,8 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
         .filter(([name, needed]) => settings[name] && !settings[needed])
         .map(([name, needed]) => `${needed} must be set when ${name} is`)
     : error.issues.map((issue) => `${String(issue.path[0])} ${issue.message}`);
+  if (settings?.SENDER_FILE && settings.RELAY_URL)
+    problems.push("SENDER_FILE must not be set when RELAY_URL is");
   if (!settings || problems.length > 0) throw new OperatorError(problems.join("\n"));
   return settings;
 }

@@ -8,10 +8,16 @@ import { signedIn, user, userSettings } from "./user";
 
 export const resendAfterSeconds = 30;
 
+/** The code in whatever was typed or pasted, which may be the whole text message. */
+export function codeIn(text: string): string {
+  const plain = text.normalize("NFKC");
+  return /(?:^|\D)(\d{6})(?!\d)/.exec(plain)?.[1] ?? plain.replace(/[\s-]/g, "");
+}
+
 const codeProblem = problem({ ko: "인증번호는 숫자 6자리예요.", en: "The code is six digits." });
 export const signInCode = z
   .string(codeProblem)
-  .trim()
+  .overwrite(codeIn)
   .regex(/^\d{6}$/, codeProblem);
 
 export const requestCode = endpoint({

@@ -54,6 +54,11 @@ export const commonRefusals = defineRefusals({
     en: "The request could not be read.",
   },
   not_signed_in: { status: 401, ko: "로그인이 필요해요.", en: "Please sign in." },
+  bad_signature: {
+    status: 401,
+    ko: "서명이 올바르지 않거나 너무 오래됐어요.",
+    en: "The signature is wrong or too old.",
+  },
   link_expired: {
     status: 401,
     ko: "만료되었거나 올바르지 않은 링크예요.",

@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { endpoint } from "../http/endpoint";
 import { pageOf, pageQuery, serialId } from "../http/fields";
+import { phone } from "../phone";
 import { notice } from "./notice";
 
 /** How often an open screen, or the local Notifier, asks the server again. */
@@ -47,4 +48,23 @@ export const collectPushes = endpoint({
   changes: [],
   body: z.object({ token: pushToken.startsWith(localPushTokenPrefix) }),
   reply: z.object({ items: z.array(notice) }),
+});
+
+export const reportDelivery = endpoint({
+  method: "POST",
+  path: "/messages/reports",
+  summary: "For the relay, signed as Standard Webhooks: whether a message that it took has arrived",
+  access: ["guest"],
+  changes: [],
+  body: z.object({ id: z.string().max(200), delivered: z.boolean() }),
+});
+
+export const sendTestMessage = endpoint({
+  method: "POST",
+  path: "/admin/test-message",
+  summary: "Send one text now, and tell what the provider answered. Nothing is stored",
+  access: ["operator"],
+  reads: [],
+  body: z.object({ phone }),
+  reply: z.object({ outcome: z.enum(["sent", "later", "failed"]), answer: z.string().optional() }),
 });

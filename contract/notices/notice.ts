@@ -12,9 +12,14 @@ export type NoticeKind = (typeof noticeKinds)[number];
 /** `dropped` means that the notice went out of date before it could be sent. */
 export const noticeStates = ["queued", "sent", "failed", "dropped"] as const;
 
+/** Just past one poll, by which an open app has collected its push. */
+export const lateAfterMs = 6_000;
+
 export const delivery = z.object({
   state: z.enum(noticeStates),
   channel: z.enum(channels).nullable(),
+  /** Still queued, although it should have gone out by now. */
+  late: z.literal(true).optional(),
 });
 export type Delivery = z.infer<typeof delivery>;
 

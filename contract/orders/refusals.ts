@@ -63,9 +63,4 @@ export const orderRefusals = defineRefusals({
     ko: "이미 지난 단계예요. 주문은 다음 단계로만 넘길 수 있어요.",
     en: "The order has already reached that step, and only moves forward.",
   },
-  bad_signature: {
-    status: 401,
-    ko: "서명이 올바르지 않거나 너무 오래됐어요.",
-    en: "The signature is wrong or too old.",
-  },
 });

@@ -2,6 +2,7 @@ import { defineRefusals } from "../http/refusal";
 import {
   type WaitState,
   maxActiveWaits,
+  maxJoinsADay,
   maxPartiesInLine,
   maxPostpones,
   noShowAfterMinutes,
@@ -43,6 +44,11 @@ export const waitRefusals = defineRefusals({
     status: 409,
     ko: "이 번호는 이 매장에서 이미 대기 중이에요.",
     en: "This number is already waiting at this store.",
+  },
+  too_many_joins: {
+    status: 409,
+    ko: `한 매장의 웨이팅은 하루 ${maxJoinsADay}번까지 접수할 수 있어요.`,
+    en: `One number can join a store's line ${maxJoinsADay} times a day.`,
   },
   too_many_waits: {
     status: 409,

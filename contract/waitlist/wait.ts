@@ -12,6 +12,8 @@ export type Canceller = (typeof cancellers)[number];
 export const maxPartySize = 20;
 export const maxPartiesInLine = 500;
 export const maxActiveWaits = 5;
+/** At one store. Each join costs it messages. */
+export const maxJoinsADay = 5;
 export const maxPostpones = 2;
 export const noShowAfterMinutes = 10;
 /** With this many parties ahead, or fewer, it is nearly a party's turn. */

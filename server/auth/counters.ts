@@ -37,3 +37,11 @@ export async function resetCount(
 ): Promise<void> {
   await db.delete(counters).where(eq(counters.keyHash, keyring.digest(tally.name, subject)));
 }
+
+/** Takes back an event that came to nothing. */
+export async function uncountEvent({ db, keyring }: Scope, tally: Tally, subject: string) {
+  await db
+    .update(counters)
+    .set({ count: sql`greatest(${counters.count} - 1, 0)` })
+    .where(eq(counters.keyHash, keyring.digest(tally.name, subject)));
+}

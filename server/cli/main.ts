@@ -6,6 +6,7 @@ import { readSettings } from "../settings";
 import { addBackupCommands } from "./backupCommands";
 import { addClockCommand } from "./clockCommand";
 import { addImportCommands } from "./importCommands";
+import { addMessageCommands } from "./messageCommands";
 import { addOperatorCommands } from "./operatorCommands";
 
 // Whatever a command writes holds customers' numbers, so it is for its owner's eyes alone.
@@ -42,6 +43,7 @@ program
   });
 
 addOperatorCommands(program);
+addMessageCommands(program);
 addBackupCommands(program);
 addImportCommands(program);
 addClockCommand(program);

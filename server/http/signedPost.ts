@@ -1,6 +1,8 @@
+import type { IncomingHttpHeaders } from "node:http";
+
 import { Webhook } from "standardwebhooks";
 
-const timeoutMs = 10_000;
+import { type Reply, post } from "./post";
 
 export interface SignedService {
   url: string;
@@ -8,26 +10,34 @@ export interface SignedService {
 }
 
 /**
- * Posts JSON signed as Standard Webhooks specifies. It rejects on a timeout, and follows no
- * redirect. The timestamp is the system's, since the receiver compares it with its own clock.
+ * Posts JSON signed as Standard Webhooks specifies. The timestamp is the system's, since the
+ * receiver compares it with its own clock.
  */
 export function signedPost(
   { url, secret }: SignedService,
   id: string,
   payload: object,
-): Promise<Response> {
+): Promise<Reply> {
   const body = JSON.stringify(payload);
   const sentAt = new Date();
-  return fetch(url, {
-    method: "POST",
-    body,
-    headers: {
-      "content-type": "application/json",
-      "webhook-id": id,
-      "webhook-timestamp": String(Math.floor(sentAt.getTime() / 1000)),
-      "webhook-signature": new Webhook(secret).sign(id, sentAt, body),
-    },
-    redirect: "manual",
-    signal: AbortSignal.timeout(timeoutMs),
-  });
+  const headers = {
+    "content-type": "application/json",
+    "webhook-id": id,
+    "webhook-timestamp": String(Math.floor(sentAt.getTime() / 1000)),
+    "webhook-signature": new Webhook(secret).sign(id, sentAt, body),
+  };
+  return post(url, headers, body);
+}
+
+export function hasSigned(
+  { secret }: SignedService,
+  bodyText: string,
+  headers: IncomingHttpHeaders,
+): boolean {
+  try {
+    new Webhook(secret).verify(bodyText, headers as Record<string, string>);
+    return true;
+  } catch {
+    return false;
+  }
 }

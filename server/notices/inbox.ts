@@ -27,7 +27,8 @@ export async function readNotices(
     .orderBy(desc(notices.id))
     .limit(limit);
   return found.map(({ notice, storeName }) => ({
-    notice: { ...notice, ...renderNotice(scope, notice, storeName, language) },
+    ...notice,
+    ...renderNotice(scope, notice, storeName, language),
   }));
 }
 
@@ -74,9 +75,7 @@ export async function collectPushes(
     eq(notices.channel, "push"),
   );
   const isCurrent = and(isWaiting, isStillTrue(scope, seoulDay(scope.now)));
-  const current = (await readNotices(scope, isCurrent, mostPushesAtOnce, language))
-    .map(({ notice }) => notice)
-    .reverse();
+  const current = (await readNotices(scope, isCurrent, mostPushesAtOnce, language)).reverse();
   if (current.length === 0) return [];
 
   const collected = await scope.db

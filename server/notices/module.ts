@@ -1,3 +1,4 @@
+import { commonRefusals } from "@store-stamp/contract/http/refusal";
 import * as api from "@store-stamp/contract/notices/endpoints";
 import { after, dayMs } from "@store-stamp/contract/time/seoul";
 import { and, eq, lt, lte, sql } from "drizzle-orm";
@@ -8,7 +9,9 @@ import type { Module } from "../module";
 import { sweep } from "../work/chore";
 import { collectPushes, readNotices, savePushToken } from "./inbox";
 import { sendDueNotices } from "./outbox";
+import { recordReport } from "./reports";
 import { notices } from "./tables";
+import { sendTestMessage } from "./testMessage";
 
 const keptMs = 30 * dayMs;
 
@@ -20,11 +23,7 @@ export const noticesModule: Module = {
       const isOlder = cursor ? lt(notices.id, Number(cursor)) : undefined;
       const found = await readNotices(call, and(isMine, isOlder), limit + 1, call.language);
       return {
-        ...toPage(
-          found.map(({ notice }) => notice),
-          limit,
-          ({ id }) => id,
-        ),
+        ...toPage(found, limit, ({ id }) => id),
         unread: await call.db.$count(notices, and(isMine, eq(notices.read, false))),
       };
     }),
@@ -49,8 +48,16 @@ export const noticesModule: Module = {
     route(api.collectPushes, async (call) => ({
       items: await collectPushes(call, call.caller.userId, call.body.token, call.language),
     })),
+
+    route(api.reportDelivery, async (call) => {
+      const { bodyText, headers } = call.request;
+      if (!call.relay?.hasSigned?.(bodyText, headers)) throw commonRefusals.bad_signature();
+      await recordReport(call, call.body);
+    }),
+
+    route(api.sendTestMessage, (call) => sendTestMessage(call, call.body.phone)),
   ],
-  routines: ["notices/queue.sql"],
+  routines: ["notices/queue.sql", "notices/outbox.sql"],
   chores: [
     sendDueNotices,
     // Ids rise with time, so the oldest are found by the primary key, with no index of their own.

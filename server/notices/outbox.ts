@@ -1,118 +1,114 @@
-import { localPushTokenPrefix, pollMs } from "@store-stamp/contract/notices/endpoints";
-import { type Channel, channels } from "@store-stamp/contract/notices/notice";
-import { after, seoulDay } from "@store-stamp/contract/time/seoul";
-import { and, eq, lte, sql } from "drizzle-orm";
+import { setTimeout as pause } from "node:timers/promises";
 
-import { linkTo } from "../auth/links";
-import { users } from "../auth/tables";
-import type { Scope } from "../context";
+import { type Context, type Scope, openScope, perServer } from "../context";
+import { batcher, inTransaction } from "../db/query";
 import { metricsOf } from "../metrics";
-import { stores } from "../stores/tables";
-import { backgroundChore } from "../work/backgroundChore";
-import type { RelayMessage } from "./relay";
-import { isStillTrue, renderNotice, templateOf } from "./render";
-import { toSmsText } from "./smsText";
-import { type NoticeRow, notices } from "./tables";
-import { relayChannels } from "./template";
+import type { Chore } from "../work/chore";
+import { reportFailure } from "../work/reportFailure";
+import { answered, givenUp, saveChanges } from "./changes";
+import { type Claim, claimDue } from "./claim";
+import { lanesDue } from "./due";
+import { healthsAfter, lockHealths, saveHealths } from "./health";
+import { messageFor } from "./message";
+import { Pace } from "./pace";
+import type { SendResult } from "./relay";
+import { isLongSms } from "./smsText";
 
-const retryAfterMs = 30_000;
-/** A claimed notice falls due again after this, in case its server dies while sending. */
-const leaseMs = 30_000;
-/** The app asks every `pollMs`, so it gets two chances to collect a push. */
-const collectWithinMs = 2 * pollMs + 2_000;
+const name = "send notices";
+const everyMs = 200;
 
-function openChannel(scope: Scope, first: unknown) {
-  return sql<Channel | null>`app.open_channel(${users}, ${first}, ${sql.param(relayChannels(scope))}, ${scope.now})`;
+interface Sent extends Claim {
+  result: SendResult;
+  long: boolean;
 }
 
-function claimDueNotices(scope: Scope, limit: number) {
-  const { db, now } = scope;
-  const due = db
-    .select({ id: notices.id })
-    .from(notices)
-    .where(lte(notices.dueAt, now))
-    .orderBy(notices.dueAt, notices.id)
-    .limit(limit)
-    .for("update", { skipLocked: true });
-  return db
-    .update(notices)
-    .set({ dueAt: after(now, leaseMs) })
-    .from(users)
-    .where(and(sql`${notices.id} = any (array(${due}))`, eq(users.id, notices.userId)))
-    .returning({
-      notice: notices,
-      isTrue: isStillTrue(scope, seoulDay(now)),
-      phone: users.phone,
-      pushToken: users.pushToken,
-      language: users.language,
-      storeName: sql<string>`(select name from ${stores} where ${stores.id} = ${notices.storeId})`,
-      // The customer may have changed their channels since it was queued.
-      channel: openChannel(scope, notices.channel),
+async function recordHealth(scope: Scope, batch: readonly Sent[]): Promise<void> {
+  let healths = await lockHealths(scope);
+  for (const { notice, result, isProbe } of batch)
+    healths = healthsAfter(healths, { channel: notice.channel, result, isProbe }, scope.now);
+  await saveHealths(scope, healths);
+}
+
+async function record(scope: Scope, batch: readonly Sent[]): Promise<void> {
+  const changes = batch.map(({ notice, result }) => answered(notice, result, scope.now));
+  const accepted = batch
+    .filter(({ result }) => result.outcome === "sent")
+    .map(({ notice: { storeId, channel }, sender: { day }, long }) => ({
+      storeId,
+      day,
+      channel,
+      long,
+    }));
+
+  if (accepted.length < batch.length) {
+    await inTransaction(scope, async (within) => {
+      await recordHealth(within, batch);
+      await saveChanges(within, changes, accepted);
     });
-}
-
-type Claim = Awaited<ReturnType<typeof claimDueNotices>>[number];
-type Outcome = Partial<Pick<NoticeRow, "state" | "channel" | "failures" | "dueAt">>;
-
-const ended = (state: NoticeRow["state"]): Outcome => ({ state, dueAt: null });
-
-function messageFor(scope: Scope, claim: Claim, channel: Channel): RelayMessage {
-  const { notice, storeName } = claim;
-  const { link } = templateOf(scope, notice.template);
-  const url =
-    link && linkTo(scope, link.kind, notice.subjectId, after(notice.createdAt, link.lastsMs));
-  const rendered = renderNotice(scope, notice, storeName, claim.language);
-  const body = url ? `${rendered.body}\n${url}` : rendered.body;
-  return {
-    ...rendered,
-    id: `notice_${notice.createdAt.getTime()}_${notice.id}_${channel}`,
-    channel,
-    to: (channel === "push" ? claim.pushToken : claim.phone) ?? "",
-    variables: { ...rendered.variables, ...(url && { link: url }) },
-    body: channel === "sms" ? toSmsText(body) : body,
-  };
-}
-
-/** The next claim finds the first open channel from there on, or fails the notice. */
-function fallBackFrom(channel: Channel, now: Date): Outcome {
-  const next = channels[channels.indexOf(channel) + 1];
-  return next ? { channel: next, failures: 0, dueAt: now } : { channel, ...ended("failed") };
-}
-
-async function attempt(scope: Scope, claim: Claim): Promise<Outcome> {
-  const { notice, channel } = claim;
-  if (!claim.isTrue) return ended("dropped");
-  if (!channel) return ended("failed");
-
-  if (channel === "push" && claim.pushToken?.startsWith(localPushTokenPrefix)) {
-    const collectBy = after(notice.createdAt, collectWithinMs);
-    return scope.now < collectBy ? { dueAt: collectBy } : fallBackFrom(channel, scope.now);
+  } else if ((await saveChanges(scope, changes, accepted)).isAnyUnwell) {
+    await inTransaction(scope, (within) => recordHealth(within, batch));
   }
-
-  const isSent = await scope.relay?.send(messageFor(scope, claim, channel));
-  metricsOf(scope).sends.inc({ channel, outcome: isSent ? "sent" : "failed" });
-  if (isSent) return { channel, ...ended("sent") };
-  const failedAt = scope.clock.now();
-  const wasRetry = channel === notice.channel && notice.failures > 0;
-  return wasRetry
-    ? fallBackFrom(channel, failedAt)
-    : { channel, failures: 1, dueAt: after(failedAt, retryAfterMs) };
 }
 
-async function deliver(scope: Scope, claim: Claim): Promise<void> {
-  const outcome = await attempt(scope, claim);
-  // The app may have collected it meanwhile.
-  await scope.db
-    .update(notices)
-    .set(outcome)
-    .where(and(eq(notices.id, claim.notice.id), eq(notices.state, "queued")));
+const outboxOf = perServer((context) => ({
+  paces: { push: new Pace(), messenger: new Pace(), sms: new Pace() },
+  underWay: new Set<Promise<void>>(),
+  /** Answers that arrive together are written together. */
+  record: batcher(256, async (batch: readonly Sent[]) => {
+    await record(openScope(context), batch);
+    return batch.map(() => null);
+  }),
+}));
+
+async function send(scope: Scope, claim: Claim): Promise<SendResult["outcome"] | undefined> {
+  const { notice, sender } = claim;
+  const { channel } = notice;
+  let message;
+  try {
+    message = messageFor(scope, notice, sender.name);
+  } catch (error) {
+    await saveChanges(scope, [givenUp(notice, scope.now)]);
+    throw error;
+  }
+  const result = await scope.relay?.send(message);
+  if (!result) return;
+  metricsOf(scope).sends.inc({ channel, outcome: result.outcome });
+  const long = channel === "sms" && isLongSms(message.body);
+  await outboxOf(scope).record({ ...claim, result, long });
+  return result.outcome;
 }
 
-export const sendDueNotices = backgroundChore({
-  name: "send notices",
-  everyMs: 200,
-  mostUnderWay: 256,
-  claim: async (scope, limit) =>
-    (await claimDueNotices(scope, limit)).sort((a, b) => a.notice.id - b.notice.id),
-  handle: deliver,
-});
+function startSending(scope: Scope, claim: Claim): Promise<void> {
+  const { paces, underWay } = outboxOf(scope);
+  const end = paces[claim.notice.channel].begin();
+  const sending = send(scope, claim)
+    .then(end, (err: unknown) => {
+      end();
+      reportFailure(scope, name, err);
+    })
+    .finally(() => underWay.delete(sending));
+  underWay.add(sending);
+  return sending;
+}
+
+/** It starts sends and waits for none longer than a tick, so a slow one holds up no other. */
+export const sendDueNotices: Chore = {
+  name,
+  everyMs,
+  async run(scope) {
+    const lanes = await lanesDue(scope);
+    if (lanes.length === 0) return "done";
+    const { paces } = outboxOf(scope);
+    const { claims, hasMore } = await inTransaction(scope, (within) =>
+      claimDue(within, lanes, paces),
+    );
+    const started = claims.map((claim) => startSending(scope, claim));
+    if (!hasMore) return "done";
+    // Waiting for room keeps the batches large.
+    await Promise.race([Promise.all(started), pause(everyMs, null, { ref: false })]);
+    return "more";
+  },
+  async drain(context: Context) {
+    return (await Promise.all(outboxOf(context).underWay)).length > 0;
+  },
+};

@@ -14,13 +14,14 @@ returns text language sql immutable as $$
 $$;
 
 -- Puts a notice in the outbox, within the transaction of whatever it reports.
+-- The default priority is an earn's.
 create function app.queue_notice(
   p_user_id uuid, p_store_id uuid, p_subject_id uuid, p_template text, p_variables jsonb,
-  p_relay_channels text[], p_now timestamptz
+  p_relay_channels text[], p_now timestamptz, p_priority int default 2
 ) returns void language plpgsql as $$
 begin
-  insert into notices (user_id, store_id, subject_id, template, variables, state, channel, due_at, created_at)
-  select u.id, p_store_id, p_subject_id, p_template, p_variables,
+  insert into notices (user_id, store_id, subject_id, template, variables, priority, state, channel, due_at, created_at)
+  select u.id, p_store_id, p_subject_id, p_template, p_variables, p_priority,
          case when channel is null then 'failed' else 'queued' end,
          channel, case when channel is not null then p_now end, p_now
   from users u, app.open_channel(u, 'push', p_relay_channels, p_now) channel

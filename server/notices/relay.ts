@@ -1,6 +1,11 @@
-import type { Channel, NoticeKind } from "@store-stamp/contract/notices/notice";
+import type { IncomingHttpHeaders } from "node:http";
 
-import { type SignedService, signedPost } from "../http/signedPost";
+import type { Language } from "@store-stamp/contract/language";
+import type { Channel, NoticeKind } from "@store-stamp/contract/notices/notice";
+import { hourMs } from "@store-stamp/contract/time/seoul";
+
+import type { Reply } from "../http/post";
+import { type SignedService, hasSigned, signedPost } from "../http/signedPost";
 import type { Log } from "../log";
 
 export interface RelayMessage {
@@ -11,30 +16,64 @@ export interface RelayMessage {
   to: string;
   kind: NoticeKind | "code";
   template: string;
+  language: Language;
   variables: object;
   body: string;
+}
+
+export interface SendResult {
+  /** `later` is the provider's "not yet", which is no failed send. */
+  outcome: "sent" | "later" | "failed";
+  retryAfterMs?: number;
+  /** What the provider said, or why it could not be reached. It may quote the message. */
+  answer?: string;
 }
 
 /** The only way in which a message leaves the server. */
 export interface Relay {
   channels: Channel[];
-  /** Whether the relay took the message. Never rejects. */
-  send(message: RelayMessage): Promise<boolean>;
+  /** For each store. Past it, only calls go out. */
+  dailyLimit: number;
+  /** Never rejects. */
+  send(message: RelayMessage): Promise<SendResult>;
+  /** Whether a delivery report comes from it. */
+  hasSigned?(bodyText: string, headers: IncomingHttpHeaders): boolean;
 }
 
-export function httpRelay(service: SignedService, channels: Channel[], log: Log): Relay {
+/** Seconds, or a date by the provider's clock. */
+function waitAskedBy({ headers }: Reply): number | undefined {
+  const asked = headers["retry-after"];
+  if (asked === undefined) return undefined;
+  const ms = /^[\d.]+$/.test(asked) ? Number(asked) * 1000 : Date.parse(asked) - Date.now();
+  return Math.min(hourMs, Math.max(1_000, ms || 0));
+}
+
+/** What a provider's reply means. `isAccepted` can find a refusal in a 2xx reply. */
+export async function resultOf(
+  posting: Promise<Reply>,
+  { channel, log }: { channel: Channel; log: Log },
+  isAccepted: (text: string) => boolean = () => true,
+): Promise<SendResult> {
+  try {
+    const reply = await posting;
+    const { status, text } = reply;
+    const answer = `${status} ${text}`;
+    if (status >= 200 && status < 300 && isAccepted(text)) return { outcome: "sent", answer };
+    const retryAfterMs = waitAskedBy(reply);
+    if (status === 429 || retryAfterMs) return { outcome: "later", retryAfterMs, answer };
+    log.warn({ channel, status }, "The provider refused a message");
+    return { outcome: "failed", answer };
+  } catch (err) {
+    log.warn({ channel, err }, "The provider could not be reached");
+    const { message, code } = err as NodeJS.ErrnoException;
+    return { outcome: "failed", answer: message || code };
+  }
+}
+
+export function httpRelay(service: SignedService, log: Log): Pick<Relay, "send" | "hasSigned"> {
   return {
-    channels,
-    async send(message) {
-      try {
-        const response = await signedPost(service, message.id, message);
-        await response.body?.cancel();
-        if (!response.ok) log.warn({ status: response.status }, "The relay refused a message");
-        return response.ok;
-      } catch (err) {
-        log.warn({ err }, "The relay could not be reached");
-        return false;
-      }
-    },
+    send: (message) =>
+      resultOf(signedPost(service, message.id, message), { channel: message.channel, log }),
+    hasSigned: (bodyText, headers) => hasSigned(service, bodyText, headers),
   };
 }

@@ -2,6 +2,7 @@ import type { Language } from "@store-stamp/contract/language";
 import { type SQL, type SQLWrapper, sql } from "drizzle-orm";
 
 import { type Context, perServer } from "../context";
+import type { Module } from "../module";
 import type { NoticeRow } from "./tables";
 import type { NoticeTemplate } from "./template";
 
@@ -31,7 +32,7 @@ export function isStillTrue(context: Context, today: string | SQLWrapper): SQL<b
 const variablePattern = /#\{(\w+)\}/g;
 
 export function variablesIn(wording: string): string[] {
-  return Array.from(wording.matchAll(variablePattern), ([, name]) => String(name));
+  return [...new Set(Array.from(wording.matchAll(variablePattern), ([, name]) => String(name)))];
 }
 
 /** In one pass, so that a value which looks like a variable stays as it was typed. */
@@ -42,8 +43,23 @@ export function fillIn(wording: string, variables: Record<string, unknown>): str
   });
 }
 
-export function withStoreName(wording: string): string {
-  return `[#{store}] ${wording}`;
+const withStoreName = (wording: string) => `[#{store}] ${wording}`;
+
+export const withLink = (text: string, link: string) => `${text}\n${link}`;
+
+/** Each text as a provider gets it, with its variables left in. */
+export function everyWording(modules: Module[]) {
+  return modules
+    .flatMap((module) => module.notices ?? [])
+    .flatMap(({ wordings, link }) => {
+      const whole = (text: string) => withStoreName(link ? withLink(text, "#{link}") : text);
+      return Object.entries(wordings).map(([name, { ko, en, long }]) => ({
+        name,
+        long,
+        ko: whole(ko),
+        en: whole(en),
+      }));
+    });
 }
 
 export function renderNotice(

@@ -10,6 +10,8 @@ test.each([
     "[느린오후 커피] 스탬프 1개 · 9/10\nhttps://a.example/c#l.x_-",
   ],
   ["Café ☕ 1–2", "Cafe  1-2"],
+  ["₩1,000 • £5 ❤️", "￦1,000 · ￡5 ♥"],
+  ["커피".normalize("NFD"), "커피"],
   ["똠양꿍 햏", "또ㅁ양꿍 해ㅎ"],
 ])("%j is sent as %j", (text, sent) => {
   expect(toSmsText(text)).toBe(sent);

@@ -6,15 +6,36 @@ function isEucKr(character: string): boolean {
   return bytes.length === 2 && bytes.every((byte) => byte >= 0xa1);
 }
 
+const lookAlikes = new Map([
+  ["₩", "￦"],
+  ["¥", "￥"],
+  ["£", "￡"],
+  ["¢", "￠"],
+  ["•", "·"],
+  ["・", "·"],
+  ["❤", "♥"],
+  ["⭐", "★"],
+]);
+
+const longestShortSmsBytes = 90;
+
+/** A longer text is billed as a long message. Whatever is not ASCII takes two bytes. */
+export function isLongSms(text: string): boolean {
+  return text.length + text.replace(/[\0-\x7f]/g, "").length > longestShortSmsBytes;
+}
+
 /** Korean carriers garble whatever EUC-KR lacks: "Café ☕" becomes "Cafe ", and "똠" "또ㅁ". */
 export function toSmsText(text: string): string {
-  return text.replace(/[^\n\x20-\x7e]/gu, (character) => {
+  return text.normalize().replace(/[^\n\x20-\x7e]/gu, (character) => {
     if (isEucKr(character)) return character;
     if (/\p{Script=Hangul}/u.test(character)) return spellOut(character);
-    return character
-      .replace(/\p{Dash}/u, "-")
-      .normalize("NFKD")
-      .replace(/[^\x20-\x7e]/gu, "");
+    return (
+      lookAlikes.get(character) ??
+      character
+        .replace(/\p{Dash}/u, "-")
+        .normalize("NFKD")
+        .replace(/[^\x20-\x7e]/gu, "")
+    );
   });
 }
 

@@ -1,9 +1,11 @@
 import type { Bilingual, Language } from "@store-stamp/contract/language";
 import type { LinkKind } from "@store-stamp/contract/links";
 import type { NoticeKind } from "@store-stamp/contract/notices/notice";
-import { type SQL, type SQLWrapper, sql } from "drizzle-orm";
+import { after } from "@store-stamp/contract/time/seoul";
+import { type SQL, type SQLWrapper, and, between, eq, sql } from "drizzle-orm";
 
 import type { Context, Scope } from "../context";
+import { type Priority, notices, priorities } from "./tables";
 
 /** Informational only, with `#{name}` for a variable. The store's name goes before it, the link after. */
 export type Wording = Bilingual & {
@@ -22,6 +24,8 @@ export interface NoticeTemplate<Variables extends object> {
   /** Stored with each notice, so never renamed. */
   name: string;
   kind: NoticeKind;
+  /** By default, news of a wait or an order goes before news of a card. */
+  priority?: Priority;
   /** By the name that the provider is given. Messengers approve each, so a name is one wording. */
   wordings: Record<string, Wording>;
   word?(variables: Variables, language: Language): Worded;
@@ -47,8 +51,25 @@ export async function queueNotice<Variables extends object>(
   { userId, storeId, subjectId }: Addressee,
   variables: Variables,
 ): Promise<void> {
+  const { kind, priority = kind === "earn" ? priorities.earn : priorities.status } = template;
   await scope.db.execute(
     sql`select app.queue_notice(${userId}, ${storeId}, ${subjectId}, ${template.name},
-          ${JSON.stringify(variables)}::text::jsonb, ${sql.param(relayChannels(scope))}, ${scope.now})`,
+          ${JSON.stringify(variables)}::text::jsonb, ${sql.param(relayChannels(scope))}, ${scope.now}, ${priority})`,
   );
+}
+
+export async function wasQueuedWithin(
+  { db, now }: Scope,
+  { name }: { name: string },
+  { userId, subjectId }: Omit<Addressee, "storeId">,
+  ms: number,
+): Promise<boolean> {
+  const isSame = and(
+    eq(notices.userId, userId),
+    eq(notices.subjectId, subjectId),
+    eq(notices.template, name),
+  );
+  // On both sides, since a request that began later may have committed first.
+  const isRecent = between(notices.createdAt, after(now, 1 - ms), after(now, ms));
+  return (await db.$count(notices, and(isSame, isRecent))) > 0;
 }

@@ -1,7 +1,6 @@
-import { Webhook } from "standardwebhooks";
 import { z } from "zod";
 
-import { type SignedService, signedPost } from "../http/signedPost";
+import { type SignedService, hasSigned, signedPost } from "../http/signedPost";
 import type { Log } from "../log";
 import { type PaymentGateway, chargeOutcome } from "./gateway";
 
@@ -17,8 +16,7 @@ export function httpGateway(service: SignedService, log: Log): PaymentGateway {
   ): Promise<Outcome | null> {
     try {
       const response = await signedPost(service, call.id, { type, ...call });
-      if (response.status === 200) return outcome.parse(await response.json());
-      await response.body?.cancel();
+      if (response.status === 200) return outcome.parse(JSON.parse(response.text));
       log.warn({ call: call.id, status: response.status }, "The gateway gave no outcome");
     } catch (error) {
       // The error's name alone, since its message can quote the gateway's reply.
@@ -30,13 +28,6 @@ export function httpGateway(service: SignedService, log: Log): PaymentGateway {
   return {
     pay: (charge) => ask("pay", charge, chargeOutcome),
     refund: async (refund) => (await ask("refund", refund, refundOutcome)) !== null,
-    hasSigned(bodyText, headers) {
-      try {
-        new Webhook(service.secret).verify(bodyText, headers as Record<string, string>);
-        return true;
-      } catch {
-        return false;
-      }
-    },
+    hasSigned: (bodyText, headers) => hasSigned(service, bodyText, headers),
   };
 }

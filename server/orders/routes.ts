@@ -1,3 +1,4 @@
+import { commonRefusals } from "@store-stamp/contract/http/refusal";
 import * as api from "@store-stamp/contract/orders/endpoints";
 import { callsOff } from "@store-stamp/contract/orders/order";
 import { orderRefusals } from "@store-stamp/contract/orders/refusals";
@@ -46,7 +47,7 @@ export const orderRoutes = [
 
   route(api.reportDeposit, async (call) => {
     const { bodyText, headers } = call.request;
-    if (!call.gateway?.hasSigned(bodyText, headers)) throw orderRefusals.bad_signature();
+    if (!call.gateway?.hasSigned(bodyText, headers)) throw commonRefusals.bad_signature();
     await recordDeposit(call, call.body);
   }),
 ];

@@ -107,6 +107,8 @@ export async function storeWithEverything(server) {
     ...{
       orderId: ids.orders,
       depositRef: "1",
+      id: "notice_1_1_sms",
+      delivered: true,
       purchaseAmount: 1_000,
       isOwner: false,
       storeIds: [storeId],

@@ -5,7 +5,7 @@ import { text } from "node:stream/consumers";
 
 import { Webhook } from "standardwebhooks";
 
-/** A relay on loopback that checks signatures. `answer` gives a status, or null to hang. */
+/** A relay on loopback that checks signatures. `answer` gives a status, `{status, headers}`, or null to hang. */
 export async function startRelay(answer = () => 200) {
   const secret = `whsec_${randomBytes(24).toString("base64")}`;
   const relay = { secret, answer, received: [], taken: [] };
@@ -14,10 +14,11 @@ export async function startRelay(answer = () => 200) {
     if (body === null) return;
     const message = new Webhook(secret).verify(body, request.headers);
     relay.received.push({ id: request.headers["webhook-id"], message });
-    const status = relay.answer(message);
-    if (status === null) return;
+    const answer = await relay.answer(message);
+    if (answer === null) return;
+    const { status = answer, headers = { location: "/elsewhere" } } = answer;
     if (status < 300) relay.taken.push(message);
-    response.writeHead(status, { location: "/elsewhere" }).end();
+    response.writeHead(status, headers).end();
   });
   await once(server.listen(0, "127.0.0.1"), "listening");
   const url = `http://127.0.0.1:${server.address().port}`;

@@ -7,9 +7,11 @@ import { openScope } from "../context";
 import { rows } from "../db/query";
 import { createLog } from "../log";
 import { modules } from "../modules";
+import { channelHealth } from "../notices/tables";
 import { findProblems } from "../operator/module";
 import { localGateway } from "../orders/localGateway";
 import { assembleServer } from "../server";
+import { defaultDailyMessages } from "../settings";
 import { runDueWork } from "../work/worker";
 import { injectingClient } from "./client";
 import { emptyDatabase } from "./databases";
@@ -18,18 +20,19 @@ import { adminToken, people } from "./people";
 /** A Friday, at noon in Seoul. Every test starts here. */
 export const startOfTest = seoulMoment("2027-01-08", "12:00");
 
-/** Records every attempt. Replace `accepts` to make it fail or hang. */
+/** Records every attempt. Replace `accepts` to make it fail, hang, or give a whole result. */
 function recordingRelay() {
   return {
     channels: ["messenger", "sms"],
+    dailyLimit: defaultDailyMessages,
     attempts: [],
     sent: [],
     accepts: () => true,
     async send(message) {
       this.attempts.push(message);
       const accepted = await this.accepts(message);
-      if (accepted) this.sent.push(message);
-      return accepted;
+      if (accepted === true) this.sent.push(message);
+      return accepted.outcome ? accepted : { outcome: accepted ? "sent" : "failed" };
     },
   };
 }
@@ -67,9 +70,10 @@ export function useServer(parts = {}) {
       ...parts,
     });
   });
-  beforeEach(() => {
+  beforeEach(async () => {
     clock.set(startOfTest);
     Object.assign(relay, recordingRelay());
+    await scope().db.delete(channelHealth);
   });
   afterEach(async () => {
     expect(logged.splice(0).filter(({ level }) => level >= 50)).toEqual([]);

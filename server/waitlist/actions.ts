@@ -13,7 +13,7 @@ import type { StoreRow } from "../stores/tables";
 import { graceMs, nextClosing } from "./closingTime";
 import { claimPlaceFor } from "./join";
 import { announcePlace, backOfLine, changeWait, moveLineUp, readLine } from "./line";
-import { tellParty, waitNotices } from "./notices";
+import { tellOfCall, tellParty, waitNotices } from "./notices";
 import type { WaitRow } from "./tables";
 
 /** A wait as read under its store's lock. Every action here needs that lock held. */
@@ -52,7 +52,7 @@ export async function call(scope: Scope, { wait }: Held): Promise<void> {
     calledAt: wait.calledAt ?? scope.now,
     onMyWay: false,
   });
-  await tellParty(scope, wait, waitNotices.called, { again: wait.calls > 0 });
+  await tellOfCall(scope, wait);
   await moveLineUp(scope, wait.storeId);
 }
 

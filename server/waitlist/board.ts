@@ -6,6 +6,7 @@ import { type SQL, sql } from "drizzle-orm";
 
 import type { Scope } from "../context";
 import { only, rows } from "../db/query";
+import { lastDelivery } from "../notices/delivery";
 import type { StoreRow } from "../stores/tables";
 import { hostsDay } from "./closingTime";
 import { readLine } from "./line";
@@ -14,7 +15,8 @@ import { waitNotices } from "./notices";
 type PartyRow = Omit<BoardParty, "maskedPhone"> & { phone: string | null };
 
 /** One statement, so that a party is never on both lists or on neither. */
-async function readParties({ db }: Scope, storeId: string, endedToday: SQL) {
+async function readParties({ db, now }: Scope, storeId: string, endedToday: SQL) {
+  const isCall = sql`n.user_id = w.user_id and n.subject_id = w.id and n.template = ${waitNotices.called.name}`;
   const parties = await rows<PartyRow>(
     db,
     sql`select w.id, w.state, w.queue_no as "queueNo", w.party_size as "partySize", w.calls,
@@ -22,10 +24,7 @@ async function readParties({ db }: Scope, storeId: string, endedToday: SQL) {
                w.called_at as "calledAt", w.ended_at as "endedAt",
                (select phone from users where id = w.user_id) as phone,
                coalesce(c.pick_count, 0) as "pickCount", coalesce(c.unseen, false) as "picksChanged",
-               case w.state when 'called' then (
-                 select json_build_object('state', n.state, 'channel', n.channel) from notices n
-                 where n.user_id = w.user_id and n.subject_id = w.id and n.template = ${waitNotices.called.name}
-                 order by n.id desc limit 1) end as "callDelivery"
+               case w.state when 'called' then ${lastDelivery(isCall, now)} end as "callDelivery"
         from ((select * from waits where store_id = ${storeId} and ended_at is null)
               union all
               (select * from waits where ${endedToday} order by ended_at desc, queue_no desc limit ${maxPageSize})) w

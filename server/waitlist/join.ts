@@ -3,8 +3,8 @@ import { commonRefusals } from "@store-stamp/contract/http/refusal";
 import { businessDayAt } from "@store-stamp/contract/stores/hours";
 import type { joinWaitlist } from "@store-stamp/contract/waitlist/endpoints";
 import { lineRefusals, waitRefusals } from "@store-stamp/contract/waitlist/refusals";
-import { maxActiveWaits } from "@store-stamp/contract/waitlist/wait";
-import { and, eq, isNotNull } from "drizzle-orm";
+import { maxActiveWaits, maxJoinsADay } from "@store-stamp/contract/waitlist/wait";
+import { and, eq, gte, isNotNull } from "drizzle-orm";
 
 import type { LockedTablet, Member } from "../auth/caller";
 import { users } from "../auth/tables";
@@ -55,7 +55,15 @@ export async function joinLine(
   const { state } = await readLine(scope, store);
   if (state !== "open") throw lineRefusals[state]();
 
-  const place = await backOfLine(scope, storeId, businessDayAt(store, now));
+  const today = businessDayAt(store, now);
+  const joinedToday = and(
+    eq(waits.userId, userId),
+    eq(waits.storeId, store.id),
+    gte(waits.businessDay, today),
+  );
+  if ((await db.$count(waits, joinedToday)) >= maxJoinsADay) throw waitRefusals.too_many_joins();
+
+  const place = await backOfLine(scope, storeId, today);
   const { id } = only(
     await db
       .insert(waits)

@@ -83,5 +83,25 @@ test("the board says whether the latest call was delivered", async () => {
   };
   expect(await deliveryAfterCall()).toEqual({ state: "sent", channel: "messenger" });
   server.relay.channels = [];
+  server.advance(20_000);
   expect(await deliveryAfterCall()).toEqual({ state: "failed", channel: null });
+});
+
+test("the board says when a call is late: at once if it was refused, and after 6 s of silence", async () => {
+  const line = await openLine(server);
+  const [unanswered, refusedCall] = await line.addMany(2);
+  const lateOnes = async () =>
+    (await line.board()).active.map(({ callDelivery }) => callDelivery?.late);
+  server.relay.accepts = () => false;
+  await line.act("call", refusedCall);
+  await server.work();
+  await line.act("call", unanswered);
+  expect(await lateOnes()).toEqual([undefined, true]);
+  server.advance(6_000);
+  expect(await lateOnes()).toEqual([true, true]);
+
+  server.relay.accepts = () => true;
+  server.advance(30_000);
+  await server.work();
+  expect(await lateOnes()).toEqual([undefined, undefined]);
 });

@@ -6,7 +6,13 @@ import {
 import { inArray, sql } from "drizzle-orm";
 
 import type { Scope } from "../context";
-import { type NoticeTemplate, type Wording, queueNotice } from "../notices/template";
+import { priorities } from "../notices/tables";
+import {
+  type NoticeTemplate,
+  type Wording,
+  queueNotice,
+  wasQueuedWithin,
+} from "../notices/template";
 import { longestWaitMs } from "./closingTime";
 import { type WaitRow, waits } from "./tables";
 
@@ -95,21 +101,24 @@ export const waitNotices = {
     },
     { ko: "#{queueNo}번, 바로 다음 차례예요", en: "No. #{queueNo}, you're next" },
   ),
-  called: waitNotice<{ again: boolean }>(
-    "called",
-    ["called"],
-    {
-      "": {
-        ko: `#{queueNo}번, ${noShowAfterMinutes}분 안에 입장해 주세요`,
-        en: `No. #{queueNo}: come in within ${noShowAfterMinutes} min`,
+  called: {
+    priority: priorities.call,
+    ...waitNotice<{ again: boolean }>(
+      "called",
+      ["called"],
+      {
+        "": {
+          ko: `#{queueNo}번, ${noShowAfterMinutes}분 안에 입장해 주세요`,
+          en: `No. #{queueNo}: come in within ${noShowAfterMinutes} min`,
+        },
+        _again: {
+          ko: "#{queueNo}번, 지금 바로 입장해 주세요",
+          en: "No. #{queueNo}: please come in now",
+        },
       },
-      _again: {
-        ko: "#{queueNo}번, 지금 바로 입장해 주세요",
-        en: "No. #{queueNo}: please come in now",
-      },
-    },
-    ({ again }) => (again ? "_again" : ""),
-  ),
+      ({ again }) => (again ? "_again" : ""),
+    ),
+  },
   seated: waitNotice("seated", ["seated"], {
     "": { ko: "#{queueNo}번, 입장을 확인했어요", en: "No. #{queueNo}, you have been seated" },
   }),
@@ -142,4 +151,19 @@ export async function tellParty<Details extends object>(
 ): Promise<void> {
   if (!userId) return;
   await queueNotice(scope, template, { userId, storeId, subjectId: id }, { ...details, queueNo });
+}
+
+const repeatCallAfterMs = 20_000;
+
+/** `wait` is as it was before this call. */
+export async function tellOfCall(scope: Scope, wait: WaitRow): Promise<void> {
+  const { id: subjectId, userId, calls } = wait;
+  const again = calls > 0;
+  if (
+    again &&
+    userId &&
+    (await wasQueuedWithin(scope, waitNotices.called, { userId, subjectId }, repeatCallAfterMs))
+  )
+    return;
+  await tellParty(scope, wait, waitNotices.called, { again });
 }

@@ -1,0 +1,42 @@
+import { type Channel, channels } from "@store-stamp/contract/notices/notice";
+import { after } from "@store-stamp/contract/time/seoul";
+
+import { linkTo } from "../auth/links";
+import type { Context } from "../context";
+import type { Due } from "./due";
+import type { RelayMessage } from "./relay";
+import { renderNotice, templateOf, withLink } from "./render";
+import { toSmsText } from "./smsText";
+
+/** The time keeps it unique after a restore, which can hand out a notice's number again. */
+function messageId({ id, createdAtMs, channel }: Due): string {
+  return `notice_${createdAtMs}_${id}_${channel}`;
+}
+
+const idPattern = new RegExp(`^notice_(\\d{1,15})_(\\d{1,15})_(${channels.join("|")})$`);
+
+export function readMessageId(text: string) {
+  const [, createdAtMs, id, channel] = idPattern.exec(text) ?? [];
+  if (!channel) return null;
+  return { id: Number(id), createdAt: new Date(Number(createdAtMs)), channel: channel as Channel };
+}
+
+export function messageFor(context: Context, notice: Due, storeName: string): RelayMessage {
+  const { channel, language } = notice;
+  const { link } = templateOf(context, notice.template);
+  const url =
+    link &&
+    linkTo(context, link.kind, notice.subjectId, after(new Date(notice.createdAtMs), link.lastsMs));
+  const { kind, template, variables, body } = renderNotice(context, notice, storeName, language);
+  const text = url ? withLink(body, url) : body;
+  return {
+    id: messageId(notice),
+    channel,
+    to: (channel === "push" ? notice.pushToken : notice.phone) ?? "",
+    kind,
+    template,
+    language,
+    variables: url ? { ...variables, link: url } : variables,
+    body: channel === "sms" ? toSmsText(text) : text,
+  };
+}
