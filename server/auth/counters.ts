@@ -1,5 +1,5 @@
 import { after } from "@store-stamp/contract/time/seoul";
-import { eq, sql } from "drizzle-orm";
+import { and, eq, gt, sql } from "drizzle-orm";
 
 import type { Scope } from "../context";
 import { only } from "../db/query";
@@ -44,4 +44,9 @@ export async function uncountEvent({ db, keyring }: Scope, tally: Tally, subject
     .update(counters)
     .set({ count: sql`greatest(${counters.count} - 1, 0)` })
     .where(eq(counters.keyHash, keyring.digest(tally.name, subject)));
+}
+
+export async function hasCounted({ db, now, keyring }: Scope, tally: Tally, subject: string) {
+  const isSubjects = eq(counters.keyHash, keyring.digest(tally.name, subject));
+  return (await db.$count(counters, and(isSubjects, gt(counters.resetsAt, now)))) > 0;
 }
