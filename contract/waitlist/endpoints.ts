@@ -4,6 +4,7 @@ import { type Endpoint, endpoint } from "../http/endpoint";
 import { id, idParams, pageOf, storeParams } from "../http/fields";
 import { phone } from "../phone";
 import { board, line } from "./line";
+import { type PartyAction, seenParty } from "./seen";
 import { partySize, wait } from "./wait";
 
 /** Null where the server has no public address. */
@@ -64,8 +65,10 @@ export const getCompanionLink = endpoint({
   reply: z.object({ link }),
 });
 
+const saying = z.object({ seen: seenParty.optional() });
+
 function waitAction<const Access extends Endpoint["access"]>(
-  name: string,
+  name: PartyAction,
   summary: string,
   access: Access,
 ) {
@@ -77,6 +80,7 @@ function waitAction<const Access extends Endpoint["access"]>(
     access,
     changes: ["line"],
     params: idParams,
+    body: saying,
     reply: wait,
   });
 }
@@ -98,7 +102,7 @@ export const resizeParty = endpoint({
   access: ["staff"],
   changes: ["line"],
   params: idParams,
-  body: z.object({ partySize }),
+  body: saying.extend({ partySize }),
   reply: wait,
 });
 
@@ -119,7 +123,7 @@ export const pauseLine = endpoint({
   access: ["staff"],
   changes: ["line"],
   params: storeParams,
-  body: z.object({ paused: z.boolean() }),
+  body: z.object({ paused: z.boolean(), seen: z.object({ paused: z.boolean() }).optional() }),
 });
 
 export const getSeatingPace = endpoint({

@@ -2,6 +2,12 @@ import { commonRefusals } from "@store-stamp/contract/http/refusal";
 import type { LinkKind } from "@store-stamp/contract/links";
 import { after } from "@store-stamp/contract/time/seoul";
 import * as api from "@store-stamp/contract/waitlist/endpoints";
+import {
+  type PartyAction,
+  type SeenParty,
+  mustBeAsSeen,
+  staleRefusals,
+} from "@store-stamp/contract/waitlist/seen";
 import { type Wait, wait as waitReply } from "@store-stamp/contract/waitlist/wait";
 
 import { type Caller, worksAt } from "../auth/caller";
@@ -17,21 +23,22 @@ import { joinLine, numberToJoin } from "./join";
 import { readLine, setPaused } from "./line";
 import { describeWait, ownWaits, pollWait, readStatus } from "./status";
 
-type OnWait = Scope & { caller: Caller; params: { id: string } };
+type OnWait = Scope & { caller: Caller; params: { id: string }; body: { seen?: SeenParty } };
 type Action = (scope: Scope, held: actions.Held, viewer: Wait["viewer"]) => Promise<void>;
 
 /** Does an action under the store's lock, and replies with the wait as it then stands. */
-async function act(call: OnWait, action: Action) {
+async function act(call: OnWait, name: PartyAction, action: Action) {
   const { caller, params } = call;
   const store = await lockStore(call, (await waitSeenBy(call, caller, params.id)).storeId);
   const wait = await waitSeenBy(call, caller, params.id);
+  mustBeAsSeen(name, call.body.seen, wait);
   await action(call, { wait, store }, wait.viewer);
   return describeWait(await readStatus(call, wait.id), wait.viewer, call.now);
 }
 
 /** Staff who wait at another store are only customers there. */
-function actAsHost(call: OnWait, action: Action) {
-  return act(call, (scope, held, viewer) => {
+function actAsHost(call: OnWait, name: PartyAction, action: Action) {
+  return act(call, name, (scope, held, viewer) => {
     if (!worksAt(call.caller, held.store.id)) throw commonRefusals.forbidden();
     return action(scope, held, viewer);
   });
@@ -70,27 +77,30 @@ const partyRoutes = [
   }),
 
   route(api.cancelWait, (call) =>
-    act(call, (scope, held, viewer) =>
+    act(call, "cancel", (scope, held, viewer) =>
       actions.cancel(scope, held, viewer === "staff" ? "staff" : "party"),
     ),
   ),
-  route(api.postponeWait, (call) => act(call, actions.postpone)),
-  route(api.sayOnMyWay, (call) => act(call, actions.answerCall)),
+  route(api.postponeWait, (call) => act(call, "postpone", actions.postpone)),
+  route(api.sayOnMyWay, (call) => act(call, "on-my-way", actions.answerCall)),
 ];
 
 const hostRoutes = [
-  route(api.callParty, (call) => actAsHost(call, actions.call)),
-  route(api.seatParty, (call) => actAsHost(call, actions.seat)),
-  route(api.markNoShow, (call) => actAsHost(call, actions.giveUpOn)),
-  route(api.restoreWait, (call) => actAsHost(call, actions.restore)),
+  route(api.callParty, (call) => actAsHost(call, "call", actions.call)),
+  route(api.seatParty, (call) => actAsHost(call, "seat", actions.seat)),
+  route(api.markNoShow, (call) => actAsHost(call, "noshow", actions.giveUpOn)),
+  route(api.restoreWait, (call) => actAsHost(call, "restore", actions.restore)),
   route(api.resizeParty, (call) =>
-    actAsHost(call, (scope, held) => actions.resize(scope, held, call.body.partySize)),
+    actAsHost(call, "resize", (scope, held) => actions.resize(scope, held, call.body.partySize)),
   ),
 
   route(api.getBoard, async (call) => readBoard(call, await readStore(call, call.caller.storeId))),
-  route(api.pauseLine, async (call) =>
-    setPaused(call, await lockStore(call, call.caller.storeId), call.body.paused),
-  ),
+  route(api.pauseLine, async (call) => {
+    const store = await lockStore(call, call.caller.storeId);
+    const { paused } = await readLine(call, store);
+    if (call.body.seen?.paused === !paused) throw staleRefusals.pause_changed(paused);
+    await setPaused(call, store, call.body.paused);
+  }),
   route(api.getSeatingPace, async (call) =>
     measurePace(call, await readStore(call, call.caller.storeId)),
   ),

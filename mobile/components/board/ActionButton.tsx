@@ -39,7 +39,7 @@ export default function ActionButton({
       loading={actions.isUnderWay(action, party.id)}
       disabled={disabled || !online}
       onPress={() => {
-        actions.run(action, party.id, forParty(party, name));
+        actions.run(action, party, forParty(party, name));
         onDone?.();
       }}
     />

@@ -9,6 +9,7 @@ import ConfirmSheet from "@/components/ui/ConfirmSheet";
 import OfflineBanner from "@/components/ui/OfflineBanner";
 import JoinedTicket from "@/components/waitlist/JoinedTicket";
 import PartySizeSelector, { usualPartySize } from "@/components/waitlist/PartySizeSelector";
+import { spellJoining } from "@/components/waitlist/waitText";
 import { useApiMutation } from "@/hooks/api/useApiMutation";
 import { useOnline } from "@/hooks/api/useOnline";
 import { useFormField } from "@/hooks/form/useFormField";
@@ -30,7 +31,7 @@ export default function AddPartySheet({ onClose }: AddPartySheetProps) {
     privacyVersion,
   });
   const size = useFormField({ control, name: "partySize" });
-  const join = useApiMutation(joinWaitlist);
+  const join = useApiMutation(joinWaitlist, { label: spellJoining });
   const submit = handleSubmit((body) => {
     if (!join.isPending) join.mutate({ body });
   });

@@ -4,7 +4,6 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import Banner from "@/components/ui/Banner";
 import Button from "@/components/ui/Button";
 import IconButton from "@/components/ui/IconButton";
 import Sheet from "@/components/ui/Sheet";
@@ -31,11 +30,11 @@ export default function LineControls({ board, fill, onAdd }: LineControlsProps) 
   const [overviewOpen, setOverviewOpen] = useState(false);
   const pause = useApiMutation(pauseLine);
   const { state, paused } = board;
+  const label = t(paused ? "board.resume" : "board.pause");
   const size = fill && isWide ? "large" : "medium";
 
   return (
-    <View className="gap-2">
-      <Banner tone="danger" message={pause.error?.message} onDismiss={pause.reset} />
+    <View>
       <View className="flex-row items-center justify-end gap-2">
         {!isWide && (
           <IconButton
@@ -47,10 +46,15 @@ export default function LineControls({ board, fill, onAdd }: LineControlsProps) 
         <Button
           size={size}
           variant={paused ? "dark" : "secondary"}
-          label={t(paused ? "board.resume" : "board.pause")}
+          label={label}
           loading={pause.isPending}
           disabled={!online || state === "off" || state === "closed"}
-          onPress={() => pause.mutate({ params: { storeId }, body: { paused: !paused } })}
+          onPress={() =>
+            pause.mutate(
+              { params: { storeId }, body: { paused: !paused, seen: { paused } } },
+              { label },
+            )
+          }
         />
         <Button
           size={size}

@@ -1,4 +1,3 @@
-import { resizeParty } from "@store-stamp/contract/waitlist/endpoints";
 import type { BoardParty } from "@store-stamp/contract/waitlist/line";
 import { maxPartySize, noShowFrom } from "@store-stamp/contract/waitlist/wait";
 import type { ComponentProps, ReactNode } from "react";
@@ -8,12 +7,11 @@ import { View } from "react-native";
 import Banner from "@/components/ui/Banner";
 import Sheet from "@/components/ui/Sheet";
 import Stepper from "@/components/ui/Stepper";
-import { useApiMutation } from "@/hooks/api/useApiMutation";
 
 import ActionButton from "./ActionButton";
 import { isCallUnheard } from "./boardViews";
 import { useHost, useServerNow } from "./hostContext";
-import { spellClock, spellStay } from "./partyText";
+import { forParty, spellClock, spellStay } from "./partyText";
 
 type NoShowButtonProps = Omit<ComponentProps<typeof ActionButton>, "action"> & { calledAt: string };
 
@@ -42,8 +40,8 @@ interface PartySheetProps {
 /** Everything a host can do to one party. */
 export default function PartySheet({ party, onClose, children }: PartySheetProps) {
   const { t } = useTranslation();
-  const { now } = useHost();
-  const resize = useApiMutation(resizeParty);
+  const { now, actions } = useHost();
+  const partySize = actions.sizeOf(party);
   const on = { party, onDone: onClose };
   const half = { ...on, className: "flex-1" };
   const isCalled = party.state === "called";
@@ -65,15 +63,10 @@ export default function PartySheet({ party, onClose, children }: PartySheetProps
   return (
     <Sheet
       open
-      title={`${t("wait.number", { number: party.queueNo })} · ${t("wait.people", { count: party.partySize })}`}
+      title={`${t("wait.number", { number: party.queueNo })} · ${t("wait.people", { count: partySize })}`}
       subtitle={`${party.maskedPhone} · ${spellStay(party, now)}`}
       onClose={onClose}
-      footer={
-        <>
-          <Banner tone="danger" message={resize.error?.message} />
-          {buttons}
-        </>
-      }
+      footer={buttons}
     >
       {isCallUnheard(party) && <Banner tone="warn" message={t("board.undeliveredHelp")} />}
       {children}
@@ -83,10 +76,9 @@ export default function PartySheet({ party, onClose, children }: PartySheetProps
             label={t("wait.partySize")}
             min={1}
             max={maxPartySize}
-            value={resize.data?.partySize ?? party.partySize}
-            disabled={resize.isPending}
-            onChange={(partySize) =>
-              resize.mutate({ params: { id: party.id }, body: { partySize } })
+            value={partySize}
+            onChange={(count) =>
+              actions.resize(party, count, forParty(party, t("wait.people", { count })))
             }
           />
           <View className="flex-row gap-2">

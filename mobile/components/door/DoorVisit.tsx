@@ -1,6 +1,6 @@
 import { privacyVersion } from "@store-stamp/contract/privacy";
 import { getLine, joinWaitlist } from "@store-stamp/contract/waitlist/endpoints";
-import { useEffect, useEffectEvent, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -15,17 +15,17 @@ import OfflineBanner from "@/components/ui/OfflineBanner";
 import QueryState from "@/components/ui/QueryState";
 import LineSummaryCard from "@/components/waitlist/LineSummaryCard";
 import PartySizeSelector, { usualPartySize } from "@/components/waitlist/PartySizeSelector";
+import { spellJoining } from "@/components/waitlist/waitText";
 import { useApiMutation } from "@/hooks/api/useApiMutation";
 import { useApiQuery } from "@/hooks/api/useApiQuery";
 import { useOnline } from "@/hooks/api/useOnline";
 import { useCounterLayout } from "@/hooks/keypad/useCounterLayout";
 import { usePhoneEntry } from "@/hooks/pad/useDigitEntry";
+import { useWalkAway } from "@/hooks/waitlist/useWalkAway";
 import { useOwnStoreId } from "@/store/session";
 
 import DoorTicket from "./DoorTicket";
 import PartySizeTiles from "./PartySizeTiles";
-
-const walkedAwayMs = 45_000;
 
 interface DoorVisitProps {
   onOver: () => void;
@@ -41,36 +41,34 @@ export default function DoorVisit({ onOver }: DoorVisitProps) {
   const line = useApiQuery(getLine, { params: { storeId } }, { poll: true });
   const { entry, phone } = usePhoneEntry();
   const [partySize, setPartySize] = useState(usualPartySize);
-  const join = useApiMutation(joinWaitlist);
+  const join = useApiMutation(joinWaitlist, { label: spellJoining });
 
-  const forgetIfTouched = useEffectEvent(() => {
-    const isTouched = entry.digits() !== "" || partySize !== usualPartySize || join.isError;
-    if (isTouched && !join.isPending && !join.isSuccess) onOver();
+  const isSameNumber = join.variables?.body.phone === phone;
+  const failure = isSameNumber ? join.error : null;
+
+  useWalkAway({
+    entry,
+    isRefused: failure !== null && failure.code !== "unsettled",
+    choices: `${partySize} ${join.status}`,
+    onGone() {
+      const isTouched = entry.digits() !== "" || partySize !== usualPartySize || join.isError;
+      if (isTouched && !join.isPending && !join.isSuccess) onOver();
+    },
   });
-  useEffect(() => {
-    let timer = setTimeout(() => forgetIfTouched(), walkedAwayMs);
-    const unsubscribe = entry.store.subscribe(() => {
-      clearTimeout(timer);
-      timer = setTimeout(() => forgetIfTouched(), walkedAwayMs);
-    });
-    return () => {
-      clearTimeout(timer);
-      unsubscribe();
-    };
-  }, [entry, partySize, join.status]);
 
   if (join.data) return <DoorTicket wait={join.data} onOver={onOver} />;
 
   const isOpen = online && line.data?.state === "open";
   const submit = () => {
-    if (phone && isOpen && !join.isPending)
-      join.mutate({ body: { storeId, partySize, phone, privacyVersion } });
+    if (!phone || !isOpen || join.isPending) return;
+    // Another number may be the next guest's, who must not be handed an unanswered join's ticket.
+    const isAnother = !join.isIdle && !isSameNumber;
+    join.mutate({ body: { storeId, partySize, phone, privacyVersion } }, { isAnother });
   };
-  const refusal = join.variables?.body.phone === phone ? join.error?.message : undefined;
 
   const submitting = (
     <>
-      <Banner tone="danger" message={refusal} />
+      <Banner tone="danger" message={failure?.message} />
       <Button
         label={t("board.door.submit")}
         disabled={!phone || !isOpen}

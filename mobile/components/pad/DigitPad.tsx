@@ -20,6 +20,7 @@ interface KeysProps {
   thousands?: boolean;
   /** A tablet's larger digits and gaps. */
   large?: boolean;
+  /** Clear still works, so that nobody has to leave a number on view. */
   disabled?: boolean;
 }
 
@@ -28,7 +29,13 @@ const Keys = memo(function Keys({ entry, thousands, large, disabled }: KeysProps
   return rows.map((row, index) => (
     <View key={index} className={`grow flex-row ${large ? "gap-3" : "gap-1.5"}`}>
       {row.map((key) => (
-        <DigitKey key={key} value={key} entry={entry} large={large} disabled={disabled} />
+        <DigitKey
+          key={key}
+          value={key}
+          entry={entry}
+          large={large}
+          disabled={disabled && key !== "clear"}
+        />
       ))}
     </View>
   ));

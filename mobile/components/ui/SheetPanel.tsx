@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from "react-
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { colors } from "@/constants/colors";
+import { useFocusReturn } from "@/hooks/ui/useFocusReturn";
 import { handOpenWritesToTray } from "@/services/writes/queue";
 
 import IconButton from "./IconButton";
@@ -40,6 +41,7 @@ export default function SheetPanel({
   const insets = useSafeAreaInsets();
   const [room, setRoom] = useState<number>();
   const [openedAt] = useState(Date.now);
+  useFocusReturn();
   useEffect(() => handOpenWritesToTray, []);
 
   return (

@@ -1,6 +1,8 @@
 import type { ReactNode } from "react";
 import { Modal } from "react-native";
 
+import { useFocusReturn } from "@/hooks/ui/useFocusReturn";
+
 import TapShield from "./TapShield";
 
 export interface TakeoverProps {
@@ -12,6 +14,7 @@ export interface TakeoverProps {
 
 /** Covers the whole app, and any sheet that is open. */
 export default function Takeover({ label, onClose, children }: TakeoverProps) {
+  useFocusReturn();
   return (
     <Modal
       statusBarTranslucent

@@ -1,4 +1,3 @@
-import { sayOnMyWay } from "@store-stamp/contract/waitlist/endpoints";
 import { noShowFrom } from "@store-stamp/contract/waitlist/wait";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -26,7 +25,7 @@ export default function CallTakeover({ waitId }: CallTakeoverProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const wait = usableData(useWait(waitId));
-  const answer = useWaitAction(sayOnMyWay, waitId);
+  const answer = useWaitAction("answer", waitId);
   const [dismissedCall, setDismissedCall] = useState<string>();
 
   if (wait?.state !== "called" || wait.onMyWay || wait.viewer === "staff") return null;
@@ -72,7 +71,7 @@ export default function CallTakeover({ waitId }: CallTakeoverProps) {
               icon="walk-outline"
               label={t("wait.call.onMyWay")}
               loading={answer.isPending}
-              onPress={answer.run}
+              onPress={() => answer.run(wait)}
             />
           ) : (
             <Button variant="soft" label={t("common.confirm")} onPress={dismiss} />

@@ -37,6 +37,7 @@ export default function JoinForm({ storeId }: JoinFormProps) {
   const store = useApiQuery(getStore, { params: { storeId } }).data;
   const line = useLine(storeId, { poll: true });
   const mine = useMyWaitAt(storeId);
+  const title = store ? t("wait.title", { store: store.name }) : t("wait.plainTitle");
 
   const form = useSchemaForm(joinWaitlist.body, {
     storeId,
@@ -46,6 +47,7 @@ export default function JoinForm({ storeId }: JoinFormProps) {
   const size = useFormField({ control: form.control, name: "partySize" });
   const partySize = Number(size.value);
   const join = useApiMutation(joinWaitlist, {
+    label: title,
     onSuccess: ({ id }) => router.replace(`/wait/${id}`),
   });
 
@@ -72,7 +74,6 @@ export default function JoinForm({ storeId }: JoinFormProps) {
       />
     </>
   );
-  const title = store ? t("wait.title", { store: store.name }) : t("wait.plainTitle");
 
   return (
     <Screen header={<BackHeader title={title} fallback={`/store/${storeId}`} />} footer={footer}>

@@ -1,5 +1,4 @@
 import { getCart } from "@store-stamp/contract/menu/cartEndpoints";
-import { cancelWait, postponeWait } from "@store-stamp/contract/waitlist/endpoints";
 import { type Wait, isActive, maxPostpones } from "@store-stamp/contract/waitlist/wait";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -25,8 +24,8 @@ export default function PartyActions({ wait }: PartyActionsProps) {
   const hasOrder = Boolean(useApiQuery(getCart, { params: { id: wait.id } }).data?.orderId);
   const close = () => setAsking(null);
   const actions = {
-    postpone: useWaitAction(postponeWait, wait.id, close),
-    cancel: useWaitAction(cancelWait, wait.id, close),
+    postpone: useWaitAction("postpone", wait.id, close),
+    cancel: useWaitAction("cancel", wait.id, close),
   };
 
   if (!isActive(wait.state)) return null;
@@ -66,7 +65,7 @@ export default function PartyActions({ wait }: PartyActionsProps) {
           destructive={asking === "cancel"}
           loading={actions[asking].isPending}
           error={actions[asking].error?.message}
-          onConfirm={actions[asking].run}
+          onConfirm={() => actions[asking].run(wait)}
           onClose={close}
         >
           {asking === "cancel" && hasOrder && (

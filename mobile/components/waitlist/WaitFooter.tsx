@@ -1,4 +1,3 @@
-import { sayOnMyWay } from "@store-stamp/contract/waitlist/endpoints";
 import type { Wait } from "@store-stamp/contract/waitlist/wait";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
@@ -13,7 +12,7 @@ interface WaitFooterProps {
 
 export default function WaitFooter({ wait }: WaitFooterProps) {
   const { t } = useTranslation();
-  const answer = useWaitAction(sayOnMyWay, wait.id);
+  const answer = useWaitAction("answer", wait.id);
   if (wait.state === "cancelled" || wait.state === "noshow") {
     return (
       <Button label={t("wait.openStore")} onPress={() => router.push(`/store/${wait.storeId}`)} />
@@ -29,7 +28,7 @@ export default function WaitFooter({ wait }: WaitFooterProps) {
             icon="walk-outline"
             label={t("wait.call.onMyWay")}
             loading={answer.isPending}
-            onPress={answer.run}
+            onPress={() => answer.run(wait)}
           />
         </>
       )}

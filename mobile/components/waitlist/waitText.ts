@@ -1,3 +1,4 @@
+import { maskPhone } from "@store-stamp/contract/phone";
 import { type Wait, noShowFrom } from "@store-stamp/contract/waitlist/wait";
 
 import type { Tone } from "@/constants/tones";
@@ -33,6 +34,12 @@ export function spellPlace({ queueNo, state, partiesAhead }: Wait): string {
     partiesAhead === 0 ? i18n.t("wait.next") : i18n.t("wait.ahead", { count: partiesAhead });
   const standing = state === "waiting" ? ahead : i18n.t(`wait.states.${state}`);
   return `${i18n.t("wait.number", { number: queueNo })} · ${standing}`;
+}
+
+/** Names a join that failed: `010-****-5678 4명 대기 등록`. */
+export function spellJoining({ body }: { body: { phone?: string; partySize: number } }): string {
+  const people = i18n.t("wait.people", { count: body.partySize });
+  return [body.phone && maskPhone(body.phone), people, i18n.t("board.add.action")].join(" ").trim();
 }
 
 /** The time by which a called party should be at the door. */

@@ -1,4 +1,6 @@
 import * as api from "@store-stamp/contract/waitlist/endpoints";
+import type { BoardParty } from "@store-stamp/contract/waitlist/line";
+import { seenOf } from "@store-stamp/contract/waitlist/seen";
 
 import { useWritesUnderWay } from "@/hooks/api/useWritesUnderWay";
 import { enqueue } from "@/services/writes/queue";
@@ -17,9 +19,27 @@ export type HostAction = keyof typeof endpoints;
 /** What a host does to the parties. An action is under way until the board shows its result. */
 export function useHostActions() {
   const underWay = useWritesUnderWay(...Object.values(endpoints));
+  const resizes = useWritesUnderWay(api.resizeParty);
+
+  /** The stepper's last tap shows at once, and the next action builds on it. */
+  const sizeOf = ({ id, partySize }: BoardParty): number =>
+    resizes.filter(({ input }) => input.params.id === id).pop()?.input.body.partySize ?? partySize;
+  const seen = (party: BoardParty) => seenOf({ ...party, partySize: sizeOf(party) });
+
   return {
-    run: (action: HostAction, id: string, label: string) =>
-      enqueue(endpoints[action], { params: { id } }, { label }),
+    sizeOf,
+    run: (action: HostAction, party: BoardParty, label: string) =>
+      enqueue(
+        endpoints[action],
+        { params: { id: party.id }, body: { seen: seen(party) } },
+        { label },
+      ),
+    resize: (party: BoardParty, partySize: number, label: string) =>
+      enqueue(
+        api.resizeParty,
+        { params: { id: party.id }, body: { partySize, seen: seen(party) } },
+        { label },
+      ),
     isUnderWay: (action: HostAction, id: string) =>
       underWay.some(
         ({ endpoint, input }) => endpoint.path === endpoints[action].path && input.params.id === id,
