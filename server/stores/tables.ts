@@ -1,5 +1,6 @@
 import type { Hours } from "@store-stamp/contract/stores/hours";
 import type { Services } from "@store-stamp/contract/stores/store";
+import type { SeatingGroup } from "@store-stamp/contract/waitlist/groups";
 import { sql } from "drizzle-orm";
 import { check, doublePrecision, index, integer, jsonb, pgTable, text } from "drizzle-orm/pg-core";
 
@@ -23,6 +24,7 @@ export const stores = pgTable(
     photos: jsonb().$type<string[]>().notNull().default([]),
     services: jsonb().$type<Services>().notNull(),
     avgSeatMinutes: integer().notNull().default(10),
+    seatingGroups: jsonb().$type<SeatingGroup[]>().notNull().default([]),
     ratingSum: integer().notNull().default(0),
     reviewCount: integer().notNull().default(0),
     createdAt: moment().notNull(),
