@@ -143,3 +143,35 @@ test("a reminder that is late waits for the morning", async () => {
   await card.at("2027-02-03 08:00");
   expect(await card.reminders()).toHaveLength(1);
 });
+
+test("points that arrive with under seven days left get one reminder, the next morning", async () => {
+  const card = await pointsCard();
+  await card.changeRule({ pointExpiryDays: 3 });
+  await card.earn(600);
+  for (const [time, count] of [
+    ["2027-01-08 20:59", 0],
+    ["2027-01-09 07:59", 0],
+    ["2027-01-09 08:00", 1],
+    ["2027-01-10 12:00", 1],
+  ]) {
+    await card.at(time);
+    expect(await card.reminders()).toHaveLength(count);
+  }
+});
+
+test("a reminder that failed on every channel is tried again the next day, from the first", async () => {
+  const card = await pointsCard();
+  await card.earn(600);
+  await card.at("2027-01-31 07:00");
+  await server.work();
+  server.relay.accepts = ({ to }) => to !== card.phone;
+  for (const time of ["2027-01-31 08:00", "2027-01-31 08:01", "2027-01-31 08:02"]) {
+    await card.at(time);
+    await server.work();
+  }
+  server.relay.accepts = () => true;
+  await card.at("2027-02-01 07:59");
+  expect(await card.reminders()).toEqual([]);
+  await card.at("2027-02-01 08:00");
+  expect(await card.reminders()).toMatchObject([{ channel: "messenger" }]);
+});

@@ -1,14 +1,14 @@
-import { inSeoul, minuteMs, seoulDay } from "@store-stamp/contract/time/seoul";
+import { addDays, minuteMs, seoulDay } from "@store-stamp/contract/time/seoul";
 import { type SQL, sql } from "drizzle-orm";
 
-import type { Scope } from "../context";
-import { inTransaction, rows } from "../db/query";
-import { queueNotice } from "../notices/template";
+import { rows } from "../db/query";
+import { isDaytime, morning } from "../notices/changes";
+import { queueing } from "../notices/template";
 import type { Chore } from "../work/chore";
 import { expiryReminder } from "./notices";
 
 const lotsPerStep = 100;
-const remindingHours = { from: 8, until: 21 };
+const daysOfNotice = 7;
 
 /** Locks some of the cards that have such a lot, passing over any that someone else holds. */
 function claimCardsWith(lot: SQL): SQL {
@@ -33,32 +33,31 @@ export const expirePoints: Chore = {
   },
 };
 
-async function remindSome(scope: Scope): Promise<number> {
-  const today = seoulDay(scope.now);
-  const isDue = sql`not reminded and valid_through between ${today} and app.last_day_to_remind_of(${today})`;
-  const claimed = await rows<{ id: string; userId: string; storeId: string }>(
-    scope.db,
-    claimCardsWith(isDue),
-  );
-  for (const { id, userId, storeId } of claimed) {
-    const expiring = await rows<{ points: number; validThrough: string }>(
-      scope.db,
-      sql`with due as (update lots set reminded = true where card_id = ${id} and remaining > 0 and ${isDue}
-                       returning remaining, valid_through)
-          select sum(remaining) as points, valid_through as "validThrough" from due group by valid_through`,
-    );
-    for (const lot of expiring)
-      await queueNotice(scope, expiryReminder, { userId, storeId, subjectId: id }, lot);
-  }
-  return claimed.length;
-}
-
+/** One short statement for each step, so that the keypad never waits long behind a run. */
 export const remindOfExpiry: Chore = {
   name: "remind of expiry",
   everyMs: minuteMs,
   async run(scope) {
-    const hour = inSeoul(scope.now).hour();
-    if (hour < remindingHours.from || hour >= remindingHours.until) return "done";
-    return (await inTransaction(scope, remindSome)) > 0 ? "more" : "done";
+    const { db, now } = scope;
+    if (!isDaytime(now)) return "done";
+    const today = seoulDay(now);
+    // Points that arrive with less time left have just been announced, so they wait for the morning.
+    const isDue = sql`valid_through between ${today} and ${addDays(today, daysOfNotice)}
+      and (select created_at from ledger_entries where id = entry_id) < ${morning(now)}`;
+    const addressee = { userId: sql`"userId"`, storeId: sql`"storeId"`, subjectId: sql`due.id` };
+    const variables = sql`jsonb_build_object('points', points, 'validThrough', valid_through)`;
+    const queued = await rows(
+      db,
+      // `is not true` keeps the update on the cards' own lots, and off the index of all that are due.
+      sql`with due as materialized (${claimCardsWith(sql`not reminded and ${isDue}`)}),
+          marked as (
+            update lots set reminded = true
+            where card_id = any (array(select id from due)) and remaining > 0 and reminded is not true and ${isDue}
+            returning card_id, remaining, valid_through)
+          select ${queueing(scope, expiryReminder, addressee, variables)} is null
+          from (select card_id, valid_through, sum(remaining) as points from marked group by 1, 2) expiring
+          join due on due.id = card_id`,
+    );
+    return queued.length > 0 ? "more" : "done";
   },
 };

@@ -69,17 +69,12 @@ begin
   end loop;
 end $$;
 
--- A lot that starts within a week of its end gets no reminder.
-create function app.add_lot(p_card_id uuid, p_entry_id bigint, p_points int, p_valid_through date, p_today date)
+create function app.add_lot(p_card_id uuid, p_entry_id bigint, p_points int, p_valid_through date)
 returns void language plpgsql as $$
 begin
   insert into lots (card_id, entry_id, remaining, valid_through, reminded)
-  values (p_card_id, p_entry_id, p_points, p_valid_through,
-          coalesce(p_valid_through <= app.last_day_to_remind_of(p_today), false));
+  values (p_card_id, p_entry_id, p_points, p_valid_through, false);
 end $$;
-
-create function app.last_day_to_remind_of(p_today date)
-returns date language sql immutable as $$ select p_today + 7 $$;
 
 -- The one routine that changes a balance. Call it with named arguments. It gives the new entry's id.
 -- A credit of points makes one lot, valid through p_valid_through, unless it gives back a debit:
@@ -153,13 +148,13 @@ begin
     from lot_debits d where d.entry_id = p_undoes_id and lots.card_id = p_card_id and lots.id = d.lot_id;
     card := app.settle_card(p_card_id, p_today, p_now);
   elsif p_dates_from is not null then
-    perform app.add_lot(p_card_id, new_id, sum(d.points)::int, l.valid_through, p_today)
+    perform app.add_lot(p_card_id, new_id, sum(d.points)::int, l.valid_through)
     from lot_debits d
     join ledger_entries e on e.id = d.entry_id
     join lots l on l.card_id = e.card_id and l.id = d.lot_id
     where d.entry_id = p_dates_from group by l.valid_through;
   else
-    perform app.add_lot(p_card_id, new_id, p_delta, p_valid_through, p_today);
+    perform app.add_lot(p_card_id, new_id, p_delta, p_valid_through);
   end if;
   return new_id;
 end $$;

@@ -6,6 +6,7 @@ import { type CardTerms, reachedBy } from "@store-stamp/contract/loyalty/terms";
 import { calendarDay, dayMs } from "@store-stamp/contract/time/seoul";
 import { sql } from "drizzle-orm";
 
+import { priorities } from "../notices/tables";
 import type { NoticeTemplate, Wording } from "../notices/template";
 
 /** What a notice says beyond the card's state. */
@@ -148,6 +149,7 @@ const earned: NoticeTemplate<CardChange> = {
 export const expiryReminder: NoticeTemplate<{ points: number; validThrough: string }> = {
   name: "expiry_reminder",
   kind: "earn",
+  priority: priorities.reminder,
   link: cardLink,
   wordings: {
     expiry_reminder: {

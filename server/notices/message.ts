@@ -21,6 +21,9 @@ export function readMessageId(text: string) {
   return { id: Number(id), createdAt: new Date(Number(createdAtMs)), channel: channel as Channel };
 }
 
+/** A provider's template takes only text and numbers. */
+const isPlain = ([, value]: [string, unknown]) => value !== undefined && typeof value !== "object";
+
 export function messageFor(context: Context, notice: Due, storeName: string): RelayMessage {
   const { channel, language } = notice;
   const { link } = templateOf(context, notice.template);
@@ -36,7 +39,7 @@ export function messageFor(context: Context, notice: Due, storeName: string): Re
     kind,
     template,
     language,
-    variables: url ? { ...variables, link: url } : variables,
+    variables: Object.fromEntries(Object.entries({ ...variables, link: url }).filter(isPlain)),
     body: channel === "sms" ? toSmsText(text) : text,
   };
 }

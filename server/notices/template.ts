@@ -44,18 +44,27 @@ export function relayChannels({ relay }: Context) {
   return relay?.channels ?? [];
 }
 
+/** The SQL call that queues a notice, for a statement that queues many. */
+export function queueing(
+  scope: Scope,
+  template: NoticeTemplate<never>,
+  { userId, storeId, subjectId }: Record<keyof Addressee, string | SQL>,
+  variables: SQL,
+): SQL {
+  const { name, kind, priority = kind === "earn" ? priorities.earn : priorities.status } = template;
+  return sql`app.queue_notice(${userId}, ${storeId}, ${subjectId}, ${name}, ${variables},
+                              ${sql.param(relayChannels(scope))}, ${scope.now}, ${priority})`;
+}
+
 /** Call it inside the transaction of what it reports. Variables must hold nothing personal. */
 export async function queueNotice<Variables extends object>(
   scope: Scope,
   template: NoticeTemplate<Variables>,
-  { userId, storeId, subjectId }: Addressee,
+  addressee: Addressee,
   variables: Variables,
 ): Promise<void> {
-  const { kind, priority = kind === "earn" ? priorities.earn : priorities.status } = template;
-  await scope.db.execute(
-    sql`select app.queue_notice(${userId}, ${storeId}, ${subjectId}, ${template.name},
-          ${JSON.stringify(variables)}::text::jsonb, ${sql.param(relayChannels(scope))}, ${scope.now}, ${priority})`,
-  );
+  const json = sql`${JSON.stringify(variables)}::text::jsonb`;
+  await scope.db.execute(sql`select ${queueing(scope, template, addressee, json)}`);
 }
 
 export async function wasQueuedWithin(
