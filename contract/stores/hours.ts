@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import { day } from "../http/fields";
 import { problem } from "../http/inputProblems";
-import { addDays, after, dayMs, seoulDay, seoulMoment } from "../time/seoul";
+import { addDays, after, dayMs, hourMs, seoulDay, seoulMoment } from "../time/seoul";
 
 export const weekdays = ["mon", "tue", "wed", "thu", "fri", "sat", "sun"] as const;
 export type Weekday = (typeof weekdays)[number];
@@ -96,7 +96,17 @@ export function openStateAt(schedule: Schedule, now: Date): OpenState {
   return pause && pause.startsAt <= now && now < pause.endsAt ? "break" : "open";
 }
 
-/** Outside opening hours it is the calendar date. */
+/** Clearing up and cashing up belong to the day that has just closed. */
+const afterClosingMs = 3 * hourMs;
+
+/** The date on which the opening began, until three hours after it. Otherwise the calendar's. */
 export function businessDayAt(schedule: Schedule, now: Date): string {
-  return currentOpening(schedule, now)?.businessDay ?? seoulDay(now);
+  const opening = currentOpening(schedule, now);
+  if (opening) return opening.businessDay;
+  const today = seoulDay(now);
+  const closedLately = (date: string) => {
+    const closesAt = openingOn(schedule, date)?.closesAt;
+    return closesAt && closesAt <= now && now < after(closesAt, afterClosingMs);
+  };
+  return [today, addDays(today, -1), addDays(today, -2)].find(closedLately) ?? today;
 }

@@ -5,7 +5,7 @@ import {
   type OpenState,
   type Schedule,
   type Weekday,
-  businessDayAt,
+  currentOpening,
   weekdayOf,
   weekdays,
 } from "./hours";
@@ -55,7 +55,7 @@ export function openingWords(day: DayHours | undefined): Bilingual {
 /** A line for each weekday, or none for a store that has not set its hours. */
 export function describeWeek(schedule: Schedule, now: Date, language: Language) {
   if (!hasHours(schedule)) return [];
-  const date = businessDayAt(schedule, now);
+  const date = currentOpening(schedule, now)?.businessDay ?? seoulDay(now);
   const today = weekdayOf(date);
   return weekdays.map((weekday) => {
     const isOff = weekday === today && schedule.datesOff.includes(date);
