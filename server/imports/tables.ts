@@ -18,6 +18,7 @@ import {
 import { moment, serialKey, serialRef } from "../db/columns";
 import { hasEightDigits } from "../db/quotes";
 import { stores } from "../stores/tables";
+import type { Problem } from "./problems";
 
 /** The change from `staging` to `applying` is the commit. From then on it is certain to finish. */
 export const imports = pgTable(
@@ -39,6 +40,9 @@ export const imports = pgTable(
     total: bigint({ mode: "number" }).notNull().default(0),
     progress: integer().notNull().default(0),
     shortfall: bigint({ mode: "number" }).notNull().default(0),
+    skippedCount: integer().notNull().default(0),
+    /** The first of those rows, without their cells. */
+    skipped: jsonb().$type<Problem[]>().notNull().default([]),
     createdAt: moment().notNull(),
   },
   (table) => [
@@ -62,25 +66,6 @@ export const importBatches = pgTable(
     customers: jsonb().notNull(),
   },
   (table) => [primaryKey({ columns: [table.importId, table.position] })],
-);
-
-/** What a standing import did to each card. An undo deletes the row. */
-export const importedCards = pgTable(
-  "imported_cards",
-  {
-    importId: serialRef().notNull(),
-    position: integer().notNull(),
-    cardId: uuid().notNull(),
-    /** Of the amounts and dates that the file gave, to know the same rows again. */
-    digest: text().notNull(),
-    /** The debit that cleared the balance which the import replaced. */
-    clearingId: serialRef(),
-    creditIds: serialRef().array().notNull(),
-  },
-  (table) => [
-    primaryKey({ columns: [table.importId, table.position] }),
-    index().on(table.cardId, table.importId),
-  ],
 );
 
 export type ImportRow = typeof imports.$inferSelect;

@@ -107,6 +107,13 @@ export const cards = pgTable(
     rewardsEarned: integer().notNull().default(0),
     /** A stamp card's balance, split so that it keeps its terms. See `terms.sql`. */
     heldTerms: jsonb().$type<StampsByRule>().notNull().default({}),
+    /** Business days with an earn that stands, and those that an import told of. See `visits.sql`. */
+    visits: integer().notNull().default(0),
+    firstVisitDay: date(),
+    lastVisitDay: date(),
+    isImported: boolean().notNull().default(false),
+    /** All that it ever got was undone or moved away, so it is nobody's. */
+    isVoid: boolean().notNull().default(false),
     createdAt: moment().notNull(),
     updatedAt: moment().notNull(),
   },
@@ -137,6 +144,8 @@ export const ledgerEntries = pgTable(
     undoesId: serialRef(),
     /** The earn whose purchase this returns in part. */
     returnsId: serialRef(),
+    /** For what was moved here: the earn or import that first gave it, however often it has moved. */
+    originId: serialRef(),
     note: text(),
     /** For an earn, and an earn moved here: the business day of the visit. */
     visitDay: date(),
@@ -158,6 +167,7 @@ export const ledgerEntries = pgTable(
     index("ledger_notes_with_digits").on(table.id).where(hasEightDigits(table.note)),
     uniqueIndex().on(table.undoesId).where(isNotNull(table.undoesId)),
     index().on(table.returnsId).where(isNotNull(table.returnsId)),
+    index().on(table.originId).where(isNotNull(table.originId)),
   ],
 );
 
@@ -228,5 +238,61 @@ export const vouchers = pgTable(
 );
 
 export type RuleRow = typeof loyaltyRules.$inferSelect;
+/** What a store notes of a customer. An import's id stays beside a field until staff change it. */
+export const regulars = pgTable(
+  "regulars",
+  {
+    userId: uuid().notNull(),
+    storeId: uuid().notNull(),
+    name: text(),
+    memo: text(),
+    nameImportId: serialRef(),
+    memoImportId: serialRef(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.storeId, table.userId] }),
+    index("regular_names_with_digits").on(table.userId).where(hasEightDigits(table.name)),
+    index("regular_memos_with_digits").on(table.userId).where(hasEightDigits(table.memo)),
+  ],
+);
+
+/** A run of one card's entries that a change of number made another's. It always names the latest. */
+export const numberChanges = pgTable(
+  "number_changes",
+  {
+    fromCardId: uuid().notNull(),
+    afterId: serialRef().notNull(),
+    throughId: serialRef().notNull(),
+    toCardId: uuid().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.fromCardId, table.throughId] }),
+    index().on(table.toCardId),
+  ],
+);
+
+/** What a standing import did to each card. An undo deletes the row. */
+export const importedCards = pgTable(
+  "imported_cards",
+  {
+    importId: serialRef().notNull(),
+    position: integer().notNull(),
+    cardId: uuid().notNull(),
+    /** The card that has it since a change of number. */
+    holderId: uuid(),
+    /** Of the amounts and dates that the file gave, to know the same rows again. Blank if it gave none. */
+    digest: text().notNull(),
+    visits: integer().notNull().default(0),
+    /** The debit that cleared the balance which the import replaced. */
+    clearingId: serialRef(),
+    creditIds: serialRef().array().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.importId, table.position] }),
+    index().on(table.cardId, table.importId),
+    index().on(table.holderId).where(isNotNull(table.holderId)),
+  ],
+);
+
 export type CardRow = typeof cards.$inferSelect;
 export type EntryRow = typeof ledgerEntries.$inferSelect;
