@@ -34,6 +34,8 @@ const serverFolders = [
   "report",
   "editor-picks",
   "directory",
+  "duty",
+  "owner",
   "account",
   "backup",
   "operator",
