@@ -1,4 +1,4 @@
-// Draws the app's icon, splash mark and favicon into mobile/assets: `npx tsx scripts/drawIcons.ts`.
+// Draws the app's icons, splash mark and favicon: `npx tsx scripts/drawIcons.ts`.
 import { mkdir } from "node:fs/promises";
 
 import sharp from "sharp";
@@ -36,8 +36,13 @@ const pictures = {
   "icon-background": ground(0),
 };
 
-await mkdir("mobile/assets", { recursive: true });
-for (const [name, shapes] of Object.entries(pictures)) {
+function draw(shapes: string, file: string, pixels = side) {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${side}" height="${side}">${shapes}</svg>`;
-  await sharp(Buffer.from(svg)).png({ palette: true }).toFile(`mobile/assets/${name}.png`);
+  return sharp(Buffer.from(svg)).resize(pixels).png({ palette: true }).toFile(file);
 }
+
+await mkdir("mobile/assets", { recursive: true });
+for (const [name, shapes] of Object.entries(pictures))
+  await draw(shapes, `mobile/assets/${name}.png`);
+for (const pixels of [192, 512])
+  await draw(pictures.icon, `mobile/public/icon-${pixels}.png`, pixels);

@@ -50,7 +50,7 @@ export async function readMetrics(scope: Scope): Promise<string> {
   const { queued, ageSeconds } = only(
     await rows<{ queued: number; ageSeconds: number }>(
       scope.db,
-      sql`select count(*) as queued, coalesce(extract(epoch from ${scope.now} - min(created_at)), 0) as "ageSeconds"
+      sql`select count(*) as queued, greatest(extract(epoch from ${scope.now} - min(created_at)), 0) as "ageSeconds"
           from notices where due_at is not null`,
     ),
   );

@@ -1,5 +1,5 @@
 import type { NewStore } from "@store-stamp/contract/stores/endpoints";
-import type { BackupStatus } from "@store-stamp/contract/operator/status";
+import type { BackupStatus } from "@store-stamp/contract/owner/status";
 import type { SQL } from "drizzle-orm";
 
 import type { Scope } from "./context";

@@ -2,6 +2,7 @@ import { accountModule } from "./account/module";
 import { authModule } from "./auth/module";
 import { couponsModule } from "./coupons/module";
 import { directoryModule } from "./directory/module";
+import { dutyModule } from "./duty/module";
 import { editorPicksModule } from "./editor-picks/module";
 import { backupModule } from "./backup/module";
 import { httpModule } from "./http/module";
@@ -12,6 +13,7 @@ import type { Module } from "./module";
 import { noticesModule } from "./notices/module";
 import { operatorModule } from "./operator/module";
 import { ordersModule } from "./orders/module";
+import { ownerModule } from "./owner/module";
 import { photosModule } from "./photos/module";
 import { reportModule } from "./report/module";
 import { reviewsModule } from "./reviews/module";
@@ -40,4 +42,6 @@ export const modules: Module[] = [
   menuModule,
   couponsModule,
   reviewsModule,
+  dutyModule,
+  ownerModule,
 ];

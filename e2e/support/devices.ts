@@ -12,6 +12,8 @@ export interface DeviceOptions {
   viewport?: { width: number; height: number };
   /** The test cuts the network or provokes a 5xx, which the browser logs as errors. */
   failingRequests?: boolean;
+  /** Lets the service worker store the app, as it does on a real tablet. */
+  keepsApp?: boolean;
 }
 
 /** Opens pages as separate devices, and notes whatever goes wrong on any of them. */
@@ -35,6 +37,8 @@ export class Devices {
       // Far from Seoul, so that a time shown in the device's own zone fails a test.
       timezoneId: "America/Los_Angeles",
       reducedMotion: "reduce",
+      // Playwright cannot route what passes through a service worker.
+      serviceWorkers: options.keepsApp ? "allow" : "block",
       storageState: { cookies: [], origins: [{ origin: server.url, localStorage }] },
     });
     this.contexts.push(context);

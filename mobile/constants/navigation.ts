@@ -10,3 +10,8 @@ export const stackOptions = {
 export function isLockedRoute(routeName: string): boolean {
   return routeName.split("/")[0] === "locked";
 }
+
+/** Whether a store's tablet is left on this screen for hours. None of them holds a form. */
+export function isDutyPath(path: string): boolean {
+  return /^\/(staff(\/(waitlist|orders))?|locked(\/.*)?)$/.test(path);
+}

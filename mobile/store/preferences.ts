@@ -7,11 +7,14 @@ import { secureStorage } from "@/services/secureStorage";
 interface Preferences {
   /** Null follows the device. */
   language: Language | null;
+  /** These two are for the owner's checklist. */
+  hasOpenedPoster: boolean;
+  hidesFirstSteps: boolean;
 }
 
 // No secret, but this storage reads at once, so the first frame is in the right language.
 export const usePreferences = create<Preferences>()(
-  persist((): Preferences => ({ language: null }), {
+  persist((): Preferences => ({ language: null, hasOpenedPoster: false, hidesFirstSteps: false }), {
     name: "preferences",
     storage: createJSONStorage(() => secureStorage),
   }),

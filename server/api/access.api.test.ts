@@ -59,7 +59,9 @@ test("a guest can write only to sign in, to set up and to report a signed deposi
   );
   expect(open.map(([name]) => name).sort()).toEqual([
     "POST /auth/code",
+    "POST /auth/recover",
     "POST /auth/verify",
+    "POST /messages/reports",
     "POST /payments/deposits",
     "POST /setup",
   ]);

@@ -12,6 +12,8 @@ export function sendSecurityHeaders(app: FastifyInstance, publicUrl: string | nu
         styleSrc: ["'self'", "'unsafe-inline'"],
         imgSrc: ["'self'", "data:", "blob:"],
         connectSrc: ["'self'", "data:", "blob:"],
+        // The silent video that keeps a tablet lit over plain HTTP.
+        mediaSrc: ["data:"],
         objectSrc: ["'none'"],
         baseUri: ["'none'"],
         formAction: ["'self'"],

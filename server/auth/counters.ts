@@ -23,7 +23,9 @@ export async function countEvent({ db, now, keyring }: Scope, tally: Tally, subj
         target: counters.keyHash,
         set: {
           count: sql`case when ${lapsed} then 1 else ${counters.count} + 1 end`,
-          resetsAt: sql`case when ${lapsed} then excluded.resets_at else ${counters.resetsAt} end`,
+          // Never more than one window away, even if the clock has been put back.
+          resetsAt: sql`case when ${lapsed} then excluded.resets_at
+                        else least(${counters.resetsAt}, excluded.resets_at) end`,
         },
       })
       .returning({ count: counters.count, resetsAt: counters.resetsAt }),

@@ -5,6 +5,7 @@ import { eq, sql } from "drizzle-orm";
 
 import type { Context, Scope } from "../context";
 import { anyIn, batched, prepared } from "../db/query";
+import { whyReadOnly } from "../db/readOnly";
 import type { LockedTablet, Member } from "./caller";
 import { randomToken } from "./keyring";
 import { signIns, users } from "./tables";
@@ -42,7 +43,7 @@ export async function findSignIn(
   if (!signIn || signIn.idleMs >= unusedSignInMs) return null;
 
   // Use is recorded by the hour, which keeps nearly every request free of this write.
-  if (signIn.idleMs > hourMs) {
+  if (signIn.idleMs > hourMs && !whyReadOnly(context)) {
     await context.database.db
       .update(signIns)
       .set({ lastUsedAt: context.clock.now() })

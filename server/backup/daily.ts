@@ -1,7 +1,7 @@
 import { mkdir, readdir, rm, stat } from "node:fs/promises";
 import { join } from "node:path";
 
-import type { BackupStatus } from "@store-stamp/contract/operator/status";
+import type { BackupStatus } from "@store-stamp/contract/owner/status";
 import { after, hourMs, minuteMs, seoulDay } from "@store-stamp/contract/time/seoul";
 
 import type { Scope } from "../context";

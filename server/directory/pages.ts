@@ -78,7 +78,11 @@ const storePage = pageOfStore(storePagePath(":id"), async (call, store) => {
 const qrPoster = pageOfStore(storePosterPath(":id"), async (call, store) => {
   if (!call.publicUrl) return null;
   const svg = renderSVG(call.publicUrl + storeQrPath(store.id), { ecc: "M", border: 4 });
-  return render(call, "poster", { store, qrCode: `data:image/svg+xml,${encodeURIComponent(svg)}` });
+  return render(call, "poster", {
+    store,
+    needsWifi: call.linksToLan,
+    qrCode: `data:image/svg+xml,${encodeURIComponent(svg)}`,
+  });
 });
 
 export const directoryPages = [storePage, qrPoster];

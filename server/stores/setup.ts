@@ -15,16 +15,31 @@ export async function setupTokenIfNeeded({ db, keyring }: Scope): Promise<string
   return anyStore ? null : keyring.digest("set-up link", "");
 }
 
+/** For a store that gives no stamps yet. Nobody earns under it until earning is switched on. */
+function ruleForLater(language: Language): NewStore["rule"] {
+  return {
+    type: "stamp",
+    stampsForReward: 10,
+    smallerRewards: [],
+    rewardText: { ko: "사은품", en: "A free gift" }[language],
+  };
+}
+
 export async function setUpFirstStore(
   scope: Scope,
   token: string,
-  store: NewStore,
+  store: Omit<NewStore, "rule"> & Partial<Pick<NewStore, "rule">>,
   language: Language,
 ) {
   await scope.db.execute(sql`select pg_advisory_xact_lock(hashtext('first store'))`);
   const expected = await setupTokenIfNeeded(scope);
   if (!expected) throw storeRefusals.already_set_up();
   if (!sameSecret(token, expected)) throw storeRefusals.setup_link_invalid();
-  await createStore(scope, store);
+  await createStore(
+    scope,
+    store.rule
+      ? { ...store, rule: store.rule }
+      : { ...store, rule: ruleForLater(language), services: { ...store.services, stamps: false } },
+  );
   return signInNumber(scope, store.ownerPhone, language);
 }

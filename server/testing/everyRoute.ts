@@ -89,6 +89,7 @@ export async function storeWithEverything(server) {
       ownerPhone: newPhone(),
       rule: pointRule,
       setupToken: "x",
+      key: "0".repeat(20),
       code: "123456",
       token: "local:1",
       throughId: "1",

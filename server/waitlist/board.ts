@@ -5,6 +5,7 @@ import type { Board, BoardParty } from "@store-stamp/contract/waitlist/line";
 import { type SQL, sql } from "drizzle-orm";
 
 import type { Scope } from "../context";
+import { averageMinutes } from "../db/durations";
 import { only, rows } from "../db/query";
 import { lastDelivery } from "../notices/delivery";
 import type { StoreRow } from "../stores/tables";
@@ -43,7 +44,7 @@ export async function readBoard(scope: Scope, store: StoreRow) {
     await rows<Board["today"]>(
       db,
       sql`select count(seated_at) as seated, count(*) - count(seated_at) as left,
-                 round(extract(epoch from avg(seated_at - created_at)) / 60)::int as "averageWaitMinutes"
+                 ${averageMinutes("created_at", "seated_at")} as "averageWaitMinutes"
           from waits where ${endedToday}`,
     ),
   );
@@ -69,7 +70,7 @@ export async function measurePace({ db, now }: Scope, store: StoreRow) {
             order by seated_at desc limit ${paceSeatings + 1}),
           gaps as (
             select *, lag(seated_at) over (order by seated_at, created_at) as previous from latest)
-          select round(extract(epoch from avg(seated_at - previous)) / 60)::int as "measuredMinutes",
+          select ${averageMinutes("previous", "seated_at")} as "measuredMinutes",
                  count(*) as seatings
           from gaps where created_at <= previous`,
     ),

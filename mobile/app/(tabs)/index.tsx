@@ -7,6 +7,7 @@ import NearbyStores from "@/components/home/NearbyStores";
 import StaffModeCard from "@/components/home/StaffModeCard";
 import WelcomeHeader from "@/components/home/WelcomeHeader";
 import ActiveOrders from "@/components/orders/ActiveOrders";
+import TroubleBanner from "@/components/owner/TroubleBanner";
 import Screen from "@/components/ui/Screen";
 import ActiveWaits from "@/components/waitlist/ActiveWaits";
 import { adSlot } from "@/services/ads/adSlot";
@@ -17,6 +18,7 @@ export default function HomeRoute() {
   return (
     <Screen>
       <WelcomeHeader />
+      <TroubleBanner />
       <ActiveWaits />
       {isGuest && <DemoCard />}
       <ActiveOrders />

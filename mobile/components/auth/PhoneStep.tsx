@@ -1,5 +1,6 @@
 import { requestCode } from "@store-stamp/contract/auth/endpoints";
 import { displayPhone } from "@store-stamp/contract/phone";
+import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import DemoCard from "@/components/demo/DemoCard";
@@ -10,6 +11,7 @@ import Button from "@/components/ui/Button";
 import Card from "@/components/ui/Card";
 import Screen from "@/components/ui/Screen";
 import type { ApiMutation } from "@/hooks/api/useApiMutation";
+import { useServerInfo } from "@/hooks/api/useServerInfo";
 import { useSchemaForm } from "@/hooks/form/useSchemaForm";
 
 import StepTitle from "./StepTitle";
@@ -24,28 +26,43 @@ interface PhoneStepProps {
 export default function PhoneStep({ lastPhone, request, onHasCode }: PhoneStepProps) {
   const { t } = useTranslation();
   const form = useSchemaForm(requestCode.body, { phone: lastPhone && displayPhone(lastPhone) });
+  const hasNoTexts = useServerInfo()?.canSendMessages === false;
+  const typeCode = form.handleSubmit(({ phone }) => onHasCode(phone));
   const sendCode = form.handleSubmit((body) => request.mutate({ body }));
+  const submit = hasNoTexts ? typeCode : sendCode;
 
   return (
     <Screen
       header={<BackHeader title={t("common.signIn")} />}
-      footer={<Button label={t("auth.sendCode")} loading={request.isPending} onPress={sendCode} />}
+      footer={
+        <Button
+          label={t(hasNoTexts ? "auth.haveCode" : "auth.sendCode")}
+          loading={request.isPending}
+          onPress={submit}
+        />
+      }
     >
-      <StepTitle title={t("auth.phoneTitle")} help={t("auth.phoneHelp")} />
+      <StepTitle
+        title={t("auth.phoneTitle")}
+        help={t(hasNoTexts ? "auth.noTexts" : "auth.phoneHelp")}
+      />
       <Card className="pb-2">
         <FormPhoneField
           control={form.control}
           name="phone"
           own
           autoFocus
-          onSubmitEditing={() => sendCode()}
+          onSubmitEditing={() => submit()}
         />
         <Banner tone="danger" message={request.error?.message} />
+        {!hasNoTexts && (
+          <Button variant="ghost" size="small" label={t("auth.haveCode")} onPress={typeCode} />
+        )}
         <Button
           variant="ghost"
           size="small"
-          label={t("auth.haveCode")}
-          onPress={form.handleSubmit(({ phone }) => onHasCode(phone))}
+          label={t("owner.recovery.signIn")}
+          onPress={() => router.push("/recover")}
         />
       </Card>
       <DemoCard />

@@ -10,7 +10,6 @@ import Text from "@/components/ui/Text";
 import { useApiQuery } from "@/hooks/api/useApiQuery";
 import { useUser } from "@/store/session";
 
-import NoticeLimits from "./NoticeLimits";
 import RecentRow from "./RecentRow";
 import WaitingVouchersCard from "./WaitingVouchersCard";
 
@@ -51,7 +50,6 @@ export default memo(function CounterActivity() {
           );
         }}
       </QueryState>
-      {isOwner && <NoticeLimits />}
       {undoing && <UndoSheet entry={undoing} onClose={() => setUndoing(null)} />}
     </>
   );

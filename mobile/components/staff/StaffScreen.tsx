@@ -3,10 +3,13 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import SoundOffButton from "@/components/duty/SoundOffButton";
+import TroubleButton from "@/components/owner/TroubleButton";
 import IconButton from "@/components/ui/IconButton";
 import PillSelector from "@/components/ui/PillSelector";
 import Screen, { type ScreenProps } from "@/components/ui/Screen";
 import Text from "@/components/ui/Text";
+import { useArrivals } from "@/hooks/duty/useArrivals";
 import { useCounterLayout } from "@/hooks/keypad/useCounterLayout";
 import { useOwnStore } from "@/hooks/store/useOwnStore";
 import { useIsWide } from "@/hooks/ui/useIsWide";
@@ -26,12 +29,26 @@ export default function StaffScreen({ section, action, ...screen }: StaffScreenP
   // An upright tablet has no room for both a store's name and the sections.
   const inOneRow = useCounterLayout() !== "upright" && isWide;
   const store = useOwnStore().data;
+  const arrivals = useArrivals();
+
+  function tabFor(value: StaffScreenProps["section"]) {
+    const label = t(`staff.sections.${value}`);
+    if ((value !== "waitlist" && value !== "orders") || !arrivals?.[value].length)
+      return { value, label };
+    const count = arrivals[value].length;
+    return {
+      value,
+      label,
+      count,
+      "aria-label": `${label}, ${t(`duty.count.${value}`, { count })}`,
+    };
+  }
 
   const pills = (
     <PillSelector
       label={t("staff.mode")}
       layout={inOneRow ? "wrap" : "fill"}
-      options={sections.map((value) => ({ value, label: t(`staff.sections.${value}`) }))}
+      options={sections.map(tabFor)}
       value={section}
       onChange={(next) => {
         if (next !== section) router.replace(next === "earn" ? "/staff" : `/staff/${next}`);
@@ -49,6 +66,8 @@ export default function StaffScreen({ section, action, ...screen }: StaffScreenP
         >
           {store?.name ?? t("staff.mode")}
         </Text>
+        <TroubleButton />
+        {(store?.services.waitlist || store?.services.order) && <SoundOffButton />}
         {action}
         {inOneRow && pills}
         <IconButton

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { ruleSummary } from "@/components/keypad/keypadText";
+import FirstStepsCard from "@/components/owner/FirstStepsCard";
 import type { IconName } from "@/components/ui/Icon";
 import Row from "@/components/ui/Row";
 import RowsCard from "@/components/ui/RowsCard";
@@ -25,6 +26,7 @@ export default function StoreTools() {
   return (
     <View className="gap-3 md:flex-row">
       <View className={column}>
+        {isOwner && <FirstStepsCard />}
         <RowsCard title={t("staff.groups.rewards")}>
           {link("/staff/rule", "ribbon-outline", t("ruleEditor.title"), rule && ruleSummary(rule))}
           {link(
@@ -71,6 +73,16 @@ export default function StoreTools() {
             )}
           </RowsCard>
         )}
+        <RowsCard title={t("staff.groups.safety")}>
+          {link("/staff/status", "pulse-outline", t("owner.status.title"), t("owner.status.help"))}
+          {isOwner &&
+            link(
+              "/staff/recovery",
+              "key-outline",
+              t("owner.recovery.title"),
+              t("owner.recovery.help"),
+            )}
+        </RowsCard>
       </View>
     </View>
   );

@@ -11,6 +11,7 @@ import Card from "@/components/ui/Card";
 import QrCode from "@/components/ui/QrCode";
 import Text from "@/components/ui/Text";
 import { serverAddress } from "@/services/api/serverAddress";
+import { usePreferences } from "@/store/preferences";
 import { useOwnStoreId } from "@/store/session";
 
 interface StoreLinkCardsProps {
@@ -35,7 +36,10 @@ export default function StoreLinkCards({ publicUrl }: StoreLinkCardsProps) {
         <Button
           icon="print-outline"
           label={t("store.editor.print")}
-          onPress={() => open(storePosterPath(storeId))}
+          onPress={() => {
+            usePreferences.setState({ hasOpenedPoster: true });
+            open(storePosterPath(storeId));
+          }}
         />
       </Card>
       <Card title={t("store.editor.page")}>

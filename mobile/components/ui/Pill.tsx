@@ -1,3 +1,5 @@
+import { View } from "react-native";
+
 import Icon, { type IconName } from "./Icon";
 import Text from "./Text";
 import Touchable from "./Touchable";
@@ -11,6 +13,8 @@ interface PillProps {
   /** For a label that needs its row to make sense. */
   "aria-label"?: string;
   icon?: IconName;
+  /** A number on its corner, which moves nothing as it comes and goes. Say it in the label too. */
+  count?: number;
   className?: string;
 }
 
@@ -19,6 +23,7 @@ export default function Pill({
   selected,
   role = "checkbox",
   icon,
+  count,
   className = "px-4",
   ...rest
 }: PillProps) {
@@ -34,6 +39,13 @@ export default function Pill({
       <Text variant="label" color={color} numberOfLines={1} className="max-w-60">
         {label}
       </Text>
+      {count ? (
+        <View className="absolute -right-1 top-0 min-w-5 items-center rounded-full bg-danger px-1">
+          <Text variant="tag" color="surface" maxFontSizeMultiplier={1.2}>
+            {count}
+          </Text>
+        </View>
+      ) : null}
     </Touchable>
   );
 }

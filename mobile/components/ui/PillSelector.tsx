@@ -7,7 +7,13 @@ import Pill from "./Pill";
 interface PillSelectorProps<Value> {
   /** What a screen reader calls the group. */
   label: string;
-  options: readonly { value: Value; label: string; icon?: IconName }[];
+  options: readonly {
+    value: Value;
+    label: string;
+    icon?: IconName;
+    count?: number;
+    "aria-label"?: string;
+  }[];
   value: Value | null | undefined;
   onChange: (value: Value) => void;
   /** Tabs switch what the screen shows. Radios are a value in a form. */
@@ -42,6 +48,8 @@ export default function PillSelector<Value extends string | number>({
           role={role}
           label={option.label}
           icon={option.icon}
+          count={option.count}
+          aria-label={option["aria-label"]}
           selected={option.value === value}
           onPress={() => onChange(option.value)}
           className={layout === "fill" ? "grow px-1" : undefined}

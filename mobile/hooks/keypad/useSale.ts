@@ -2,13 +2,14 @@ import { spendCoupon } from "@store-stamp/contract/coupons/endpoints";
 import { redeem } from "@store-stamp/contract/loyalty/cardEndpoints";
 import { handOverVoucher, undoEntry } from "@store-stamp/contract/loyalty/counterEndpoints";
 import type { CardType } from "@store-stamp/contract/loyalty/rule";
-import { useEffect, useState } from "react";
+import { useCallback, useEffect, useState } from "react";
 import { createStore, type StoreApi, useStore } from "zustand";
 
+import { useHoldRelease } from "@/hooks/duty/useDuty";
 import { endpointName } from "@/services/api/client";
 import { useWrites } from "@/services/writes/write";
 import type { DigitTarget } from "@/store/digitEntry";
-import { advance, newSale, type Sale, type SaleEvent } from "@/store/sale";
+import { advance, hasBegun, newSale, type Sale, type SaleEvent } from "@/store/sale";
 
 /** How long a confirmation stays before it makes way for the next customer. */
 export const receiptMs = 6_000;
@@ -50,6 +51,7 @@ export function useTill(type: CardType): Till {
   const [till] = useState(() => createTill(type));
   const receipt = useSale(till, (sale) => sale.receipt);
   useEffect(() => followWrites(till), [till]);
+  useHoldRelease(useCallback(() => hasBegun(till.store.getState()), [till]));
   useEffect(() => {
     if (!receipt) return;
     const lastsMs = receipt.kind === "spent" && receipt.mayEarn ? spentReceiptMs : receiptMs;

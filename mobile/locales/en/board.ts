@@ -73,8 +73,7 @@ export default {
     done: "You're in line",
     qr: "QR code of the wait link",
     scan: "Scan to watch your place and pick from the menu.",
-    noLinks:
-      "The server has no public address (PUBLIC_URL), so guests get no wait link or QR code.",
+    noLinks: "Only this computer can reach the server, so guests get no QR code for their wait.",
   },
   door: {
     action: "Use as the door tablet",

@@ -54,8 +54,8 @@ export default {
     stamp: "Redeem",
     point: "Use points",
     help: {
-      stamp: "The stamps come off now, and the customer gets a notice.",
-      point: "Take the points used off the bill. The customer gets a notice.",
+      stamp: "The stamps come off now.",
+      point: "Take the points used off the bill.",
     },
     confirm: "Redeem now",
     done: "Redeemed: {{reward}}",
@@ -81,8 +81,4 @@ export default {
   },
   undo: "Undo",
   undoOne: "Undo {{label}}",
-  noRelay:
-    "This server has no message relay (RELAY_URL), so only customers with the app open get a notice. Earning works all the same.",
-  noPublicUrl:
-    "This server has no public address (PUBLIC_URL), so it cannot make card links or QR codes.",
 } satisfies Translation<typeof ko>;

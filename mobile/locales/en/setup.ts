@@ -3,17 +3,21 @@ import type { Translation } from "../translation";
 
 export default {
   title: "Create your store",
-  subtitle: "Three things to settle, and you can start stamping.",
+  subtitle: "A few things to settle, and you can open.",
   store: "Store",
   name: "Store name",
   category: "Category (optional)",
   categoryExample: "For example: Café",
   owner: "Owner's number",
-  ownerHelp: "You will sign in with this number.",
+  ownerHelp: "This number is your account.",
   phoneAgain: "Mobile number again",
+  wants: "What will you use?",
+  wantsOne: "Choose at least one.",
   rule: "Loyalty rule",
   ruleHelp: "You can change it at any time.",
   create: "Create the store",
+  used: "This link has been used",
+  usedHelp: "The store is set up. From Home, open staff mode or sign in.",
   noToken: "This needs the set-up link",
   noTokenHelp: "Open the whole link that the server printed when it started.",
 } satisfies Translation<typeof ko>;

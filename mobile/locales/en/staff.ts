@@ -12,5 +12,11 @@ export default {
     customers: "Customers",
     store: "Store",
   },
-  groups: { rewards: "Rewards", running: "Day to day", page: "Store page", data: "Customer data" },
+  groups: {
+    rewards: "Rewards",
+    running: "Day to day",
+    page: "Store page",
+    data: "Customer data",
+    safety: "Upkeep",
+  },
 } satisfies Translation<typeof ko>;

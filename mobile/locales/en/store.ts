@@ -39,6 +39,6 @@ export default {
     openPage: "Open the web page",
     noQr: "No QR code yet",
     noQrHelp:
-      "The server has no public address, so a code would not open on customers' phones. Ask its operator to set PUBLIC_URL.",
+      "Only this computer can reach the server, so a code would not open on customers' phones. Open the server to the shop's Wi-Fi.",
   },
 } satisfies Translation<typeof ko>;

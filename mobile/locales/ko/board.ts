@@ -75,7 +75,7 @@ export default {
     done: "접수됐어요",
     qr: "웨이팅 링크 QR 코드",
     scan: "QR을 찍으면 순서를 확인하고 메뉴를 미리 고를 수 있어요.",
-    noLinks: "서버에 공개 주소(PUBLIC_URL)가 없어 손님에게 웨이팅 링크와 QR을 줄 수 없어요.",
+    noLinks: "서버가 이 컴퓨터에서만 열려 있어서 손님에게 웨이팅 QR을 줄 수 없어요.",
   },
   door: {
     action: "입구 태블릿으로 쓰기",

@@ -49,8 +49,8 @@ export default {
     stamp: "혜택 사용",
     point: "포인트 사용",
     help: {
-      stamp: "스탬프가 바로 차감되고 고객에게 알림이 가요.",
-      point: "사용한 만큼 결제 금액에서 빼 주세요. 고객에게 알림이 가요.",
+      stamp: "스탬프가 바로 차감돼요.",
+      point: "사용한 만큼 결제 금액에서 빼 주세요.",
     },
     confirm: "사용 처리",
     done: "{{reward}} 사용 처리했어요",
@@ -76,7 +76,4 @@ export default {
   },
   undo: "취소",
   undoOne: "{{label}} 취소",
-  noRelay:
-    "서버에 메시지 연동(RELAY_URL)이 없어 알림톡과 문자가 나가지 않아요. 앱을 열어 둔 고객만 알림을 받고, 적립은 그대로 돼요.",
-  noPublicUrl: "서버에 공개 주소(PUBLIC_URL)가 없어 카드 링크와 QR 코드를 만들 수 없어요.",
 };

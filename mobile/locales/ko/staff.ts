@@ -8,5 +8,6 @@ export default {
     running: "매장 운영",
     page: "매장 페이지",
     data: "고객 데이터",
+    safety: "점검과 보안",
   },
 };
