@@ -2,6 +2,7 @@ import type { Browser, BrowserContext, Page } from "@playwright/test";
 
 import type { SignedIn } from "./api";
 import type { TestServer } from "./server";
+import { prepareTouchScreen } from "./touch";
 
 export interface DeviceOptions {
   /** Starts signed in as this user. */
@@ -12,6 +13,8 @@ export interface DeviceOptions {
   viewport?: { width: number; height: number };
   /** The test cuts the network or provokes a 5xx, which the browser logs as errors. */
   failingRequests?: boolean;
+  /** A touch screen, for `tap` and `doubleTap`. */
+  touch?: boolean;
   /** Lets the service worker store the app, as it does on a real tablet. */
   keepsApp?: boolean;
 }
@@ -24,7 +27,7 @@ export class Devices {
   constructor(private readonly browser: Browser) {}
 
   async open(options: DeviceOptions & { server: TestServer }): Promise<Page> {
-    const { as, server, locale = "ko-KR", viewport, failingRequests } = options;
+    const { as, server, locale = "ko-KR", viewport, failingRequests, touch } = options;
     const session = as && {
       state: { token: as.token, user: as.user, lockedStoreId: null },
       version: 0,
@@ -34,6 +37,7 @@ export class Devices {
       baseURL: server.url,
       locale,
       viewport,
+      hasTouch: touch,
       // Far from Seoul, so that a time shown in the device's own zone fails a test.
       timezoneId: "America/Los_Angeles",
       reducedMotion: "reduce",
@@ -60,7 +64,9 @@ export class Devices {
       const token = request.headers().authorization?.replace("Bearer ", "");
       if (token) server.api.secrets.add(token);
     });
-    return context.newPage();
+    const page = await context.newPage();
+    if (touch) await prepareTouchScreen(page);
+    return page;
   }
 
   async closeAll(): Promise<void> {

@@ -1,4 +1,4 @@
-import type { DOMAttributes, KeyboardEvent } from "react";
+import type { DOMAttributes } from "react";
 
 import { useTap } from "@/hooks/ui/useTap";
 import { noteOtherKey, type Point } from "@/services/tapGuard";
@@ -26,10 +26,14 @@ function tapOnLift(tap: (place: Point | null) => void): DOMAttributes<HTMLElemen
   };
 }
 
-function onKeyDown(event: KeyboardEvent): void {
-  if (event.key !== "Enter" && event.key !== " ") noteOtherKey();
-  else if (event.repeat) event.preventDefault();
-}
+// On the window, since Tab and Escape may be pressed with the focus on no control.
+addEventListener(
+  "keydown",
+  ({ key }) => {
+    if (key !== "Enter" && key !== " ") noteOtherKey();
+  },
+  { capture: true },
+);
 
 /** The browser's own button. A `Pressable` would render again at every hover, focus and press. */
 export default function Touchable({
@@ -46,7 +50,7 @@ export default function Touchable({
       type="button"
       // A click that the keyboard made has a count of nought.
       onClick={({ detail, clientX: x, clientY: y }) => tap(detail === 0 ? "enter" : { x, y })}
-      onKeyDown={onKeyDown}
+      onKeyDown={(event) => event.repeat && event.key === "Enter" && event.preventDefault()}
       {...(isKey && tapOnLift(tap))}
       className={`touchable min-h-11 min-w-11 enabled:active:opacity-70 ${className}`}
       {...rest}
