@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { setTimeout as pause } from "node:timers/promises";
 
 import { after, minuteMs } from "@store-stamp/contract/time/seoul";
@@ -11,11 +12,11 @@ import { openServer } from "./openServer";
 import { findProblems } from "./operator/module";
 import { readSettings } from "./settings";
 import { times, withKey } from "./testing/client";
+import { moods, startMoodyRelay } from "./testing/moodyRelay";
 import { openCafe } from "./testing/ordering";
 import { adminToken, people } from "./testing/people";
 import { serve } from "./testing/processes";
 import { StandInGateway } from "./testing/standInGateway";
-import { startRelay } from "./testing/standInRelay";
 import { runDueWork } from "./work/worker";
 
 // A long run: FAULT_ROUNDS=100 FAULT_SEED=7 npx vitest run server/faults
@@ -28,13 +29,15 @@ function dice(stream) {
   return (items) => items[draws[(drawn += 1) % draws.length] % items.length];
 }
 
-/** One customer's day. It retries each write under one key until some server gives an answer. */
-function shopper({ servers, cafe, customer, anyOf }) {
-  const done = { entries: [], balance: 0, waits: [], orders: [], cart: null, retries: 0 };
-  let keys = 0;
+let numbersGiven = 0;
+
+/** Customers, one after another. It retries each write under one key until some server answers. */
+function shopper({ servers, cafe, anyOf }) {
+  const done = { entries: [], waits: [], orders: [], retries: 0 };
+  let customer;
 
   async function write(client, method, path, body) {
-    const headers = withKey(`${customer.id}-${(keys += 1)}`);
+    const headers = withKey(randomUUID());
     for (;;) {
       const reply = await anyOf(servers)
         .clientFor(client.token)
@@ -52,36 +55,50 @@ function shopper({ servers, cafe, customer, anyOf }) {
   async function post(client, path, body, delta) {
     const reply = await write(client, "post", path, body);
     done.entries.push(reply.entryId);
-    expect(reply.balance).toBe((done.balance += delta));
-    done.cardId ??= reply.cardId;
+    expect(reply.balance).toBe((customer.balance += delta));
+    customer.cardId ??= reply.cardId;
   }
 
-  const earn = () => post(cafe.owner, "/earn", { phone: customer.phone, amount: 4 }, 4);
+  const earn = () => post(cafe.owner, "/earn", { phone: customer.phone, amount: 6 }, 6);
   const redeem = () =>
-    done.balance < 10 ? earn() : post(customer, `/cards/${done.cardId}/redeem`, {}, -10);
+    customer.balance < 10 ? earn() : post(customer, `/cards/${customer.cardId}/redeem`, {}, -10);
   const order = async () =>
     done.orders.push((await write(customer, "post", "/orders", cafe.request())).id);
 
+  const seat = () =>
+    customer.cart && write(cafe.owner, "post", `/waitlist/${done.waits.at(-1)}/seat`);
+
   async function join() {
-    if (done.cart) await write(cafe.owner, "post", `/waitlist/${done.waits.at(-1)}/seat`);
+    await seat();
     done.waits.push(
       (await write(customer, "post", "/waitlist", { storeId: cafe.id, partySize: 2 })).id,
     );
-    done.cart = { version: 0 };
+    customer.cart = { version: 0 };
   }
 
   async function pick() {
-    if (!done.cart) return join();
-    const { version } = done.cart;
+    if (!customer.cart) return join();
+    const { version } = customer.cart;
     const items = [{ menuItemId: cafe.latte.id, qty: 1 + (version % 99) }];
-    done.cart = await write(customer, "put", `/waitlist/${done.waits.at(-1)}/cart`, {
+    customer.cart = await write(customer, "put", `/waitlist/${done.waits.at(-1)}/cart`, {
       version,
       items,
     });
-    expect(done.cart.version).toBe(version + 1);
+    expect(customer.cart.version).toBe(version + 1);
   }
 
-  return { done, step: () => anyOf([earn, earn, redeem, join, pick, pick, order])() };
+  /** Short enough to stay within one customer's joins and messages for a day. */
+  async function visit() {
+    const phone = `+8210${80_000_000 + (numbersGiven += 1)}`;
+    const { code } = await write({ token: adminToken }, "post", "/admin/sign-in-codes", { phone });
+    const { token } = await write({}, "post", "/auth/verify", { phone, code });
+    customer = { phone, token, balance: 0, cart: null };
+    for (let step = 0; step < 5; step += 1)
+      await anyOf([earn, earn, redeem, join, pick, pick, order])();
+    await seat();
+  }
+
+  return { done, visit };
 }
 
 /** Stands in for the minutes in which the servers would retry what was left half done. */
@@ -99,31 +116,27 @@ test(
   "through kills, database crashes and a failing relay and gateway, each write happens once",
   { timeout: 120_000 + rounds * 30_000 },
   async () => {
+    const anyServer = dice(13);
     const [postgres, relay, gateway] = await Promise.all([
       startPostgres({ fsync: "off" }),
-      startRelay(),
+      startMoodyRelay(() => anyServer(servers).url),
       new StandInGateway().start(),
     ]);
     onTestFinished(() => Promise.all([postgres.stop(), relay.stop(), gateway.stop()]));
     const settings = {
       DATABASE_URL: postgres.url,
       ADMIN_TOKEN: adminToken,
+      DAILY_MESSAGES: "1000000",
       ...relay.settings,
       ...gateway.settings,
     };
     // Started together, on a database that has no tables yet.
     const servers = await times(2, () => serve(settings));
 
-    const setUp = people(servers[0].clientFor);
-    const cafe = await openCafe(setUp);
-    const shoppers = await times(6, async (index) =>
-      shopper({ servers, cafe, customer: await setUp.signIn(), anyOf: dice(index) }),
-    );
+    const cafe = await openCafe(people(servers[0].clientFor));
+    const shoppers = await times(6, (index) => shopper({ servers, cafe, anyOf: dice(index) }));
 
-    const [anyAnswer, anyBehaviour, offered] = [dice(10), dice(11), new Set()];
-    // Only first tries go wrong, so that every notice can get through.
-    relay.answer = ({ id }) =>
-      offered.has(id) ? 200 : offered.add(id) && anyAnswer([200, 200, 200, 200, 500, 500, null]);
+    const anyBehaviour = dice(11);
     gateway.behave = () =>
       anyBehaviour([
         ...Array(30).fill("answer"),
@@ -140,7 +153,9 @@ test(
     async function wreck() {
       const anyOf = dice(12);
       for (let round = 0; round < rounds; round += 1) {
+        relay.mood = moods[(seed + round) % moods.length];
         await pause(anyOf([300, 600, 900]));
+        while (!relay.met.has(relay.mood)) await pause(50);
         if (round % 3 === 2) await postgres.crashAndRestart();
         else {
           await servers[round % 2].stop("SIGKILL");
@@ -148,14 +163,14 @@ test(
         }
       }
       gateway.recover();
-      relay.answer = () => 200;
+      await relay.recover();
       await pause(500);
       isOver = true;
     }
     await Promise.all([
       wreck(),
-      ...shoppers.map(async ({ step }) => {
-        while (!isOver) await step();
+      ...shoppers.map(async ({ visit }) => {
+        while (!isOver) await visit();
       }),
     ]);
     for (const server of servers) {
@@ -175,12 +190,18 @@ test(
     );
     expect(gateway.held()).toBe(9_000 * acknowledged("orders").length);
 
-    const announced = new Set(
-      relay.taken
-        .filter(({ kind }) => kind === "earn")
-        .map(({ variables }) => String(variables.entryId)),
+    // One entry for each id, so a notice that reached its phone under two would be listed twice.
+    const arrived = [...relay.arrived.values()];
+    const announced = arrived
+      .filter(({ kind }) => kind === "earn")
+      .map(({ variables }) => String(variables.entryId));
+    expect(announced.sort()).toEqual(acknowledged("entries"));
+    const noticeIds = arrived.map(({ id }) => id.split("_")[2]);
+    expect(new Set(noticeIds).size).toBe(noticeIds.length);
+    expect(noticeIds).toEqual(
+      expect.arrayContaining(await stored("select id from notices where state = 'sent'")),
     );
-    expect([...announced].sort()).toEqual(acknowledged("entries"));
+    if (rounds >= moods.length) expect(arrived.map(({ channel }) => channel)).toContain("sms");
     expect(await stored("select id from notices where state in ('queued', 'failed')")).toEqual([]);
   },
 );

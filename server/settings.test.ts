@@ -13,6 +13,7 @@ test("with nothing set, the server is private to its machine and trusts no proxy
     PORT: 4000,
     HOST: "127.0.0.1",
     DATA_DIR: "./data",
+    DAILY_MESSAGES: 5_000,
     TRUST_PROXY: false,
     RELAY_CHANNELS: ["messenger", "sms"],
   });

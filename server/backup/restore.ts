@@ -111,9 +111,10 @@ export async function restoreBackup(
         }
       });
       await resumeSequences(db);
-      // Whatever was waiting then is old news now, and may have gone out since.
+      // Whatever was waiting then is old news now, and may have gone out since. A reminder is not.
       await db.execute(
-        sql`update notices set state = 'dropped', due_at = null where due_at is not null`,
+        sql`update notices set state = 'dropped', due_at = null 
+            where due_at is not null and template <> 'expiry_reminder'`,
       );
     });
     await database.db.execute(sql`analyze`);

@@ -1,3 +1,5 @@
+import { unescape } from "node:querystring";
+
 import { channels } from "@store-stamp/contract/notices/notice";
 import { displayPhone } from "@store-stamp/contract/phone";
 
@@ -57,7 +59,7 @@ function formBody(form: Fields, values: Fields): string {
 }
 
 function loginIn({ username, password }: URL): string {
-  return Buffer.from(decodeURIComponent(`${username}:${password}`)).toString("base64");
+  return Buffer.from(unescape(`${username}:${password}`)).toString("base64");
 }
 
 async function postTo(request: ProviderRequest, message: RelayMessage) {
@@ -92,6 +94,8 @@ function meets({ sentWhen }: ProviderRequest, replyText: string): boolean {
   }
 }
 
+const formEncoded = (text: string) => new URLSearchParams({ "": text }).toString().slice(1);
+
 /** Any word that the file would send may be a key, and a provider may quote one back. */
 function wordsToHide(file: SenderFile): string[] {
   const sent = leavesOf(file).filter(([path]) => !path.includes("sentWhen"));
@@ -104,7 +108,13 @@ function wordsToHide(file: SenderFile): string[] {
   const words = texts.flatMap((text) => [text, ...text.split(/[\s/:?&=@]+/)]);
   return words
     .filter((word) => word.trim().length >= 6)
-    .flatMap((word) => [word, encodeURIComponent(word), JSON.stringify(word).slice(1, -1)])
+    .flatMap((word) => [
+      word,
+      unescape(word),
+      encodeURIComponent(word),
+      formEncoded(word),
+      JSON.stringify(word).slice(1, -1),
+    ])
     .sort((a, b) => b.length - a.length);
 }
 

@@ -41,7 +41,9 @@ const strict = <Shape extends z.ZodRawShape>(shape: Shape) =>
   z.strictObject(shape, "must be an object");
 
 const request = strict({
-  url: textUsing(values).pipe(z.url({ protocol: /^https?$/, error: "must be an http(s) address" })),
+  url: textUsing(values)
+    .regex(/^([^%]|%[\da-f]{2})*$/i, "must write a % as %25")
+    .pipe(z.url({ protocol: /^https?$/, error: "must be an http(s) address" })),
   headers: z
     .record(
       z.string().regex(/^[\w.-]+$/),
