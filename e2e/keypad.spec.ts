@@ -1,5 +1,6 @@
 import { listCards, listLedger, redeem } from "../contract/loyalty/cardEndpoints";
-import { getCounter, setRule } from "../contract/loyalty/counterEndpoints";
+import { getCounter } from "../contract/loyalty/counterEndpoints";
+import { setRule } from "../contract/loyalty/ruleEndpoints";
 import {
   expect,
   expectAccessible,

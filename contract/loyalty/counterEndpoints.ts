@@ -8,7 +8,7 @@ import { phone } from "../phone";
 import { card, voucher } from "./card";
 import { offer } from "./promotion";
 import { cardTypes, maxPurchaseWon } from "./rule";
-import { goal, reward } from "./terms";
+import { goal, purchase, reward } from "./terms";
 
 export const staffUndoMinutes = 10;
 export const repeatEarnMinutes = 2;
@@ -57,6 +57,7 @@ export const earn = endpoint({
     threshold: z.int(),
     rewardText: z.string(),
     // A reply stored by an earlier release has none of these.
+    rewardsEarned: z.int().default(0),
     goals: z.array(goal).default([]),
     smallerRewards: z.array(reward).default([]),
     promotion: offer.nullable().default(null),
@@ -116,6 +117,7 @@ export const counterEntry = z.object({
   delta: z.int(),
   undone: z.boolean(),
   promotion: offer.nullable(),
+  returnable: purchase.nullable(),
   /** Until then any staff may undo it; afterwards only the owner, with a reason. */
   undoableUntil: instant,
   /** The customer has deleted their account, so there is nothing to undo or to open. */
@@ -214,5 +216,3 @@ export const searchCustomers = endpoint({
   }),
   reply: pageOf(customerSummary),
 });
-
-export { getRule, setRule } from "./ruleEndpoints";

@@ -122,15 +122,3 @@ export const earnAmount = {
   stamp: wholeNumber({ ko: "스탬프 수", en: "Stamps" }, 1, maxStampsPerEarn),
   point: wholeNumber({ ko: "결제 금액", en: "The purchase amount" }, 1, maxPurchaseWon),
 };
-
-export function earnedBy(rule: Rule, amount: number): number {
-  return rule.type === "stamp"
-    ? amount
-    : Math.floor((amount * toBasisPoints(rule.pointRatePct)) / 10_000);
-}
-
-export function reachesReward(type: CardType, threshold: number, before: number, after: number) {
-  return type === "stamp"
-    ? Math.floor(after / threshold) > Math.floor(before / threshold)
-    : before < threshold && after >= threshold;
-}

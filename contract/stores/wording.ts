@@ -26,7 +26,7 @@ export const serviceWords: Record<ServiceName, Bilingual> = {
   coupons: { ko: "쿠폰", en: "Coupons" },
 };
 
-const weekdayWords: Record<Weekday, Bilingual> = {
+export const weekdayWords: Record<Weekday, Bilingual> = {
   mon: { ko: "월", en: "Mon" },
   tue: { ko: "화", en: "Tue" },
   wed: { ko: "수", en: "Wed" },

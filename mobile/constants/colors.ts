@@ -24,6 +24,19 @@ export const colors = {
   "danger-line": "#fecaca",
   "danger-tint": "#fee2e2",
   "danger-soft": "#fef2f2",
+  /** The colours that a store may give its card, beside `brand`. Each is legible on its tint. */
+  "card-blue": "#1d4ed8",
+  "card-blue-tint": "#dbeafe",
+  "card-purple": "#7e22ce",
+  "card-purple-tint": "#f3e8ff",
+  "card-rose": "#be123c",
+  "card-rose-tint": "#ffe4e6",
+  "card-orange": "#b93d0b",
+  "card-orange-tint": "#ffedd5",
+  "card-brown": "#6f4425",
+  "card-brown-tint": "#f3e9df",
+  "card-black": "#27272a",
+  "card-black-tint": "#e4e4e7",
 } as const;
 
 export type ColorName = keyof typeof colors;

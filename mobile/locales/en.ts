@@ -21,6 +21,7 @@ export { default as orders } from "./en/orders";
 export { default as owner } from "./en/owner";
 export { default as pad } from "./en/pad";
 export { default as photos } from "./en/photos";
+export { default as promotions } from "./en/promotions";
 export { default as report } from "./en/report";
 export { default as reviews } from "./en/reviews";
 export { default as rule } from "./en/rule";

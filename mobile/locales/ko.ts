@@ -21,6 +21,7 @@ export { default as orders } from "./ko/orders";
 export { default as owner } from "./ko/owner";
 export { default as pad } from "./ko/pad";
 export { default as photos } from "./ko/photos";
+export { default as promotions } from "./ko/promotions";
 export { default as report } from "./ko/report";
 export { default as reviews } from "./ko/reviews";
 export { default as rule } from "./ko/rule";

@@ -6,6 +6,7 @@ import { sql } from "drizzle-orm";
 import type { Scope } from "../context";
 import { rows } from "../db/query";
 import { isUndone } from "./history";
+import { purchaseLeft } from "./returns";
 import { undoableUntil } from "./undo";
 
 const mostRecent = 10;
@@ -16,13 +17,13 @@ type RecentRow = Omit<CounterEntry, "maskedPhone" | "undoableUntil"> & { phone: 
 export async function recentAtCounter({ db, now }: Scope, storeId: string) {
   const recent = await rows<RecentRow>(
     db,
-    sql`select e.id, e.kind, e.delta, e.undone, e.created_at as "createdAt", c.type,
+    sql`select e.id, e.kind, e.delta, e.undone, e.returnable, e.created_at as "createdAt", c.type,
                u.id as "customerId", u.phone, u.phone is null as erased,
                app.offer_of(e.promotion_id, e.multiplier) as promotion,
                (select json_build_object('state', state, 'channel', channel) from notices
                 where user_id = u.id and subject_id = c.id and (variables ->> 'entryId')::bigint = e.id
                 order by id desc limit 1) as delivery
-        from (select *, ${isUndone} as undone from ledger_entries
+        from (select *, ${isUndone} as undone, ${purchaseLeft} as returnable from ledger_entries
               where store_id = ${storeId} and business_day >= ${addDays(seoulDay(now), -1)}
                 and kind in ('earn', 'redeem')
               order by business_day desc, id desc limit ${mostRecent}) e

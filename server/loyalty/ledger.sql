@@ -169,7 +169,7 @@ begin
   select c.user_id, c.store_id, p_details || jsonb_build_object(
     'entryId', p_entry_id, 'cardId', c.id, 'type', c.type, 'delta', p_delta, 'balance', c.balance,
     'threshold', terms.threshold, 'rewardText', terms.reward_text,
-    'goals', terms.goals, 'smallerRewards', terms.smaller_rewards) as change
+    'rewardsEarned', c.rewards_earned, 'goals', terms.goals, 'smallerRewards', terms.smaller_rewards) as change
   into strict card
   from cards c, app.card_terms(c.store_id, c.type, c.held_terms) terms
   where c.id = p_card_id;

@@ -1,5 +1,6 @@
 import Keypad from "@/components/keypad/Keypad";
 import LockButton from "@/components/locked/LockButton";
+import DoubleTodayButton from "@/components/promotions/DoubleTodayButton";
 import StaffScreen from "@/components/staff/StaffScreen";
 import QueryState, { usableData } from "@/components/ui/QueryState";
 import { useOwnRule } from "@/hooks/keypad/useOwnRule";
@@ -11,7 +12,12 @@ export default function StaffEarnRoute() {
       section="earn"
       scroll={false}
       ownTray={usableData(rule) !== undefined}
-      action={<LockButton />}
+      action={
+        <>
+          {rule.data && <DoubleTodayButton rule={rule.data} />}
+          <LockButton />
+        </>
+      }
     >
       <QueryState compact query={rule}>
         {(loaded) => <Keypad key={loaded.type} rule={loaded} />}

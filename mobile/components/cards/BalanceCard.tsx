@@ -1,8 +1,10 @@
 import type { Card as CardData } from "@store-stamp/contract/loyalty/card";
+import { rewardsOf } from "@store-stamp/contract/loyalty/terms";
 import { addDays, hourMs, seoulDay } from "@store-stamp/contract/time/seoul";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import OfferBanner from "@/components/promotions/OfferBanner";
 import Appear from "@/components/ui/Appear";
 import Badge from "@/components/ui/Badge";
 import Banner from "@/components/ui/Banner";
@@ -13,7 +15,9 @@ import { useNow } from "@/hooks/ui/useNow";
 import { formatDay, formatPoints } from "@/utils/format";
 
 import { cardStatus } from "./cardStatus";
+import { cardStyle } from "./cardStyle";
 import PointsProgress from "./PointsProgress";
+import RewardList from "./RewardList";
 import StampGrid from "./StampGrid";
 
 const expiresSoonDays = 30;
@@ -29,6 +33,9 @@ export default function BalanceCard({ card }: BalanceCardProps) {
   const balanceBefore = useBalanceChange(card);
   const today = seoulDay(useNow(hourMs));
   const isStamps = type === "stamp";
+  const look = cardStyle(card.look, card.storeCategory);
+  const hasChoice = rewardsOf(card).length > 1;
+  const laterGoal = card.goals.find(({ heldStamps }) => heldStamps === null)?.stamps ?? 0;
 
   return (
     <Card>
@@ -36,23 +43,20 @@ export default function BalanceCard({ card }: BalanceCardProps) {
         <View>
           <Text variant="caption">{t(`cards.collected.${type}`)}</Text>
           <Appear key={balance}>
-            <Text variant="figure">
+            <Text variant="figure" color={look.color}>
               {isStamps ? `${balance} / ${threshold}` : formatPoints(balance)}
             </Text>
           </Appear>
         </View>
-        {rewardsEarned > 0 && <Badge label={t("cards.rewardsEarned", { count: rewardsEarned })} />}
+        {isStamps && rewardsEarned > 0 && (
+          <Badge tone="neutral" label={t("cards.rewardsEarned", { count: rewardsEarned })} />
+        )}
       </View>
-      {isStamps && (
-        <StampGrid
-          filled={balance}
-          goal={threshold}
-          category={card.storeCategory}
-          landingAfter={balanceBefore}
-        />
-      )}
+      {isStamps && <StampGrid card={card} look={look} landingAfter={balanceBefore} />}
       {!isStamps && !redeemable && <PointsProgress card={card} />}
-      {isStamps && redeemable ? (
+      {hasChoice ? (
+        <RewardList card={card} look={look} />
+      ) : isStamps && redeemable ? (
         <Banner message={t("cards.rewardReady", { reward: card.rewardText })} />
       ) : (
         stillEarning && (
@@ -62,6 +66,10 @@ export default function BalanceCard({ card }: BalanceCardProps) {
           </Text>
         )
       )}
+      {stillEarning && laterGoal > threshold && (
+        <Text variant="caption">{t("cards.keptGoal", { goal: threshold, laterGoal })}</Text>
+      )}
+      <OfferBanner offer={card.promotion} />
       {nextExpiry && (
         <Banner
           tone={nextExpiry.validThrough <= addDays(today, expiresSoonDays) ? "warn" : "neutral"}

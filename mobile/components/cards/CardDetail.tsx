@@ -1,3 +1,4 @@
+import { canRedeem } from "@store-stamp/contract/loyalty/terms";
 import { useTranslation } from "react-i18next";
 
 import BackHeader from "@/components/ui/BackHeader";
@@ -35,7 +36,7 @@ export default function CardDetail({ id }: CardDetailProps) {
     <Screen
       scroll={false}
       header={<BackHeader title={card?.storeName ?? t("tabs.cards")} fallback="/cards" />}
-      footer={card?.redeemable && <RedeemFooter card={card} />}
+      footer={card && canRedeem(card) && <RedeemFooter card={card} />}
     >
       <QueryState query={query}>
         {({ vouchers, ...shown }) => (

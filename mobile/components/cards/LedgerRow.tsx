@@ -3,6 +3,7 @@ import type { CardType } from "@store-stamp/contract/loyalty/rule";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { offerName } from "@/components/promotions/promotionText";
 import type { IconName } from "@/components/ui/Icon";
 import Row from "@/components/ui/Row";
 import Text from "@/components/ui/Text";
@@ -40,14 +41,19 @@ export default function LedgerRow({ entry, type, onPress }: LedgerRowProps) {
       ? t(`cards.entry.${type}.${kind}`)
       : t(`cards.entry.${kind}`);
   const paid =
-    purchaseAmount !== null && t("cards.entry.paid", { amount: formatWon(purchaseAmount) });
+    purchaseAmount !== null &&
+    t(kind === "return" ? "cards.entry.returned" : "cards.entry.paid", {
+      amount: formatWon(purchaseAmount),
+    });
+  const promoted = entry.isEarn && entry.promotion && offerName(entry.promotion);
+  const details = [formatMoment(entry.createdAt), paid, promoted, entry.rewardText, entry.note];
 
   return (
     <Row
       icon={icons[kind]}
       tone={undone ? "neutral" : "brand"}
       title={undone ? `${title} · ${t("cards.entry.undone")}` : title}
-      subtitle={[formatMoment(entry.createdAt), paid, entry.note].filter(Boolean).join("\n")}
+      subtitle={details.filter(Boolean).join("\n")}
       onPress={onPress}
       trailing={
         <View className="items-end">

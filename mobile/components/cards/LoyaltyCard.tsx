@@ -1,16 +1,18 @@
 import type { Card as CardData } from "@store-stamp/contract/loyalty/card";
+import { canRedeem } from "@store-stamp/contract/loyalty/terms";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import OfferBanner from "@/components/promotions/OfferBanner";
 import Badge from "@/components/ui/Badge";
 import Card from "@/components/ui/Card";
-import IconDisc from "@/components/ui/IconDisc";
 import Text from "@/components/ui/Text";
-import { categoryIcon } from "@/utils/categoryIcon";
 import { formatDay, formatPoints } from "@/utils/format";
 
+import CardMark from "./CardMark";
 import { cardStatus } from "./cardStatus";
+import { cardStyle } from "./cardStyle";
 import PointsProgress from "./PointsProgress";
 import StampGrid from "./StampGrid";
 
@@ -23,6 +25,7 @@ export default function LoyaltyCard({ card }: LoyaltyCardProps) {
   const { t } = useTranslation();
   const { balance, threshold, nextExpiry, redeemable } = card;
   const isStamps = card.type === "stamp";
+  const look = cardStyle(card.look, card.storeCategory);
   const pointTerms = [
     redeemable && threshold > 1 && t("cards.usableFrom", { points: formatPoints(threshold) }),
     nextExpiry &&
@@ -35,7 +38,7 @@ export default function LoyaltyCard({ card }: LoyaltyCardProps) {
   return (
     <Card onPress={() => router.push(`/cards/${card.id}`)}>
       <View className="flex-row items-center gap-3">
-        <IconDisc icon={categoryIcon(card.storeCategory)} />
+        <CardMark look={look} />
         <View className="flex-1">
           <Text variant="strong" numberOfLines={2}>
             {card.storeName}
@@ -45,10 +48,10 @@ export default function LoyaltyCard({ card }: LoyaltyCardProps) {
           </Text>
         </View>
         <View className="items-end gap-0.5">
-          {redeemable && <Badge label={t("cards.ready")} />}
+          {canRedeem(card) && <Badge label={t("cards.ready")} />}
           {isStamps && (
             <Text variant="label" color="muted" aria-hidden>
-              <Text variant="section" color="brand">
+              <Text variant="section" color={look.color}>
                 {balance}
               </Text>
               /{threshold}
@@ -57,14 +60,17 @@ export default function LoyaltyCard({ card }: LoyaltyCardProps) {
         </View>
       </View>
       {isStamps ? (
-        <StampGrid filled={balance} goal={threshold} category={card.storeCategory} />
+        <StampGrid card={card} look={look} />
       ) : (
         <View className="gap-0.5">
-          <Text variant="figure">{formatPoints(balance)}</Text>
+          <Text variant="figure" color={look.color}>
+            {formatPoints(balance)}
+          </Text>
           {!redeemable && <PointsProgress card={card} />}
           {pointTerms.length > 0 && <Text variant="caption">{pointTerms.join("\n")}</Text>}
         </View>
       )}
+      <OfferBanner offer={card.promotion} />
     </Card>
   );
 }

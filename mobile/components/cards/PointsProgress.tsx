@@ -6,6 +6,8 @@ import ProgressBar from "@/components/ui/ProgressBar";
 import Text from "@/components/ui/Text";
 import { formatPoints } from "@/utils/format";
 
+import { cardPalette } from "./cardStyle";
+
 interface PointsProgressProps {
   card: Card;
 }
@@ -18,6 +20,7 @@ export default function PointsProgress({ card }: PointsProgressProps) {
   return (
     <View className="gap-1.5">
       <ProgressBar
+        color={cardPalette(card.look.color).color}
         fraction={card.balance / goal}
         label={t("cards.usableFrom", { points: formatPoints(goal) })}
       />

@@ -9,8 +9,7 @@ import { useApiMutation } from "@/hooks/api/useApiMutation";
 import { useOnline } from "@/hooks/api/useOnline";
 import { useWritesUnderWay } from "@/hooks/api/useWritesUnderWay";
 
-import RedeemPointsSheet from "./RedeemPointsSheet";
-import RedeemStampsSheet from "./RedeemStampsSheet";
+import RedeemSheet from "./RedeemSheet";
 
 interface RedeemFooterProps {
   card: Card;
@@ -19,19 +18,17 @@ interface RedeemFooterProps {
 export default function RedeemFooter({ card }: RedeemFooterProps) {
   const { t } = useTranslation();
   const online = useOnline();
-  // Counts redemptions, so that the next one starts with an empty form.
-  const [{ open, round }, setSheet] = useState({ open: false, round: 0 });
+  const [open, setOpen] = useState(false);
   const awaitsAnswer = useWritesUnderWay(redeem).some(({ input }) => input.params.id === card.id);
 
   function showVoucher({ voucher }: { voucher: Voucher }) {
-    setSheet({ open: false, round: round + 1 });
+    setOpen(false);
     router.push(`/cards/${card.id}/${voucher.id}`);
   }
   const request = useApiMutation(redeem, {
     onSuccess: showVoucher,
     label: `${card.storeName} ${t("cards.voucher.title")}`,
   });
-  const RedeemSheet = card.type === "stamp" ? RedeemStampsSheet : RedeemPointsSheet;
 
   return (
     <>
@@ -41,16 +38,10 @@ export default function RedeemFooter({ card }: RedeemFooterProps) {
         disabled={!online || awaitsAnswer}
         onPress={() => {
           request.reset();
-          setSheet({ open: true, round });
+          setOpen(true);
         }}
       />
-      <RedeemSheet
-        key={round}
-        card={card}
-        open={open}
-        request={request}
-        onClose={() => setSheet({ open: false, round })}
-      />
+      {open && <RedeemSheet card={card} request={request} onClose={() => setOpen(false)} />}
     </>
   );
 }

@@ -11,11 +11,17 @@ import { useFormField } from "@/hooks/form/useFormField";
 import { useSchemaForm } from "@/hooks/form/useSchemaForm";
 import { formatPoints } from "@/utils/format";
 
-import type { RedeemSheetProps } from "./RedeemStampsSheet";
+import type { SpendSheetProps } from "./RedeemSheet";
 
 const roundAmounts = [1_000, 5_000];
 
-export default function RedeemPointsSheet({ card, request, wording, ...sheet }: RedeemSheetProps) {
+export default function RedeemPointsSheet({
+  card,
+  wording,
+  isFixed,
+  onSpend,
+  ...sheet
+}: SpendSheetProps) {
   const { t } = useTranslation();
   const most = Math.min(card.balance, maxPurchaseWon);
   const tooMany = t("cards.redeem.tooMany", { points: formatPoints(most) });
@@ -24,21 +30,17 @@ export default function RedeemPointsSheet({ card, request, wording, ...sheet }: 
     { points: NaN },
   );
   const points = useFormField({ control: form.control, name: "points" });
-  const submit = form.handleSubmit((body) => request.mutate({ params: { id: card.id }, body }));
   const spent = pointsToUse.max(most).safeParse(points.value).data ?? 0;
-  // Another amount would be a second redemption, beside the one whose answer is still to come.
-  const isFixed = request.isPending || request.error?.code === "unsettled";
 
   return (
     <ConfirmSheet
       {...sheet}
+      open
       title={t("cards.redeem.point")}
       message={t("cards.redeem.pointHelp")}
       confirmLabel={t("cards.redeem.confirm")}
       {...wording}
-      loading={request.isPending}
-      error={request.error?.message}
-      onConfirm={isFixed && request.variables ? () => request.mutate(request.variables) : submit}
+      onConfirm={isFixed ? () => onSpend({}) : form.handleSubmit((body) => onSpend(body))}
     >
       <NumberField {...points} label={t("cards.redeem.points")} unit="P" readOnly={isFixed} />
       {!isFixed && (

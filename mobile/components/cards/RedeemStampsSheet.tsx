@@ -1,44 +1,70 @@
-import type { Card } from "@store-stamp/contract/loyalty/card";
-import type { redeem } from "@store-stamp/contract/loyalty/cardEndpoints";
+import { rewardsInReach, rewardsOf } from "@store-stamp/contract/loyalty/terms";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
+import ChoiceTile from "@/components/ui/ChoiceTile";
 import ConfirmSheet from "@/components/ui/ConfirmSheet";
-import Summary from "@/components/ui/Summary";
-import type { ApiMutation } from "@/hooks/api/useApiMutation";
+import Summary, { type SummaryLine } from "@/components/ui/Summary";
 import { formatBalance } from "@/utils/format";
 
-export interface RedeemSheetProps {
-  card: Pick<Card, "id" | "type" | "balance" | "threshold" | "rewardText">;
-  /** In place of the customer's texts, for staff. */
-  wording?: Record<"title" | "subtitle" | "message" | "confirmLabel", string>;
-  open: boolean;
-  request: ApiMutation<typeof redeem>;
-  onClose: () => void;
-}
+import type { SpendSheetProps } from "./RedeemSheet";
 
-export default function RedeemStampsSheet({ card, request, wording, ...sheet }: RedeemSheetProps) {
+export default function RedeemStampsSheet({
+  card,
+  wording,
+  isFixed,
+  onSpend,
+  ...sheet
+}: SpendSheetProps) {
   const { t } = useTranslation();
+  const [wanted, setWanted] = useState(rewardsInReach(card)[0]);
+  const rewards = rewardsOf(card).sort((a, b) => a.stamps - b.stamps);
+  // If the rule changes meanwhile, nothing is chosen in the place of what has gone.
+  const found = rewards.find(
+    ({ stamps, rewardText }) => stamps === wanted?.stamps && rewardText === wanted.rewardText,
+  );
+  const chosen = isFixed ? wanted : found;
+  const hasChoice = rewards.length > 1 || !chosen;
+  const lines: SummaryLine[] = [
+    [t("cards.redeem.reward"), chosen?.rewardText ?? ""],
+    [t("cards.redeem.spent"), formatBalance("stamp", chosen?.stamps ?? 0)],
+    [
+      t("cards.redeem.left.stamp"),
+      formatBalance("stamp", Math.max(card.balance - (chosen?.stamps ?? 0), 0)),
+    ],
+  ];
+
   return (
     <ConfirmSheet
       {...sheet}
+      open
       title={t("cards.redeem.stampTitle")}
       message={t("cards.redeem.stampHelp")}
       confirmLabel={t("cards.redeem.confirm")}
       {...wording}
-      loading={request.isPending}
-      error={request.error?.message}
-      onConfirm={() => request.mutate({ params: { id: card.id } })}
+      disabled={!chosen}
+      onConfirm={() => chosen && onSpend({ stamps: chosen.stamps, rewardText: chosen.rewardText })}
     >
-      <Summary
-        lines={[
-          [t("cards.redeem.reward"), card.rewardText],
-          [t("cards.redeem.spent"), formatBalance("stamp", card.threshold)],
-          [
-            t("cards.redeem.left.stamp"),
-            formatBalance("stamp", Math.max(card.balance - card.threshold, 0)),
-          ],
-        ]}
-      />
+      {hasChoice && (
+        <View role="radiogroup" aria-label={t("cards.rewards")} className="gap-2">
+          {rewards.map((reward) => {
+            const missing = reward.stamps - card.balance;
+            return (
+              <ChoiceTile
+                key={`${reward.stamps} ${reward.rewardText}`}
+                label={reward.rewardText}
+                subtitle={missing > 0 ? t("cards.redeem.missing", { count: missing }) : undefined}
+                detail={formatBalance("stamp", reward.stamps)}
+                selected={reward === found}
+                disabled={isFixed || missing > 0}
+                onPress={() => setWanted(reward)}
+              />
+            );
+          })}
+        </View>
+      )}
+      <Summary lines={hasChoice ? lines.slice(2) : lines} />
     </ConfirmSheet>
   );
 }

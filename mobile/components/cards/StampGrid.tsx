@@ -1,3 +1,4 @@
+import { type CardTerms, rewardsOf } from "@store-stamp/contract/loyalty/terms";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -5,14 +6,14 @@ import { View } from "react-native";
 import Appear from "@/components/ui/Appear";
 import Icon from "@/components/ui/Icon";
 import Text from "@/components/ui/Text";
-import { categoryIcon } from "@/utils/categoryIcon";
+import { colors } from "@/constants/colors";
+
+import type { CardStyle } from "./cardStyle";
 
 interface StampGridProps {
-  filled: number;
-  goal: number;
-  /** The store's category, which chooses the stamp's icon. */
-  category: string;
-  /** Stamps about to be added, drawn after the filled ones in a lighter green. */
+  card: CardTerms;
+  look: CardStyle;
+  /** Stamps about to be added, drawn after the filled ones in a lighter shade. */
   adding?: number;
   /** Stamps past this many land with an animation as they appear. */
   landingAfter?: number;
@@ -32,14 +33,15 @@ function columnsFor(goal: number): number {
 }
 
 export default function StampGrid({
-  filled,
-  goal,
-  category,
+  card,
+  look,
   adding = 0,
   landingAfter = Infinity,
   size = "regular",
 }: StampGridProps) {
   const { t } = useTranslation();
+  const { balance: filled, threshold: goal } = card;
+  const rewardPlaces = rewardsOf(card).map(({ stamps }) => stamps);
   const columns = columnsFor(goal);
   const dense = columns > 7;
   // The stamps size themselves by flex. Only their icons need a number, which starts as a guess.
@@ -47,7 +49,7 @@ export default function StampGrid({
   const iconSize = Math.round((width / columns) * (dense ? 0.46 : 0.36));
 
   function stampAt(place: number) {
-    const isReward = place === goal;
+    const isReward = rewardPlaces.includes(place);
     const disc = "aspect-square items-center justify-center rounded-full";
     if (place > filled + adding) {
       return (
@@ -70,12 +72,16 @@ export default function StampGrid({
     const isNew = place > filled;
     const stamp = (
       <View
-        className={`${disc} ${isNew ? "border-2 border-brand-bright bg-brand-tint" : "bg-brand-bright"}`}
+        className={`${disc} ${isNew ? "border-2" : ""}`}
+        style={{
+          borderColor: colors[look.color],
+          backgroundColor: colors[isNew ? look.tint : look.color],
+        }}
       >
         <Icon
-          name={isReward ? "gift" : categoryIcon(category, "filled")}
+          name={isReward ? "gift" : look.icon}
           size={iconSize}
-          color={isNew ? "brand" : "surface"}
+          color={isNew ? look.color : "surface"}
         />
       </View>
     );

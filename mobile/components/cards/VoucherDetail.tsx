@@ -11,6 +11,7 @@ import Spinner from "@/components/ui/Spinner";
 import { useApiQuery } from "@/hooks/api/useApiQuery";
 import { useMyCards } from "@/hooks/cards/useMyCards";
 
+import { cardStyle } from "./cardStyle";
 import VoucherTicket from "./VoucherTicket";
 
 interface VoucherDetailProps {
@@ -37,9 +38,16 @@ export default function VoucherDetail({ cardId, voucherId }: VoucherDetailProps)
       }
     >
       <QueryState query={card}>
-        {({ vouchers, storeName }) => {
+        {({ vouchers, storeName, storeCategory, look }) => {
           const voucher = vouchers.find(({ id }) => id === voucherId);
-          if (voucher) return <VoucherTicket voucher={voucher} storeName={storeName} />;
+          if (voucher)
+            return (
+              <VoucherTicket
+                voucher={voucher}
+                storeName={storeName}
+                look={cardStyle(look, storeCategory)}
+              />
+            );
           if (!card.isFetchedAfterMount || card.isError) return <Spinner />;
           return (
             <EmptyState tone="warn" icon="ticket-outline" title={t("cards.voucher.missing")} />

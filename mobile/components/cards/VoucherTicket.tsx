@@ -10,16 +10,19 @@ import IconDisc from "@/components/ui/IconDisc";
 import Text from "@/components/ui/Text";
 import { formatMoment } from "@/utils/format";
 
+import CardMark from "./CardMark";
+import type { CardStyle } from "./cardStyle";
 import { voucherOutcome, voucherTitle } from "./voucherText";
 
-const icons = { waiting: "gift-outline", used: "checkmark", void: "close" } as const;
+const icons = { used: "checkmark", void: "close" } as const;
 
 interface VoucherTicketProps {
   voucher: Voucher;
   storeName: string;
+  look: CardStyle;
 }
 
-export default function VoucherTicket({ voucher, storeName }: VoucherTicketProps) {
+export default function VoucherTicket({ voucher, storeName, look }: VoucherTicketProps) {
   const { t } = useTranslation();
   const { state } = voucher;
   const tone = state === "waiting" ? "brand" : "neutral";
@@ -27,7 +30,11 @@ export default function VoucherTicket({ voucher, storeName }: VoucherTicketProps
     <>
       <Card className="items-center py-6">
         <Appear key={state} motion="land">
-          <IconDisc large icon={icons[state]} tone={tone} />
+          {state === "waiting" ? (
+            <CardMark large look={{ ...look, icon: "gift" }} />
+          ) : (
+            <IconDisc large icon={icons[state]} tone={tone} />
+          )}
         </Appear>
         <View className="max-w-full">
           <Text color="muted" className="text-center">
@@ -43,7 +50,7 @@ export default function VoucherTicket({ voucher, storeName }: VoucherTicketProps
           <Text variant="caption">{t("cards.voucher.code")}</Text>
           <Text
             variant="hero"
-            color={state === "waiting" ? "brand" : "faint"}
+            color={state === "waiting" ? look.color : "faint"}
             className={`tracking-widest ${state === "waiting" ? "" : "line-through"}`}
           >
             {voucher.code}

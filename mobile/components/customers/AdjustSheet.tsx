@@ -1,4 +1,4 @@
-import { adjustCard } from "@store-stamp/contract/loyalty/correctionEndpoints";
+import { adjustCard, maxStampsAdded } from "@store-stamp/contract/loyalty/correctionEndpoints";
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -7,6 +7,7 @@ import { z } from "zod";
 import FormNumberField from "@/components/form/FormNumberField";
 import FormTextField from "@/components/form/FormTextField";
 import type { Redeemable } from "@/components/keypad/CounterRedeemSheet";
+import { namedAmount } from "@/components/keypad/keypadText";
 import ConfirmSheet from "@/components/ui/ConfirmSheet";
 import PillSelector from "@/components/ui/PillSelector";
 import Summary from "@/components/ui/Summary";
@@ -15,6 +16,9 @@ import { useSchemaForm } from "@/hooks/form/useSchemaForm";
 import { formatBalance } from "@/utils/format";
 
 const directions = ["add", "take"] as const;
+
+/** More than this is asked about first. It is more often a slip of the finger than meant. */
+const usualMost = { stamp: 20, point: 50_000 };
 
 interface AdjustSheetProps {
   card: Redeemable;
@@ -27,10 +31,14 @@ export default function AdjustSheet({ card, onClose }: AdjustSheetProps) {
   const sign = direction === "add" ? 1 : -1;
   const notASize = t("customers.adjust.notASize");
   const tooMany = t("customers.adjust.tooMany", { amount: formatBalance(card.type, card.balance) });
+  const pastLimit = t("customers.adjust.pastLimit", {
+    amount: formatBalance("stamp", maxStampsAdded),
+  });
   const size = z
     .int(notASize)
     .positive(notASize)
     .max(sign < 0 ? card.balance : Infinity, tooMany)
+    .max(sign > 0 && card.type === "stamp" ? maxStampsAdded : Infinity, pastLimit)
     .pipe(adjustCard.body.shape.delta);
   const { control, handleSubmit } = useSchemaForm(adjustCard.body.extend({ delta: size }), {
     delta: NaN,
@@ -43,18 +51,45 @@ export default function AdjustSheet({ card, onClose }: AdjustSheetProps) {
     onSuccess: onClose,
   });
 
+  const [large, setLarge] = useState<{ delta: number; reason: string } | null>(null);
+  const send = (body: NonNullable<typeof large>) =>
+    request.mutate({ params: { id: card.id }, body });
+  const sheet = {
+    ...{ open: true, subtitle: card.maskedPhone, loading: request.isPending },
+    // Another figure would be a second adjustment, beside the one whose answer is still to come.
+    disabled: request.error?.code === "unsettled",
+    error: request.error?.message,
+  };
+  const summary = (
+    <Summary
+      lines={[[t("customers.adjust.after"), formatBalance(card.type, card.balance + change)]]}
+    />
+  );
+
+  if (large) {
+    const amount = namedAmount(card.type, Math.abs(large.delta));
+    return (
+      <ConfirmSheet
+        {...sheet}
+        key="large"
+        destructive
+        title={t(`customers.adjust.large.${direction}`, { amount })}
+        message={t("customers.adjust.large.help")}
+        confirmLabel={t("customers.adjust.large.confirm")}
+        onConfirm={() => send(large)}
+        onClose={() => setLarge(null)}
+      >
+        {summary}
+      </ConfirmSheet>
+    );
+  }
   return (
     <ConfirmSheet
-      open
+      {...sheet}
       title={title}
-      subtitle={card.maskedPhone}
       confirmLabel={t("customers.adjust.confirm")}
-      loading={request.isPending}
-      // Another figure would be a second adjustment, beside the one whose answer is still to come.
-      disabled={request.error?.code === "unsettled"}
-      error={request.error?.message}
       onConfirm={handleSubmit(({ delta, reason }) =>
-        request.mutate({ params: { id: card.id }, body: { delta: sign * delta, reason } }),
+        (delta > usualMost[card.type] ? setLarge : send)({ delta: sign * delta, reason }),
       )}
       onClose={onClose}
     >
@@ -73,9 +108,7 @@ export default function AdjustSheet({ card, onClose }: AdjustSheetProps) {
         label={t("customers.reason")}
         hint={t("customers.reasonShown")}
       />
-      <Summary
-        lines={[[t("customers.adjust.after"), formatBalance(card.type, card.balance + change)]]}
-      />
+      {summary}
     </ConfirmSheet>
   );
 }

@@ -1,5 +1,6 @@
 import type { Card, LedgerEntry } from "@store-stamp/contract/loyalty/card";
 import { listLedger } from "@store-stamp/contract/loyalty/cardEndpoints";
+import { canRedeem } from "@store-stamp/contract/loyalty/terms";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -48,7 +49,7 @@ export default function CardHistory({ card, children }: CardHistoryProps) {
         <Banner message={outcome} onDismiss={() => setOutcome(null)} />
         {children}
         <BalanceCard card={card} />
-        {card.redeemable && <RedeemButton card={card} onRedeem={() => setSheet("redeem")} />}
+        {canRedeem(card) && <RedeemButton card={card} onRedeem={() => setSheet("redeem")} />}
         {isOwner && (
           <View className="flex-row flex-wrap gap-2">
             <Button

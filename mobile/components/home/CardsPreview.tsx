@@ -1,7 +1,10 @@
+import { canRedeem } from "@store-stamp/contract/loyalty/terms";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
+import CardMark from "@/components/cards/CardMark";
 import { cardStatus } from "@/components/cards/cardStatus";
+import { cardPalette, cardStyle } from "@/components/cards/cardStyle";
 import SignInPrompt from "@/components/navigation/SignInPrompt";
 import QueryState from "@/components/ui/QueryState";
 import Row from "@/components/ui/Row";
@@ -10,7 +13,6 @@ import SeeAllButton from "@/components/ui/SeeAllButton";
 import Text from "@/components/ui/Text";
 import { useMyCards } from "@/hooks/cards/useMyCards";
 import { useUser } from "@/store/session";
-import { categoryIcon } from "@/utils/categoryIcon";
 import { formatPoints } from "@/utils/format";
 
 const cardsShown = 3;
@@ -33,11 +35,11 @@ export default function CardsPreview() {
           {loaded.slice(0, cardsShown).map((card) => (
             <Row
               key={card.id}
-              icon={categoryIcon(card.storeCategory)}
+              leading={<CardMark look={cardStyle(card.look, card.storeCategory)} />}
               title={card.storeName}
-              subtitle={card.redeemable ? t("cards.readyNow") : cardStatus(card)}
+              subtitle={canRedeem(card) ? t("cards.readyNow") : cardStatus(card)}
               trailing={
-                <Text variant="strong" color="brand">
+                <Text variant="strong" color={cardPalette(card.look.color).color}>
                   {card.type === "stamp"
                     ? `${card.balance}/${card.threshold}`
                     : formatPoints(card.balance)}

@@ -25,8 +25,9 @@ export default memo(function CounterActivity() {
       <CounterCouponsEntry />
       <QueryState compact query={counter}>
         {({ recent, waitingVouchers, now }) => {
-          const canUndo = ({ id, kind, undone, undoableUntil }: CounterEntry) =>
+          const canUndo = ({ id, kind, undone, erased, undoableUntil }: CounterEntry) =>
             !undone &&
+            !erased &&
             now < undoableUntil &&
             (kind === "earn" || isOwner || waitingVouchers.some((voucher) => voucher.id === id));
           return (

@@ -1,13 +1,13 @@
-import { redeem } from "@store-stamp/contract/loyalty/cardEndpoints";
+import { getCard, redeem } from "@store-stamp/contract/loyalty/cardEndpoints";
 import { useTranslation } from "react-i18next";
 
-import RedeemPointsSheet from "@/components/cards/RedeemPointsSheet";
-import RedeemStampsSheet, { type RedeemSheetProps } from "@/components/cards/RedeemStampsSheet";
+import RedeemSheet, { type RedeemableCard } from "@/components/cards/RedeemSheet";
 import { voucherTitle } from "@/components/cards/voucherText";
 import { useApiMutation } from "@/hooks/api/useApiMutation";
+import { useApiQuery } from "@/hooks/api/useApiQuery";
 import { announce } from "@/utils/announce";
 
-export type Redeemable = RedeemSheetProps["card"] & { maskedPhone: string };
+export type Redeemable = RedeemableCard & { maskedPhone: string };
 
 interface CounterRedeemSheetProps {
   card: Redeemable;
@@ -28,12 +28,12 @@ export default function CounterRedeemSheet({ card, onRedeemed, onClose }: Counte
       onClose();
     },
   });
-  const RedeemSheet = card.type === "stamp" ? RedeemStampsSheet : RedeemPointsSheet;
+  const latest = useApiQuery(getCard, { params: { id: card.id } });
   return (
     <RedeemSheet
-      {...{ card, request, onClose }}
-      open
-      wording={{
+      {...{ request, onClose }}
+      card={(latest.isFetchedAfterMount && latest.isSuccess && latest.data) || card}
+      atCounter={{
         title,
         subtitle: card.maskedPhone,
         message: t(`keypad.redeem.help.${card.type}`),

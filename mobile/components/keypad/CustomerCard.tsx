@@ -1,10 +1,13 @@
-import { earn } from "@store-stamp/contract/loyalty/counterEndpoints";
-import type { Rule } from "@store-stamp/contract/loyalty/rule";
+import { earn, getCounter } from "@store-stamp/contract/loyalty/counterEndpoints";
+import type { RuleNow } from "@store-stamp/contract/loyalty/ruleEndpoints";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import type { CardStyle } from "@/components/cards/cardStyle";
+import { offerName } from "@/components/promotions/promotionText";
 import Banner from "@/components/ui/Banner";
 import Button from "@/components/ui/Button";
+import { useApiQuery } from "@/hooks/api/useApiQuery";
 import { useWritesUnderWay } from "@/hooks/api/useWritesUnderWay";
 import type { Lookup } from "@/hooks/keypad/useCustomerLookup";
 import { type Till, useSale } from "@/hooks/keypad/useSale";
@@ -17,12 +20,12 @@ import OfferedCustomer from "./OfferedCustomer";
 import PadHint from "./PadHint";
 import ReceiptView from "./ReceiptView";
 import SpentView from "./SpentView";
+import WaitingVoucherHint from "./WaitingVoucherHint";
 
 export interface CustomerViewProps {
   till: Till;
-  rule: Rule;
-  /** The store's category, which chooses the stamp's icon. */
-  category: string;
+  rule: RuleNow;
+  look: CardStyle;
   compact: boolean;
   isEarning: boolean;
   onEarn: (found: FoundCustomer) => void;
@@ -37,6 +40,7 @@ function Content({ lookup, ...view }: CustomerCardProps) {
   const { till, rule, compact } = view;
   const receipt = useSale(till, (sale) => sale.receipt);
   const isSending = useWritesUnderWay(earn).some(({ state }) => state === "sending");
+  const vouchers = useApiQuery(getCounter, compact ? {} : null).data?.waitingVouchers ?? [];
   switch (lookup.state) {
     case "found":
       return <EarnPreview customer={lookup.customer} {...view} />;
@@ -85,12 +89,14 @@ function Content({ lookup, ...view }: CustomerCardProps) {
     return <ReceiptView {...view} {...{ receipt, onRedeem }} />;
   }
   const waitingFor = lookup.state === "loading" ? "looking" : isSending ? "sending" : null;
+  if (compact && !waitingFor && vouchers[0])
+    return <WaitingVoucherHint till={till} voucher={vouchers[0]} waiting={vouchers.length} />;
   return (
     <PadHint
       compact={compact}
       icon={waitingFor ? "hourglass-outline" : "keypad-outline"}
       title={t(`keypad.${waitingFor ?? "hint"}`)}
-      message={ruleSummary(rule)}
+      message={rule.promotion ? offerName(rule.promotion) : ruleSummary(rule)}
     />
   );
 }

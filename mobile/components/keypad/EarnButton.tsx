@@ -1,4 +1,5 @@
-import { earnedBy, type Rule } from "@store-stamp/contract/loyalty/rule";
+import type { RuleNow } from "@store-stamp/contract/loyalty/ruleEndpoints";
+import { earnedBy } from "@store-stamp/contract/loyalty/terms";
 import { useTranslation } from "react-i18next";
 
 import Button from "@/components/ui/Button";
@@ -9,7 +10,7 @@ import { namedAmount } from "./keypadText";
 
 interface EarnButtonProps {
   till: Till;
-  rule: Rule;
+  rule: RuleNow;
   disabled: boolean;
   onPress: () => void;
 }

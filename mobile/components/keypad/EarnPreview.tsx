@@ -1,11 +1,12 @@
 import { groupDigits } from "@store-stamp/contract/language";
 import type { CounterCustomer } from "@store-stamp/contract/loyalty/counterEndpoints";
-import { earnedBy, reachesReward } from "@store-stamp/contract/loyalty/rule";
+import { blankCard, canRedeem, earnedBy, reachedBy } from "@store-stamp/contract/loyalty/terms";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import StampGrid from "@/components/cards/StampGrid";
 import PrivacyText from "@/components/pad/PrivacyText";
+import { offerName } from "@/components/promotions/promotionText";
 import Badge from "@/components/ui/Badge";
 import Button from "@/components/ui/Button";
 import Text from "@/components/ui/Text";
@@ -29,7 +30,7 @@ export default function EarnPreview({
   customer,
   till,
   rule,
-  category,
+  look,
   compact,
   isEarning,
 }: EarnPreviewProps) {
@@ -38,8 +39,8 @@ export default function EarnPreview({
   const { type } = rule;
   const { customerId, cards, maskedPhone, waitingVouchers } = customer;
   const card = cards.find((held) => held.type === type);
-  const goal = card?.threshold ?? (type === "stamp" ? rule.stampsForReward : rule.minRedeemPoints);
-  const before = card?.balance ?? 0;
+  const terms = card ?? blankCard(rule);
+  const before = terms.balance;
   const adding = isEarning ? earnedBy(rule, amount) : 0;
   const after = type === "stamp" ? String(before + adding) : formatPoints(before + adding);
 
@@ -50,31 +51,32 @@ export default function EarnPreview({
     till.dispatch({ type: "goTo", step: { name: "handingOver", voucher, mayEarn } });
 
   const isNew = customerId === null;
-  const redeemable = cards.filter((held) => held.redeemable);
+  const redeemable = cards.filter(canRedeem);
   const badge = customer.justEarned ? (
     <Badge tone="warn" label={t("keypad.justEarned")} />
   ) : (
-    reachesReward(type, goal, before, before + adding) && (
+    reachedBy({ ...terms, balance: before + adding }, adding) && (
       <Badge label={t(`keypad.reaches.${type}`)} />
     )
   );
+  // A phone has room for one button, and a customer with a voucher has come for that.
+  const vouchersShown = compact ? waitingVouchers.slice(0, 1) : waitingVouchers;
   const actions = (
     <>
-      {redeemable.map((held) => (
-        <RedeemButton key={held.id} card={{ ...held, maskedPhone }} {...{ compact, onRedeem }} />
-      ))}
-      {waitingVouchers.map((voucher, index) => (
+      {vouchersShown.map((voucher) => (
         <Button
           key={voucher.id}
           variant="soft"
           size={compact ? "small" : "medium"}
           icon={compact ? undefined : "ticket-outline"}
           label={t("keypad.voucher.named", { code: voucher.code })}
-          // A phone has room for one button, and lists every voucher below the keys.
-          className={compact && redeemable.length + index > 0 ? "hidden" : ""}
           onPress={() => onHandOver({ ...voucher, maskedPhone })}
         />
       ))}
+      {!(compact && vouchersShown.length > 0) &&
+        redeemable.map((held) => (
+          <RedeemButton key={held.id} card={{ ...held, maskedPhone }} {...{ compact, onRedeem }} />
+        ))}
     </>
   );
   const hasActions = redeemable.length + waitingVouchers.length > 0;
@@ -85,6 +87,9 @@ export default function EarnPreview({
     <>
       <View aria-live="polite">
         <Text variant="caption" numberOfLines={compact ? 1 : undefined}>
+          {rule.promotion && (
+            <Text variant="label" color="warn">{`${offerName(rule.promotion)} · `}</Text>
+          )}
           {visitLine(customer)}
         </Text>
         <View
@@ -92,7 +97,7 @@ export default function EarnPreview({
         >
           <Text
             variant={compact ? compactFigure : "figure"}
-            color="brand"
+            color={look.color}
             className="shrink leading-tight"
           >
             {adding > 0 ? `${groupDigits(before)} → ${after}` : formatBalance(type, before)}
@@ -104,20 +109,14 @@ export default function EarnPreview({
         <View className="grow justify-center gap-3">
           {isFirstEarn(customer) && isEarning && <PrivacyText />}
           {!isNew && type === "stamp" && (
-            <StampGrid
-              size="small"
-              filled={before}
-              adding={adding}
-              goal={goal}
-              category={category}
-            />
+            <StampGrid size="small" {...{ look, adding }} card={terms} />
           )}
           {actions}
           {!isNew && type === "point" && (
             <View className="gap-1 rounded-2xl bg-ground p-4">
               <Text>{ruleSummary(rule)}</Text>
               <Text color="muted">
-                {t("cards.usableFrom", { points: formatPoints(Math.max(goal, 1)) })}
+                {t("cards.usableFrom", { points: formatPoints(Math.max(terms.threshold, 1)) })}
               </Text>
               {card?.nextExpiry && (
                 <Text color="muted">

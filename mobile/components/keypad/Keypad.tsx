@@ -1,6 +1,7 @@
-import type { VersionedRule } from "@store-stamp/contract/loyalty/rule";
+import type { RuleNow } from "@store-stamp/contract/loyalty/ruleEndpoints";
 import { useTranslation } from "react-i18next";
 
+import { cardStyle } from "@/components/cards/cardStyle";
 import Banner from "@/components/ui/Banner";
 import Card from "@/components/ui/Card";
 import OfflineBanner from "@/components/ui/OfflineBanner";
@@ -27,7 +28,7 @@ import StampsStepper from "./StampsStepper";
 
 interface KeypadProps {
   /** Give the keypad the rule's type as its `key`: a sale is for stamps or for points. */
-  rule: VersionedRule;
+  rule: RuleNow;
 }
 
 export default function Keypad({ rule }: KeypadProps) {
@@ -80,7 +81,7 @@ export default function Keypad({ rule }: KeypadProps) {
         customer={
           <CustomerCard
             {...{ till, rule, lookup, compact, isEarning }}
-            category={store?.category ?? ""}
+            look={cardStyle(rule.look, store?.category)}
             onEarn={earnFor}
           />
         }

@@ -1,4 +1,4 @@
-import type { Rule } from "@store-stamp/contract/loyalty/rule";
+import type { RuleNow } from "@store-stamp/contract/loyalty/ruleEndpoints";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -14,7 +14,7 @@ import WonDigits from "./WonDigits";
 
 interface PadCardProps {
   till: Till;
-  rule: Rule;
+  rule: RuleNow;
   compact: boolean;
   /** The masked number of a regular who was chosen by the last four digits. */
   standIn?: string;

@@ -1,7 +1,10 @@
+import { canRedeem } from "@store-stamp/contract/loyalty/terms";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import type { CardStyle } from "@/components/cards/cardStyle";
 import StampGrid from "@/components/cards/StampGrid";
+import { offerName } from "@/components/promotions/promotionText";
 import Icon from "@/components/ui/Icon";
 import Text from "@/components/ui/Text";
 import type { Earned } from "@/store/sale";
@@ -18,19 +21,21 @@ export interface Receipt {
 
 interface ReceiptViewProps {
   receipt: Receipt;
-  category: string;
+  look: CardStyle;
   compact: boolean;
   /** Left out on a locked tablet, which cannot redeem. */
   onRedeem?: (card: Redeemable) => void;
 }
 
-export default function ReceiptView({ receipt, category, compact, onRedeem }: ReceiptViewProps) {
+export default function ReceiptView({ receipt, look, compact, onRedeem }: ReceiptViewProps) {
   const { t } = useTranslation();
   const { earned, maskedPhone } = receipt;
-  const { type, balance, delta, threshold } = earned;
+  const { type, balance, delta, promotion } = earned;
   const title = t("keypad.earned", { amount: namedAmount(type, delta) });
-  const message = `${maskedPhone} · ${cardProgress(earned)}`;
-  const redeemButton = onRedeem && balance >= threshold && (
+  const message = [maskedPhone, cardProgress(earned), promotion && offerName(promotion)]
+    .filter(Boolean)
+    .join(" · ");
+  const redeemButton = onRedeem && canRedeem(earned) && (
     <RedeemButton card={{ ...earned, id: earned.cardId, maskedPhone }} {...{ compact, onRedeem }} />
   );
   if (compact || type === "point") {
@@ -45,17 +50,16 @@ export default function ReceiptView({ receipt, category, compact, onRedeem }: Re
       <View>
         <Text variant="caption">{message}</Text>
         <View className="min-h-11 flex-row items-center gap-2">
-          <Icon name="checkmark-circle" size={30} color="brand-bright" />
-          <Text variant="heading" color="brand" className="flex-1">
+          <Icon name="checkmark-circle" size={30} color={look.color} />
+          <Text variant="heading" color={look.color} className="flex-1">
             {title}
           </Text>
         </View>
       </View>
       <StampGrid
         size={onRedeem ? "small" : "large"}
-        filled={balance}
-        goal={threshold}
-        category={category}
+        card={earned}
+        look={look}
         landingAfter={balance - delta}
       />
       {redeemButton}

@@ -3,6 +3,7 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { offerName } from "@/components/promotions/promotionText";
 import Badge from "@/components/ui/Badge";
 import Button from "@/components/ui/Button";
 import Text from "@/components/ui/Text";
@@ -36,6 +37,7 @@ export default function RecentRow({ entry, onUndo }: RecentRowProps) {
     <View className="flex-row items-center gap-2 py-2">
       <Touchable
         role="link"
+        disabled={entry.erased}
         onPress={() => router.push(`/staff/customer/${entry.customerId}`)}
         className="flex-1 justify-center gap-0.5"
       >
@@ -53,6 +55,7 @@ export default function RecentRow({ entry, onUndo }: RecentRowProps) {
           <Text variant="caption">
             {formatTime(entry.createdAt)}
             {kind === "redeem" && ` · ${t(`keypad.redeem.${type}`)}`}
+            {entry.promotion && ` · ${offerName(entry.promotion)}`}
           </Text>
           <Badge tone={status.tone} label={t(`keypad.status.${status.key}`)} />
         </View>

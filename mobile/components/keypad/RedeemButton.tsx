@@ -1,3 +1,4 @@
+import { rewardsInReach } from "@store-stamp/contract/loyalty/terms";
 import { useTranslation } from "react-i18next";
 
 import Button from "@/components/ui/Button";
@@ -14,12 +15,13 @@ interface RedeemButtonProps {
 export default function RedeemButton({ card, compact, onRedeem }: RedeemButtonProps) {
   const { t } = useTranslation();
   const action = t(`keypad.redeem.${card.type}`);
+  const [reward, another] = rewardsInReach(card);
   return (
     <Button
       variant="soft"
       size={compact ? "small" : "medium"}
       icon={compact ? undefined : "gift-outline"}
-      label={compact || card.type === "point" ? action : `${action} · ${card.rewardText}`}
+      label={compact || !reward || another ? action : `${action} · ${reward.rewardText}`}
       disabled={!useOnline()}
       onPress={() => onRedeem(card)}
     />

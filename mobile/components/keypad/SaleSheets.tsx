@@ -1,4 +1,5 @@
-import { earnedBy, type Rule } from "@store-stamp/contract/loyalty/rule";
+import type { RuleNow } from "@store-stamp/contract/loyalty/ruleEndpoints";
+import { earnedBy } from "@store-stamp/contract/loyalty/terms";
 
 import { type Till, useSale } from "@/hooks/keypad/useSale";
 import { amountOf } from "@/store/sale";
@@ -10,7 +11,7 @@ import { namedAmount } from "./keypadText";
 
 interface SaleSheetsProps {
   till: Till;
-  rule: Rule;
+  rule: RuleNow;
   onConfirmEarn: () => void;
 }
 

@@ -1,5 +1,5 @@
 import { lookUpCustomer } from "@store-stamp/contract/loyalty/counterEndpoints";
-import { earnedBy } from "@store-stamp/contract/loyalty/rule";
+import { earnedBy } from "@store-stamp/contract/loyalty/terms";
 import { useTranslation } from "react-i18next";
 
 import Button from "@/components/ui/Button";

@@ -1,11 +1,11 @@
 import {
   earn,
   getCounter,
-  getRule,
   lookUpCustomer,
   matchLastFour,
   undoEntry,
 } from "@store-stamp/contract/loyalty/counterEndpoints";
+import { getRule } from "@store-stamp/contract/loyalty/ruleEndpoints";
 import { privacyVersion } from "@store-stamp/contract/privacy";
 import { getStore } from "@store-stamp/contract/stores/endpoints";
 import { fireEvent, screen } from "expo-router/testing-library";
@@ -141,6 +141,7 @@ test("an earn that was answered late and then undone can be entered again", asyn
     ...{ kind: "earn", type: "stamp", delta: 1, undone: false, createdAt: now },
     promotion: null,
     erased: false,
+    returnable: null,
     undoableUntil: "2027-01-08T03:10:00.000Z",
   };
   server.on(getCounter, () => reply({ now, recent: [entry], waitingVouchers: [] }));
@@ -183,7 +184,7 @@ test("a refused earn names its customer, says why, and can be entered again", as
 
 test("only a notice that was sent is called sent, and Undo ends by the server's clock", async () => {
   const entry = (id, state, undoableUntil) => ({
-    ...{ promotion: null, erased: false },
+    ...{ promotion: null, erased: false, returnable: null },
     ...{ id, undoableUntil, customerId: customer.id, maskedPhone: `010-****-000${id}` },
     ...{ kind: "earn", type: "stamp", delta: 1, undone: false, createdAt: now },
     delivery: { state, channel: "sms" },

@@ -1,5 +1,6 @@
 import { approveEarn } from "@store-stamp/contract/auth/lockedTablet";
-import { earnedBy, type Rule } from "@store-stamp/contract/loyalty/rule";
+import type { RuleNow } from "@store-stamp/contract/loyalty/ruleEndpoints";
+import { earnedBy } from "@store-stamp/contract/loyalty/terms";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -21,7 +22,7 @@ import { amountOf } from "@/store/sale";
 import StepLayout from "./StepLayout";
 
 interface ApprovalStepProps {
-  rule: Rule;
+  rule: RuleNow;
   onApproved: (amount: number) => void;
   onCancel: () => void;
 }

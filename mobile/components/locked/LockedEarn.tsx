@@ -1,6 +1,7 @@
 import { approvalMinutes, withdrawApproval } from "@store-stamp/contract/auth/lockedTablet";
 import { earn } from "@store-stamp/contract/loyalty/counterEndpoints";
-import { earnedBy, type VersionedRule } from "@store-stamp/contract/loyalty/rule";
+import type { RuleNow } from "@store-stamp/contract/loyalty/ruleEndpoints";
+import { earnedBy } from "@store-stamp/contract/loyalty/terms";
 import { maskPhone } from "@store-stamp/contract/phone";
 import { privacyVersion } from "@store-stamp/contract/privacy";
 import { minuteMs } from "@store-stamp/contract/time/seoul";
@@ -23,7 +24,7 @@ import WelcomeStep from "./WelcomeStep";
 type Turn = { step: "approval" } | { step: "number"; amount: number };
 
 interface LockedEarnProps {
-  rule: VersionedRule;
+  rule: RuleNow;
 }
 
 /** One customer's turn. Each step ends by itself, and takes whatever was typed with it. */
@@ -75,7 +76,13 @@ export default function LockedEarn({ rule }: LockedEarnProps) {
           isSending={request.isPending}
           onAgree={(phone) =>
             request.mutate({
-              body: { phone, amount: turn.amount, ruleVersion: rule.version, privacyVersion },
+              body: {
+                phone,
+                amount: turn.amount,
+                ruleVersion: rule.version,
+                promotionId: rule.promotion?.id,
+                privacyVersion,
+              },
             })
           }
           onDecline={() => {

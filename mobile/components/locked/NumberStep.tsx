@@ -1,4 +1,5 @@
-import { earnedBy, type Rule } from "@store-stamp/contract/loyalty/rule";
+import type { RuleNow } from "@store-stamp/contract/loyalty/ruleEndpoints";
+import { earnedBy } from "@store-stamp/contract/loyalty/terms";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -6,6 +7,7 @@ import { namedAmount } from "@/components/keypad/keypadText";
 import DigitPad from "@/components/pad/DigitPad";
 import PhoneDigits from "@/components/pad/PhoneDigits";
 import PrivacyText from "@/components/pad/PrivacyText";
+import { offerName } from "@/components/promotions/promotionText";
 import Button from "@/components/ui/Button";
 import Text from "@/components/ui/Text";
 import { useOnline } from "@/hooks/api/useOnline";
@@ -16,7 +18,7 @@ import { formatWon } from "@/utils/format";
 import StepLayout from "./StepLayout";
 
 interface NumberStepProps {
-  rule: Rule;
+  rule: RuleNow;
   /** The stamps or won that staff approved. */
   amount: number;
   isSending: boolean;
@@ -47,6 +49,11 @@ export default function NumberStep({
         </Text>
         {rule.type === "point" && (
           <Text color="muted">{t("cards.entry.paid", { amount: formatWon(amount) })}</Text>
+        )}
+        {rule.promotion && (
+          <Text variant="strong" color="warn">
+            {offerName(rule.promotion)}
+          </Text>
         )}
       </View>
       <PrivacyText dense={compact} />

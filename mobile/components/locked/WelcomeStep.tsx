@@ -1,20 +1,23 @@
-import type { Rule } from "@store-stamp/contract/loyalty/rule";
+import type { RuleNow } from "@store-stamp/contract/loyalty/ruleEndpoints";
+import { blankCard, canRedeem } from "@store-stamp/contract/loyalty/terms";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import CardMark from "@/components/cards/CardMark";
+import { cardStyle } from "@/components/cards/cardStyle";
+import RewardList from "@/components/cards/RewardList";
 import { ruleSummary } from "@/components/keypad/keypadText";
 import ReceiptView, { type Receipt } from "@/components/keypad/ReceiptView";
+import OfferBanner from "@/components/promotions/OfferBanner";
 import Banner from "@/components/ui/Banner";
 import Button from "@/components/ui/Button";
 import Card from "@/components/ui/Card";
-import IconDisc from "@/components/ui/IconDisc";
 import Text from "@/components/ui/Text";
 import { useOnline } from "@/hooks/api/useOnline";
 import { useOwnStore } from "@/hooks/store/useOwnStore";
-import { categoryIcon } from "@/utils/categoryIcon";
 
 interface WelcomeStepProps {
-  rule: Rule;
+  rule: RuleNow;
   /** The last customer's confirmation, for the few seconds that it lasts. */
   receipt: Receipt | null;
   onStart: () => void;
@@ -25,7 +28,7 @@ export default function WelcomeStep({ rule, receipt, onStart }: WelcomeStepProps
   const { t } = useTranslation();
   const online = useOnline();
   const store = useOwnStore().data;
-  const category = store?.category ?? "";
+  const [look, card] = [cardStyle(rule.look, store?.category), blankCard(rule)];
   const isEarning = store?.services.stamps !== false;
   const earned = receipt?.earned;
 
@@ -33,22 +36,28 @@ export default function WelcomeStep({ rule, receipt, onStart }: WelcomeStepProps
     <Card className="grow items-center">
       <View className="w-full max-w-md grow justify-center gap-5 py-4">
         {receipt ? (
-          <ReceiptView receipt={receipt} category={category} compact={false} />
+          <ReceiptView receipt={receipt} look={look} compact={false} />
         ) : (
           <View className="items-center gap-3">
-            <IconDisc large icon={categoryIcon(category, "filled")} />
+            <CardMark large look={look} />
             <Text variant="title" role="heading" aria-level={2} className="text-center">
               {t("locked.welcome")}
             </Text>
-            <Text variant="section" color="brand" className="text-center web:text-balance">
+            <Text variant="section" color={look.color} className="text-center web:text-balance">
               {ruleSummary(rule)}
             </Text>
+            {card.smallerRewards.length > 0 && (
+              <View className="w-64 max-w-full">
+                <RewardList card={card} look={look} />
+              </View>
+            )}
+            <OfferBanner large offer={rule.promotion} />
             <Text color="muted" className="text-center">
               {t(isEarning ? "locked.welcomeHelp" : "locked.earningOff")}
             </Text>
           </View>
         )}
-        {earned && earned.balance >= earned.threshold && (
+        {earned && canRedeem(earned) && (
           <Banner icon="gift-outline" message={t("locked.askForReward")} />
         )}
       </View>

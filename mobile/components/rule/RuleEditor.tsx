@@ -1,4 +1,4 @@
-import { getRule, setRule } from "@store-stamp/contract/loyalty/counterEndpoints";
+import { getRule, setRule } from "@store-stamp/contract/loyalty/ruleEndpoints";
 import { type Rule, ruleInput } from "@store-stamp/contract/loyalty/rule";
 import { type ReactNode, useState } from "react";
 import { useWatch } from "react-hook-form";

@@ -1,4 +1,5 @@
-import { earnedBy, type Rule } from "@store-stamp/contract/loyalty/rule";
+import type { Rule } from "@store-stamp/contract/loyalty/rule";
+import { earnedBy } from "@store-stamp/contract/loyalty/terms";
 
 import { i18n } from "@/services/i18n";
 import { formatPoints, formatWon } from "@/utils/format";

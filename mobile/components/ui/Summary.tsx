@@ -2,8 +2,10 @@ import { View } from "react-native";
 
 import Text from "@/components/ui/Text";
 
+export type SummaryLine = [label: string, value: string];
+
 interface SummaryProps {
-  lines: [label: string, value: string][];
+  lines: SummaryLine[];
 }
 
 export default function Summary({ lines }: SummaryProps) {

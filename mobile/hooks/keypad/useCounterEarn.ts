@@ -1,5 +1,6 @@
 import { earn } from "@store-stamp/contract/loyalty/counterEndpoints";
-import { earnedBy, type VersionedRule } from "@store-stamp/contract/loyalty/rule";
+import type { RuleNow } from "@store-stamp/contract/loyalty/ruleEndpoints";
+import { earnedBy } from "@store-stamp/contract/loyalty/terms";
 import { privacyVersion } from "@store-stamp/contract/privacy";
 import { useTranslation } from "react-i18next";
 
@@ -27,7 +28,7 @@ function repeatCheckFor({ customer, who }: FoundCustomer): EarnCheck | null {
 }
 
 /** An earn ends its sale at once, so that the next customer need not wait for the reply. */
-export function useCounterEarn({ store, dispatch }: Till, rule: VersionedRule) {
+export function useCounterEarn({ store, dispatch }: Till, rule: RuleNow) {
   const { t } = useTranslation();
   const layout = useCounterLayout();
 
@@ -35,7 +36,7 @@ export function useCounterEarn({ store, dispatch }: Till, rule: VersionedRule) {
     const { maskedPhone } = customer;
     const amount = amountOf(store.getState());
     const body = {
-      ...{ ...who, amount, ruleVersion: rule.version },
+      ...{ ...who, amount, ruleVersion: rule.version, promotionId: rule.promotion?.id },
       ...(isFirstEarn(customer) && { privacyVersion }),
     };
     function onOutcome({ state, reply, settledLateAt }: Write) {

@@ -1,9 +1,9 @@
-import { getRule } from "@store-stamp/contract/loyalty/counterEndpoints";
+import { getRule } from "@store-stamp/contract/loyalty/ruleEndpoints";
 
 import { useApiQuery } from "@/hooks/api/useApiQuery";
 import { useOwnStoreId } from "@/store/session";
 
-/** A counter stays open all day. Between polls, the rule's version guards each earn. */
+/** Promotions begin and end with the clock. Between polls, an earn says which terms it saw. */
 const checkEveryMs = 30_000;
 
 /** The loyalty rule of the store that the staff, or the locked tablet, belong to. */

@@ -23,6 +23,9 @@ export default {
   collected: { stamp: "Stamps collected", point: "Points collected" },
   rewardsEarned: "{{count}} rewards so far",
   rewardsEarned_one: "1 reward so far",
+  rewards: "Rewards",
+  keptGoal:
+    "What you had begun keeps its goal of {{goal}}. Rewards begun later take {{laterGoal}}.",
   balanceNow: "{{store}} card, now {{balance}}",
   ledger: "History",
   emptyLedger: "No history yet",
@@ -43,6 +46,7 @@ export default {
     undo_import: "Import undone",
     erase: "Account deleted",
     paid: "Paid {{amount}}",
+    returned: "Returned {{amount}}",
     undone: "Undone",
   },
   redeem: {
@@ -58,6 +62,14 @@ export default {
     all: "All",
     quickAmounts: "Quick amounts",
     tooMany: "You can use up to {{points}}.",
+    missing: "{{count}} more needed",
+    changed: {
+      title: "This card has just changed",
+      redeemed: "It was just redeemed elsewhere. Nothing was taken here.",
+      undone: "A redemption on it was just undone. Nothing was taken here.",
+      now: "Balance now",
+      again: "Redeem anyway",
+    },
     confirm: "Get the voucher",
   },
   voucher: {
@@ -67,7 +79,7 @@ export default {
     show: "Show this screen to the staff.",
     waitingRow: "Code {{code}} · Show it to the staff",
     usedAt: "Used: {{moment}}",
-    voided: "Cancelled and returned to your card",
+    voided: "This voucher was cancelled",
     issuedAt: "Issued: {{moment}}",
     past: "Past vouchers",
     missing: "Voucher not found",

@@ -63,6 +63,7 @@ export default {
   voucher: {
     waiting: "Waiting vouchers",
     named: "Voucher {{code}}",
+    andMore: "{{phone}} and {{count}} more",
     handOver: "Hand over",
     handOverOne: "Hand over voucher {{code}}",
     title: "Hand over the reward?",

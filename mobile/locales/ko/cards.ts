@@ -18,6 +18,9 @@ export default {
   nextExpiry: "{{points}}는 {{day}}까지 쓸 수 있어요",
   collected: { stamp: "모은 스탬프", point: "모은 포인트" },
   rewardsEarned: "받은 혜택 {{count}}회",
+  rewards: "혜택",
+  keptGoal:
+    "모으던 스탬프는 이전 기준인 {{goal}}개 그대로예요. 새로 시작하는 혜택부터 {{laterGoal}}개예요.",
   balanceNow: "{{store}} 카드, 지금 {{balance}}",
   ledger: "적립 내역",
   emptyLedger: "아직 내역이 없어요",
@@ -38,6 +41,7 @@ export default {
     undo_import: "가져오기 취소",
     erase: "계정 삭제",
     paid: "{{amount}} 결제",
+    returned: "{{amount}} 반품",
     undone: "취소됨",
   },
   redeem: {
@@ -53,6 +57,14 @@ export default {
     all: "전액",
     quickAmounts: "빠른 선택",
     tooMany: "{{points}}까지 쓸 수 있어요.",
+    missing: "{{count}}개 더 모아야 해요",
+    changed: {
+      title: "카드가 방금 바뀌었어요",
+      redeemed: "다른 곳에서 방금 이 카드를 사용했어요. 여기서는 아무것도 차감하지 않았어요.",
+      undone: "이 카드의 사용 내역이 방금 취소됐어요. 여기서는 아무것도 차감하지 않았어요.",
+      now: "지금 잔액",
+      again: "그래도 더 사용하기",
+    },
     confirm: "교환권 받기",
   },
   voucher: {
@@ -62,7 +74,7 @@ export default {
     show: "직원에게 이 화면을 보여 주세요.",
     waitingRow: "확인 번호 {{code}} · 직원에게 보여 주세요",
     usedAt: "{{moment}}에 사용했어요",
-    voided: "취소되어 카드로 돌려드렸어요",
+    voided: "사용이 취소된 교환권이에요",
     issuedAt: "{{moment}} 발급",
     past: "지난 교환권",
     missing: "교환권을 찾을 수 없어요",

@@ -58,6 +58,7 @@ export default {
   voucher: {
     waiting: "제공할 교환권",
     named: "교환권 {{code}}",
+    andMore: "{{phone}} 외 {{count}}장",
     handOver: "제공",
     handOverOne: "교환권 {{code}} 제공",
     title: "혜택을 제공할까요?",

@@ -9,6 +9,7 @@ import ReviewsCard from "@/components/reviews/ReviewsCard";
 import StoreFooter from "@/components/store/StoreFooter";
 import StoreHoursCard from "@/components/store/StoreHoursCard";
 import StorePlaceCard from "@/components/store/StorePlaceCard";
+import StoreRewardsCard from "@/components/store/StoreRewardsCard";
 import StoreSummaryCard from "@/components/store/StoreSummaryCard";
 import BackHeader from "@/components/ui/BackHeader";
 import QueryState, { usableData } from "@/components/ui/QueryState";
@@ -38,6 +39,7 @@ export default function StoreRoute() {
             <PhotoStrip photoIds={store.photos} large />
             <StoreSummaryCard store={store} />
             <LineCard storeId={id} />
+            <StoreRewardsCard store={store} />
             <StoreCouponsCard store={store} />
             <MenuPreviewCard storeId={store.id} />
             <PostsCard storeId={store.id} />
