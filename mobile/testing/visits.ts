@@ -55,6 +55,7 @@ export const visits = {
   "staff/status": (s) => ({ as: s.owner, shows: "잘 나가고 있어요" }),
   "staff/report": (s) => ({ as: s.cafeOwner, shows: "오전 근무" }),
   "staff/rule": (s) => ({ as: s.cafeOwner, shows: "아메리카노 1잔" }),
+  "staff/promotions/index": (s) => ({ as: s.cafeOwner, shows: "진행할 행사가 없어요" }),
   "staff/services": (s) => ({ as: s.owner, shows: "웨이팅" }),
   "staff/store": (s) => ({ as: s.owner, shows: "5%" }),
   "staff/team": (s) => ({ as: s.cafeOwner, shows: "오전 근무" }),
