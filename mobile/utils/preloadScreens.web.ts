@@ -1,4 +1,5 @@
-import { ctx as routes } from "expo-router/_ctx";
+/** The same files that the router loads on demand, and so the same pieces of the bundle. */
+const routes = require.context("../app", true, /\.tsx$/, "lazy");
 
 /** How long the first screen has the network to itself. */
 const firstScreenMs = 1_500;

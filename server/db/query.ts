@@ -1,9 +1,8 @@
 import DataLoader from "dataloader";
 import { type SQL, sql } from "drizzle-orm";
-import { PgDialect } from "drizzle-orm/pg-core";
 
 import { type Context, type Scope, openScope, perServer } from "../context";
-import { type Db, drizzleOptions } from "./database";
+import type { Db } from "./database";
 import { deadlockState, sqlState } from "./errors";
 
 /** Rows of plain SQL. Timestamps and dates come as text, and counts and sums as numbers. */
@@ -21,14 +20,21 @@ export function only<Row>([row]: Row[]): Row {
   return row;
 }
 
-const dialect = new PgDialect(drizzleOptions);
-
-/** For hot paths: built once here and planned once per connection. Use `sql.placeholder`. */
+/**
+ * A `select` for a hot path, planned once per connection. Use `sql.placeholder`. Each row travels
+ * as one JSON value, because drizzle prepares only statements whose columns it knows.
+ */
 export function prepared<Values extends object, Row>(name: string, query: SQL) {
-  const built = dialect.sqlToQuery(query);
+  const prepareOn = (db: Db) =>
+    db
+      .select({ row: sql<Row>`to_json(selected)` })
+      .from(sql`(${query}) selected`)
+      .prepare(name);
+  const statements = new WeakMap<Db, ReturnType<typeof prepareOn>>();
   return async (db: Db, values: Values): Promise<Row[]> => {
-    const statement = db._.session.prepareQuery(built, undefined, name, false);
-    return ((await statement.execute(values as Record<string, unknown>)) as { rows: Row[] }).rows;
+    const statement = statements.get(db) ?? prepareOn(db);
+    statements.set(db, statement);
+    return (await statement.execute(values as Record<string, unknown>)).map(({ row }) => row);
   };
 }
 

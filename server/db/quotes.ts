@@ -1,6 +1,5 @@
 import { maskPhone } from "@store-stamp/contract/phone";
 import { type SQL, sql } from "drizzle-orm";
-import { toSnakeCase } from "drizzle-orm/casing";
 import type { PgColumn } from "drizzle-orm/pg-core";
 
 import type { Db } from "./database";
@@ -34,10 +33,9 @@ function quotePattern(e164: string): string {
 /** Masks the number wherever a text or JSON column quotes it. */
 export async function maskQuotes(db: Db, column: PgColumn, e164: string, among = sql`true`) {
   const pattern = quotePattern(e164);
-  await db.execute(
-    sql`update ${column.table}
-        set ${sql.identifier(toSnakeCase(column.name))} =
-          regexp_replace(${column}::text, ${pattern}, ${maskPhone(null)}, 'g')::${sql.raw(column.getSQLType())}
-        where ${among} and ${hasEightDigits(column)} and ${column}::text ~ ${pattern}`,
-  );
+  const masked = sql`regexp_replace(${column}::text, ${pattern}, ${maskPhone(null)}, 'g')`;
+  await db
+    .update(column.table)
+    .set({ [column.name]: sql`${masked}::${sql.raw(column.getSQLType())}` })
+    .where(sql`${among} and ${hasEightDigits(column)} and ${column}::text ~ ${pattern}`);
 }
