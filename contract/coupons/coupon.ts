@@ -9,29 +9,27 @@ export const discountTypes = ["amount", "percent"] as const;
 export const nearbyCouponMeters = 3_000;
 export const maxLiveCoupons = 50;
 
-export const couponInput = z
-  .object({
-    title: text({ ko: "쿠폰 이름", en: "The coupon's title" }, 60),
-    discountType: z.enum(
-      discountTypes,
-      problem({
-        ko: "할인 방식은 amount 또는 percent예요.",
-        en: "The discount type is amount or percent.",
-      }),
-    ),
-    /** Won, or percent. */
-    value: wholeNumber({ ko: "할인", en: "The discount" }, 1, maxPurchaseWon),
-    minSpend: wholeNumber(
-      { ko: "최소 결제 금액", en: "The minimum spend" },
-      0,
-      maxPurchaseWon,
-    ).default(0),
-    /** Today, if left out. */
-    validFrom: day.optional(),
-    /** Its whole day is included. */
-    validTo: day,
-    quota: wholeNumber({ ko: "발급 수량", en: "The quota" }, 1, 100_000),
-  })
+export const couponFields = z.object({
+  title: text({ ko: "쿠폰 이름", en: "The coupon's title" }, 60),
+  discountType: z.enum(
+    discountTypes,
+    problem({
+      ko: "할인 방식은 amount 또는 percent예요.",
+      en: "The discount type is amount or percent.",
+    }),
+  ),
+  /** Won, or percent. */
+  value: wholeNumber({ ko: "할인", en: "The discount" }, 1, maxPurchaseWon),
+  minSpend: wholeNumber({ ko: "최소 결제 금액", en: "The minimum spend" }, 0, maxPurchaseWon),
+  /** Today, if left out. */
+  validFrom: day.optional(),
+  /** Its whole day is included. */
+  validTo: day,
+  quota: wholeNumber({ ko: "발급 수량", en: "The quota" }, 1, 100_000),
+});
+
+export const couponInput = couponFields
+  .extend({ minSpend: couponFields.shape.minSpend.default(0) })
   .refine(({ discountType, value }) => discountType !== "percent" || value <= 100, {
     path: ["value"],
     error: problem({ ko: "할인율은 100%까지예요.", en: "A percentage is at most 100." }),

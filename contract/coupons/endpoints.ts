@@ -1,12 +1,13 @@
 import { z } from "zod";
 
+import { editOf } from "../http/edits";
 import { endpoint } from "../http/endpoint";
 import { id, idParams, pageOf, pageQuery, serialId, storeParams } from "../http/fields";
 import { customerReference } from "../loyalty/counterEndpoints";
 import { earnAmount } from "../loyalty/rule";
 import { degrees } from "../stores/directoryEndpoints";
 import { latitude, longitude } from "../stores/store";
-import { coupon, couponInput, offer, userCoupon } from "./coupon";
+import { coupon, couponFields, couponInput, offer, userCoupon } from "./coupon";
 
 /** The cursor of these lists is how many items came before. */
 const page = pageQuery(serialId);
@@ -97,10 +98,21 @@ export const addCoupon = endpoint({
 });
 
 export const changeCoupon = endpoint({
-  method: "PUT",
+  method: "PATCH",
   path: "/coupons/:id",
   summary:
     "Change a coupon. Once it is claimed, its discount is fixed and its period can only grow",
+  access: ["staff"],
+  changes: ["coupons"],
+  params: idParams,
+  body: editOf(couponFields),
+  reply: coupon,
+});
+
+export const rewriteCoupon = endpoint({
+  method: "PUT",
+  path: "/coupons/:id",
+  summary: "Replace all of a coupon's fields, within the same limits",
   access: ["staff"],
   changes: ["coupons"],
   params: idParams,

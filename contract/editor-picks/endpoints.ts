@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { editOf } from "../http/edits";
 import { endpoint } from "../http/endpoint";
 import { id, idParams, pageOf, pageQuery, serialId, text } from "../http/fields";
 import { problem } from "../http/inputProblems";
@@ -89,6 +90,6 @@ export const updateEditorPick = endpoint({
   access: ["editor"],
   changes: ["editorPicks"],
   params: idParams,
-  body: editorPickFields.partial(),
+  body: editOf(editorPickFields),
   reply: editorPick,
 });

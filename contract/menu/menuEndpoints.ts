@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { editOf } from "../http/edits";
 import { endpoint } from "../http/endpoint";
 import { id, idParams, pageOf, pageQuery, serialId, storeParams } from "../http/fields";
 import { categoryName, itemDetails, maxMenuItems, menuItem, newItem } from "./item";
@@ -49,7 +50,7 @@ export const changeMenuItem = endpoint({
   access: ["staff"],
   changes: ["menu"],
   params: idParams,
-  body: itemDetails.partial(),
+  body: editOf(itemDetails),
   reply: menuItem,
 });
 
@@ -129,6 +130,17 @@ export const addPost = endpoint({
 });
 
 export const changePost = endpoint({
+  method: "PATCH",
+  path: "/posts/:id",
+  summary: "Change any of a post's fields",
+  access: ["staff"],
+  changes: ["posts"],
+  params: idParams,
+  body: editOf(postDetails),
+  reply: post,
+});
+
+export const rewritePost = endpoint({
   method: "PUT",
   path: "/posts/:id",
   summary: "Rewrite a post",

@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { editOf } from "../http/edits";
 import { endpoint } from "../http/endpoint";
 import { id, idParams, pageOf, pageQuery, serialId, storeParams } from "../http/fields";
 import { review, reviewChances, reviewInput } from "./review";
@@ -52,7 +53,7 @@ export const editReview = endpoint({
   access: ["customer"],
   changes: ["reviews", "store"],
   params: idParams,
-  body: reviewInput.partial(),
+  body: editOf(reviewInput),
   reply: review,
 });
 

@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { signedIn } from "../auth/user";
+import { editOf } from "../http/edits";
 import { endpoint } from "../http/endpoint";
 import { id, storeParams } from "../http/fields";
 import { problem } from "../http/inputProblems";
@@ -57,6 +58,6 @@ export const updateStore = endpoint({
   access: ["staff"],
   changes: ["store"],
   params: storeParams,
-  body: storeDetails.partial(),
+  body: editOf(storeDetails),
   reply: store,
 });

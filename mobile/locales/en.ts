@@ -10,6 +10,7 @@ export { default as demo } from "./en/demo";
 export { default as directory } from "./en/directory";
 export { default as duty } from "./en/duty";
 export { default as editorPicks } from "./en/editorPicks";
+export { default as forms } from "./en/forms";
 export { default as home } from "./en/home";
 export { default as imports } from "./en/imports";
 export { default as keypad } from "./en/keypad";

@@ -10,6 +10,7 @@ export { default as demo } from "./ko/demo";
 export { default as directory } from "./ko/directory";
 export { default as duty } from "./ko/duty";
 export { default as editorPicks } from "./ko/editorPicks";
+export { default as forms } from "./ko/forms";
 export { default as home } from "./ko/home";
 export { default as imports } from "./ko/imports";
 export { default as keypad } from "./ko/keypad";

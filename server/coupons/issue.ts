@@ -1,5 +1,12 @@
-import { type CouponInput, maxLiveCoupons } from "@store-stamp/contract/coupons/coupon";
+import {
+  type CouponInput,
+  couponInput,
+  maxLiveCoupons,
+} from "@store-stamp/contract/coupons/coupon";
 import { couponRefusals } from "@store-stamp/contract/coupons/refusals";
+import { acceptEdit, type Edit } from "@store-stamp/contract/http/edits";
+import { explainInput } from "@store-stamp/contract/http/inputProblems";
+import { commonRefusals } from "@store-stamp/contract/http/refusal";
 import { seoulDay } from "@store-stamp/contract/time/seoul";
 import { type SQL, and, desc, eq } from "drizzle-orm";
 
@@ -59,11 +66,16 @@ export async function changeCoupon(
   scope: Scope,
   storeId: string,
   couponId: string,
-  input: CouponInput,
+  edit: Edit<CouponInput>,
 ) {
   await lockStore(scope, storeId);
   const before = await lockOwnCoupon(scope, storeId, couponId);
-  const after = { ...input, validFrom: firstDayOf(input, before.validFrom) };
+  const input = { ...before, validFrom: undefined, ...acceptEdit(before, edit) };
+  const merged = { ...input, validFrom: firstDayOf(input, before.validFrom) };
+  // Fields that are each in range may not fit together, as 3,000 won turned into a percentage.
+  const checked = couponInput.safeParse(merged).data;
+  if (!checked) throw commonRefusals.bad_input(explainInput(couponInput, merged));
+  const after = { ...checked, validFrom: merged.validFrom };
   const keepsPromise =
     (["discountType", "value", "minSpend"] as const).every(
       (term) => after[term] === before[term],

@@ -48,8 +48,8 @@ const staffRoutes = [
     return found(coupon?.storeId === call.caller.storeId ? coupon : null);
   }),
   route(api.addCoupon, (call) => addCoupon(call, call.caller.storeId, call.body)),
-  route(api.changeCoupon, (call) =>
-    changeCoupon(call, call.caller.storeId, call.params.id, call.body),
+  ...[api.changeCoupon, api.rewriteCoupon].map((endpoint) =>
+    route(endpoint, (call) => changeCoupon(call, call.caller.storeId, call.params.id, call.body)),
   ),
   route(api.withdrawCoupon, (call) => withdrawCoupon(call, call.caller.storeId, call.params.id)),
   route(api.listCounterCoupons, (call) => {

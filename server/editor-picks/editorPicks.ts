@@ -1,5 +1,6 @@
 import type { EditorPick, NewEditorPick } from "@store-stamp/contract/editor-picks/endpoints";
 import { editorPickRefusals } from "@store-stamp/contract/editor-picks/refusals";
+import { acceptEdit, type Edit } from "@store-stamp/contract/http/edits";
 import { and, desc, eq, getTableColumns, inArray, lt, sql } from "drizzle-orm";
 
 import type { Scope } from "../context";
@@ -67,11 +68,12 @@ export async function changeEditorPick(
   scope: Scope,
   editor: Author,
   id: string,
-  { storeIds, ...change }: Partial<NewEditorPick>,
+  edit: Edit<NewEditorPick>,
 ): Promise<EditorPick> {
   const isThis = eq(editorPicks.id, id);
   const [locked] = await scope.db.select().from(editorPicks).where(isThis).for("no key update");
   const before = found(locked);
+  const { storeIds, ...change } = acceptEdit(await readEditorPick(scope, "all", id), edit);
   const sequence = change.published && !before.published ? sql`default` : before.sequence;
   const { cover } = only(
     await scope.db

@@ -1,5 +1,6 @@
 import { randomBytes } from "node:crypto";
 
+import { acceptEdit, type Edit } from "@store-stamp/contract/http/edits";
 import {
   maxMenuItems,
   type NewItem,
@@ -82,11 +83,12 @@ export async function changeItem(
   scope: Scope,
   author: StoreAuthor,
   itemId: string,
-  change: Partial<NewItem>,
+  edit: Edit<NewItem>,
 ) {
   const { storeId } = author;
   const menu = await beginChange(scope, storeId);
   const before = found((await scope.db.select().from(menuItems).where(itemOf(storeId, itemId)))[0]);
+  const change = acceptEdit(before, edit);
   const moves = change.category !== undefined && change.category !== before.category;
   const item = only(
     await scope.db

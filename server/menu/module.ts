@@ -35,7 +35,9 @@ const contentRoutes = [
     return toPage(latest, limit, (post) => post.sequence);
   }),
   route(menuApi.addPost, (call) => addPost(call, call.caller, call.body)),
-  route(menuApi.changePost, (call) => changePost(call, call.caller, call.params.id, call.body)),
+  ...[menuApi.changePost, menuApi.rewritePost].map((endpoint) =>
+    route(endpoint, (call) => changePost(call, call.caller, call.params.id, call.body)),
+  ),
   route(menuApi.removePost, (call) => removePost(call, call.caller, call.params.id)),
 ];
 

@@ -1,3 +1,4 @@
+import { acceptEdit, type Edit } from "@store-stamp/contract/http/edits";
 import type { PostDetails } from "@store-stamp/contract/menu/content";
 import { and, desc, eq, lt } from "drizzle-orm";
 
@@ -31,10 +32,12 @@ export async function changePost(
   scope: Scope,
   author: StoreAuthor,
   postId: string,
-  details: PostDetails,
+  edit: Edit<PostDetails>,
 ) {
   const isOwn = postOf(author.storeId, postId);
-  const post = found((await scope.db.update(posts).set(details).where(isOwn).returning())[0]);
+  const before = found((await scope.db.select().from(posts).where(isOwn).for("no key update"))[0]);
+  const details = { title: before.title, ...acceptEdit(before, edit) };
+  const post = only(await scope.db.update(posts).set(details).where(isOwn).returning());
   await showPhoto(scope, author, "post", post);
   return post;
 }

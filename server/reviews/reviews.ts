@@ -1,3 +1,4 @@
+import { acceptEdit, type Edit } from "@store-stamp/contract/http/edits";
 import { reviewRefusals } from "@store-stamp/contract/reviews/refusals";
 import { type ReviewInput, reviewWithinDays } from "@store-stamp/contract/reviews/review";
 import { after, dayMs } from "@store-stamp/contract/time/seoul";
@@ -85,9 +86,11 @@ export async function editReview(
   scope: Scope,
   author: Author,
   id: string,
-  change: Partial<ReviewInput>,
+  edit: Edit<ReviewInput>,
 ): Promise<ReviewRow> {
-  const { storeId, rating } = await lockOwnReview(scope, author.userId, id);
+  const before = await lockOwnReview(scope, author.userId, id);
+  const { storeId, rating } = before;
+  const change = acceptEdit(before, edit);
   await shiftRating(scope, storeId, (change.rating ?? rating) - rating, 0);
   if (change.photos) await attachPhotos(scope, author, { kind: "review", id }, change.photos);
   return only(

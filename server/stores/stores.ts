@@ -1,3 +1,4 @@
+import { acceptEdit, type Edit } from "@store-stamp/contract/http/edits";
 import { photoRefusals } from "@store-stamp/contract/photos/refusals";
 import type { NewStore } from "@store-stamp/contract/stores/endpoints";
 import { openStateAt } from "@store-stamp/contract/stores/hours";
@@ -70,9 +71,11 @@ export async function createStore(scope: Scope, store: NewStore): Promise<string
 export async function changeStore(
   scope: Scope,
   storeId: string,
-  change: StoreChange,
+  edit: Edit<StoreChange>,
 ): Promise<StoreRow> {
-  const values = applyChange(scope, await lockStore(scope, storeId), change);
+  const before = await lockStore(scope, storeId);
+  const change = acceptEdit(describeStore(before, scope.now), edit);
+  const values = applyChange(scope, before, change);
   const store = only(
     await scope.db.update(stores).set(values).where(eq(stores.id, storeId)).returning(),
   );

@@ -3,19 +3,15 @@ import { addCoupon, changeCoupon } from "@store-stamp/contract/coupons/endpoints
 import { addDays, seoulDay } from "@store-stamp/contract/time/seoul";
 import { useTranslation } from "react-i18next";
 
-import DiscardGuard from "@/components/form/DiscardGuard";
+import EditScreen from "@/components/form/EditScreen";
 import FormDayField from "@/components/form/FormDayField";
 import FormNumberField from "@/components/form/FormNumberField";
 import FormTextField from "@/components/form/FormTextField";
-import BackHeader from "@/components/ui/BackHeader";
 import Banner from "@/components/ui/Banner";
-import Button from "@/components/ui/Button";
 import Card from "@/components/ui/Card";
 import PillSelector from "@/components/ui/PillSelector";
-import Screen from "@/components/ui/Screen";
-import { useApiMutation } from "@/hooks/api/useApiMutation";
+import { useEditForm } from "@/hooks/form/useEditForm";
 import { useFormField } from "@/hooks/form/useFormField";
-import { useSchemaForm } from "@/hooks/form/useSchemaForm";
 import { useOwnStoreId } from "@/store/session";
 import { goBack } from "@/utils/goBack";
 
@@ -34,7 +30,7 @@ function blankCoupon() {
   } as const;
 }
 
-const leave = () => goBack("/staff/coupons");
+const list = "/staff/coupons";
 
 interface CouponFormProps {
   /** Left out for a new one. */
@@ -43,31 +39,33 @@ interface CouponFormProps {
 
 export default function CouponForm({ coupon }: CouponFormProps) {
   const { t } = useTranslation("translation", { keyPrefix: "coupons.editor" });
-  const { t: common } = useTranslation("translation", { keyPrefix: "common" });
   const storeId = useOwnStoreId();
-  const { control, handleSubmit, formState } = useSchemaForm(couponInput, coupon ?? blankCoupon());
+  const labels = {
+    title: t("name"),
+    discountType: t("type"),
+    value: t(`values.${coupon?.discountType ?? "amount"}`),
+    minSpend: t("minSpend"),
+    validFrom: t("validFrom"),
+    validTo: t("validTo"),
+    quota: t("quota"),
+  };
+  const edit = useEditForm({
+    ...{ schema: couponInput, labels, saved: coupon, label: coupon?.title },
+    words: { discountType: (type) => t(`types.${type}`) },
+    change: { endpoint: changeCoupon, input: (body, { id }) => ({ params: { id }, body }) },
+    add: {
+      endpoint: addCoupon,
+      blank: blankCoupon(),
+      input: (body) => ({ params: { storeId }, body }),
+    },
+  });
+  const { control } = edit;
   const type = useFormField({ control, name: "discountType" });
-  const add = useApiMutation(addCoupon, { onSuccess: leave });
-  const change = useApiMutation(changeCoupon, { onSuccess: leave });
-  const save = coupon ? change : add;
-  const submit = handleSubmit((body) =>
-    coupon
-      ? change.mutate({ params: { id: coupon.id }, body })
-      : add.mutate({ params: { storeId }, body }),
-  );
   const isFixed = coupon !== undefined && coupon.claimed > 0;
   const isPercent = type.value === "percent";
 
   return (
-    <Screen
-      header={<BackHeader title={t(coupon ? "edit" : "add")} fallback="/staff/coupons" />}
-      footer={
-        <>
-          <Banner tone="danger" message={save.error?.message} />
-          <Button label={common("save")} loading={save.isPending} onPress={submit} />
-        </>
-      }
-    >
+    <EditScreen title={t(coupon ? "edit" : "add")} list={list} edit={edit}>
       {isFixed && <Banner icon="information-circle-outline" message={t("fixed")} />}
       <Card>
         <FormTextField
@@ -112,8 +110,9 @@ export default function CouponForm({ coupon }: CouponFormProps) {
         />
         <FormNumberField control={control} name="quota" label={t("quota")} hint={t("quotaHint")} />
       </Card>
-      {coupon && !formState.isDirty && <WithdrawCouponButton coupon={coupon} onDone={leave} />}
-      <DiscardGuard when={formState.isDirty && (save.isIdle || save.isError)} />
-    </Screen>
+      {coupon && !edit.isDirty && (
+        <WithdrawCouponButton coupon={coupon} onDone={() => goBack(list)} />
+      )}
+    </EditScreen>
   );
 }

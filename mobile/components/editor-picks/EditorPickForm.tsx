@@ -3,21 +3,20 @@ import {
   type EditorPick,
   updateEditorPick,
 } from "@store-stamp/contract/editor-picks/endpoints";
+import type { Store } from "@store-stamp/contract/stores/store";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import DiscardGuard from "@/components/form/DiscardGuard";
+import EditNotices from "@/components/form/EditNotices";
 import FormTextField from "@/components/form/FormTextField";
 import PhotoField from "@/components/photos/PhotoField";
 import BackHeader from "@/components/ui/BackHeader";
-import Banner from "@/components/ui/Banner";
 import Button from "@/components/ui/Button";
 import Card from "@/components/ui/Card";
 import Screen from "@/components/ui/Screen";
-import { useApiMutation } from "@/hooks/api/useApiMutation";
+import { useEditForm } from "@/hooks/form/useEditForm";
 import { useFormField } from "@/hooks/form/useFormField";
-import { useSchemaForm } from "@/hooks/form/useSchemaForm";
 import { goBack } from "@/utils/goBack";
 
 import LinkedStoresCard from "./LinkedStoresCard";
@@ -30,35 +29,54 @@ interface EditorPickFormProps {
 
 export default function EditorPickForm({ pick }: EditorPickFormProps) {
   const { t } = useTranslation();
-  const { control, handleSubmit, formState } = useSchemaForm(
-    createEditorPick.body,
-    pick ?? { title: "", body: "", cover: null, storeIds: [] },
-  );
+  const [chosen, setChosen] = useState<Store[]>([]);
+  const known = [...chosen, ...(pick?.stores ?? [])];
+  const storesOf = (ids: string[] = []) =>
+    ids.flatMap((id) => known.find((store) => store.id === id) ?? []);
+  const edit = useEditForm({
+    ...{ schema: createEditorPick.body, saved: pick, label: pick?.title },
+    labels: {
+      title: t("editorPicks.titleField"),
+      body: t("editorPicks.body"),
+      cover: t("editorPicks.cover"),
+      storeIds: t("editorPicks.stores"),
+      published: t("editorPicks.publish"),
+    },
+    words: {
+      storeIds: (ids) =>
+        storesOf(ids)
+          .map(({ name }) => name)
+          .join(", "),
+    },
+    change: { endpoint: updateEditorPick, input: (body, { id }) => ({ params: { id }, body }) },
+    add: {
+      endpoint: createEditorPick,
+      blank: { title: "", body: "", cover: null, storeIds: [], published: false },
+      input: (body) => ({ body }),
+    },
+    onSaved: () => goBack("/editor"),
+  });
+  const { control } = edit;
   const cover = useFormField({ control, name: "cover" });
   const storeIds = useFormField({ control, name: "storeIds" });
-  const [stores, setStores] = useState(pick?.stores ?? []);
+  const publishing = useFormField({ control, name: "published" });
   const [uploading, setUploading] = useState(false);
 
-  const leaveWhenSaved = { onSuccess: () => goBack("/editor") };
-  const create = useApiMutation(createEditorPick, leaveWhenSaved);
-  const update = useApiMutation(updateEditorPick, leaveWhenSaved);
-  const save = pick ? update : create;
-
+  // The button for the state that the screen shows leaves `published` unedited, and so unsent.
   const saveButton = (published: boolean) => {
-    const isSaving = save.isPending && save.variables.body?.published === published;
+    const isSaving = edit.isPending && publishing.value === published;
     return {
       loading: isSaving,
-      disabled: uploading || (save.isPending && !isSaving),
-      onPress: handleSubmit((fields) => {
-        const body = { ...fields, published };
-        if (pick) update.mutate({ params: { id: pick.id }, body });
-        else create.mutate({ body });
-      }),
+      disabled: uploading || (edit.isPending && !isSaving),
+      onPress() {
+        publishing.onChange(published);
+        edit.save();
+      },
     };
   };
   const footer = (
     <>
-      <Banner tone="danger" message={save.error?.message} />
+      <EditNotices edit={edit} />
       <View className="flex-row gap-2">
         <Button
           variant="secondary"
@@ -102,13 +120,12 @@ export default function EditorPickForm({ pick }: EditorPickFormProps) {
         />
       </Card>
       <LinkedStoresCard
-        stores={stores}
+        stores={storesOf(storeIds.value)}
         onChange={(linked) => {
-          setStores(linked);
+          setChosen(linked);
           storeIds.onChange(linked.map((store) => store.id));
         }}
       />
-      <DiscardGuard when={formState.isDirty && (save.isIdle || save.isError)} />
     </Screen>
   );
 }

@@ -3,23 +3,21 @@ import { explainInput, problemText } from "@store-stamp/contract/http/inputProbl
 import { updateStore } from "@store-stamp/contract/stores/endpoints";
 import { type Weekday, businessDayAt, weekdays } from "@store-stamp/contract/stores/hours";
 import type { Store } from "@store-stamp/contract/stores/store";
+import { openingWords } from "@store-stamp/contract/stores/wording";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import DiscardGuard from "@/components/form/DiscardGuard";
-import BackHeader from "@/components/ui/BackHeader";
-import Banner from "@/components/ui/Banner";
-import Button from "@/components/ui/Button";
-import Screen from "@/components/ui/Screen";
+import EditScreen from "@/components/form/EditScreen";
 import Text from "@/components/ui/Text";
-import { useApiMutation } from "@/hooks/api/useApiMutation";
+import { useEditForm } from "@/hooks/form/useEditForm";
+import { useFormField } from "@/hooks/form/useFormField";
 import { useLanguage } from "@/hooks/ui/useLanguage";
-import { goBack } from "@/utils/goBack";
+import { formatDay } from "@/utils/format";
 import { completeTypedDay } from "@/utils/typedMoments";
 
 import DatesOffCard from "./DatesOffCard";
 import DayHoursCard from "./DayHoursCard";
-import { checkHours } from "./hoursDraft";
+import { checkHours, hoursForm } from "./hoursDraft";
 
 const usualDay = { open: "11:00", close: "21:00" };
 
@@ -31,94 +29,96 @@ export default function HoursForm({ store }: HoursFormProps) {
   const { t } = useTranslation();
   const language = useLanguage();
   const [today] = useState(() => businessDayAt(store, new Date()));
-  const [first] = useState(() => ({
-    hours: store.hours,
-    datesOff: store.datesOff.filter((date) => date >= today),
-    typedDate: "",
-  }));
-  const [draft, setDraft] = useState(first);
-  const change = (part: Partial<typeof first>) => setDraft((before) => ({ ...before, ...part }));
-  const [triedToSave, setTriedToSave] = useState(false);
+  const [typedDate, setTypedDate] = useState("");
   const [dateProblem, setDateProblem] = useState<string>();
-  const save = useApiMutation(updateStore, { onSuccess: () => goBack("/staff/store") });
+  const comingOf = (dates: string[]) => dates.filter((date) => date >= today);
+  const edit = useEditForm({
+    ...{ schema: hoursForm, saved: store },
+    labels: { hours: t("running.hours.title"), datesOff: t("running.datesOff.title") },
+    words: {
+      hours: (week) =>
+        weekdays
+          .map((day) => {
+            const pause = week[day]?.break;
+            const opening = `${t(`running.hours.days.${day}`)} ${openingWords(week[day])[language]}`;
+            return pause ? `${opening} (${pause.start}–${pause.end})` : opening;
+          })
+          .join("\n"),
+      datesOff: (dates) =>
+        comingOf(dates)
+          .map((date) => formatDay(date))
+          .join(", "),
+    },
+    change: { endpoint: updateStore, input: (body) => ({ params: { storeId: store.id }, body }) },
+  });
+  const { value: hours, onChange: setHours } = useFormField({
+    control: edit.control,
+    name: "hours",
+  });
+  const datesOff = useFormField({ control: edit.control, name: "datesOff" });
+  const dates = comingOf(datesOff.value);
 
-  const { hours, problems } = checkHours(draft.hours);
+  const { problems } = checkHours(hours);
   const problemAt = (path: string) => {
-    const message = triedToSave ? problems.get(path) : undefined;
+    const message = edit.form.formState.isSubmitted ? problems.get(path) : undefined;
     return message && problemText(message, language);
   };
 
   function toggleDay(day: Weekday, isOpen: boolean) {
-    const { [day]: _closed, ...others } = draft.hours;
+    const { [day]: _closed, ...others } = hours;
     const like = store.hours[day] ?? Object.values(others)[0] ?? usualDay;
-    change({ hours: isOpen ? { ...others, [day]: like } : others });
+    setHours(isOpen ? { ...others, [day]: like } : others);
   }
 
-  /** Moves the typed date into the list and gives the list, or shows why it cannot. */
-  function addTypedDate(): string[] | null {
-    const date = completeTypedDay(draft.typedDate);
+  /** Moves the typed date into the list, or shows why it cannot. */
+  function addTypedDate(): boolean {
+    const date = completeTypedDay(typedDate);
     const problem = !daySchema.safeParse(date).success
       ? explainInput(daySchema, date)[language]
       : date < today
         ? t("running.datesOff.past")
         : undefined;
     setDateProblem(problem);
-    if (problem) return null;
-    const datesOff = [...new Set([...draft.datesOff, date])].sort();
-    change({ datesOff, typedDate: "" });
-    return datesOff;
+    if (problem) return false;
+    datesOff.onChange([...new Set([...dates, date])].sort());
+    setTypedDate("");
+    return true;
   }
 
-  function submit() {
-    setTriedToSave(true);
-    const datesOff = draft.typedDate.trim() ? addTypedDate() : draft.datesOff;
-    if (datesOff && problems.size === 0)
-      save.mutate({ params: { storeId: store.id }, body: { hours, datesOff } });
-  }
-
-  const needsFixing = triedToSave && (problems.size > 0 || dateProblem);
+  const hasTypedDate = typedDate.trim() !== "";
+  const withTypedDate = {
+    ...edit,
+    isDirty: edit.isDirty || hasTypedDate,
+    isSaved: edit.isSaved && !hasTypedDate,
+    hasErrors: edit.hasErrors || dateProblem !== undefined,
+    save: () => void ((!hasTypedDate || addTypedDate()) && edit.save()),
+  };
   return (
-    <Screen
-      header={<BackHeader title={t("running.hours.title")} fallback="/staff/store" />}
-      footer={
-        <>
-          <Banner
-            tone="danger"
-            message={needsFixing ? t("running.hours.fix") : save.error?.message}
-          />
-          <Button label={t("common.save")} loading={save.isPending} onPress={submit} />
-        </>
-      }
-    >
+    <EditScreen title={t("running.hours.title")} list="/staff/store" edit={withTypedDate}>
       <Text variant="caption">{t("running.hours.rule")}</Text>
       {weekdays.map((day) => (
         <DayHoursCard
           key={day}
           day={day}
-          today={draft.hours[day]}
+          today={hours[day]}
           problemAt={problemAt}
           onToggle={(isOpen) => toggleDay(day, isOpen)}
-          onChange={(times) => change({ hours: { ...draft.hours, [day]: times } })}
-          onCopy={(times) =>
-            change({ hours: Object.fromEntries(weekdays.map((each) => [each, times])) })
-          }
+          onChange={(times) => setHours({ ...hours, [day]: times })}
+          onCopy={(times) => setHours(Object.fromEntries(weekdays.map((each) => [each, times])))}
         />
       ))}
       <DatesOffCard
-        dates={draft.datesOff}
-        typed={draft.typedDate}
+        dates={dates}
+        typed={typedDate}
         example={today}
         error={dateProblem}
-        onType={(typedDate) => {
+        onType={(typed) => {
           setDateProblem(undefined);
-          change({ typedDate });
+          setTypedDate(typed);
         }}
         onAdd={addTypedDate}
-        onRemove={(date) => change({ datesOff: draft.datesOff.filter((kept) => kept !== date) })}
+        onRemove={(date) => datesOff.onChange(dates.filter((kept) => kept !== date))}
       />
-      <DiscardGuard
-        when={JSON.stringify(draft) !== JSON.stringify(first) && !save.isPending && !save.isSuccess}
-      />
-    </Screen>
+    </EditScreen>
   );
 }

@@ -1,4 +1,5 @@
-import { type DayHours, type Hours, hours } from "@store-stamp/contract/stores/hours";
+import { datesOff, type DayHours, type Hours, hours } from "@store-stamp/contract/stores/hours";
+import { z } from "zod";
 
 import { completeTypedTime } from "@/utils/typedMoments";
 
@@ -23,3 +24,11 @@ export function checkHours(typed: Hours): { hours: Hours; problems: Map<string, 
     problems: new Map(issues.map(({ path, message }) => [path.join("."), message])),
   };
 }
+
+export const hoursForm = z.object({
+  hours: z
+    .custom<Hours>()
+    .transform((typed) => checkHours(typed).hours)
+    .pipe(hours),
+  datesOff,
+});

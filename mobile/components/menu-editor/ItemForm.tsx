@@ -1,9 +1,4 @@
-import {
-  itemDetails,
-  maxLineQty,
-  maxOptionGroups,
-  type MenuItem,
-} from "@store-stamp/contract/menu/item";
+import { maxLineQty, maxOptionGroups, type MenuItem } from "@store-stamp/contract/menu/item";
 import {
   addMenuItem,
   changeMenuItem,
@@ -13,6 +8,7 @@ import { useState } from "react";
 import { useFieldArray } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
+import EditScreen from "@/components/form/EditScreen";
 import FormNumberField from "@/components/form/FormNumberField";
 import FormTextField from "@/components/form/FormTextField";
 import Button from "@/components/ui/Button";
@@ -21,12 +17,12 @@ import PillSelector from "@/components/ui/PillSelector";
 import Stepper from "@/components/ui/Stepper";
 import Text from "@/components/ui/Text";
 import { useApiMutation } from "@/hooks/api/useApiMutation";
+import { useEditForm } from "@/hooks/form/useEditForm";
 import { useFormField } from "@/hooks/form/useFormField";
-import { useSchemaForm } from "@/hooks/form/useSchemaForm";
 import { useOwnStoreId } from "@/store/session";
+import { formatWon } from "@/utils/format";
 
-import FormFrame from "./FormFrame";
-import { blankGroup, blankItem } from "./itemValues";
+import { blankGroup, blankItem, itemForm, optionWords } from "./itemValues";
 import OptionGroupCard from "./OptionGroupCard";
 import SinglePhotoField from "./SinglePhotoField";
 
@@ -39,34 +35,38 @@ interface ItemFormProps {
 export default function ItemForm({ item, categories }: ItemFormProps) {
   const { t } = useTranslation();
   const storeId = useOwnStoreId();
-  const { control, handleSubmit, formState } = useSchemaForm(
-    itemDetails,
-    item ?? blankItem(categories.at(-1)),
-  );
-  const { isDirty, dirtyFields, errors } = formState;
+  const labels = {
+    name: t("menu.editor.name"),
+    price: t("menu.editor.price"),
+    category: t("menu.editor.category"),
+    description: t("menu.editor.description"),
+    minQty: t("menu.editor.minQty"),
+    photo: t("menu.editor.photo"),
+    options: t("menu.editor.options"),
+  };
+  const edit = useEditForm({
+    ...{ schema: itemForm, labels, saved: item, label: item?.name },
+    words: { price: formatWon, options: optionWords },
+    change: { endpoint: changeMenuItem, input: (body, { id }) => ({ params: { id }, body }) },
+    add: {
+      endpoint: addMenuItem,
+      blank: blankItem(categories[categories.length - 1]),
+      input: (body) => ({ params: { storeId }, body }),
+    },
+  });
+  const { control } = edit;
   const groups = useFieldArray({ control, name: "options", keyName: "key" });
   const category = useFormField({ control, name: "category" });
   const minQty = useFormField({ control, name: "minQty" });
   const [uploading, setUploading] = useState(false);
-  const add = useApiMutation(addMenuItem);
-  const change = useApiMutation(changeMenuItem);
-  const remove = useApiMutation(removeMenuItem);
-
-  const save = handleSubmit((values) => {
-    if (!item) return add.mutate({ params: { storeId }, body: values });
-    // Only what was edited, so that a colleague's change to another field stands.
-    const edited = Object.entries(values).filter(([field]) => field in dirtyFields);
-    change.mutate({ params: { id: item.id }, body: Object.fromEntries(edited) });
-  });
+  const remove = useApiMutation(removeMenuItem, { label: item?.name });
 
   return (
-    <FormFrame
+    <EditScreen
       title={t(item ? "menu.editor.edit" : "menu.editor.add")}
       list="/staff/menu"
-      form={{ isDirty, errors }}
+      edit={edit}
       uploading={uploading}
-      save={item ? change : add}
-      onSave={save}
       removal={
         item && {
           label: t("menu.editor.remove"),
@@ -77,17 +77,17 @@ export default function ItemForm({ item, categories }: ItemFormProps) {
       }
     >
       <Card>
-        <FormTextField control={control} name="name" label={t("menu.editor.name")} />
+        <FormTextField control={control} name="name" label={labels.name} />
         <FormNumberField
           control={control}
           name="price"
-          label={t("menu.editor.price")}
+          label={labels.price}
           unit={t("menu.editor.unit")}
         />
         <FormTextField
           control={control}
           name="category"
-          label={t("menu.editor.category")}
+          label={labels.category}
           hint={t("menu.editor.categoryHint")}
         />
         {categories.length > 0 && (
@@ -99,14 +99,9 @@ export default function ItemForm({ item, categories }: ItemFormProps) {
             onChange={category.onChange}
           />
         )}
-        <FormTextField
-          multiline
-          control={control}
-          name="description"
-          label={t("menu.editor.description")}
-        />
+        <FormTextField multiline control={control} name="description" label={labels.description} />
         <Stepper
-          label={t("menu.editor.minQty")}
+          label={labels.minQty}
           min={1}
           max={maxLineQty}
           value={Number(minQty.value)}
@@ -133,6 +128,6 @@ export default function ItemForm({ item, categories }: ItemFormProps) {
           onPress={() => groups.append(blankGroup)}
         />
       </Card>
-    </FormFrame>
+    </EditScreen>
   );
 }

@@ -3,13 +3,13 @@ import { addPost, changePost, removePost } from "@store-stamp/contract/menu/menu
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import EditScreen from "@/components/form/EditScreen";
 import FormTextField from "@/components/form/FormTextField";
 import Card from "@/components/ui/Card";
 import { useApiMutation } from "@/hooks/api/useApiMutation";
-import { useSchemaForm } from "@/hooks/form/useSchemaForm";
+import { useEditForm } from "@/hooks/form/useEditForm";
 import { useOwnStoreId } from "@/store/session";
 
-import FormFrame from "./FormFrame";
 import SinglePhotoField from "./SinglePhotoField";
 
 interface PostFormProps {
@@ -20,27 +20,29 @@ interface PostFormProps {
 export default function PostForm({ post }: PostFormProps) {
   const { t } = useTranslation();
   const storeId = useOwnStoreId();
-  const { control, handleSubmit, formState } = useSchemaForm(
-    postDetails,
-    post ?? { title: "", body: "", photo: null },
-  );
-  const { isDirty, errors } = formState;
+  const labels = {
+    title: t("menu.posts.title"),
+    body: t("menu.posts.body"),
+    photo: t("menu.editor.photo"),
+  };
+  const edit = useEditForm({
+    ...{ schema: postDetails, labels, saved: post, label: post?.title },
+    change: { endpoint: changePost, input: (body, { id }) => ({ params: { id }, body }) },
+    add: {
+      endpoint: addPost,
+      blank: { title: "", body: "", photo: null },
+      input: (body) => ({ params: { storeId }, body }),
+    },
+  });
+  const { control } = edit;
   const [uploading, setUploading] = useState(false);
-  const add = useApiMutation(addPost);
-  const change = useApiMutation(changePost);
-  const remove = useApiMutation(removePost);
+  const remove = useApiMutation(removePost, { label: post?.title });
   return (
-    <FormFrame
+    <EditScreen
       title={t(post ? "menu.posts.edit" : "menu.posts.add")}
       list="/staff/posts"
-      form={{ isDirty, errors }}
+      edit={edit}
       uploading={uploading}
-      save={post ? change : add}
-      onSave={handleSubmit((body) =>
-        post
-          ? change.mutate({ params: { id: post.id }, body })
-          : add.mutate({ params: { storeId }, body }),
-      )}
       removal={
         post && {
           label: t("menu.posts.remove"),
@@ -51,16 +53,16 @@ export default function PostForm({ post }: PostFormProps) {
       }
     >
       <Card>
-        <FormTextField control={control} name="title" label={t("menu.posts.title")} />
+        <FormTextField control={control} name="title" label={labels.title} />
         <FormTextField
           multiline
           numberOfLines={8}
           control={control}
           name="body"
-          label={t("menu.posts.body")}
+          label={labels.body}
         />
         <SinglePhotoField control={control} name="photo" onUploading={setUploading} />
       </Card>
-    </FormFrame>
+    </EditScreen>
   );
 }

@@ -11,21 +11,15 @@ import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import DiscardGuard from "@/components/form/DiscardGuard";
+import EditScreen from "@/components/form/EditScreen";
 import FormTextField from "@/components/form/FormTextField";
 import PhotoField from "@/components/photos/PhotoField";
-import BackHeader from "@/components/ui/BackHeader";
-import Banner from "@/components/ui/Banner";
-import Button from "@/components/ui/Button";
 import Card from "@/components/ui/Card";
-import ConfirmSheet from "@/components/ui/ConfirmSheet";
-import Screen from "@/components/ui/Screen";
 import Text from "@/components/ui/Text";
 import { useApiMutation } from "@/hooks/api/useApiMutation";
 import { useApiQuery } from "@/hooks/api/useApiQuery";
+import { useEditForm } from "@/hooks/form/useEditForm";
 import { useFormField } from "@/hooks/form/useFormField";
-import { useSchemaForm } from "@/hooks/form/useSchemaForm";
-import { goBack } from "@/utils/goBack";
 
 import RatingSelector from "./RatingSelector";
 
@@ -38,43 +32,38 @@ interface ReviewFormProps {
 export default function ReviewForm({ storeId, review }: ReviewFormProps) {
   const { t } = useTranslation();
   const store = useApiQuery(getStore, { params: { storeId } }).data;
-  const { control, handleSubmit, formState } = useSchemaForm(
-    reviewInput,
-    review ?? { rating: 0, text: "", photos: [] },
-  );
+  const edit = useEditForm({
+    ...{ schema: reviewInput, saved: review, label: store?.name },
+    labels: { rating: t("reviews.rating"), text: t("reviews.text"), photos: t("reviews.photos") },
+    change: { endpoint: editReview, input: (body, { id }) => ({ params: { id }, body }) },
+    add: {
+      endpoint: writeReview,
+      blank: { rating: 0, text: "", photos: [] },
+      input: (values) => ({ body: { ...values, storeId } }),
+    },
+  });
+  const { control } = edit;
   const rating = useFormField({ control, name: "rating" });
   const photos = useFormField({ control, name: "photos" });
   const draft = useWatch({ control });
   const [uploading, setUploading] = useState(false);
-  const [deleting, setDeleting] = useState(false);
-
-  const storeScreen = `/store/${storeId}` as const;
-  const leaveWhenDone = { onSuccess: () => goBack(storeScreen) };
-  const write = useApiMutation(writeReview, leaveWhenDone);
-  const edit = useApiMutation(editReview, leaveWhenDone);
-  const deletion = useApiMutation(deleteReview, leaveWhenDone);
-  const save = review ? edit : write;
-  const submit = handleSubmit((body) =>
-    review
-      ? edit.mutate({ params: { id: review.id }, body })
-      : write.mutate({ body: { ...body, storeId } }),
-  );
+  const deletion = useApiMutation(deleteReview);
 
   return (
-    <Screen
-      header={
-        <BackHeader title={t(review ? "reviews.edit" : "reviews.write")} fallback={storeScreen} />
-      }
-      footer={
-        <>
-          <Banner tone="danger" message={save.error?.message} />
-          <Button
-            label={t(review ? "common.save" : "reviews.post")}
-            loading={save.isPending}
-            disabled={uploading}
-            onPress={submit}
-          />
-        </>
+    <EditScreen
+      title={t(review ? "reviews.edit" : "reviews.write")}
+      list={`/store/${storeId}`}
+      edit={edit}
+      saveLabel={review ? undefined : t("reviews.post")}
+      uploading={uploading}
+      removal={
+        review && {
+          label: t("reviews.delete"),
+          question: t("reviews.deleteTitle"),
+          help: t("reviews.deleteHelp"),
+          write: deletion,
+          onConfirm: () => deletion.mutate({ params: { id: review.id } }),
+        }
       }
     >
       <Card>
@@ -113,28 +102,6 @@ export default function ReviewForm({ storeId, review }: ReviewFormProps) {
       <Text variant="caption" className="text-center">
         {t("reviews.anonymous")}
       </Text>
-      {review && (
-        <>
-          <Button
-            variant="danger"
-            size="medium"
-            label={t("reviews.delete")}
-            onPress={() => setDeleting(true)}
-          />
-          <ConfirmSheet
-            destructive
-            open={deleting}
-            title={t("reviews.deleteTitle")}
-            message={t("reviews.deleteHelp")}
-            confirmLabel={t("common.delete")}
-            loading={deletion.isPending}
-            error={deletion.error?.message}
-            onConfirm={() => deletion.mutate({ params: { id: review.id } })}
-            onClose={() => setDeleting(false)}
-          />
-        </>
-      )}
-      <DiscardGuard when={formState.isDirty && !deleting && (save.isIdle || save.isError)} />
-    </Screen>
+    </EditScreen>
   );
 }

@@ -3,15 +3,14 @@ import { type Store, storeDetails } from "@store-stamp/contract/stores/store";
 import { getSeatingPace } from "@store-stamp/contract/waitlist/endpoints";
 import { useTranslation } from "react-i18next";
 
-import DiscardGuard from "@/components/form/DiscardGuard";
+import EditNotices from "@/components/form/EditNotices";
 import FormNumberField from "@/components/form/FormNumberField";
 import Banner from "@/components/ui/Banner";
 import Button from "@/components/ui/Button";
 import Card from "@/components/ui/Card";
 import QueryState from "@/components/ui/QueryState";
-import { useApiMutation } from "@/hooks/api/useApiMutation";
 import { useApiQuery } from "@/hooks/api/useApiQuery";
-import { useSchemaForm } from "@/hooks/form/useSchemaForm";
+import { useEditForm } from "@/hooks/form/useEditForm";
 
 const paceForm = storeDetails.pick({ avgSeatMinutes: true });
 
@@ -24,12 +23,11 @@ export default function SeatingPaceCard({ store }: SeatingPaceCardProps) {
   const { t } = useTranslation();
   const params = { storeId: store.id };
   const pace = useApiQuery(getSeatingPace, { params });
-  const form = useSchemaForm(paceForm, { avgSeatMinutes: store.avgSeatMinutes });
-  const { isDirty } = form.formState;
-  const save = useApiMutation(updateStore, {
-    onSuccess: ({ avgSeatMinutes }) => form.reset({ avgSeatMinutes }),
+  const edit = useEditForm({
+    ...{ schema: paceForm, labels: { avgSeatMinutes: t("running.pace.title") }, saved: store },
+    change: { endpoint: updateStore, input: (body) => ({ params, body }) },
   });
-  const submit = form.handleSubmit((body) => save.mutate({ params, body }));
+  const { form } = edit;
 
   return (
     <Card>
@@ -39,7 +37,7 @@ export default function SeatingPaceCard({ store }: SeatingPaceCardProps) {
         label={t("running.pace.title")}
         unit={t("running.pace.unit")}
         hint={t("running.pace.hint")}
-        onSubmitEditing={submit}
+        onSubmitEditing={edit.save}
       />
       <QueryState compact query={pace}>
         {({ measuredMinutes, seatings }) => {
@@ -66,16 +64,14 @@ export default function SeatingPaceCard({ store }: SeatingPaceCardProps) {
           );
         }}
       </QueryState>
-      <Banner tone="danger" message={save.error?.message} />
-      {save.isSuccess && !isDirty && <Banner message={t("common.saved")} />}
+      <EditNotices edit={edit} />
       <Button
         size="medium"
         label={t("common.save")}
-        disabled={!isDirty}
-        loading={save.isPending}
-        onPress={submit}
+        disabled={!edit.isDirty}
+        loading={edit.isPending}
+        onPress={edit.save}
       />
-      <DiscardGuard when={isDirty} />
     </Card>
   );
 }

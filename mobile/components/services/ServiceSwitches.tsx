@@ -1,5 +1,5 @@
-import { getStore, updateStore } from "@store-stamp/contract/stores/endpoints";
-import type { Store } from "@store-stamp/contract/stores/store";
+import { updateStore } from "@store-stamp/contract/stores/endpoints";
+import type { Services, Store } from "@store-stamp/contract/stores/store";
 import { serviceWords } from "@store-stamp/contract/stores/wording";
 import { useTranslation } from "react-i18next";
 
@@ -7,8 +7,8 @@ import Banner from "@/components/ui/Banner";
 import RowsCard from "@/components/ui/RowsCard";
 import ToggleRow from "@/components/ui/ToggleRow";
 import { useApiMutation } from "@/hooks/api/useApiMutation";
-import { useSetApiData } from "@/hooks/api/useApiQuery";
 import { useServerInfo } from "@/hooks/api/useServerInfo";
+import { useWritesUnderWay } from "@/hooks/api/useWritesUnderWay";
 import { useLanguage } from "@/hooks/ui/useLanguage";
 
 const switches = [
@@ -28,8 +28,9 @@ export default function ServiceSwitches({ store }: ServiceSwitchesProps) {
   const language = useLanguage();
   const server = useServerInfo();
   const params = { storeId: store.id };
-  const save = useApiMutation(updateStore, { onSuccess: useSetApiData(getStore, { params }) });
-  const services = { ...store.services, ...(save.isPending && save.variables.body?.services) };
+  const save = useApiMutation(updateStore);
+  const underWay = useWritesUnderWay(updateStore).map(({ input }) => input.body?.services);
+  const services = underWay.reduce<Services>((all, one) => ({ ...all, ...one }), store.services);
 
   return (
     <>
@@ -46,7 +47,12 @@ export default function ServiceSwitches({ store }: ServiceSwitchesProps) {
               )}
               value={services[service]}
               disabled={isComing && !services.order}
-              onChange={(isOn) => save.mutate({ params, body: { services: { [service]: isOn } } })}
+              onChange={(isOn) =>
+                save.mutate(
+                  { params, body: { services: { [service]: isOn } } },
+                  { label: serviceWords[service][language] },
+                )
+              }
             />
           );
         })}

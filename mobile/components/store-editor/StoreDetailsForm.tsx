@@ -3,18 +3,13 @@ import { maxStorePhotos, type Store, storeProfile } from "@store-stamp/contract/
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import DiscardGuard from "@/components/form/DiscardGuard";
+import EditScreen from "@/components/form/EditScreen";
 import FormTextField from "@/components/form/FormTextField";
 import PhotoField from "@/components/photos/PhotoField";
-import BackHeader from "@/components/ui/BackHeader";
-import Banner from "@/components/ui/Banner";
-import Button from "@/components/ui/Button";
 import Card from "@/components/ui/Card";
-import Screen from "@/components/ui/Screen";
 import Text from "@/components/ui/Text";
-import { useApiMutation } from "@/hooks/api/useApiMutation";
+import { useEditForm } from "@/hooks/form/useEditForm";
 import { useFormField } from "@/hooks/form/useFormField";
-import { useSchemaForm } from "@/hooks/form/useSchemaForm";
 
 import PositionCard from "./PositionCard";
 
@@ -24,48 +19,50 @@ interface StoreDetailsFormProps {
 
 export default function StoreDetailsForm({ store }: StoreDetailsFormProps) {
   const { t } = useTranslation();
-  const form = useSchemaForm(storeProfile, store);
-  const { control, formState } = form;
+  const labels = {
+    name: t("setup.name"),
+    category: t("store.editor.category"),
+    address: t("store.editor.address"),
+    region: t("store.region"),
+    photos: t("store.editor.photos"),
+    lat: t("store.editor.lat"),
+    lng: t("store.editor.lng"),
+  };
+  const edit = useEditForm({
+    ...{ schema: storeProfile, labels, saved: store },
+    change: { endpoint: updateStore, input: (body) => ({ params: { storeId: store.id }, body }) },
+  });
+  const { form, control } = edit;
   const photos = useFormField({ control, name: "photos" });
   const [uploading, setUploading] = useState(false);
-  const save = useApiMutation(updateStore, { onSuccess: (saved) => form.reset(saved) });
 
-  const footer = (
-    <>
-      <Banner tone="danger" message={save.error?.message} />
-      {save.isSuccess && !formState.isDirty && <Banner message={t("common.saved")} />}
-      <Button
-        label={t("common.save")}
-        loading={save.isPending}
-        disabled={uploading}
-        onPress={form.handleSubmit((body) => save.mutate({ params: { storeId: store.id }, body }))}
-      />
-    </>
-  );
   return (
-    <Screen
-      header={<BackHeader title={t("store.editor.details")} fallback="/staff/store" />}
-      footer={footer}
+    <EditScreen
+      stays
+      title={t("store.editor.details")}
+      list="/staff/store"
+      edit={edit}
+      uploading={uploading}
     >
       <Card>
-        <FormTextField control={control} name="name" label={t("setup.name")} />
+        <FormTextField control={control} name="name" label={labels.name} />
         <FormTextField
           control={control}
           name="category"
-          label={t("store.editor.category")}
+          label={labels.category}
           placeholder={t("setup.categoryExample")}
         />
-        <FormTextField control={control} name="address" label={t("store.editor.address")} />
+        <FormTextField control={control} name="address" label={labels.address} />
         <FormTextField
           control={control}
           name="region"
-          label={t("store.region")}
+          label={labels.region}
           hint={t("store.editor.regionHelp")}
         />
       </Card>
       <Card>
         <PhotoField
-          label={t("store.editor.photos")}
+          label={labels.photos}
           max={maxStorePhotos}
           value={photos.value}
           onChange={photos.onChange}
@@ -74,7 +71,6 @@ export default function StoreDetailsForm({ store }: StoreDetailsFormProps) {
         <Text variant="caption">{t("store.editor.photosHelp")}</Text>
       </Card>
       <PositionCard form={form} />
-      <DiscardGuard when={formState.isDirty} />
-    </Screen>
+    </EditScreen>
   );
 }

@@ -54,6 +54,7 @@ export default {
     description: "Description (optional)",
     photo: "Photo (optional)",
     minQty: "Minimum quantity",
+    options: "Options",
     group: "Option {{number}}",
     addGroup: "Add an option",
     groupsHelp: "An option is something customers choose, such as a size or toppings.",
@@ -67,7 +68,6 @@ export default {
     priceDelta: "Extra",
     addChoice: "Add a choice",
     removeChoice: "Delete choice {{number}}",
-    checkFields: "Check the fields marked in red.",
     remove: "Delete item",
     removeHelp:
       "Carts that hold it will show it as off the menu. To hide it for a while, mark it sold out.",

@@ -40,7 +40,6 @@ export default {
     addBreak: "Add a break",
     removeBreak: "Remove the break",
     copy: "Copy to every day",
-    fix: "Please fix what is marked in red.",
   },
   datesOff: {
     title: "Dates off",

@@ -50,6 +50,7 @@ export default {
     description: "설명 (선택)",
     photo: "사진 (선택)",
     minQty: "최소 수량",
+    options: "옵션",
     group: "옵션 {{number}}",
     addGroup: "옵션 추가",
     groupsHelp: "맵기, 크기, 토핑처럼 손님이 고르는 것을 옵션으로 만들어요.",
@@ -63,7 +64,6 @@ export default {
     priceDelta: "추가 금액",
     addChoice: "선택지 추가",
     removeChoice: "선택지 {{number}} 삭제",
-    checkFields: "빨간색으로 표시된 항목을 확인해 주세요.",
     remove: "메뉴 삭제",
     removeHelp:
       "이미 담은 손님에게는 ‘판매 종료’로 표시돼요. 잠시 내릴 메뉴라면 품절로 바꿔 주세요.",

@@ -36,7 +36,6 @@ export default {
     addBreak: "브레이크 추가",
     removeBreak: "브레이크 삭제",
     copy: "모든 요일에 적용",
-    fix: "빨간 글씨로 표시된 곳을 고쳐 주세요.",
   },
   datesOff: {
     title: "임시 휴무일",

@@ -2,11 +2,8 @@ import { getArticle } from "@store-stamp/contract/menu/menuEndpoints";
 import { useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 
+import FormLoader from "@/components/form/FormLoader";
 import PostForm from "@/components/menu-editor/PostForm";
-import { useFirstFresh } from "@/components/menu-editor/useFirstFresh";
-import BackHeader from "@/components/ui/BackHeader";
-import QueryState from "@/components/ui/QueryState";
-import Screen from "@/components/ui/Screen";
 import { useApiQuery } from "@/hooks/api/useApiQuery";
 import { useOwnStoreId } from "@/store/session";
 
@@ -16,11 +13,10 @@ export default function PostRoute() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const params = { storeId: useOwnStoreId(), id };
   const query = useApiQuery(getArticle, id === "new" ? null : { params });
-  const post = useFirstFresh(query);
-  if (post || id === "new") return <PostForm post={post} />;
+  if (id === "new") return <PostForm />;
   return (
-    <Screen header={<BackHeader title={t("menu.posts.edit")} fallback="/staff/posts" />}>
-      <QueryState query={{ ...query, data: undefined }} />
-    </Screen>
+    <FormLoader query={query} title={t("menu.posts.edit")} fallback="/staff/posts">
+      {(post) => <PostForm post={post} />}
+    </FormLoader>
   );
 }

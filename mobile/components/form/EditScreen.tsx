@@ -2,63 +2,64 @@ import type { Href } from "expo-router";
 import { type ReactNode, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import DiscardGuard from "@/components/form/DiscardGuard";
 import BackHeader from "@/components/ui/BackHeader";
-import Banner from "@/components/ui/Banner";
 import Button from "@/components/ui/Button";
 import ConfirmSheet from "@/components/ui/ConfirmSheet";
 import Screen from "@/components/ui/Screen";
+import type { EditState } from "@/hooks/form/useEditForm";
 import { goBack } from "@/utils/goBack";
 
-interface Write {
-  isPending: boolean;
-  isSuccess: boolean;
-  error: Error | null;
+import EditNotices from "./EditNotices";
+
+interface Removal {
+  label: string;
+  /** The sheet's title, if not the label. */
+  question?: string;
+  help: string;
+  write: { isPending: boolean; isSuccess: boolean; error: Error | null };
+  onConfirm: () => void;
 }
 
-interface FormFrameProps {
+interface EditScreenProps {
   title: string;
-  /** The list to go back to. */
+  /** The screen to go back to. */
   list: Href;
-  form: { isDirty: boolean; errors: object };
-  uploading: boolean;
-  save: Write;
-  onSave: () => void;
-  /** Left out for something new. */
-  removal?: { label: string; help: string; write: Write; onConfirm: () => void };
+  edit: EditState;
+  /** It stays open after a save, and says that it saved. */
+  stays?: boolean;
+  saveLabel?: string;
+  uploading?: boolean;
+  removal?: Removal;
   children: ReactNode;
 }
 
-/** The screen of an item's or a post's form. It leaves once a save or a deletion has succeeded. */
-export default function FormFrame({
+/** The screen of a `useEditForm`. It leaves once all is saved, or the thing is deleted. */
+export default function EditScreen({
   title,
   list,
-  form,
+  edit,
+  stays,
+  saveLabel,
   uploading,
-  save,
-  onSave,
   removal,
   children,
-}: FormFrameProps) {
+}: EditScreenProps) {
   const { t } = useTranslation();
   const [confirming, setConfirming] = useState(false);
-  const isDone = save.isSuccess || Boolean(removal?.write.isSuccess);
+  const isGone = Boolean(removal?.write.isSuccess);
+  const leaves = isGone || (edit.isSaved && !stays && !uploading);
   useEffect(() => {
-    if (isDone) goBack(list);
-  }, [isDone, list]);
+    if (leaves) goBack(list);
+  }, [leaves, list]);
 
-  const hasErrors = Object.keys(form.errors).length > 0;
   const footer = (
     <>
-      <Banner
-        tone="danger"
-        message={hasErrors ? t("menu.editor.checkFields") : save.error?.message}
-      />
+      <EditNotices edit={edit} isGone={isGone} />
       <Button
-        label={t("common.save")}
-        loading={save.isPending}
+        label={saveLabel ?? t("common.save")}
+        loading={edit.isPending}
         disabled={uploading}
-        onPress={onSave}
+        onPress={edit.save}
       />
     </>
   );
@@ -75,8 +76,8 @@ export default function FormFrame({
           />
           <ConfirmSheet
             destructive
-            open={confirming && !isDone}
-            title={removal.label}
+            open={confirming && !isGone}
+            title={removal.question ?? removal.label}
             message={removal.help}
             confirmLabel={t("common.delete")}
             loading={removal.write.isPending}
@@ -86,7 +87,6 @@ export default function FormFrame({
           />
         </>
       )}
-      <DiscardGuard when={form.isDirty && !isDone} />
     </Screen>
   );
 }
