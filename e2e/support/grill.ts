@@ -11,8 +11,13 @@ const stewOptions = [
 ];
 
 /** An open store with a line and three dishes. */
-export async function openGrill(api) {
-  const store = await api.createStore({ name: "숯불 마당", hours, services: { waitlist: true } });
+export async function openGrill(api, fields = {}) {
+  const store = await api.createStore({
+    name: "숯불 마당",
+    hours,
+    services: { waitlist: true },
+    ...fields,
+  });
   const { id: storeId, owner } = store;
   const addItem = (body) => api.call(addMenuItem, { params: { storeId }, body }, owner);
   return {
