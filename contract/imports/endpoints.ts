@@ -21,18 +21,18 @@ export type ColumnRole = (typeof columnRoles)[number];
 /** The column of what a list does not have, such as dates or names. */
 export const noColumn = 0;
 
-const position = (least: number) =>
+export const columnChoice = (least: number) =>
   z.coerce.number<number | string>().int().min(least).max(importLimits.columns).optional();
 
 /** Sheets and columns count from 1. What is left out is taken from the headers. */
 const layoutChoice = z.object({
-  sheet: position(1),
-  phoneColumn: position(1),
-  balanceColumn: position(1),
-  expiryColumn: position(noColumn),
-  nameColumn: position(noColumn),
-  memoColumn: position(noColumn),
-  visitsColumn: position(noColumn),
+  sheet: columnChoice(1),
+  phoneColumn: columnChoice(1),
+  balanceColumn: columnChoice(1),
+  expiryColumn: columnChoice(noColumn),
+  nameColumn: columnChoice(noColumn),
+  memoColumn: columnChoice(noColumn),
+  visitsColumn: columnChoice(noColumn),
 });
 export type LayoutChoice = z.output<typeof layoutChoice>;
 
@@ -41,11 +41,29 @@ export type ExistingChoice = (typeof existingChoices)[number];
 
 const tally = z.object({ customers: z.int(), total: z.int() });
 
-/** How the file was read. Null marks what the owner still has to pick. */
-const layout = z.object({
+/** What a file holds, of customers or of dishes. A null `sheet` is still to be picked. */
+export const fileOutline = z.object({
   sheets: z.array(z.string()),
   sheet: z.int().nullable(),
   columns: z.array(z.object({ header: z.string(), sample: z.string() })),
+  /** The columns that hold something and do not come along, counted from 1. */
+  unusedColumns: z.array(z.int()),
+});
+export type FileOutline = z.infer<typeof fileOutline>;
+
+export const rowProblem = z.object({
+  row: z.int(),
+  code: z.string(),
+  message: z.string(),
+  value: z.string().optional(),
+});
+
+/** All are counted, and the first are named. */
+const rowProblems = z.object({ problems: z.array(rowProblem), problemCount: z.int() });
+export type RowProblems = z.infer<typeof rowProblems>;
+
+/** How the file was read. Null marks what the owner still has to pick. */
+const layout = fileOutline.extend({
   phoneColumn: z.int().nullable(),
   balanceColumn: z.int().nullable(),
   expiryColumn: z.int().nullable(),
@@ -58,12 +76,11 @@ export type ImportLayout = z.infer<typeof layout>;
 /** `customers` and `total` count the rows that have no problem. */
 const importResult = tally.extend({
   type: z.enum(cardTypes),
-  problems: z.array(
-    z.object({ row: z.int(), code: z.string(), message: z.string(), value: z.string().optional() }),
-  ),
-  problemCount: z.int(),
-  /** Of those counted, the ones that an earlier import already brought. They stay as they are. */
+  ...rowProblems.shape,
+  /** Of those counted, the ones that an earlier import already brought. Their balances stay. */
   unchanged: tally,
+  /** Of those, how many get a name, a memo or visits that they lacked. */
+  gainingDetails: z.int(),
   /** Customers in the file who already have a balance here, and what they hold. */
   existing: tally,
   /** With no column of dates, points get the last day that an earn would get today. */
@@ -77,6 +94,7 @@ const importResult = tally.extend({
       z.object({
         row: z.int(),
         maskedPhone: z.string(),
+        name: z.string().optional(),
         amount: z.int(),
         validThrough: day.nullable(),
       }),
@@ -96,6 +114,8 @@ export const importCustomers = endpoint({
     commit: flag,
     skipProblems: flag,
     existing: z.enum(existingChoices).optional(),
+    /** The `type` that the preview gave. Left out, it is that of this file's latest preview. */
+    type: z.enum(cardTypes).optional(),
     /** Reply as soon as the import is certain, and not once every card shows it. */
     background: flag,
   }),
@@ -114,6 +134,8 @@ const pastImport = tally.extend({
   progress: z.int(),
   /** What an undo could not take back, because it had been spent. */
   shortfall: z.int(),
+  /** Rows that were left out for their problems. */
+  skippedCount: z.int(),
   createdAt: instant,
 });
 export type PastImport = z.infer<typeof pastImport>;
@@ -133,27 +155,37 @@ export const listImports = endpoint({
   reply: pageOf(pastImport),
 });
 
+export const getSkippedRows = endpoint({
+  method: "GET",
+  path: "/stores/:storeId/imports/:importId/skipped",
+  summary: "The rows that an import left out, and why",
+  access: ["owner", "operator"],
+  reads: ["imports"],
+  params: storeParams.extend({ importId: serialId }),
+  reply: rowProblems,
+});
+
 export const undoImport = endpoint({
   method: "POST",
   path: "/stores/:storeId/imports/:importId/undo",
-  summary: "Take back what an import gave, and give back what it replaced",
+  summary: "Take back what is left of an import, and give back what it replaced",
   access: ["owner", "operator"],
   changes: ["cards", "imports"],
   params: storeParams.extend({ importId: serialId }),
   body: z.object({
-    /** Go on even if customers have spent some of it. Their balances stop at 0. */
+    /** Go on even if customers have spent some of it. What they earned since stays. */
     evenIfSpent: z.boolean().default(false),
     background: z.boolean().default(false),
   }),
   reply: pastImport,
 });
 
-const csv = "text/csv; charset=utf-8";
+export const csv = "text/csv; charset=utf-8";
 
 export const exportCustomers = endpoint({
   method: "GET",
   path: "/stores/:storeId/exports/customers",
-  summary: "Balances as CSV, a row per customer and last day. `type` is the rule's by default",
+  summary: "Customers as CSV, a row per customer and last day. `type` is the rule's by default",
   access: ["owner", "operator"],
   reads: ["cards"],
   params: storeParams,

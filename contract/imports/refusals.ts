@@ -48,6 +48,11 @@ export const importRefusals = defineRefusals({
     ko: `문제가 ${groupDigits(count)}개 있어 아무것도 가져오지 않았어요. ${row}행: ${cause.ko}`,
     en: `Nothing was imported. Problems: ${groupDigits(count)}. Row ${row}: ${cause.en}`,
   }),
+  import_type_changed: {
+    status: 409,
+    ko: "미리 본 뒤에 적립 방식(스탬프·포인트)이 바뀌어서 가져오지 않았어요. 파일을 다시 골라 확인해 주세요.",
+    en: "The store has switched between stamps and points since the preview, so nothing was imported. Preview the file again.",
+  },
   import_under_way: {
     status: 409,
     ko: "다른 가져오기를 처리하고 있어요. 끝난 뒤에 다시 시도해 주세요.",

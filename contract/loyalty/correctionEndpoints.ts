@@ -5,7 +5,7 @@ import { id, idParams, maxPageSize, serialId, wholeNumber } from "../http/fields
 import { problem } from "../http/inputProblems";
 import { phone } from "../phone";
 import { correctionReason, optionalReason } from "./counterEndpoints";
-import { maxPurchaseWon } from "./rule";
+import { cardTypes, maxPurchaseWon } from "./rule";
 
 export const maxStampsAdded = 1_000;
 
@@ -34,7 +34,8 @@ export const adjustCard = endpoint({
 export const moveCard = endpoint({
   method: "POST",
   path: "/cards/:id/move",
-  summary: "Move chosen earns, or without `entryIds` the whole balance, to another number",
+  summary:
+    "Move chosen earns to another number, or without `entryIds` all that the customer has here",
   access: ["owner"],
   changes: ["cards"],
   keyLastsForGood: true,
@@ -48,5 +49,10 @@ export const moveCard = endpoint({
     moved: z.int(),
     balance: z.int(),
     target: z.object({ customerId: id, cardId: id, balance: z.int() }),
+    /** What a change of number took beside this card's balance. */
+    alsoMoved: z.object({
+      cards: z.array(z.object({ type: z.enum(cardTypes), moved: z.int() })),
+      vouchers: z.int(),
+    }),
   }),
 });

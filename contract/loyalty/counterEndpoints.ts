@@ -1,12 +1,13 @@
 import { z } from "zod";
 
 import { endpoint } from "../http/endpoint";
-import { id, instant, pageOf, serialId, storeParams, text, wholeNumber } from "../http/fields";
+import { day, id, instant, serialId, text, wholeNumber } from "../http/fields";
 import { problem } from "../http/inputProblems";
 import { delivery } from "../notices/notice";
 import { phone } from "../phone";
 import { card, voucher } from "./card";
 import { offer } from "./promotion";
+import { notedDetails } from "./regular";
 import { cardTypes, maxPurchaseWon } from "./rule";
 import { goal, purchase, reward } from "./terms";
 
@@ -70,8 +71,12 @@ export const counterCustomer = z.object({
   maskedPhone: z.string(),
   /** This store's cards: one, or two after a switch between stamps and points. */
   cards: z.array(card),
-  /** Business days with an earn that stands. */
+  ...notedDetails.shape,
+  /** Business days with an earn that stands, and the visits that an import told of. */
   visits: z.int(),
+  lastVisitDay: day.nullable(),
+  /** They came before the store moved here, so no visit is their first. */
+  imported: z.boolean(),
   visitedToday: z.boolean(),
   lastEarnAt: instant.nullable(),
   /** The last earn is so recent that staff should confirm another. */
@@ -185,34 +190,4 @@ export const undoEntry = endpoint({
     /** Of the points that a redemption gave back, those past their last day. */
     lapsed: z.int().default(0),
   }),
-});
-
-const customerSummary = z.object({
-  id,
-  maskedPhone: z.string(),
-  cards: z.array(card.pick({ id: true, type: true, balance: true, threshold: true })),
-  createdAt: instant,
-});
-export type CustomerSummary = z.infer<typeof customerSummary>;
-
-export const searchCustomers = endpoint({
-  method: "POST",
-  path: "/stores/:storeId/customers/search",
-  summary: "The store's customers, newest first, or those with a number or its last four digits",
-  access: ["staff"],
-  reads: ["cards", "rule"],
-  params: storeParams,
-  body: z.object({
-    digits: z
-      .union(
-        [z.string().regex(/^\d{4}$/), phone],
-        problem({
-          ko: "뒷자리 4개나 휴대폰 번호 전체를 입력해 주세요.",
-          en: "Give the last four digits or the whole number.",
-        }),
-      )
-      .optional(),
-    cursor: id.optional(),
-  }),
-  reply: pageOf(customerSummary),
 });

@@ -42,6 +42,8 @@ function printResult(result: api.ImportResult): void {
   console.log(`${describe(result, type)}.`);
   if (unchanged.customers > 0)
     console.log(`Already imported, and left as they are: ${describe(unchanged, type)}.`);
+  if (result.gainingDetails > 0)
+    console.log(`Of those, ${groupDigits(result.gainingDetails)} get a name, a memo or visits.`);
   if (result.defaultValidThrough)
     console.log(`The file has no dates. Its points last through ${result.defaultValidThrough}.`);
 }
@@ -119,11 +121,14 @@ export function addImportCommands(program: Command): void {
     .option("--phone-column <number>", "the column of mobile numbers, from 1")
     .option("--balance-column <number>", "the column of stamps or points")
     .option("--expiry-column <number>", "the column of last days, or 0 for none")
+    .option("--name-column <number>", "the column of names, or 0 for none")
+    .option("--memo-column <number>", "the column of memos, or 0 for none")
+    .option("--visits-column <number>", "the column of visit counts, or 0 for none")
     .action(importFile);
 
   program
     .command("undo-import")
-    .description("take back what an import gave, and give back what it replaced")
+    .description("take back what is left of an import, and give back what it replaced")
     .argument("<number>", "the import's number")
     .addOption(storeOption())
     .option("--even-if-spent", "take back what is left where customers have spent some")

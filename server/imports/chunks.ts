@@ -1,17 +1,14 @@
-/** Splits customers into runs of about `size` lots, since the work goes by lots. */
-export function inChunks<Customer extends { lots: unknown[] }>(
-  customers: Customer[],
-  size: number,
-): Customer[][] {
-  const chunks: Customer[][] = [];
+/** Splits items into runs that each weigh about `size`. */
+export function inChunks<Item>(items: Item[], size: number, weightOf: (item: Item) => number) {
+  const chunks: Item[][] = [];
   let room = 0;
-  for (const customer of customers) {
+  for (const item of items) {
     if (room <= 0) {
       chunks.push([]);
       room = size;
     }
-    chunks.at(-1)?.push(customer);
-    room -= customer.lots.length;
+    chunks.at(-1)?.push(item);
+    room -= weightOf(item);
   }
   return chunks;
 }

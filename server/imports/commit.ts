@@ -5,12 +5,13 @@ import { after, minuteMs } from "@store-stamp/contract/time/seoul";
 import { and, eq, gt } from "drizzle-orm";
 
 import type { Scope } from "../context";
+import { requireRoomFor } from "../db/room";
+import { currentRule } from "../loyalty/rules";
 import { inChunks } from "./chunks";
-import { type Problem, causeOf } from "./problems";
-import type { ListedCustomer } from "./reading/customerList";
+import { refuseProblems, withoutValues } from "./problems";
 import type { ListFile } from "./reading/thread";
-import { type Destination, type Review, reviewList } from "./review";
-import { lotsPerStep } from "./steps";
+import { type Change, type Destination, type Review, reviewList } from "./review";
+import { lotsPerStep, usedCardCost } from "./steps";
 import { importBatches, imports } from "./tables";
 
 export interface Commit extends Destination {
@@ -20,11 +21,6 @@ export interface Commit extends Destination {
   skipProblems: boolean;
   /** The request may be a retry. */
   hasKey: boolean;
-}
-
-function refuseProblems({ problems, problemCount }: { problems: Problem[]; problemCount: number }) {
-  const [first] = problems;
-  if (first) throw importRefusals.import_has_problems(problemCount, first.row, causeOf(first));
 }
 
 /** Longer than the largest list takes to stage. An older claim was left by a crash. */
@@ -69,6 +65,9 @@ export async function dropIfStaging({ db }: Scope, importId: number): Promise<vo
   await db.delete(imports).where(isStaging(importId));
 }
 
+/** Of rows, indexes and log, once applied. */
+const bytesPerCustomer = 3_000;
+
 /** Stages a list in short statements, outside any transaction, so that nothing waits long. */
 export async function stageList(scope: Scope, commit: Commit, list: ListFile): Promise<Staged> {
   const { db } = scope;
@@ -78,8 +77,12 @@ export async function stageList(scope: Scope, commit: Commit, list: ListFile): P
   const importId = await claimImport(scope, commit);
 
   let position = 0;
-  async function stage(changes: ListedCustomer[]): Promise<void> {
-    const batches = inChunks(changes, lotsPerStep(scope)).map((customers) => {
+  async function stage(changes: Change[]): Promise<void> {
+    requireRoomFor(scope, (position + changes.length) * bytesPerCustomer);
+    const workOf = ({ customer, hasCard }: Change) =>
+      Math.max(customer.lots.length, 1) * (hasCard ? usedCardCost : 1);
+    const batches = inChunks(changes, lotsPerStep(scope), workOf).map((batch) => {
+      const customers = batch.map(({ customer }) => customer);
       position += customers.length;
       return { importId, position: position - customers.length, customers };
     });
@@ -97,11 +100,22 @@ export async function stageList(scope: Scope, commit: Commit, list: ListFile): P
 }
 
 /** Commits by changing one row, and no balance yet. A list that changes nothing gives null. */
-export async function commitStaged({ db }: Scope, { importId, review, customers }: Staged) {
+export async function commitStaged(
+  scope: Scope,
+  { storeId, type }: Destination,
+  { importId, review, customers }: Staged,
+) {
   if (customers === 0) return null;
-  const committed = await db
+  if ((await currentRule(scope, storeId)).type !== type) throw importRefusals.import_type_changed();
+  const committed = await scope.db
     .update(imports)
-    .set({ state: "applying", customers, total: review.total - review.unchanged.total })
+    .set({
+      state: "applying",
+      customers,
+      total: review.total - review.unchanged.total,
+      skipped: withoutValues(review.problems),
+      skippedCount: review.problemCount,
+    })
     .where(isStaging(importId))
     .returning({ id: imports.id });
   if (committed.length === 0) throw new Error("The import was swept away while it was staged");

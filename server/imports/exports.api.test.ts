@@ -23,7 +23,9 @@ test("the customer export imports into an empty store with the same balances and
   expect(lots).toHaveLength(603);
   expect(lots.slice(0, 3)).toEqual([`${regular},300,2027-02-07`, `${regular},7,`, `${lapsed},0,`]);
   const file = await lists.exported("customers", inKorean);
-  expect(file.startsWith("\uFEFF휴대폰 번호,포인트,유효기간\r\n")).toBe(true);
+  expect(
+    file.startsWith("\uFEFF휴대폰 번호,포인트,유효기간,이름,메모,방문 횟수,최근 방문일\r\n"),
+  ).toBe(true);
 
   const empty = listsOf(await server.openStore({ rule: { ...pointRule, pointExpiryDays: 5 } }));
   expect((await empty.commit(file)).body.problems).toEqual([]);

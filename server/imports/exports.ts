@@ -10,7 +10,7 @@ import { sql } from "drizzle-orm";
 import type { Scope } from "../context";
 import { rows } from "../db/query";
 
-type Cell = string | number | null;
+export type Cell = string | number | null;
 
 const rowsPerRead = 500;
 
@@ -69,7 +69,10 @@ const ledgerHeader = {
 };
 
 /** The mark at the start makes Excel read UTF-8. A failure midway breaks the download off. */
-export async function toCsv({ log }: Scope, lines: AsyncIterable<Cell[]>): Promise<Readable> {
+export async function toCsv(
+  { log }: Scope,
+  lines: Iterable<Cell[]> | AsyncIterable<Cell[]>,
+): Promise<Readable> {
   const { stringify } = await import("csv-stringify");
   const csv = stringify({
     bom: true,
@@ -95,6 +98,11 @@ interface ExportedCard {
   type: CardType;
   phone: string | null;
   balance: number;
+  isVoid: boolean;
+  name: string | null;
+  memo: string | null;
+  visits: number;
+  lastVisitDay: string | null;
   lots: [amount: number, validThrough: string | null][] | null;
 }
 
@@ -107,27 +115,35 @@ export async function* customerLines(
 ) {
   const phone = { ko: "휴대폰 번호", en: "Phone" }[language];
   const expiry = { ko: "유효기간", en: "Expires" }[language];
-  yield [phone, units[type][language], ...(type === "point" ? [expiry] : [])];
+  const details = {
+    ko: ["이름", "메모", "방문 횟수", "최근 방문일"],
+    en: ["Name", "Memo", "Visits", "Last visit"],
+  }[language];
+  yield [phone, units[type][language], ...(type === "point" ? [expiry] : []), ...details];
 
   const cards = inPages<ExportedCard>((after) =>
     rows(
       db,
       sql`select id, created_at as "createdAt", type, balance, (select phone from users where id = c.user_id),
+                 is_void as "isVoid", name, memo, visits, last_visit_day as "lastVisitDay",
                  (select json_agg(json_build_array(amount, valid_through) order by valid_through) from (
                     select sum(remaining) as amount, valid_through from lots
                     where card_id = c.id and remaining > 0 and (valid_through < ${seoulDay(now)}) is not true
                     group by valid_through) live) as lots
-          from cards c where store_id = ${storeId}
+          from cards c
+          left join lateral (select name, memo from regulars where user_id = c.user_id and store_id = c.store_id limit 1) r on true
+          where store_id = ${storeId}
             ${after && sql`and (created_at, id) > (${after.createdAt}::timestamptz, ${after.id}::uuid)`}
           order by created_at, id limit ${rowsPerRead}`,
     ),
   );
   for await (const card of cards) {
-    if (card.type !== type || !card.phone) continue;
+    if (card.type !== type || !card.phone || card.isVoid) continue;
     // With its dashes a number stays text in Excel, and so keeps its first 0.
     const number = displayPhone(card.phone);
-    if (type === "stamp") yield [number, card.balance];
-    else for (const lot of card.lots ?? [[0, null]]) yield [number, ...lot];
+    const lots = type === "stamp" ? [[card.balance]] : (card.lots ?? [[0, null]]);
+    for (const lot of lots)
+      yield [number, ...lot, card.name, card.memo, card.visits, card.lastVisitDay];
   }
 }
 

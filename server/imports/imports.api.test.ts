@@ -25,7 +25,7 @@ const sampleLots = [
   "010-0000-1004,10,2031-12-01",
   "010-0000-1005,640,2032-01-15",
 ];
-const manyRows = Array.from({ length: 600 }, (_, index) => [`010-0000-${5000 + index}`, 10]);
+const manyRows = Array.from({ length: 1_200 }, (_, index) => [`010-0000-${5000 + index}`, 10]);
 
 async function spend(phone, store, points) {
   const customer = await server.signIn(phone);
@@ -128,7 +128,7 @@ describe("preview and commit", () => {
     const store = await openStore();
     const replies = await times(3, () => store.commit(listOf(...manyRows), { existing: "add" }));
     expect(replies.filter(({ body }) => body.importId)).toHaveLength(1);
-    expect(await store.history()).toMatchObject([{ state: "applied", total: 6_000 }]);
+    expect(await store.history()).toMatchObject([{ state: "applied", total: 12_000 }]);
   });
 
   test("a retry gets the first reply, which is stored without the file's numbers", async () => {
@@ -202,15 +202,15 @@ describe("an import that is cut short", () => {
     await store.commit(listOf(...manyRows), { background: true });
     await advanceImports.run(server.scope());
     const [{ state, progress }] = await store.history();
-    expect([state, progress > 0, progress < 600]).toEqual(["applying", true, true]);
+    expect([state, progress > 0, progress < 1_200]).toEqual(["applying", true, true]);
     expect(await store.commit(listOf([newNumber(), 5]))).toMatchObject(
       refused(409, "import_under_way"),
     );
     await store.earn(manyRows.at(-1)[0], 1_000);
 
     await server.work();
-    expect(await store.history()).toMatchObject([{ state: "applied", progress: 600 }]);
-    expect((await store.lots()).slice(-2)).toEqual(["010-0000-5598,10,", "010-0000-5599,60,"]);
+    expect(await store.history()).toMatchObject([{ state: "applied", progress: 1_200 }]);
+    expect((await store.lots()).slice(-2)).toEqual(["010-0000-6198,10,", "010-0000-6199,60,"]);
     expect(await server.query(sql`select position from import_batches`)).toEqual([]);
   });
 
@@ -241,9 +241,7 @@ describe("undo", () => {
         state: "undone",
         shortfall: 0,
       });
-    expect((await store.lots()).filter((lot) => !lot.endsWith(",0,"))).toEqual([
-      "010-0000-5000,50,",
-    ]);
+    expect(await store.lots()).toEqual(["010-0000-5000,50,"]);
     expect(await store.undo(done)).toMatchObject(refused(409, "import_already_undone"));
     expect((await store.commit(listOf(manyRows[1]))).body.importId).not.toBeNull();
   });
@@ -261,7 +259,7 @@ describe("undo", () => {
     await store.undo(second);
     expect(await store.lots()).toEqual([`${phone},300,2027-04-30`, `${phone},500,2027-03-31`]);
     await store.undo(first);
-    expect(await store.lots()).toEqual([`${phone},0,`]);
+    expect(await store.lots()).toEqual([]);
   });
 
   test("once points are spent it asks first, and then takes what is left", async () => {
@@ -272,7 +270,7 @@ describe("undo", () => {
     expect(await store.undo(done)).toMatchObject(refused(409, "import_spent"));
     expect(await store.lots()).toEqual([`${spender},600,`, `${saver},1000,`]);
     expect((await store.undo(done, { evenIfSpent: true })).body.shortfall).toBe(400);
-    expect(await store.lots()).toEqual([`${spender},0,`, `${saver},0,`]);
+    expect(await store.lots()).toEqual([`${spender},0,`]);
   });
 
   test("what has expired is not taken a second time", async () => {

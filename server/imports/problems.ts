@@ -1,4 +1,5 @@
-import { type Bilingual, groupDigits } from "@store-stamp/contract/language";
+import { importRefusals } from "@store-stamp/contract/imports/refusals";
+import { type Bilingual, type Language, groupDigits } from "@store-stamp/contract/language";
 import type { CardType } from "@store-stamp/contract/loyalty/rule";
 import { notAMobileNumber } from "@store-stamp/contract/phone";
 
@@ -95,6 +96,39 @@ const causes = {
     ko: `이 번호에는 이미 잔액(${groupDigits(balance)})이 있어요. 더할지 덮어쓸지 골라 주세요.`,
     en: `This number already has a balance of ${groupDigits(balance)} here. Choose to add to it or to replace it.`,
   }),
+  name_column_unclear: () => ({
+    ko: "메뉴 이름이 어느 열인지 골라 주세요.",
+    en: "It is unclear which column holds the dish's name. Pick it.",
+  }),
+  price_column_unclear: () => ({
+    ko: "가격이 어느 열인지 골라 주세요.",
+    en: "It is unclear which column holds the price. Pick it.",
+  }),
+  price_missing: () => ({ ko: "가격이 비어 있어요.", en: "The price is missing." }),
+  price_varies: () => ({
+    ko: "‘시가’처럼 정해지지 않은 가격은 합계를 낼 수 없어요. 오늘 가격을 숫자로 적어 주세요.",
+    en: "A market price (시가) cannot be added up. Write today's price as a number.",
+  }),
+  price_unreadable: () => ({
+    ko: "가격은 4500이나 4,500원처럼 원 단위로 하나만 적어 주세요.",
+    en: "Write one price, in whole won, as 4500 or ₩4,500.",
+  }),
+  sold_out_unreadable: () => ({
+    ko: "품절이면 Y를 적고, 아니면 비워 주세요.",
+    en: "Write Y for a dish that is sold out, and otherwise leave the cell blank.",
+  }),
+  options_unreadable: () => ({
+    ko: "옵션은 ‘사이즈 (1): 보통, 곱빼기 +1000; 토핑 (0~2): 치즈 +500’처럼 적어 주세요.",
+    en: "Write options as “Size (1): Regular, Large +1000; Toppings (0~2): Cheese +500”.",
+  }),
+  dish_twice: (otherRow: number) => ({
+    ko: `${otherRow}행에 분류와 이름이 같은 메뉴가 또 있어요. 한 줄만 남겨 주세요.`,
+    en: `Row ${otherRow} has the same category and name. Keep one row.`,
+  }),
+  dish_ambiguous: () => ({
+    ko: "메뉴판에 이름이 같은 메뉴가 여럿 있어요. 분류를 적거나, 메뉴판에서 하나의 이름을 바꿔 주세요.",
+    en: "Several dishes on the menu have this name. Give its category, or rename one of them.",
+  }),
 } satisfies Record<string, (detail: number) => Bilingual>;
 
 export type ProblemCode = keyof typeof causes;
@@ -108,8 +142,34 @@ export interface Problem {
   detail?: number | Bilingual;
 }
 
-export function causeOf({ code, detail = 0 }: Problem): Bilingual {
+function causeOf({ code, detail = 0 }: Problem): Bilingual {
   return typeof detail === "number" ? causes[code](detail) : detail;
+}
+
+/** Problems as a reply gives them. */
+export function explain(problems: Problem[], language: Language) {
+  return problems.map((problem) => ({ ...problem, message: causeOf(problem)[language] }));
+}
+
+/** For what is stored, which must hold nothing of the file. */
+export function withoutValues(problems: Problem[]): Problem[] {
+  return problems.map(({ row, code, detail }) => ({ row, code, detail }));
+}
+
+export function refuseProblems({
+  problems,
+  problemCount,
+}: {
+  problems: Problem[];
+  problemCount: number;
+}) {
+  const [first] = problems;
+  if (first) throw importRefusals.import_has_problems(problemCount, first.row, causeOf(first));
+}
+
+/** Names each of some rows that cannot stand together, with another of them. */
+export function clashOf(rows: { row: number }[], code: ProblemCode): Problem[] {
+  return rows.map(({ row }, index) => ({ row, code, detail: rows[index === 0 ? 1 : 0]?.row }));
 }
 
 /** Thrown by the readers of single cells. It is no Error, as a bad file throws one for every row. */

@@ -6,16 +6,15 @@ import { importRefusals } from "@store-stamp/contract/imports/refusals";
 
 import { packagePath } from "../paths";
 import { oneAtATime } from "../work/oneAtATime";
-import type { ListTerms } from "./reading/customerLayout";
-import type { ListFile, ThreadReply } from "./reading/thread";
+import type { Job, Readers, ThreadReply } from "./reading/thread";
 
 // Far above what a file within the limits needs. They end one that lies about its size.
 const heapMegabytes = 1_024;
 const patienceMs = 120_000;
 
-async function readInThread(bytes: Buffer, terms: ListTerms): Promise<ListFile> {
+async function readInThread(job: Job) {
   const thread = new Worker(packagePath("dist/import-reader.js"), {
-    workerData: { bytes, terms },
+    workerData: job,
     execArgv: [],
     resourceLimits: { maxOldGenerationSizeMb: heapMegabytes },
   });
@@ -30,8 +29,15 @@ async function readInThread(bytes: Buffer, terms: ListTerms): Promise<ListFile> 
   throw new Refusal(reply.refusal.status, reply.refusal.code, reply.refusal.text);
 }
 
+const readInTurn = oneAtATime(readInThread);
+
 /**
  * Reads a file in a thread of its own, so that the keypad keeps answering and the readers'
  * libraries and memory leave with it. One file at a time bounds that memory.
  */
-export const readListFile = oneAtATime(readInThread);
+export function readListFile<Kind extends keyof Readers>(
+  kind: Kind,
+  ...[bytes, terms]: Parameters<Readers[Kind]>
+) {
+  return readInTurn({ kind, bytes, terms }) as Promise<ReturnType<Readers[Kind]>>;
+}

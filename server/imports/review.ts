@@ -20,6 +20,22 @@ export interface Destination {
   existing?: ExistingChoice;
 }
 
+export interface Change {
+  customer: ListedCustomer;
+  hasCard: boolean;
+}
+
+interface Held {
+  phone: string;
+  balance: number;
+  isUnchanged: boolean;
+  /** Nothing is left of it, as after a change of number. */
+  isVoid: boolean;
+  visits: number;
+  hasName: boolean;
+  hasMemo: boolean;
+}
+
 const rowsShown = 5;
 
 /**
@@ -31,17 +47,19 @@ async function cardsOf(
   { storeId, type }: Destination,
   listed: ListedCustomer[],
 ) {
-  const held = await rows<{ phone: string; balance: number; isUnchanged: boolean }>(
+  const held = await rows<Held>(
     db,
     sql`select listed.phone, app.live_balance(c.id, c.balance, ${seoulDay(now)}) as balance,
+               c.is_void as "isVoid", c.visits, r.name is not null as "hasName", r.memo is not null as "hasMemo",
                exists (select from imported_cards same
                        where same.card_id = c.id and same.digest = listed.digest and not exists (
                          select from imported_cards later join imports i on i.id = later.import_id
-                         where later.card_id = c.id and later.import_id > same.import_id and i.replaces)
+                         where later.card_id = c.id and later.import_id > same.import_id and i.replaces and later.digest <> '')
                       ) as "isUnchanged"
         from unnest(${sql.param(listed.map(({ phone }) => phone))}::text[],
                     ${sql.param(listed.map(({ digest }) => digest))}::text[]) listed (phone, digest),
         lateral (select * from cards where user_id = (select id from users where phone = listed.phone) offset 0) c
+        left join lateral (select * from regulars where user_id = c.user_id and store_id = c.store_id offset 0) r on true
         where c.store_id = ${storeId} and c.type = ${type}`,
   );
   return new Map(held.map((card) => [card.phone, card]));
@@ -53,12 +71,20 @@ function conflictOf({ type, existing }: Destination, balance: number, total: num
   return isTooMuch ? ({ code: "balance_too_large", detail: maxBalance[type] } as const) : null;
 }
 
+/** The same rows again change no balance, but may bring details that the card lacks. */
+function detailsLackedBy(held: Held, customer: ListedCustomer): ListedCustomer | null {
+  const { name, memo, visits = 0 } = customer;
+  const lacks = (name && !held.hasName) || (memo && !held.hasMemo) || visits > held.visits;
+  if (!lacks || held.isVoid) return null;
+  return { ...customer, lots: [], total: 0, digest: "", visits: visits > held.visits ? visits : 0 };
+}
+
 /** Holds a list against the store's cards. `onChanges` gets the customers that it would change. */
 export async function reviewList(
   scope: Scope,
   destination: Destination,
   list: ListFile,
-  onChanges?: (customers: ListedCustomer[]) => Promise<void>,
+  onChanges?: (changes: Change[]) => Promise<void>,
 ) {
   const noOne = () => ({ customers: 0, total: 0 });
   const [counted, unchanged, existing] = [noOne(), noOne(), noOne()];
@@ -68,15 +94,17 @@ export async function reviewList(
   };
   const problems: Problem[] = [...list.problems];
   let { problemCount } = list;
+  let gainingDetails = 0;
   const firstRows: NonNullable<ImportResult["firstRows"]> = [];
 
   for (const chunk of list.chunks) {
     const listed = JSON.parse(chunk) as ListedCustomer[];
     const cards = await cardsOf(scope, destination, listed);
-    const changes = [];
+    const changes: Change[] = [];
     for (const customer of listed) {
-      const { phone, lots, total } = customer;
-      const { balance = 0, isUnchanged = false } = cards.get(phone) ?? {};
+      const { phone, name, lots, total } = customer;
+      const held = cards.get(phone);
+      const { balance = 0, isUnchanged = false } = held ?? {};
       if (balance > 0 && !isUnchanged) count(existing, balance);
       const conflict = !isUnchanged && conflictOf(destination, balance, total);
       if (conflict) {
@@ -87,14 +115,16 @@ export async function reviewList(
       }
       count(counted, total);
       if (isUnchanged) count(unchanged, total);
-      else changes.push(customer);
+      const change = held?.isUnchanged ? detailsLackedBy(held, customer) : customer;
+      if (change) changes.push({ customer: change, hasCard: held !== undefined });
+      if (change && isUnchanged) gainingDetails += 1;
       for (const lot of lots.slice(0, rowsShown - firstRows.length))
-        firstRows.push({ ...lot, maskedPhone: maskPhone(phone) });
+        firstRows.push({ ...lot, name, maskedPhone: maskPhone(phone) });
     }
     await onChanges?.(changes);
   }
   problems.sort((a, b) => a.row - b.row);
-  return { ...counted, unchanged, existing, problems, problemCount, firstRows };
+  return { ...counted, unchanged, gainingDetails, existing, problems, problemCount, firstRows };
 }
 
 export type Review = Awaited<ReturnType<typeof reviewList>>;

@@ -1,4 +1,5 @@
 import * as api from "@store-stamp/contract/imports/endpoints";
+import { importRefusals } from "@store-stamp/contract/imports/refusals";
 import { seoulDay } from "@store-stamp/contract/time/seoul";
 import { and, desc, eq, lt, ne } from "drizzle-orm";
 
@@ -11,7 +12,8 @@ import { currentRule, validThrough } from "../loyalty/rules";
 import { loyaltyRules } from "../loyalty/tables";
 import { commitStaged, dropIfStaging, stageList } from "./commit";
 import { customerLines, ledgerLines, toCsv } from "./exports";
-import { causeOf } from "./problems";
+import { notePreview, refuseIfPreviewedOtherwise } from "./previews";
+import { explain, withoutValues } from "./problems";
 import { readListFile } from "./readListFile";
 import { tidy } from "./reading/cells";
 import { type Review, reviewList } from "./review";
@@ -36,22 +38,23 @@ async function readUpload(call: ImportCall) {
   const { query, file, language } = call;
   const { type } = rule;
   const today = seoulDay(call.now);
-  const list = await readListFile(file.bytes, { ...query, type, today });
+  const read = { storeId, type, bytes: file.bytes };
+  if (query.commit && !query.type) await refuseIfPreviewedOtherwise(call, read);
+  if (query.commit && query.type && query.type !== type) throw importRefusals.import_type_changed();
+  const list = await readListFile("customers", file.bytes, { ...query, type, today });
   const takesRulesDate = type === "point" && list.layout.expiryColumn === api.noColumn;
   const defaultValidThrough = takesRulesDate ? validThrough(rule.pointExpiryDays, today) : null;
   const destination = { storeId, type, existing: query.existing };
   const resultOf = (review: Review, importId: number | null) => ({
     ...{ ...review, type, defaultValidThrough, importId },
-    problems: review.problems.map((problem) => ({
-      ...problem,
-      message: causeOf(problem)[language],
-    })),
+    problems: explain(review.problems, language),
   });
   return { list, destination, staffId, defaultValidThrough, resultOf };
 }
 
 async function preview(call: ImportCall) {
   const { list, destination, resultOf } = await readUpload(call);
+  await notePreview(call, { ...destination, bytes: call.file.bytes });
   return { ...resultOf(await reviewList(call, destination, list), null), layout: list.layout };
 }
 
@@ -64,17 +67,15 @@ export const importRoutes = [
       const source = { fileName: tidy(file.name ?? ""), skipProblems: query.skipProblems, hasKey };
       return {
         staged: await stageList(call, { ...destination, ...terms, ...source }, list),
+        destination,
         resultOf,
       };
     },
-    async commit(call, { staged, resultOf }) {
-      const { problems, ...result } = resultOf(staged.review, await commitStaged(call, staged));
+    async commit(call, { staged, destination, resultOf }) {
+      const importId = await commitStaged(call, destination, staged);
       // This is stored under the request's key, so it holds nothing of the file.
-      return {
-        ...result,
-        firstRows: undefined,
-        problems: problems.map(({ row, code, message }) => ({ row, code, message })),
-      };
+      const problems = withoutValues(staged.review.problems);
+      return { ...resultOf({ ...staged.review, problems }, importId), firstRows: undefined };
     },
     cleanUp: (call, { staged }) => dropIfStaging(call, staged.importId),
     async after(call, result) {
@@ -112,6 +113,12 @@ export const importRoutes = [
       .orderBy(desc(imports.id))
       .limit(limit + 1);
     return toPage(past, limit, ({ id }) => id);
+  }),
+
+  route(api.getSkippedRows, async (call) => {
+    const { storeId } = await storeOf(call);
+    const { skipped, skippedCount } = await readImport(call, storeId, Number(call.params.importId));
+    return { problems: explain(skipped, call.language), problemCount: skippedCount };
   }),
 
   route(api.exportCustomers, async (call) => {

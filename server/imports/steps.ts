@@ -6,6 +6,7 @@ import { and, eq, inArray, lte, notInArray, sql } from "drizzle-orm";
 
 import { type Context, type Scope, openScope, perServer } from "../context";
 import { inTransaction, only, rows } from "../db/query";
+import { hasRoomFor } from "../db/room";
 import { readStore } from "../stores/stores";
 import type { Chore } from "../work/chore";
 import { imports } from "./tables";
@@ -13,7 +14,10 @@ import { imports } from "./tables";
 const hasOneConnection = ({ database }: Context) => database.kind !== "postgres";
 
 /** On the embedded database every request waits for the step that is running. */
-export const lotsPerStep = (context: Context) => (hasOneConnection(context) ? 50 : 250);
+export const lotsPerStep = (context: Context) => (hasOneConnection(context) ? 250 : 1_000);
+
+/** A card that has a history is worked on alone, which takes about this many times as long. */
+export const usedCardCost = 5;
 
 /** Long enough for the few queries of a waiting earn to follow one another. */
 const breatherMs = 4;
@@ -22,12 +26,13 @@ const longestStagingMs = 10 * minuteMs;
 /** Applies or undoes the next few customers, and says whether any remain. */
 async function step(scope: Scope, importId: number, storeId: string): Promise<boolean> {
   const { now } = scope;
+  const most = lotsPerStep(scope);
   const businessDay = businessDayAt(await readStore(scope, storeId), now);
   const { more } = only(
     await inTransaction(scope, ({ db }) =>
       rows<{ more: boolean }>(
         db,
-        sql`select app.advance_import(${importId}, ${lotsPerStep(scope)}, ${businessDay},
+        sql`select app.advance_import(${importId}, ${most}, ${most / usedCardCost}, ${businessDay},
                                       ${seoulDay(now)}, ${now}) as more`,
       ),
     ),
@@ -42,7 +47,8 @@ const inRequests = perServer(() => new Set<number>());
 export async function finishImport(context: Context, importId: number, storeId: string) {
   inRequests(context).add(importId);
   try {
-    while (await step(openScope(context), importId, storeId));
+    // Short of room it waits, and the chore goes on with it once there is some.
+    while (hasRoomFor(context) && (await step(openScope(context), importId, storeId)));
   } finally {
     inRequests(context).delete(importId);
   }
@@ -53,6 +59,7 @@ export const advanceImports: Chore = {
   name: "advance imports",
   everyMs: 1_000,
   async run(scope) {
+    if (!hasRoomFor(scope)) return "done";
     const underWay = await scope.db
       .select()
       .from(imports)

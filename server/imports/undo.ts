@@ -39,14 +39,14 @@ export async function refuseUnsoundUndo(scope: Scope, row: ImportRow, evenIfSpen
   if (row.state === "undone") throw importRefusals.import_already_undone();
   if (isUnderWay(row)) throw importRefusals.import_under_way();
 
-  // What it gave is gone from those cards, so an undo would take the later import's instead.
+  // What it gave is gone from those cards, so only the later import's undo can bring it back.
   const isLater = and(
     eq(imports.storeId, row.storeId),
     gt(imports.id, row.id),
     eq(imports.replaces, true),
   );
   const isReplaced = sql`exists (select from imported_cards later
-                                 where later.card_id = r.card_id and later.import_id > r.import_id
+                                 where later.card_id in (r.card_id, r.holder_id) and later.import_id > r.import_id
                                    and later.clearing_id is not null)`;
   if (
     (await scope.db.$count(imports, isLater)) > 0 &&
@@ -55,7 +55,7 @@ export async function refuseUnsoundUndo(scope: Scope, row: ImportRow, evenIfSpen
     throw importRefusals.import_replaced_since();
 
   if (evenIfSpent) return;
-  const isSpent = sql`app.import_is_spent(r, ${seoulDay(scope.now)})`;
+  const isSpent = sql`app.import_spent(r, ${seoulDay(scope.now)}) > 0`;
   const spenders = await countCards(scope, row, isSpent);
   if (spenders > 0) throw importRefusals.import_spent(spenders);
 }

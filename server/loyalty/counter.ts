@@ -5,8 +5,8 @@ import { sql } from "drizzle-orm";
 
 import type { Scope } from "../context";
 import { rows } from "../db/query";
-import { isUndone } from "./history";
 import { purchaseLeft } from "./returns";
+import { isUndoneOrMoved } from "./standing";
 import { undoableUntil } from "./undo";
 
 const mostRecent = 10;
@@ -23,7 +23,7 @@ export async function recentAtCounter({ db, now }: Scope, storeId: string) {
                (select json_build_object('state', state, 'channel', channel) from notices
                 where user_id = u.id and subject_id = c.id and (variables ->> 'entryId')::bigint = e.id
                 order by id desc limit 1) as delivery
-        from (select *, ${isUndone} as undone, ${purchaseLeft} as returnable from ledger_entries
+        from (select *, ${isUndoneOrMoved} as undone, ${purchaseLeft} as returnable from ledger_entries
               where store_id = ${storeId} and business_day >= ${addDays(seoulDay(now), -1)}
                 and kind in ('earn', 'redeem')
               order by business_day desc, id desc limit ${mostRecent}) e

@@ -1,19 +1,15 @@
-import { maxPageSize } from "@store-stamp/contract/http/fields";
 import * as api from "@store-stamp/contract/loyalty/counterEndpoints";
+import * as regularApi from "@store-stamp/contract/loyalty/regular";
 import { eq } from "drizzle-orm";
 
 import { found } from "../http/found";
 import { toPage } from "../http/paging";
 import { route, routeInOneStatement } from "../http/route";
 import { recentAtCounter } from "./counter";
-import {
-  describeCustomer,
-  findCustomers,
-  hasDigits,
-  listCustomers,
-  phoneOfCustomer,
-} from "./customers";
+import { listCustomers } from "./customerList";
+import { describeCustomer, phoneOfCustomer, phonesEndingIn } from "./customers";
 import { earn } from "./earn";
+import { changeRegular } from "./regulars";
 import { vouchers } from "./tables";
 import { undoEntry } from "./undo";
 import { handOverVoucher, waitingVouchers } from "./vouchers";
@@ -27,27 +23,33 @@ export const counterRoutes = [
     const { storeId } = call.caller;
     const phone =
       call.body.phone ?? (await phoneOfCustomer(call, storeId, found(call.body.customerId)));
-    return describeCustomer(call, storeId, phone);
+    return describeCustomer(call, storeId, phone, { withVoidCards: !call.body.phone });
   }),
 
   route(api.matchLastFour, async (call) => {
     const { storeId } = call.caller;
-    const matches = await findCustomers(call, storeId, hasDigits(call.body.lastFour), maxPageSize);
+    const matches = await phonesEndingIn(call, storeId, call.body.lastFour);
     const sole = matches.length === 1 ? matches[0] : undefined;
     return {
       matches: matches.length,
-      customer: sole ? await describeCustomer(call, storeId, sole.phone) : null,
+      customer: sole ? await describeCustomer(call, storeId, sole) : null,
     };
   }),
 
-  route(api.searchCustomers, async (call) => {
+  route(regularApi.searchCustomers, async (call) => {
     const customers = await listCustomers(
       call,
       call.caller.storeId,
       call.body,
       customersPerPage + 1,
     );
-    return toPage(customers, customersPerPage, ({ firstCardId }) => firstCardId);
+    return toPage(customers, customersPerPage, ({ cursor }) => cursor);
+  }),
+
+  route(regularApi.changeRegular, async (call) => {
+    const [{ storeId }, customerId] = [call.caller, call.params.id];
+    await phoneOfCustomer(call, storeId, customerId);
+    return changeRegular(call, storeId, customerId, call.body);
   }),
 
   route(api.getCounter, async (call) => ({

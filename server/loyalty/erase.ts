@@ -3,6 +3,7 @@ import { and, eq } from "drizzle-orm";
 import type { Scope } from "../context";
 import { maskQuotes } from "../db/quotes";
 import { postEntry, settleCard } from "./posting";
+import { eraseRegular } from "./regulars";
 import { cards, ledgerEntries, vouchers } from "./tables";
 
 /** The cards are emptied and stay, so that the store's totals still add up. */
@@ -18,5 +19,6 @@ export async function eraseCards(scope: Scope, userId: string, phone: string): P
       .where(and(eq(vouchers.cardId, id), eq(vouchers.state, "waiting")));
   }
   await db.update(cards).set({ lastFour: null }).where(isTheirs);
+  await eraseRegular(scope, userId, phone);
   await maskQuotes(db, ledgerEntries.note, phone);
 }

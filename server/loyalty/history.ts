@@ -5,15 +5,9 @@ import { and, desc, eq, getTableColumns, lt, sql } from "drizzle-orm";
 
 import type { Scope } from "../context";
 import { purchaseLeft } from "./returns";
+import { isUndoneOrMoved } from "./standing";
 import { ledgerEntries } from "./tables";
 import { undoableBy } from "./undo";
-
-/**
- * For a query on `ledger_entries` that gives the table no other name. `offset 0` keeps it a look-up
- * per entry: the planner would otherwise hash the whole table for a card with a long history.
- */
-export const isUndone = sql<boolean>`exists (
-  select from ledger_entries undoing where undoing.undoes_id = ledger_entries.id offset 0)`;
 
 const isHandedOver = sql<boolean>`exists (
   select from vouchers where vouchers.entry_id = ledger_entries.id and vouchers.state = 'used' offset 0)`;
@@ -32,7 +26,7 @@ export async function readLedger(
   const entries = await db
     .select({
       ...getTableColumns(ledgerEntries),
-      undone: isUndone,
+      undone: isUndoneOrMoved,
       handedOver: isHandedOver,
       rewardText: rewardRedeemed,
       promotion: promotionApplied,

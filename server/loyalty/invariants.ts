@@ -46,6 +46,19 @@ export const loyaltyInvariants = {
     select c.id from cards c join users u on u.id = c.user_id
     where u.phone is null and (c.balance > 0 or c.last_four is not null)`,
 
+  "a card counts the visits that are its own, and a void one holds nothing": sql`
+    select c.id from cards c
+    left join (select coalesce(n.to_card_id, e.card_id) as id, count(distinct visit_day) as days,
+                      min(visit_day) as first_day, max(visit_day) as last_day
+               from ledger_entries e
+               left join number_changes n on n.from_card_id = e.card_id and e.id > n.after_id and e.id <= n.through_id
+               where visit_day is not null and not exists (select from ledger_entries where undoes_id = e.id)
+               group by 1) earned using (id)
+    left join (select coalesce(holder_id, card_id) as id, max(visits) as visits from imported_cards group by 1) imported using (id)
+    where (c.is_void and c.balance > 0)
+       or (c.visits, c.first_visit_day, c.last_visit_day, c.is_imported) is distinct from
+          (coalesce(days, 0) + coalesce(imported.visits, 0), first_day, last_day, imported.id is not null)`,
+
   "a store's moves add up to nothing": sql`
     select store_id as id from ledger_entries where kind in ('move_in', 'move_out')
     group by store_id having sum(delta) <> 0`,

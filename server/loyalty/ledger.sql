@@ -78,7 +78,7 @@ end $$;
 
 -- The one routine that changes a balance. Call it with named arguments. It gives the new entry's id.
 -- A credit of points makes one lot, valid through p_valid_through, unless it gives back a debit:
--- an undone redemption refills its own lots, and p_dates_from copies the dates of a moved debit.
+-- an undone debit refills its own lots, and p_dates_from copies the dates of a moved debit.
 -- An entry takes over the rule, the promotion and the stamps' terms of the one that it undoes or
 -- returns, or of the debit p_terms_from. Only a goal's redemption takes stamps p_oldest_first.
 create function app.post_entry(
@@ -87,7 +87,7 @@ create function app.post_entry(
   p_visit_day date default null, p_rule_version int default null, p_privacy_version int default null,
   p_undoes_id bigint default null, p_dates_from bigint default null, p_note text default null,
   p_returns_id bigint default null, p_terms_from bigint default null, p_oldest_first boolean default false,
-  p_promotion_id uuid default null, p_multiplier int default null
+  p_promotion_id uuid default null, p_multiplier int default null, p_origin_id bigint default null
 ) returns bigint language plpgsql as $$
 declare
   card cards;
@@ -123,6 +123,10 @@ begin
     balance = balance + p_delta,
     rewards_earned = rewards_earned + case p_kind when 'redeem' then 1 when 'undo_redeem' then -1 else 0 end,
     held_terms = coalesce(held, held_terms),
+    visits = visits + (p_visit_day is not null and p_visit_day is distinct from last_visit_day)::int,
+    first_visit_day = least(first_visit_day, p_visit_day),
+    last_visit_day = greatest(last_visit_day, p_visit_day),
+    is_void = false,
     updated_at = p_now
   where id = p_card_id returning * into strict card;
   -- An undo may pass the limit, which leaves it room within an int.
@@ -131,19 +135,22 @@ begin
   end if;
 
   insert into ledger_entries (
-    card_id, store_id, kind, delta, balance_after, staff_id, purchase_amount, undoes_id, returns_id, note,
+    card_id, store_id, kind, delta, balance_after, staff_id, purchase_amount, undoes_id, returns_id, origin_id, note,
     visit_day, business_day, rule_version, taken_terms, promotion_id, multiplier, bonus, privacy_version, created_at)
   values (
-    p_card_id, card.store_id, p_kind, p_delta, card.balance, p_staff_id, p_purchase_amount, p_undoes_id, p_returns_id, p_note,
+    p_card_id, card.store_id, p_kind, p_delta, card.balance, p_staff_id, p_purchase_amount, p_undoes_id, p_returns_id, p_origin_id, p_note,
     p_visit_day, p_business_day, coalesce(source.rule_version, p_rule_version), taken,
     p_promotion_id, p_multiplier, p_delta - p_delta / p_multiplier, p_privacy_version, p_now)
   returning id into new_id;
+  if p_undoes_id is not null or p_visit_day < card.last_visit_day then
+    perform app.recount_visits(p_card_id);
+  end if;
 
   if card.type = 'stamp' or p_delta = 0 then
     return new_id;
   elsif p_delta < 0 then
     perform app.debit_lots(p_card_id, new_id, -p_delta, coalesce(p_undoes_id, p_returns_id), p_kind = 'expire');
-  elsif p_kind = 'undo_redeem' then
+  elsif p_undoes_id is not null then
     update lots set remaining = remaining + d.points
     from lot_debits d where d.entry_id = p_undoes_id and lots.card_id = p_card_id and lots.id = d.lot_id;
     card := app.settle_card(p_card_id, p_today, p_now);

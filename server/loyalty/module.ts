@@ -14,6 +14,8 @@ export const loyaltyModule: Module = {
   routines: [
     "loyalty/terms.sql",
     "loyalty/ledger.sql",
+    "loyalty/visits.sql",
+    "loyalty/imported.sql",
     "loyalty/earn.sql",
     "loyalty/conversion.sql",
   ],

@@ -1,21 +1,31 @@
 import type { ValidRequestOf } from "@store-stamp/contract/http/endpoint";
 import type { moveCard as moveEndpoint } from "@store-stamp/contract/loyalty/correctionEndpoints";
 import { loyaltyRefusals } from "@store-stamp/contract/loyalty/refusals";
+import { and, eq, ne, not } from "drizzle-orm";
 
 import type { Staff } from "../auth/caller";
 import type { Scope } from "../context";
+import { only } from "../db/query";
 import { found } from "../http/found";
 import { cardOfStore } from "./cards";
+import { importedPartsOf, passCardOn } from "./numberChange";
 import { type Posting, announceEntry, cardIdFor, postEntry, settleCard } from "./posting";
-import type { CardRow } from "./tables";
+import { passRegularOn } from "./regulars";
+import { type CardRow, cards } from "./tables";
 import { entryOfStore, refuseIfUndone, standingPartOf } from "./undo";
 
-/** One pair of entries. `arrival` is what the receiving entry takes over from the earn. */
+/** One pair of entries. `arrival` is what the receiving entry takes over from an earn. */
 interface Transfer {
   amount: number;
-  earnId?: number;
+  /** The earn or the import's credit that it takes away, and the entry that first gave that. */
+  of?: { id: number; originId: number | null };
   arrival?: Pick<Posting, "validThrough" | "visitDay" | "purchaseAmount">;
 }
+
+type Pair = [sourceId: string, targetId: string];
+type Author = Pick<Posting, "staffId" | "note">;
+
+const totalOf = (transfers: Transfer[]) => transfers.reduce((sum, { amount }) => sum + amount, 0);
 
 async function transfersOfEarns(
   scope: Scope,
@@ -29,59 +39,102 @@ async function transfersOfEarns(
     if (!visitDay) throw loyaltyRefusals.only_earns_move();
     await refuseIfUndone(scope, entry);
     const { amount, validThrough, purchaseAmount } = await standingPartOf(scope, entry);
-    transfers.push({ amount, earnId, arrival: { validThrough, visitDay, purchaseAmount } });
+    transfers.push({ amount, of: entry, arrival: { validThrough, visitDay, purchaseAmount } });
   }
+  if (totalOf(transfers) === 0) throw loyaltyRefusals.nothing_to_move();
   return transfers;
 }
 
-export async function moveCard(
+async function transfersOfBalance(scope: Scope, source: CardRow): Promise<Transfer[]> {
+  const imported = await importedPartsOf(scope, source.id);
+  const parts = imported.map((credit) => ({ amount: credit.remaining, of: credit }));
+  const rest = source.balance - totalOf(parts);
+  return rest > 0 ? [...parts, { amount: rest }] : parts;
+}
+
+/** Posts the pairs, tells both numbers, and gives how much moved. */
+async function transfer(
   scope: Scope,
-  owner: Staff,
-  cardId: string,
-  { phone, entryIds, reason }: ValidRequestOf<typeof moveEndpoint>["body"],
+  [sourceId, targetId]: Pair,
+  transfers: Transfer[],
+  by: Author,
 ) {
-  const { id: sourceId, type, phone: oldPhone } = await cardOfStore(scope, owner, cardId);
-  if (phone === oldPhone) throw loyaltyRefusals.same_number();
-  const targetId = await cardIdFor(scope, owner.storeId, phone, type);
-  // Always in one order, so that two opposite moves cannot wait for each other.
-  for (const id of [sourceId, targetId].sort()) await settleCard(scope, id);
-  const source = await settleCard(scope, sourceId);
-
-  const transfers: Transfer[] = entryIds
-    ? await transfersOfEarns(scope, source, entryIds)
-    : [{ amount: source.balance }];
-  const moved = transfers.reduce((sum, { amount }) => sum + amount, 0);
-  if (moved === 0) throw loyaltyRefusals.nothing_to_move();
-
-  const by = { staffId: owner.userId, note: reason };
-  let outId = 0;
-  let inId = 0;
-  for (const { amount, earnId, arrival } of transfers) {
+  const moved = totalOf(transfers);
+  if (moved === 0) return 0;
+  let [outId, inId] = [0, 0];
+  for (const { amount, of, arrival } of transfers) {
     outId = await postEntry(scope, sourceId, {
       ...by,
       kind: "move_out",
       delta: -amount,
-      undoesId: earnId,
+      undoesId: of?.id,
     });
     inId = await postEntry(scope, targetId, {
       ...by,
       kind: "move_in",
       delta: amount,
       termsFrom: outId,
+      originId: of?.originId ?? of?.id,
       ...(arrival ?? { datesFrom: outId }),
     });
   }
-
-  const { balance } = await announceEntry(scope, sourceId, outId, {
-    kind: "move_out",
-    delta: -moved,
-  });
+  await announceEntry(scope, sourceId, outId, { kind: "move_out", delta: -moved });
   // Points may arrive with a date that has passed, and the notice must not count those.
-  const target = await settleCard(scope, targetId);
+  await settleCard(scope, targetId);
   await announceEntry(scope, targetId, inId, { kind: "move_in", delta: moved });
+  return moved;
+}
+
+/** Gives each card its like at the number, and locks them all. */
+async function pairUp(scope: Scope, sources: CardRow[], phone: string): Promise<Pair[]> {
+  const pairs: Pair[] = [];
+  for (const { id, storeId, type } of sources)
+    pairs.push([id, await cardIdFor(scope, storeId, phone, type)]);
+  // Always in one order, so that two opposite moves cannot wait for each other.
+  for (const id of pairs.flat().sort()) await settleCard(scope, id);
+  return pairs;
+}
+
+/** Without `entryIds` it is a change of number, which takes all that the customer has at the store. */
+export async function moveCard(
+  scope: Scope,
+  owner: Staff,
+  cardId: string,
+  { phone, entryIds, reason }: ValidRequestOf<typeof moveEndpoint>["body"],
+) {
+  const card = await cardOfStore(scope, owner, cardId);
+  const { storeId, userId } = card;
+  if (phone === card.phone) throw loyaltyRefusals.same_number();
+  const isSecondCard = and(
+    eq(cards.userId, userId),
+    eq(cards.storeId, storeId),
+    ne(cards.id, cardId),
+    not(cards.isVoid),
+  );
+  const others = entryIds ? [] : await scope.db.select().from(cards).where(isSecondCard);
+
+  const by = { staffId: owner.userId, note: reason };
+  const moves = [];
+  for (const pair of await pairUp(scope, [card, ...others], phone)) {
+    const source = await settleCard(scope, pair[0]);
+    const transfers = await (entryIds
+      ? transfersOfEarns(scope, source, entryIds)
+      : transfersOfBalance(scope, source));
+    const moved = await transfer(scope, pair, transfers, by);
+    const vouchers = entryIds ? 0 : await passCardOn(scope, ...pair);
+    moves.push({ source, target: await settleCard(scope, pair[1]), moved, vouchers });
+  }
+  if (moves.every(({ source }) => source.isVoid)) throw loyaltyRefusals.nothing_to_move();
+
+  const { source, target, moved } = only(moves);
+  if (!entryIds) await passRegularOn(scope, storeId, userId, target.userId);
   return {
     moved,
-    balance,
-    target: { customerId: target.userId, cardId: targetId, balance: target.balance },
+    balance: source.balance - moved,
+    target: { customerId: target.userId, cardId: target.id, balance: target.balance },
+    alsoMoved: {
+      cards: moves.slice(1).map((move) => ({ type: move.source.type, moved: move.moved })),
+      vouchers: moves.reduce((sum, move) => sum + move.vouchers, 0),
+    },
   };
 }

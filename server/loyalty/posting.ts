@@ -20,6 +20,7 @@ export interface Posting {
   note?: string;
   undoesId?: number;
   returnsId?: number;
+  originId?: number;
   /** For a credit: the debit whose rule, promotion and stamps' terms it takes over. */
   termsFrom?: number;
   /** A goal's redemption takes the oldest stamps, and so uses up the terms that they held. */
@@ -65,7 +66,7 @@ export async function postEntry(scope: Scope, cardId: string, posting: Posting):
           p_card_id => ${cardId}, p_kind => ${posting.kind}, p_delta => ${posting.delta},
           p_business_day => ${businessDay}, p_today => ${seoulDay(now)}, p_now => ${now},
           p_returns_id => ${posting.returnsId ?? null}, p_terms_from => ${posting.termsFrom ?? null},
-          p_oldest_first => ${posting.oldestFirst ?? false},
+          p_origin_id => ${posting.originId ?? null}, p_oldest_first => ${posting.oldestFirst ?? false},
           p_staff_id => ${posting.staffId ?? null}, p_note => ${posting.note ?? null},
           p_undoes_id => ${posting.undoesId ?? null}, p_valid_through => ${posting.validThrough ?? null},
           p_dates_from => ${posting.datesFrom ?? null}, p_visit_day => ${posting.visitDay ?? null},

@@ -14,6 +14,7 @@ import { found } from "../http/found";
 import { cardOfStore } from "./cards";
 import { type Posting, announceEntry, postEntry, settleCard } from "./posting";
 import { purchaseOf, returnedFrom } from "./returns";
+import { isUndoneOrMoved } from "./standing";
 import { type EntryRow, ledgerEntries, lots, vouchers } from "./tables";
 import { lockVoucher } from "./vouchers";
 
@@ -49,9 +50,8 @@ export async function entryOfStore(
 
 /** Call it with the card settled, whose lock makes the answer hold. */
 export async function refuseIfUndone({ db }: Scope, entry: EntryRow): Promise<void> {
-  if ((await db.$count(ledgerEntries, eq(ledgerEntries.undoesId, entry.id))) > 0) {
-    throw loyaltyRefusals.already_undone();
-  }
+  const isGone = and(eq(ledgerEntries.id, entry.id), isUndoneOrMoved);
+  if ((await db.$count(ledgerEntries, isGone)) > 0) throw loyaltyRefusals.already_undone();
 }
 
 /** What an earn gave, less what of it was returned or has expired, and the last day of its points. */

@@ -5,16 +5,20 @@ import { sql } from "drizzle-orm";
 
 import type { Scope } from "../context";
 import { rows } from "../db/query";
-import { isUndone } from "../loyalty/history";
+import { isUndone } from "../loyalty/standing";
 import { readEmployees } from "./figures";
+import type { Period } from "./period";
 
-type Row = Omit<MarkedEarn, "maskedPhone" | "employee"> & { phone: string | null; staffId: string };
+type Row = Omit<MarkedEarn, "maskedPhone" | "isErased" | "employee"> & {
+  phone: string | null;
+  staffId: string;
+};
 
 /** Newest first. A slip that was undone and entered again is not a repeat. */
 export async function readMarkedEarns(
   scope: Scope,
-  storeId: string,
-  { from, cursor }: { from: string; cursor?: string },
+  { storeId, from, to }: Period,
+  cursor: string | undefined,
   limit: number,
 ) {
   const isOlder = sql`and (business_day, id) < (
@@ -25,7 +29,7 @@ export async function readMarkedEarns(
                c.user_id as "customerId", (select phone from users where id = c.user_id),
                previous.is_recent is true as "isRepeat", (c.user_id = e.staff_id) is true as "isOwnNumber"
         from (select * from ledger_entries
-              where store_id = ${storeId} and business_day >= ${from} and kind = 'earn' and not ${isUndone}
+              where store_id = ${storeId} and business_day between ${from} and ${to} and kind = 'earn' and not ${isUndone}
                 ${cursor ? isOlder : undefined}) e
         cross join lateral (select type, user_id from cards where id = e.card_id limit 1) c
         left join lateral (
@@ -42,6 +46,7 @@ export async function readMarkedEarns(
   return earns.map((earn) => ({
     ...earn,
     maskedPhone: maskPhone(earn.phone),
+    isErased: earn.phone === null,
     employee: employees.get(earn.staffId) ?? null,
   }));
 }

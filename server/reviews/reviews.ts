@@ -27,7 +27,7 @@ export function latestReviews({ db }: Scope, storeId: string, limit: number, bef
 export async function visitToReview({ db, now }: Scope, userId: string, storeId: string) {
   const visit = await firstRow<{ day: string; reviewed: boolean }>(
     db,
-    sql`select day, exists (select from reviews r where r.user_id = ${userId}
+    sql`select day, exists (select from reviews r where r.user_id = any (former_holders || ${userId}::uuid)
                             and r.store_id = v.store_id and r.visit_day = v.day) as reviewed
         from ${visitsOf(userId)} v
         where store_id = ${storeId} and at >= ${after(now, -reviewWithinDays * dayMs)}

@@ -217,14 +217,20 @@ export class LedgerModel {
     );
   }
 
-  moveCard(card, phone) {
-    if (phone === card.phone || card.units.length === 0) return null;
-    return this.receive(
-      phone,
-      card.type,
-      this.take(card, card.units.length),
-      ({ lot }) => lot.lastDay,
-    );
+  /** A change of number takes both cards, and their `entries` can no longer be corrected. */
+  moveCard({ phone: before }, phone, entries) {
+    if (phone === before) return null;
+    for (const entry of entries) if (entry.card.phone === before) entry.undone = true;
+    return [...this.cards.values()]
+      .filter((card) => card.phone === before && card.units.length > 0)
+      .map((card) =>
+        this.receive(
+          phone,
+          card.type,
+          this.take(card, card.units.length),
+          ({ lot }) => lot.lastDay,
+        ),
+      );
   }
 
   nextExpiryOf(card) {

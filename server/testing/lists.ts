@@ -1,5 +1,6 @@
 import { readFileSync } from "node:fs";
 
+import { parse } from "csv-parse/sync";
 import ExcelJS from "exceljs";
 
 export function sampleList(name) {
@@ -17,7 +18,7 @@ export async function workbookOf(sheets) {
   return Buffer.from(await workbook.xlsx.writeBuffer());
 }
 
-function upload(content) {
+export function upload(content) {
   const form = new FormData();
   form.append("file", new Blob([content]), "회원 목록.csv");
   return form;
@@ -37,7 +38,10 @@ export function listsOf(store, client = store.owner) {
     undo: (reply, body, headers) =>
       client.post(`${base}/imports/${reply.body.importId}/undo`, body, headers),
     history: async () => (await client.ok.get(`${base}/imports`)).items,
-    /** The customer export's rows, sorted. */
-    lots: async () => (await exported("customers")).trim().split("\r\n").slice(1).sort(),
+    /** The customer export's numbers, balances and dates, sorted. */
+    async lots() {
+      const rows = parse(await exported("customers"), { from: 2, bom: true });
+      return rows.map((row) => row.slice(0, -4).join()).sort();
+    },
   };
 }

@@ -14,7 +14,7 @@ import { moveLineUp } from "./line";
 import { waits } from "./tables";
 
 const numberKeptMs = 30 * dayMs;
-const rowKeptMs = 90 * dayMs;
+export const rowKeptMs = 90 * dayMs;
 const rowsPerStep = 100;
 
 /** A chore whose step is one transaction that says how many rows it took. */

@@ -1,5 +1,6 @@
 import type { Card, LedgerEntry } from "@store-stamp/contract/loyalty/card";
 import { listLedger } from "@store-stamp/contract/loyalty/cardEndpoints";
+import type { CounterCustomer } from "@store-stamp/contract/loyalty/counterEndpoints";
 import { canRedeem } from "@store-stamp/contract/loyalty/terms";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -22,12 +23,13 @@ import UndoSheet from "./UndoSheet";
 
 interface CardHistoryProps {
   card: Card & { maskedPhone: string };
+  customer: CounterCustomer;
   /** Above the card, scrolling with it. */
   children: ReactNode;
 }
 
 /** One of a customer's cards, with everything that staff and the owner can do to it. */
-export default function CardHistory({ card, children }: CardHistoryProps) {
+export default function CardHistory({ card, customer, children }: CardHistoryProps) {
   const { t } = useTranslation();
   const online = useOnline();
   const isOwner = useUser()?.isOwner ?? false;
@@ -63,7 +65,7 @@ export default function CardHistory({ card, children }: CardHistoryProps) {
               {...ownerButton}
               icon="swap-horizontal"
               label={t("customers.move.title")}
-              disabled={!online || card.balance === 0}
+              disabled={!online}
               onPress={() => setSheet("move")}
             />
           </View>
@@ -72,7 +74,9 @@ export default function CardHistory({ card, children }: CardHistoryProps) {
       </LedgerList>
       {sheet === "redeem" && <CounterRedeemSheet {...{ card, onClose }} onRedeemed={setOutcome} />}
       {sheet === "adjust" && <AdjustSheet {...{ card, onClose }} />}
-      {sheet === "move" && <MoveSheet {...{ card, ledger, onClose }} onMoved={setOutcome} />}
+      {sheet === "move" && (
+        <MoveSheet {...{ card, customer, ledger, onClose }} onMoved={setOutcome} />
+      )}
       {sheet && typeof sheet === "object" && (
         <UndoSheet
           entry={{ ...sheet, type: card.type, maskedPhone: card.maskedPhone }}

@@ -14,6 +14,7 @@ import Text from "@/components/ui/Text";
 import { useApiQuery } from "@/hooks/api/useApiQuery";
 
 import CardHistory from "./CardHistory";
+import RegularNote from "./RegularNote";
 
 interface CustomerDetailProps {
   customerId: string;
@@ -37,7 +38,8 @@ export default function CustomerDetail({ customerId }: CustomerDetailProps) {
             cards[0];
           if (!card) return null;
           return (
-            <CardHistory key={card.id} card={{ ...card, maskedPhone }}>
+            <CardHistory key={card.id} card={{ ...card, maskedPhone }} customer={customer}>
+              <RegularNote customer={customer} />
               <Text color="muted">
                 {[t("customers.visits", { count: visits }), lastVisit(customer)]
                   .filter(Boolean)

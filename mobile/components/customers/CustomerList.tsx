@@ -1,4 +1,4 @@
-import { searchCustomers } from "@store-stamp/contract/loyalty/counterEndpoints";
+import { type CustomerSummary, searchCustomers } from "@store-stamp/contract/loyalty/regular";
 import { seoulDay } from "@store-stamp/contract/time/seoul";
 import { router } from "expo-router";
 import { useState } from "react";
@@ -15,20 +15,39 @@ import { useOwnStoreId, useUser } from "@/store/session";
 import { phoneFormat, wholePhone } from "@/utils/digitFormats";
 import { formatDay } from "@/utils/format";
 
+import CustomerFilters, { type Filters } from "./CustomerFilters";
+import { customerName } from "./customerName";
 import OwnerShortcuts from "./OwnerShortcuts";
 
 export default function CustomerList() {
   const { t } = useTranslation();
   const isOwner = useUser()?.isOwner;
   const [typed, setTyped] = useState("");
-  const read = phoneFormat.read(typed);
+  const [filters, setFilters] = useState<Filters>({ sort: "newest" });
+  const words = /\p{L}/u.test(typed) ? typed.trim() : undefined;
+  const read = !words && phoneFormat.read(typed);
   const digits = read ? (wholePhone(read) ?? read) : undefined;
+  const isSearch = Boolean(digits ?? words);
+  const body = isSearch ? { digits, words } : filters;
   const customers = useApiPages(
     searchCustomers,
-    { params: { storeId: useOwnStoreId() }, body: { digits } },
+    { params: { storeId: useOwnStoreId() }, body },
     { keepPrevious: true },
   );
-  const state = digits ? "noMatch" : "none";
+  const state = isSearch ? "noMatch" : filters.awayDays ? "noneAway" : "none";
+  const title = filters.awayDays
+    ? t("customers.away", { count: filters.awayDays })
+    : t("customers.all");
+
+  const factsOf = ({ visits, lastVisitDay, createdAt }: CustomerSummary) =>
+    [
+      visits > 0 && t("customers.visits", { count: visits }),
+      lastVisitDay
+        ? t("keypad.lastVisit", { day: formatDay(lastVisitDay) })
+        : t("customers.since", { day: formatDay(seoulDay(createdAt)) }),
+    ]
+      .filter(Boolean)
+      .join(" · ");
 
   return (
     <>
@@ -37,34 +56,38 @@ export default function CustomerList() {
         icon="search"
         label={t("customers.search")}
         placeholder={t("customers.searchHelp")}
-        hint={typed && !digits ? t("customers.incomplete") : undefined}
-        inputMode="tel"
+        hint={typed && !isSearch ? t("customers.incomplete") : undefined}
         autoComplete="off"
-        maxLength={20}
+        maxLength={40}
         value={typed}
         onChangeText={setTyped}
       />
+      {!typed && <CustomerFilters value={filters} onChange={setFilters} />}
       <PagedList
-        inCard={t(digits ? "customers.matches" : "customers.newest")}
+        // A new search or order starts at the top.
+        key={JSON.stringify(body)}
+        inCard={isSearch ? t("customers.matches") : title}
         query={customers}
         header={isOwner && !typed && <OwnerShortcuts />}
-        renderItem={({ id, maskedPhone, createdAt, cards }) => (
+        renderItem={(customer) => (
           <Row
-            title={maskedPhone}
-            subtitle={t("customers.since", { day: formatDay(seoulDay(createdAt)) })}
+            title={customerName(customer)}
+            subtitle={factsOf(customer)}
             trailing={
               <Text variant="strong" color="brand" className="text-right">
-                {cards.map(cardProgress).join("\n")}
+                {customer.cards.map(cardProgress).join("\n")}
               </Text>
             }
-            onPress={() => router.push(`/staff/customer/${id}`)}
+            onPress={() => router.push(`/staff/customer/${customer.id}`)}
           />
         )}
         empty={
           <EmptyState
-            icon={digits ? "search" : "people-outline"}
+            icon={isSearch ? "search" : "people-outline"}
             title={t(`customers.${state}`)}
-            message={t(isOwner && !digits ? "customers.noneHelpOwner" : `customers.${state}Help`)}
+            message={t(
+              isOwner && state === "none" ? "customers.noneHelpOwner" : `customers.${state}Help`,
+            )}
           />
         }
       />

@@ -1,31 +1,39 @@
 import type { LedgerEntry } from "@store-stamp/contract/loyalty/card";
+import type { CounterCustomer } from "@store-stamp/contract/loyalty/counterEndpoints";
 import { useTranslation } from "react-i18next";
 
-import type { Redeemable } from "@/components/keypad/CounterRedeemSheet";
+import { namedAmount } from "@/components/keypad/keypadText";
 import Button from "@/components/ui/Button";
 import ChoiceTile from "@/components/ui/ChoiceTile";
 import Text from "@/components/ui/Text";
 import type { PagesQuery } from "@/hooks/api/useApiPages";
-import { formatBalance, formatChange, formatMoment } from "@/utils/format";
+import { formatChange, formatMoment } from "@/utils/format";
 
 interface MoveChoicesProps {
-  card: Redeemable;
+  customer: CounterCustomer;
   ledger: PagesQuery<LedgerEntry>;
-  /** Undefined for the whole card. */
+  /** Undefined for a change of number. */
   entryIds: string[] | undefined;
   onChange: (entryIds: string[] | undefined) => void;
 }
 
-export default function MoveChoices({ card, ledger, entryIds, onChange }: MoveChoicesProps) {
+export default function MoveChoices({ customer, ledger, entryIds, onChange }: MoveChoicesProps) {
   const { t } = useTranslation();
   const earns = ledger.data?.filter(({ isEarn, undone }) => isEarn && !undone) ?? [];
+  const { cards, waitingVouchers, visits, name, memo } = customer;
+  const everything = [
+    ...cards.map(({ type, balance }) => namedAmount(type, balance)),
+    waitingVouchers.length > 0 && t("customers.move.vouchers", { count: waitingVouchers.length }),
+    visits > 0 && t("customers.visits", { count: visits }),
+    (name || memo) && t("customers.regular.title"),
+  ];
   return (
     <>
       <Text variant="label">{t("customers.move.what")}</Text>
       <ChoiceTile
         role="checkbox"
         label={t("customers.move.whole")}
-        detail={formatBalance(card.type, card.balance)}
+        subtitle={everything.filter(Boolean).join(" · ")}
         selected={!entryIds}
         onPress={() => onChange(entryIds ? undefined : [])}
       />

@@ -1,6 +1,10 @@
 import type { LedgerEntry } from "@store-stamp/contract/loyalty/card";
 import { moveCard } from "@store-stamp/contract/loyalty/correctionEndpoints";
-import { lookUpCustomer, optionalReason } from "@store-stamp/contract/loyalty/counterEndpoints";
+import {
+  type CounterCustomer,
+  lookUpCustomer,
+  optionalReason,
+} from "@store-stamp/contract/loyalty/counterEndpoints";
 import { phone, toE164 } from "@store-stamp/contract/phone";
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
@@ -23,21 +27,24 @@ const moveForm = z.object({ phone, reason: optionalReason });
 
 interface MoveSheetProps {
   card: Redeemable;
+  customer: CounterCustomer;
   ledger: PagesQuery<LedgerEntry>;
   onMoved: (message: string) => void;
   onClose: () => void;
 }
 
-export default function MoveSheet({ card, ledger, onMoved, onClose }: MoveSheetProps) {
+export default function MoveSheet({ card, customer, ledger, onMoved, onClose }: MoveSheetProps) {
   const { t } = useTranslation();
   const [entryIds, setEntryIds] = useState<string[] | undefined>([]);
   const { control, handleSubmit } = useSchemaForm(moveForm, { phone: "", reason: "" });
   const title = t("customers.move.title");
   const request = useApiMutation(moveCard, {
     label: `${card.maskedPhone} ${title}`,
-    onSuccess({ moved, target }) {
+    onSuccess({ moved, target }, { body }) {
       const [amount, balance] = [moved, target.balance].map((size) => namedAmount(card.type, size));
-      onMoved(t("customers.move.done", { amount, balance }));
+      onMoved(
+        t(body.entryIds ? "customers.move.done" : "customers.move.changed", { amount, balance }),
+      );
       onClose();
     },
   });
@@ -73,7 +80,7 @@ export default function MoveSheet({ card, ledger, onMoved, onClose }: MoveSheetP
         label={t("customers.move.reason")}
         hint={t("customers.move.reasonHelp")}
       />
-      <MoveChoices card={card} ledger={ledger} entryIds={entryIds} onChange={setEntryIds} />
+      <MoveChoices customer={customer} ledger={ledger} entryIds={entryIds} onChange={setEntryIds} />
     </ConfirmSheet>
   );
 }

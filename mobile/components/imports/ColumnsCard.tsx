@@ -1,5 +1,4 @@
-import { columnRoles, type ImportLayout, noColumn } from "@store-stamp/contract/imports/endpoints";
-import type { CardType } from "@store-stamp/contract/loyalty/rule";
+import { type FileOutline, noColumn } from "@store-stamp/contract/imports/endpoints";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -9,6 +8,7 @@ import ChoiceTile from "@/components/ui/ChoiceTile";
 import Row from "@/components/ui/Row";
 import RowsCard from "@/components/ui/RowsCard";
 import Sheet from "@/components/ui/Sheet";
+import Text from "@/components/ui/Text";
 import type { ImportChoices } from "@/hooks/imports/useImportDraft";
 
 interface Question {
@@ -18,14 +18,22 @@ interface Question {
   choicesFor: (position: number) => ImportChoices;
 }
 
+export interface ColumnRole {
+  /** The query's field that picks it. */
+  field: string;
+  title: string;
+  position: number | null;
+  isRequired: boolean;
+}
+
 interface ColumnsCardProps {
-  type: CardType;
-  layout: ImportLayout;
+  layout: FileOutline;
+  roles: ColumnRole[];
   choices: ImportChoices;
   onChoose: (choices: ImportChoices) => void;
 }
 
-export default function ColumnsCard({ type, layout, choices, onChoose }: ColumnsCardProps) {
+export default function ColumnsCard({ layout, roles, choices, onChoose }: ColumnsCardProps) {
   const { t } = useTranslation();
   const [asked, setAsked] = useState<Question | null>(null);
 
@@ -40,25 +48,18 @@ export default function ColumnsCard({ type, layout, choices, onChoose }: Columns
     label: header || t("imports.column", { position: index + 1 }),
     subtitle: sample && t("imports.sample", { sample }),
   }));
-  const columnQuestions = columnRoles
-    .filter((role) => role !== "expiry" || type === "point")
-    .map((role): Question => ({
-      title: t(`imports.roles.${role}`),
-      answer: layout[`${role}Column`],
-      options:
-        role === "expiry"
-          ? [...columns, { position: noColumn, label: t("imports.noColumn") }]
-          : columns,
-      choicesFor(position) {
-        // A column has one purpose, so an earlier pick of it gives way.
-        const taken = columnRoles.find((other) => choices[`${other}Column`] === position);
-        return {
-          ...choices,
-          ...(taken && { [`${taken}Column`]: undefined }),
-          [`${role}Column`]: position,
-        };
-      },
-    }));
+  const none = { position: noColumn, label: t("imports.noColumn") };
+  const columnQuestions = roles.map(({ field, title, position: answer, isRequired }): Question => ({
+    title,
+    answer,
+    options: isRequired ? columns : [...columns, none],
+    choicesFor(position) {
+      // A column has one purpose, so an earlier pick of it gives way.
+      const taken = roles.find((other) => position && choices[other.field] === position);
+      return { ...choices, ...(taken && { [taken.field]: undefined }), [field]: position };
+    },
+  }));
+  const unused = columns.filter(({ position }) => layout.unusedColumns.includes(position));
   const questions = [
     ...(layout.sheets.length > 1 ? [sheetQuestion] : []),
     ...(layout.sheet === null ? [] : columnQuestions),
@@ -78,6 +79,11 @@ export default function ColumnsCard({ type, layout, choices, onChoose }: Columns
             onPress={() => setAsked(question)}
           />
         ))}
+        {unused.length > 0 && (
+          <Text variant="caption" className="py-3">
+            {t("imports.unused", { columns: unused.map(({ label }) => label).join(", ") })}
+          </Text>
+        )}
       </RowsCard>
       {asked && (
         <Sheet open title={asked.title} onClose={() => setAsked(null)}>

@@ -1,4 +1,5 @@
 import type { exportCustomers, exportLedger } from "@store-stamp/contract/imports/endpoints";
+import type { exportMenu } from "@store-stamp/contract/imports/menuEndpoints";
 import type { CardType } from "@store-stamp/contract/loyalty/rule";
 import { seoulDay } from "@store-stamp/contract/time/seoul";
 import { useMutation } from "@tanstack/react-query";
@@ -15,7 +16,7 @@ import { useOwnStoreId } from "@/store/session";
 import { saveFile } from "@/utils/saveFile";
 
 interface ExportRowProps {
-  endpoint: typeof exportCustomers | typeof exportLedger;
+  endpoint: typeof exportCustomers | typeof exportLedger | typeof exportMenu;
   type?: CardType;
   icon: IconName;
   title: string;
@@ -26,8 +27,9 @@ export default function ExportRow({ endpoint, type, ...row }: ExportRowProps) {
   const { t } = useTranslation();
   const params = { storeId: useOwnStoreId() };
   const [savedAs, setSavedAs] = useState<string>();
+  const input = { params, query: { type } };
   const download = useMutation({
-    mutationFn: () => callApi<typeof endpoint>(endpoint, { params, query: { type } }),
+    mutationFn: () => callApi<typeof endpoint>(endpoint, input),
     onSuccess(file) {
       const name = `${row.title} ${seoulDay(Date.now())}.csv`;
       saveFile?.(file, name);

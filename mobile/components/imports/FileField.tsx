@@ -4,6 +4,8 @@ import BrowserOnlyBanner from "./BrowserOnlyBanner";
 
 export interface FileFieldProps {
   chosenName: string | undefined;
+  /** What the file may hold at most. */
+  limits: string;
   onChoose: (file: File) => void;
 }
 

@@ -1,5 +1,4 @@
-import { importLimits, maxImportBytes } from "@store-stamp/contract/imports/endpoints";
-import { groupDigits } from "@store-stamp/contract/language";
+import { maxImportBytes } from "@store-stamp/contract/imports/endpoints";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -14,17 +13,16 @@ async function copyOf(file: File): Promise<File> {
 }
 
 /** The browser's own field lies unseen over the tile, and so takes clicks, keys and drops. */
-export default function FileField({ chosenName, onChoose }: FileFieldProps) {
+export default function FileField({ chosenName, limits, onChoose }: FileFieldProps) {
   const { t } = useTranslation();
   const [focused, setFocused] = useState(false);
-  const limits = { megabytes: importLimits.megabytes, rows: groupDigits(importLimits.rows) };
   const look = focused ? "border-brand bg-brand-soft" : "border-dashed border-outline";
   return (
     <View className={`rounded-2xl border-2 px-3.5 py-1 ${look}`}>
       <Row
         icon={chosenName ? "document-text-outline" : "cloud-upload-outline"}
         title={chosenName ?? t("imports.chooseFile")}
-        subtitle={chosenName ? t("imports.chooseAnother") : t("imports.limits", limits)}
+        subtitle={chosenName ? t("imports.chooseAnother") : limits}
       />
       <input
         type="file"

@@ -1,4 +1,3 @@
-import { importCustomers, type ImportResult } from "@store-stamp/contract/imports/endpoints";
 import { groupDigits } from "@store-stamp/contract/language";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -9,52 +8,53 @@ import ConfirmSheet from "@/components/ui/ConfirmSheet";
 import OfflineBanner from "@/components/ui/OfflineBanner";
 import { useApiMutation } from "@/hooks/api/useApiMutation";
 import { useOnline } from "@/hooks/api/useOnline";
-import type { ImportChoices } from "@/hooks/imports/useImportDraft";
+import type { Drafting, ImportChoices, ImportEndpoint } from "@/hooks/imports/useImportDraft";
+import type { InputOf, OutputOf } from "@/services/api/client";
 import { useOwnStoreId } from "@/store/session";
-import { formatBalance } from "@/utils/format";
 
-import { countCustomers } from "./countCustomers";
-
-interface ImportFooterProps {
-  file: File;
-  choices: ImportChoices;
-  preview: ImportResult;
-  isCurrent: boolean;
-  onCommitted: (importId: string | null) => void;
+interface ImportFooterProps<E extends ImportEndpoint> {
+  endpoint: E;
+  drafting: Drafting<E>;
+  /** Sent with the commit, beside the draft's choices. */
+  query?: ImportChoices;
+  /** Null when the file would change nothing. */
+  label: string | null;
+  message: string;
+  onCommitted: (result: OutputOf<E>) => void;
 }
 
-export default function ImportFooter({
-  file,
-  choices,
-  preview,
-  isCurrent,
+export default function ImportFooter<E extends ImportEndpoint>({
+  endpoint,
+  drafting: { draft, isCurrent, clear },
+  query,
+  label,
+  message,
   onCommitted,
-}: ImportFooterProps) {
+}: ImportFooterProps<E>) {
   const { t } = useTranslation();
   const params = { storeId: useOwnStoreId() };
   const online = useOnline();
   const [asking, setAsking] = useState(false);
   // The choice to skip holds for the problems that were shown, not for another preview's.
-  const [skippedIn, setSkippedIn] = useState<ImportResult | null>(null);
-  const skipProblems = skippedIn === preview;
-  const commit = useApiMutation(importCustomers, {
-    onSuccess: ({ importId }) => onCommitted(importId),
+  const [skippedIn, setSkippedIn] = useState<unknown>(null);
+  const commit = useApiMutation(endpoint, {
+    label: draft?.file.name,
+    onSuccess(result) {
+      onCommitted(result);
+      clear();
+    },
   });
+  if (!draft?.preview) return null;
 
-  const { problemCount, unchanged } = preview;
-  const count = preview.customers - unchanged.customers;
-  const label = t("imports.commit", { customers: countCustomers(count) });
-  const total = formatBalance(preview.type, preview.total - unchanged.total);
-  const query = {
-    ...choices,
-    commit: "true",
-    background: "true",
-    skipProblems: String(skipProblems),
-  };
+  const { file, choices, preview } = draft;
+  const { problemCount } = preview as OutputOf<ImportEndpoint>;
+  const skipProblems = skippedIn === preview;
+  const flags = { commit: "true", skipProblems: String(skipProblems) };
+  const input = { params, query: { ...choices, ...query, ...flags }, file };
   return (
     <>
       <OfflineBanner />
-      {count > 0 && problemCount > 0 && (
+      {label && problemCount > 0 && (
         <ChoiceTile
           role="checkbox"
           label={t("imports.skip", { amount: groupDigits(problemCount) })}
@@ -63,19 +63,22 @@ export default function ImportFooter({
         />
       )}
       <Button
-        label={count > 0 ? label : t("imports.nothingToImport")}
-        disabled={!online || !isCurrent || count === 0 || (problemCount > 0 && !skipProblems)}
+        label={label ?? t("imports.nothingToImport")}
+        disabled={!online || !isCurrent || !label || (problemCount > 0 && !skipProblems)}
         onPress={() => setAsking(true)}
       />
       <ConfirmSheet
         open={asking}
-        title={label}
-        message={t("imports.confirmHelp", { total })}
+        title={label ?? ""}
+        message={message}
         confirmLabel={t("imports.confirm")}
         loading={commit.isPending}
         error={commit.error?.message}
-        onConfirm={() => commit.mutate({ params, query, file })}
-        onClose={() => setAsking(false)}
+        onConfirm={() => commit.mutate(input as InputOf<E>)}
+        onClose={() => {
+          setAsking(false);
+          commit.reset();
+        }}
       />
     </>
   );

@@ -1,10 +1,16 @@
-import { isUnderWay, listImports } from "@store-stamp/contract/imports/endpoints";
+import {
+  columnRoles,
+  importCustomers,
+  importLimits,
+  isUnderWay,
+  listImports,
+} from "@store-stamp/contract/imports/endpoints";
+import { groupDigits } from "@store-stamp/contract/language";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import OwnerScreen from "@/components/staff/OwnerScreen";
 import Banner from "@/components/ui/Banner";
-import Button from "@/components/ui/Button";
 import Card from "@/components/ui/Card";
 import Text from "@/components/ui/Text";
 import { useApiPages } from "@/hooks/api/useApiPages";
@@ -20,12 +26,14 @@ import ImportFooter from "./ImportFooter";
 import PastImportsCard from "./PastImportsCard";
 import PreviewCard from "./PreviewCard";
 import ProblemsCard from "./ProblemsCard";
+import ReadingState from "./ReadingState";
 
 const progressEveryMs = 1_000;
 
 export default function ImportScreen() {
   const { t } = useTranslation();
-  const { draft, ...drafting } = useImportDraft();
+  const drafting = useImportDraft(importCustomers);
+  const { draft } = drafting;
   const [madeId, setMadeId] = useState<string | null>(null);
   const [isBusy, setBusy] = useState(false);
   const input = { params: { storeId: useOwnStoreId() }, query: { limit: 10 } };
@@ -37,16 +45,22 @@ export default function ImportScreen() {
   const layout = preview?.layout;
   const isClear =
     layout && ![layout.phoneColumn, layout.balanceColumn, layout.expiryColumn].includes(null);
-  const footer = draft && preview && isClear && (
+  const count = preview
+    ? preview.customers - preview.unchanged.customers + preview.gainingDetails
+    : 0;
+  const footer = preview && isClear && (
     <ImportFooter
-      {...{ ...draft, preview }}
-      isCurrent={drafting.isCurrent}
-      onCommitted={(importId) => {
-        setMadeId(importId);
-        drafting.clear();
-      }}
+      endpoint={importCustomers}
+      drafting={drafting}
+      query={{ type: preview.type, background: "true" }}
+      label={count > 0 ? t("imports.commit", { customers: countCustomers(count) }) : null}
+      message={t("imports.confirmHelp", {
+        total: formatBalance(preview.type, preview.total - preview.unchanged.total),
+      })}
+      onCommitted={({ importId }) => setMadeId(importId)}
     />
   );
+  const limits = { megabytes: importLimits.megabytes, rows: groupDigits(importLimits.rows) };
 
   return (
     <OwnerScreen title={t("imports.title")} footer={footer}>
@@ -59,24 +73,12 @@ export default function ImportScreen() {
       )}
       <Card>
         {!draft && <Text color="muted">{t("imports.intro")}</Text>}
-        <FileField chosenName={draft?.file.name} onChoose={drafting.chooseFile} />
-        {drafting.isReading && (
-          <Banner tone="neutral" icon="hourglass-outline" message={t("imports.reading")} />
-        )}
-        <Banner
-          tone="danger"
-          message={drafting.error}
-          action={
-            drafting.retry && (
-              <Button
-                variant="ghost"
-                size="small"
-                label={t("common.retry")}
-                onPress={drafting.retry}
-              />
-            )
-          }
+        <FileField
+          chosenName={draft?.file.name}
+          limits={t("imports.limits", limits)}
+          onChoose={drafting.chooseFile}
         />
+        <ReadingState {...drafting} />
       </Card>
       {draft && preview && layout ? (
         <>
@@ -84,10 +86,24 @@ export default function ImportScreen() {
           {preview.existing.customers > 0 && (
             <ExistingCard preview={preview} choices={draft.choices} onChoose={drafting.choose} />
           )}
-          {isClear && preview.problemCount > 0 && <ProblemsCard preview={preview} />}
+          {isClear ? (
+            <ProblemsCard found={preview} />
+          ) : (
+            <Banner
+              tone="warn"
+              message={preview.problems.map(({ message }) => message).join("\n")}
+            />
+          )}
           <ColumnsCard
-            type={preview.type}
             layout={layout}
+            roles={columnRoles
+              .filter((role) => role !== "expiry" || preview.type === "point")
+              .map((role) => ({
+                field: `${role}Column`,
+                title: t(`imports.roles.${role}`),
+                position: layout[`${role}Column`],
+                isRequired: role === "phone" || role === "balance",
+              }))}
             choices={draft.choices}
             onChoose={drafting.choose}
           />

@@ -15,6 +15,7 @@ import type { PagesQuery } from "@/hooks/api/useApiPages";
 import { formatBalance, formatMoment } from "@/utils/format";
 
 import { countCustomers } from "./countCustomers";
+import SkippedRowsSheet from "./SkippedRowsSheet";
 import UndoImportSheet from "./UndoImportSheet";
 
 interface PastImportsCardProps {
@@ -24,6 +25,7 @@ interface PastImportsCardProps {
 export default function PastImportsCard({ query }: PastImportsCardProps) {
   const { t } = useTranslation();
   const [undoing, setUndoing] = useState<PastImport | null>(null);
+  const [explained, setExplained] = useState<PastImport | null>(null);
 
   function rowOf(past: PastImport) {
     const { state, type, customers, progress, shortfall } = past;
@@ -56,6 +58,16 @@ export default function PastImportsCard({ query }: PastImportsCardProps) {
             </Text>
           </>
         )}
+        {past.skippedCount > 0 && (
+          <Button
+            variant="ghost"
+            size="small"
+            className="self-start"
+            icon="alert-circle-outline"
+            label={t("imports.skipped", { amount: groupDigits(past.skippedCount) })}
+            onPress={() => setExplained(past)}
+          />
+        )}
         {shortfall > 0 && (
           <Text variant="caption" color="warn">
             {t("imports.shortfall", { total: formatBalance(type, shortfall) })}
@@ -78,6 +90,7 @@ export default function PastImportsCard({ query }: PastImportsCardProps) {
       </QueryState>
       <MoreButton query={query} />
       {undoing && <UndoImportSheet past={undoing} onClose={() => setUndoing(null)} />}
+      {explained && <SkippedRowsSheet past={explained} onClose={() => setExplained(null)} />}
     </Card>
   );
 }

@@ -16,7 +16,7 @@ interface PreviewCardProps {
 
 export default function PreviewCard({ preview }: PreviewCardProps) {
   const { t } = useTranslation();
-  const { type, unchanged, defaultValidThrough, firstRows = [] } = preview;
+  const { type, unchanged, gainingDetails, defaultValidThrough, firstRows = [] } = preview;
   const lasting = (day: string | null) =>
     day ? t("imports.lastsThrough", { day: formatDay(day) }) : t("imports.lastsForEver");
 
@@ -35,6 +35,11 @@ export default function PreviewCard({ preview }: PreviewCardProps) {
           message={t("imports.unchanged", { customers: countCustomers(unchanged.customers) })}
         />
       )}
+      {gainingDetails > 0 && (
+        <Banner
+          message={t("imports.gainingDetails", { customers: countCustomers(gainingDetails) })}
+        />
+      )}
       {defaultValidThrough && (
         <Banner
           tone="warn"
@@ -43,14 +48,14 @@ export default function PreviewCard({ preview }: PreviewCardProps) {
       )}
       {firstRows.length > 0 && (
         <View>
-          {firstRows.map(({ row, maskedPhone, amount, validThrough }) => (
+          {firstRows.map(({ row, maskedPhone, name, amount, validThrough }) => (
             <View
               key={row}
               accessible
               className="flex-row items-center gap-3 border-t border-fill py-2"
             >
               <View className="flex-1">
-                <Text>{maskedPhone}</Text>
+                <Text>{[name, maskedPhone].filter(Boolean).join(" · ")}</Text>
                 {type === "point" && (
                   <Text variant="caption">{lasting(validThrough ?? defaultValidThrough)}</Text>
                 )}

@@ -1,4 +1,4 @@
-import type { ImportResult } from "@store-stamp/contract/imports/endpoints";
+import type { RowProblems } from "@store-stamp/contract/imports/endpoints";
 import { groupDigits } from "@store-stamp/contract/language";
 import { useTranslation } from "react-i18next";
 
@@ -9,13 +9,14 @@ import Text from "@/components/ui/Text";
 import { useFirstFew } from "@/hooks/ui/useFirstFew";
 
 interface ProblemsCardProps {
-  preview: ImportResult;
+  found: RowProblems;
 }
 
-export default function ProblemsCard({ preview: { problems, problemCount } }: ProblemsCardProps) {
+export default function ProblemsCard({ found: { problems, problemCount } }: ProblemsCardProps) {
   const { t } = useTranslation();
   const shown = useFirstFew(problems, 10);
   const unnamed = problemCount - problems.length;
+  if (problemCount === 0) return null;
   return (
     <>
       <RowsCard title={t("imports.problems", { amount: groupDigits(problemCount) })}>

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import StampGrid from "@/components/cards/StampGrid";
+import RegularNote from "@/components/customers/RegularNote";
 import PrivacyText from "@/components/pad/PrivacyText";
 import { offerName } from "@/components/promotions/promotionText";
 import Badge from "@/components/ui/Badge";
@@ -20,6 +21,9 @@ import type { CustomerViewProps } from "./CustomerCard";
 import type { WaitingVoucher } from "./HandOverSheet";
 import { ruleSummary, visitLine } from "./keypadText";
 import RedeemButton from "./RedeemButton";
+
+/** Two of these fit above the figure on a phone, within the height that the card always has. */
+const tightLine = "leading-[17px]";
 
 interface EarnPreviewProps extends CustomerViewProps {
   customer: CounterCustomer;
@@ -37,7 +41,7 @@ export default function EarnPreview({
   const { t } = useTranslation();
   const amount = useSale(till, amountOf);
   const { type } = rule;
-  const { customerId, cards, maskedPhone, waitingVouchers } = customer;
+  const { customerId, cards, maskedPhone, name, memo, waitingVouchers } = customer;
   const card = cards.find((held) => held.type === type);
   const terms = card ?? blankCard(rule);
   const before = terms.balance;
@@ -85,8 +89,21 @@ export default function EarnPreview({
 
   return (
     <>
+      {!compact && <RegularNote customer={customer} lines={2} />}
       <View aria-live="polite">
-        <Text variant="caption" numberOfLines={compact ? 1 : undefined}>
+        {compact && (name || memo) ? (
+          <Text variant="label" numberOfLines={1} className={tightLine}>
+            {name && `${name} `}
+            <Text variant="plain" color="warn">
+              {memo}
+            </Text>
+          </Text>
+        ) : null}
+        <Text
+          variant="caption"
+          numberOfLines={compact ? 1 : undefined}
+          className={compact ? tightLine : ""}
+        >
           {rule.promotion && (
             <Text variant="label" color="warn">{`${offerName(rule.promotion)} · `}</Text>
           )}

@@ -2,6 +2,7 @@ import type { RuleNow } from "@store-stamp/contract/loyalty/ruleEndpoints";
 import { useTranslation } from "react-i18next";
 
 import { cardStyle } from "@/components/cards/cardStyle";
+import RegularNote from "@/components/customers/RegularNote";
 import Banner from "@/components/ui/Banner";
 import Card from "@/components/ui/Card";
 import OfflineBanner from "@/components/ui/OfflineBanner";
@@ -93,7 +94,12 @@ export default function Keypad({ rule }: KeypadProps) {
             </Card>
           )
         }
-        activity={<CounterActivity />}
+        activity={
+          <>
+            {compact && found && <RegularNote customer={found.customer} />}
+            <CounterActivity />
+          </>
+        }
       />
       <SaleSheets {...{ till, rule }} onConfirmEarn={confirm} />
     </>

@@ -2,6 +2,7 @@ import type { CounterCustomer } from "@store-stamp/contract/loyalty/counterEndpo
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { customerName } from "@/components/customers/customerName";
 import Icon from "@/components/ui/Icon";
 import Text from "@/components/ui/Text";
 import Touchable from "@/components/ui/Touchable";
@@ -26,8 +27,12 @@ export default function OfferedCustomer({ customer, compact, onChoose }: Offered
         className={`grow flex-row items-center gap-x-2 rounded-2xl border-2 border-brand-bright bg-brand-soft ${compact ? "my-1.5 px-3 py-1" : "flex-wrap content-center p-4"}`}
       >
         <View className={compact ? "flex-1" : "max-w-full grow"}>
-          <Text variant={compact ? "large" : "heading"} className="leading-tight">
-            {customer.maskedPhone}
+          <Text
+            variant={compact ? "large" : "heading"}
+            numberOfLines={compact ? 1 : 2}
+            className="leading-tight"
+          >
+            {customerName(customer)}
           </Text>
           <Text
             variant={compact ? "caption" : "body"}

@@ -1,6 +1,5 @@
 import type { CounterCustomer } from "@store-stamp/contract/loyalty/counterEndpoints";
 import type { CardType, Rule } from "@store-stamp/contract/loyalty/rule";
-import { seoulDay } from "@store-stamp/contract/time/seoul";
 
 import { i18n } from "@/services/i18n";
 import { formatBalance, formatDay, formatPoints, formatTime } from "@/utils/format";
@@ -22,17 +21,22 @@ export function ruleSummary(rule: Rule): string {
     : i18n.t("cards.rate", { rate: rule.pointRatePct });
 }
 
-export function lastVisit({ lastEarnAt, visitedToday }: CounterCustomer): string | null {
+export function lastVisit({
+  lastEarnAt,
+  lastVisitDay,
+  visitedToday,
+}: CounterCustomer): string | null {
   if (lastEarnAt && visitedToday)
     return i18n.t("keypad.earnedAt", { time: formatTime(lastEarnAt) });
-  return lastEarnAt && i18n.t("keypad.lastVisit", { day: formatDay(seoulDay(lastEarnAt)) });
+  return lastVisitDay && i18n.t("keypad.lastVisit", { day: formatDay(lastVisitDay) });
 }
 
 /** Counts the visit that is happening now. */
 export function visitLine(customer: CounterCustomer): string {
   if (customer.customerId === null) return i18n.t("keypad.firstVisit");
   const visit = customer.visits + (customer.visitedToday ? 0 : 1);
-  return [i18n.t(visit > 1 ? "keypad.visit" : "keypad.visitOne", { visit }), lastVisit(customer)]
+  const uncounted = customer.imported ? "keypad.visitImported" : "keypad.visitOne";
+  return [i18n.t(visit > 1 ? "keypad.visit" : uncounted, { visit }), lastVisit(customer)]
     .filter(Boolean)
     .join(" · ");
 }

@@ -1,5 +1,10 @@
 import { repeatEarnMinutes } from "@store-stamp/contract/loyalty/counterEndpoints";
-import { listMarkedEarns, type MarkedEarn } from "@store-stamp/contract/report/endpoints";
+import {
+  listMarkedEarns,
+  type MarkedEarn,
+  type ReportPeriod,
+} from "@store-stamp/contract/report/endpoints";
+import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -16,12 +21,12 @@ import { useOwnStoreId } from "@/store/session";
 import { formatBalance, formatMoment } from "@/utils/format";
 
 interface MarkedEarnsCardProps {
-  days: number;
+  period: Partial<ReportPeriod>;
 }
 
-export default function MarkedEarnsCard({ days }: MarkedEarnsCardProps) {
+export default function MarkedEarnsCard({ period }: MarkedEarnsCardProps) {
   const { t } = useTranslation();
-  const input = { params: { storeId: useOwnStoreId() }, query: { days, limit: 10 } };
+  const input = { params: { storeId: useOwnStoreId() }, query: { ...period, limit: 10 } };
   const marked = useApiPages(listMarkedEarns, input, { keepPrevious: true });
 
   const rowOf = (earn: MarkedEarn) => (
@@ -36,6 +41,9 @@ export default function MarkedEarnsCard({ days }: MarkedEarnsCardProps) {
             {earn.isRepeat && <Badge tone="warn" label={t("report.repeat")} />}
             {earn.isOwnNumber && <Badge tone="warn" label={t("report.ownNumber")} />}
           </View>
+        }
+        onPress={
+          earn.isErased ? undefined : () => router.push(`/staff/customer/${earn.customerId}`)
         }
       />
     </View>

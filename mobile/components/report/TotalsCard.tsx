@@ -5,14 +5,17 @@ import { View } from "react-native";
 
 import Card from "@/components/ui/Card";
 import Text from "@/components/ui/Text";
-import { formatBalance, formatChange } from "@/utils/format";
+import { formatBalance, formatChange, formatDay } from "@/utils/format";
+
+import FigureTiles from "./FigureTiles";
 
 interface TotalsCardProps {
   report: Report;
 }
 
-export default function TotalsCard({ report: { type, total } }: TotalsCardProps) {
+export default function TotalsCard({ report: { type, total, days, today } }: TotalsCardProps) {
   const { t } = useTranslation();
+  const lastDay = days[days.length - 1]?.day ?? today;
   const people = (count: number) => t("report.people", { amount: groupDigits(count) });
   const tiles = [
     ["earned", formatBalance(type, total.earned)],
@@ -27,22 +30,14 @@ export default function TotalsCard({ report: { type, total } }: TotalsCardProps)
     <Card>
       <View accessible>
         <Text variant="caption">
-          {t("report.outstandingNow", { type: t(`report.types.${type}`) })}
+          {t(lastDay === today ? "report.outstandingNow" : "report.outstandingThen", {
+            type: t(`report.types.${type}`),
+            day: formatDay(lastDay),
+          })}
         </Text>
         <Text variant="figure">{formatBalance(type, total.outstanding)}</Text>
       </View>
-      <View className="flex-row flex-wrap gap-2">
-        {tiles.map(([figure, value]) => (
-          <View
-            key={figure}
-            accessible
-            className="grow basis-2/5 rounded-2xl bg-ground px-3.5 py-2.5"
-          >
-            <Text variant="caption">{t(`report.figures.${figure}`)}</Text>
-            <Text variant="large">{value}</Text>
-          </View>
-        ))}
-      </View>
+      <FigureTiles tiles={tiles.map(([figure, value]) => [t(`report.figures.${figure}`), value])} />
       <Text variant="caption">{t("report.netted")}</Text>
     </Card>
   );

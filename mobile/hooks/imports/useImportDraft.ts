@@ -1,43 +1,46 @@
 import { commonRefusals } from "@store-stamp/contract/http/refusal";
 import {
-  type ExistingChoice,
-  importCustomers,
+  type importCustomers,
   importLimits,
-  type ImportResult,
-  type LayoutChoice,
   maxImportBytes,
 } from "@store-stamp/contract/imports/endpoints";
+import type { importMenu } from "@store-stamp/contract/imports/menuEndpoints";
 import { useState } from "react";
 
 import { useApiMutation } from "@/hooks/api/useApiMutation";
 import { useLanguage } from "@/hooks/ui/useLanguage";
+import type { InputOf, OutputOf, UploadFile } from "@/services/api/client";
 import { useOwnStoreId } from "@/store/session";
 
-export type ImportChoices = LayoutChoice & { existing?: ExistingChoice };
+export type ImportEndpoint = typeof importCustomers | typeof importMenu;
 
-interface Draft {
-  file: File;
+export type ListFile = UploadFile & { name: string };
+
+/** The sheet, the columns and whatever else of the endpoint's query has been picked. */
+export type ImportChoices = Record<string, number | string | undefined>;
+
+interface Draft<Preview> {
+  file: ListFile;
   choices: ImportChoices;
   /** The latest preview, which stays on the screen while the next one loads. */
-  preview?: ImportResult;
+  preview?: Preview;
 }
 
-/** A chosen file and the owner's choices for it. Every change asks for a new preview. */
-export function useImportDraft() {
+/** A chosen file and the choices made for it. Every change asks for a new preview. */
+export function useImportDraft<E extends ImportEndpoint>(endpoint: E) {
   const params = { storeId: useOwnStoreId() };
   const language = useLanguage();
-  const [draft, setDraft] = useState<Draft | null>(null);
-  const request = useApiMutation(importCustomers);
-  const isTooLarge = (file: File) => file.size > maxImportBytes;
+  const [draft, setDraft] = useState<Draft<OutputOf<E>> | null>(null);
+  const request = useApiMutation(endpoint);
+  const isTooLarge = (file: ListFile) => "size" in file && file.size > maxImportBytes;
 
-  function show(next: Draft): void {
+  function show(next: Draft<OutputOf<E>>): void {
     setDraft(next);
     if (isTooLarge(next.file)) return request.reset();
     // A callback given here runs for the latest call only, so a slow reply replaces no newer one.
-    request.mutate(
-      { params, query: next.choices, file: next.file },
-      { onSuccess: (preview) => setDraft({ ...next, preview }) },
-    );
+    request.mutate({ params, query: next.choices, file: next.file } as InputOf<E>, {
+      onSuccess: (preview) => setDraft({ ...next, preview }),
+    });
   }
 
   const tooLarge = commonRefusals.too_large(`${importLimits.megabytes} MB`).text[language];
@@ -48,8 +51,10 @@ export function useImportDraft() {
     isCurrent: request.isSuccess,
     error: draft && isTooLarge(draft.file) ? tooLarge : request.error?.message,
     retry: draft && request.error && !request.error.isFinal ? () => show(draft) : undefined,
-    chooseFile: (file: File) => show({ file, choices: {} }),
+    chooseFile: (file: ListFile) => show({ file, choices: {} }),
     choose: (choices: ImportChoices) => void (draft && show({ ...draft, choices })),
     clear: () => setDraft(null),
   };
 }
+
+export type Drafting<E extends ImportEndpoint> = ReturnType<typeof useImportDraft<E>>;

@@ -17,6 +17,7 @@ export default {
   choose: "Choose",
   firstVisit: "A new customer",
   visit: "Visit {{visit}}",
+  visitImported: "A regular from before",
   visitOne: "First visit",
   earnedAt: "Earned at {{time}}",
   lastVisit: "Last visit {{day}}",

@@ -14,6 +14,7 @@ export default {
   choose: "선택",
   firstVisit: "처음 오신 고객이에요",
   visit: "{{visit}}번째 방문",
+  visitImported: "예전부터 오시던 고객",
   visitOne: "첫 방문",
   earnedAt: "{{time}}에 적립",
   lastVisit: "지난 방문 {{day}}",

@@ -77,6 +77,17 @@ function wholeNumberIn(text: string): number | null {
   return digits ? Number(digits.replace(/\D/g, "")) : null;
 }
 
+/** Whole won. Null for anything else, and for the `4.0` by which a café means 4,000. */
+export function priceIn(cell: string): number | null {
+  if (/^(?:무료|free)$/i.test(cell)) return 0;
+  const figure = inFull(cell.replace(/^(?:[₩\\]|krw) ?| ?(?:원|won|krw|₩)$/gi, ""));
+  const price = figure && figure !== "-" ? wholeNumberIn(figure) : null;
+  return price && price < leastPrice && figure === cell ? null : price;
+}
+
+/** Less than this, with no unit, is a row's number, a quantity or a price in thousands. */
+export const leastPrice = 100;
+
 const mostVisits = 99_999;
 
 export function readCount(cell: string): number {

@@ -4,7 +4,7 @@ import { importLimits } from "@store-stamp/contract/imports/endpoints";
 import { importRefusals } from "@store-stamp/contract/imports/refusals";
 import { regularDetails } from "@store-stamp/contract/loyalty/regular";
 
-import { BadCell, type Problem, maxBalance } from "../problems";
+import { BadCell, type Problem, clashOf, maxBalance } from "../problems";
 import { checked, phoneIn, readAmount, readCount, readPhone, tidy } from "./cells";
 import { customerList } from "./customerHeaders";
 import { type Columns, type ListTerms, findColumns } from "./customerLayout";
@@ -13,6 +13,7 @@ import { readSheets } from "./sheets";
 import {
   type Line,
   type Table,
+  describeTable,
   findTable,
   groupBy,
   isAboutTheList,
@@ -98,8 +99,7 @@ function gatherCustomers(rows: ListedRow[], terms: ListTerms, problems: Problem[
   return groupBy(rows, ({ phone }) => phone).flatMap((own): ListedCustomer | [] => {
     const lots = groupBy(own, ({ validThrough }) => validThrough).flatMap((same) => {
       if (same.length === 1) return same;
-      for (const [index, { row }] of same.entries())
-        problems.push({ row, code: "phone_twice", detail: same[index === 0 ? 1 : 0]?.row });
+      for (const clash of clashOf(same, "phone_twice")) problems.push(clash);
       return [];
     });
     const total = lots.reduce((sum, { amount }) => sum + amount, 0);
@@ -126,20 +126,15 @@ function gatherCustomers(rows: ListedRow[], terms: ListTerms, problems: Problem[
 
 export function readCustomers(bytes: Buffer, terms: ListTerms) {
   const kind = customerList(terms.type);
-  const { outline, ...table } = findTable(readSheets(bytes, kind), kind, terms.sheet);
-  const hasSheet = outline.sheet !== null;
+  const table = findTable(readSheets(bytes, kind), kind, terms.sheet);
+  const { type, today } = terms;
   const { unclear, ...columns } = findColumns(
     table.columns,
-    hasSheet ? terms : { type: terms.type, today: terms.today },
+    table.outline.sheet ? terms : { type, today },
   );
-  const layout = { ...outline, ...columns };
-  if (unclear.length > 0) {
-    const row = Math.max(table.headerIndex + 1, 1);
-    const codes = hasSheet ? unclear : ["sheet_unclear" as const];
-    const problems = codes.map((code): Problem => ({ row, code }));
-    return { layout, isClear: false, customers: [], problems };
-  }
+  const described = describeTable(table, columns, unclear);
+  if (!described.isClear) return { ...described, customers: [] };
   const { lines, problems } = readRows(table, columns, terms);
   const customers = gatherCustomers(lines, terms, problems);
-  return { layout, isClear: true, customers, problems: problems.sort((a, b) => a.row - b.row) };
+  return { ...described, customers, problems: problems.sort((a, b) => a.row - b.row) };
 }

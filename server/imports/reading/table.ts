@@ -1,6 +1,6 @@
 import { importRefusals } from "@store-stamp/contract/imports/refusals";
 
-import { BadCell, type Problem } from "../problems";
+import { BadCell, type Problem, type ProblemCode } from "../problems";
 import { asTyped, tidy } from "./cells";
 import { type Rows, type Sheet, isFilled, topRows, uncomputed } from "./sheet";
 
@@ -19,6 +19,10 @@ export interface ListKind<Role extends string = string> {
   fit(words: string, role: Role): Fit;
   /** Whether a tidy cell is of the sort that every row has, and no header. */
   isKeyCell(cell: string): boolean;
+  /** The rows of a text that has no separators, if the list can be typed that way. */
+  splitTyped?(text: string): Rows | null;
+  /** A word alone on a row heads the rows below it, and so is no header. */
+  hasHeadings?: boolean;
 }
 
 export interface Column {
@@ -61,9 +65,12 @@ function findHeader(rows: Rows, kind: ListKind): number {
   // Words that we do not know: the last row with no number in it above the list's first.
   const firstListed = top.findIndex((row) => row.some(kind.isKeyCell));
   if (firstListed < 0 && best > 0) return scores.indexOf(best);
+  const leastCells = kind.hasHeadings ? 2 : 1;
   return top
     .slice(0, Math.max(firstListed, 0))
-    .findLastIndex((row) => isFilled(row) && !/\d{3}/.test(row.join(" ")));
+    .findLastIndex(
+      (row) => row.filter(Boolean).length >= leastCells && !/\d{3}/.test(row.join(" ")),
+    );
 }
 
 /** Counts from 1. Null if several sheets hold a list. */
@@ -98,6 +105,25 @@ export function findTable(sheets: Sheet[], kind: ListKind, pickedSheet: number |
     columns: columns.map(({ header, cells }) => ({ header, sample: cells[0] ?? "" })),
   };
   return { sheet, headerIndex, columns, outline };
+}
+
+type Found = ReturnType<typeof findTable>;
+
+/** How a file was read, with the problems of whatever is still to be picked. */
+export function describeTable<Columns extends Record<string, number | null>>(
+  { outline, columns, headerIndex }: Found,
+  used: Columns,
+  unclearColumns: ProblemCode[],
+) {
+  const unusedColumns = columns
+    .filter(({ position, cells }) => cells.length > 0 && !Object.values(used).includes(position))
+    .map(({ position }) => position);
+  const codes = outline.sheet === null ? ["sheet_unclear" as const] : unclearColumns;
+  return {
+    layout: { ...outline, ...used, unusedColumns },
+    isClear: codes.length === 0,
+    problems: codes.map((code): Problem => ({ row: Math.max(headerIndex + 1, 1), code })),
+  };
 }
 
 /** The columns that the owner's choices leave. */
@@ -139,10 +165,10 @@ export interface Line {
 const totalLabel =
   /^(?:총 ?합 ?계?|합 ?계|총 ?계|소 ?계|계|(?:grand |sub ?)?totals?|sum)(?!\p{L})/iu;
 
-/** A total, or the header again at the top of a page. */
-export function isAboutTheList({ sheet, headerIndex }: Table, cells: string[]): boolean {
+/** A total, named in one of `labels`, or the header again at the top of a page. */
+export function isAboutTheList({ sheet, headerIndex }: Table, cells: string[], labels = cells) {
   const header = sheet.rows[headerIndex] ?? [];
-  return cells.some((cell) => totalLabel.test(tidy(cell))) || cells.join() === header.join();
+  return labels.some((cell) => totalLabel.test(tidy(cell))) || cells.join() === header.join();
 }
 
 /** An unquoted `3,200` would otherwise be read as 3. */

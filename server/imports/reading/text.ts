@@ -58,6 +58,8 @@ export function readText(bytes: Buffer, kind: ListKind): Rows {
   let end = whole.length;
   while (end > 0 && ",;\t|\r\n \x1a".includes(whole.charAt(end - 1))) end -= 1;
   const text = whole.slice(0, end);
+  const typed = kind.splitTyped?.(text);
+  if (typed) return typed;
   try {
     const separator = findSeparator(text, kind);
     refuseEndlessRow(text, separator);

@@ -3,31 +3,50 @@ import { parentPort, workerData } from "node:worker_threads";
 
 import { Refusal } from "@store-stamp/contract/http/refusal";
 import { maxNamedProblems } from "@store-stamp/contract/imports/endpoints";
+import type { MenuLayoutChoice } from "@store-stamp/contract/imports/menuEndpoints";
 
 import { inChunks } from "../chunks";
+import type { Problem } from "../problems";
 import type { ListTerms } from "./customerLayout";
 import { readCustomers } from "./customerList";
+import { readDishes } from "./menuList";
 
-const lotsPerChunk = 500;
+const lotsPerChunk = 1_000;
 
-async function readFile(bytes: Uint8Array, terms: ListTerms) {
-  const file = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
-  const { customers, problems, ...list } = readCustomers(file, terms);
-  return {
-    ...list,
-    /** Each a `ListedCustomer[]` as JSON, which the server's thread takes over at no cost. */
-    chunks: inChunks(customers, lotsPerChunk).map((chunk) => JSON.stringify(chunk)),
-    problems: problems.slice(0, maxNamedProblems),
-    problemCount: problems.length,
-  };
+function counted<List extends { problems: Problem[] }>(list: List) {
+  const { problems } = list;
+  return { ...list, problems: problems.slice(0, maxNamedProblems), problemCount: problems.length };
 }
 
-export type ListFile = Awaited<ReturnType<typeof readFile>>;
-export type ThreadReply = ListFile | { refusal: Pick<Refusal, "status" | "code" | "text"> };
+const readers = {
+  customers(file: Buffer, terms: ListTerms) {
+    const { customers, ...list } = readCustomers(file, terms);
+    const chunks = inChunks(customers, lotsPerChunk, ({ lots }) => lots.length);
+    // Each a `ListedCustomer[]` as JSON, which the server's thread takes over at no cost.
+    return counted({ ...list, chunks: chunks.map((chunk) => JSON.stringify(chunk)) });
+  },
+  menu: (file: Buffer, choice: MenuLayoutChoice) => counted(readDishes(file, choice)),
+};
 
-const { bytes, terms } = workerData as { bytes: Uint8Array; terms: ListTerms };
-const reply: ThreadReply = await readFile(bytes, terms).catch((error: unknown) => {
-  if (!(error instanceof Refusal)) throw error;
-  return { refusal: { status: error.status, code: error.code, text: error.text } };
-});
-parentPort?.postMessage(reply);
+export type Readers = typeof readers;
+export type ListFile = ReturnType<Readers["customers"]>;
+export type MenuFile = ReturnType<Readers["menu"]>;
+
+export interface Job {
+  kind: keyof Readers;
+  bytes: Uint8Array;
+  terms: Parameters<Readers[keyof Readers]>[1];
+}
+export type ThreadReply =
+  ListFile | MenuFile | { refusal: Pick<Refusal, "status" | "code" | "text"> };
+
+function replyTo({ kind, bytes, terms }: Job): ThreadReply {
+  try {
+    return readers[kind](Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length), terms as never);
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+    return { refusal: { status: error.status, code: error.code, text: error.text } };
+  }
+}
+
+parentPort?.postMessage(replyTo(workerData as Job));

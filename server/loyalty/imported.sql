@@ -1,0 +1,237 @@
+-- What the entries of one step of an import, or of its undo, have in common.
+create type app.import_step as (
+  import_id bigint, store_id uuid, type text, replaces boolean, default_valid_through date,
+  staff_id uuid, business_day date, today date, now timestamptz
+);
+
+-- ListedCustomer in imports/reading/customerList.ts, and its place in the import.
+-- One with no lots brings only details, and one with no phone was erased after it was staged.
+create type app.listed_customer as (
+  position int, phone text, lots jsonb, total int, digest text, name text, memo text, visits int
+);
+
+create function app.listed_lots(p_step app.import_step, p_lots jsonb)
+returns table (place bigint, amount int, valid_through date) language sql immutable as $$
+  select place, (lot -> 'amount')::int, coalesce((lot ->> 'validThrough')::date, p_step.default_valid_through)
+  from jsonb_array_elements(p_lots) with ordinality listed (lot, place) where (lot -> 'amount')::int > 0
+$$;
+
+-- A card's balance without the points that have lapsed and are not yet written off.
+create function app.live_balance(p_card_id uuid, p_balance int, p_today date)
+returns int language sql stable as $$
+  select p_balance - coalesce(sum(remaining), 0)::int from lots
+  where card_id = p_card_id and remaining > 0 and valid_through < p_today
+$$;
+
+-- Opens cards for the numbers that have none, in one statement. A new card has nothing to settle
+-- or to merge with, so this writes what app.post_entry would, at a fraction of the cost.
+create function app.open_imported_cards(p_step app.import_step, p_listed app.listed_customer[])
+returns void language plpgsql as $$
+declare
+  stamp_version int := (select version from app.rule_in_force(p_step.store_id, 'stamp') where p_step.type = 'stamp');
+  entry_ids regclass := pg_get_serial_sequence('ledger_entries', 'id');
+begin
+  insert into users (phone, created_at)
+  select phone, p_step.now from unnest(p_listed) where phone is not null on conflict (phone) do nothing;
+
+  with listed as materialized (
+    select l.*, u.id as user_id, gen_random_uuid() as card_id
+    from unnest(p_listed) l, lateral (select id from users where phone = l.phone for key share) u),
+  new_cards as (
+    insert into cards (id, user_id, store_id, type, last_four, balance, held_terms, visits, is_imported, created_at, updated_at)
+    select card_id, user_id, p_step.store_id, p_step.type, right(phone, 4), total,
+           app.add_stamps('{}', case p_step.type when 'stamp' then total else 0 end, null, stamp_version),
+           coalesce(visits, 0), true, p_step.now, p_step.now
+    from listed on conflict (user_id, store_id, type) do nothing returning id),
+  opened as materialized (select * from listed where card_id in (select id from new_cards offset 0) is true),
+  credits as materialized (
+    select nextval(entry_ids) as id, * from (
+      select o.position, o.card_id, lot.* from opened o, app.listed_lots(p_step, o.lots) lot order by o.position, lot.place) lots),
+  new_entries as (
+    insert into ledger_entries (id, card_id, store_id, kind, delta, balance_after, staff_id, business_day, rule_version, created_at)
+    select id, card_id, p_step.store_id, 'import', amount, sum(amount) over (partition by position order by id),
+           p_step.staff_id, p_step.business_day, stamp_version, p_step.now
+    from credits),
+  new_lots as (
+    insert into lots (card_id, entry_id, remaining, valid_through, reminded)
+    select card_id, id, amount, valid_through, false from credits where p_step.type = 'point')
+  insert into imported_cards (import_id, position, card_id, digest, visits, credit_ids)
+  select p_step.import_id, position, card_id, max(digest), max(visits), array_remove(array_agg(id order by id), null)
+  from (select position, card_id, digest, coalesce(visits, 0) as visits, null as id from opened
+        union all select position, card_id, null, null, id from credits) both_kinds
+  group by position, card_id;
+end $$;
+
+-- Adds to, or replaces, what a card that is already here holds.
+create function app.import_onto_card(p_step app.import_step, p_customer app.listed_customer)
+returns void language plpgsql as $$
+declare
+  card cards := app.settle_card(app.card_for(p_step.store_id, p_customer.phone, p_step.type, p_step.now), p_step.today, p_step.now);
+  earlier_visits int := coalesce(p_customer.visits, 0);
+  clearing_id bigint;
+  credit_ids bigint[] := '{}';
+  lot record;
+begin
+  if p_step.replaces and p_customer.lots <> '[]' then
+    -- Such a file is the whole truth, as this store's own export is, so it counts the visits made here.
+    earlier_visits := greatest(earlier_visits - card.visits + (select coalesce(max(visits), 0) from app.imports_of(card.id)), 0);
+    if card.balance > 0 then
+      clearing_id := app.post_entry(
+        p_card_id => card.id, p_kind => 'import', p_delta => -card.balance, p_staff_id => p_step.staff_id,
+        p_business_day => p_step.business_day, p_today => p_step.today, p_now => p_step.now);
+    end if;
+  end if;
+  for lot in select * from app.listed_lots(p_step, p_customer.lots) loop
+    credit_ids := credit_ids || app.post_entry(
+      p_card_id => card.id, p_kind => 'import', p_delta => lot.amount, p_staff_id => p_step.staff_id,
+      p_valid_through => lot.valid_through, p_terms_from => clearing_id,
+      p_business_day => p_step.business_day, p_today => p_step.today, p_now => p_step.now);
+  end loop;
+  -- The amounts of an erased customer go to a nameless card, which is emptied as theirs were.
+  if p_customer.phone is null then
+    perform app.post_entry(
+      p_card_id => card.id, p_kind => 'erase', p_delta => -held.balance,
+      p_business_day => p_step.business_day, p_today => p_step.today, p_now => p_step.now)
+    from app.settle_card(card.id, p_step.today, p_step.now) held where held.balance > 0;
+  end if;
+  insert into imported_cards (import_id, position, card_id, digest, visits, clearing_id, credit_ids)
+  values (p_step.import_id, p_customer.position, card.id, p_customer.digest, earlier_visits, clearing_id, credit_ids);
+  perform app.recount_visits(card.id);
+end $$;
+
+-- A name or a memo that is already here is kept.
+create function app.import_customers(p_step app.import_step, p_listed app.listed_customer[])
+returns void language plpgsql as $$
+begin
+  perform app.open_imported_cards(p_step, p_listed);
+  perform app.import_onto_card(p_step, l) from unnest(p_listed) l
+  where not exists (select from imported_cards where import_id = p_step.import_id and position = l.position offset 0);
+
+  insert into regulars as r (user_id, store_id, name, memo, name_import_id, memo_import_id)
+  select u.id, p_step.store_id, l.name, l.memo, case when l.name is not null then p_step.import_id end,
+         case when l.memo is not null then p_step.import_id end
+  from unnest(p_listed) l, lateral (select id from users where phone = l.phone offset 0) u
+  where l.name is not null or l.memo is not null
+  on conflict (user_id, store_id) do update set
+    name = coalesce(r.name, excluded.name),
+    memo = coalesce(r.memo, excluded.memo),
+    name_import_id = case when r.name is null then excluded.name_import_id else r.name_import_id end,
+    memo_import_id = case when r.memo is null then excluded.memo_import_id else r.memo_import_id end;
+end $$;
+
+-- An import's credits on the card that holds them now, and what is left of each. Points know their
+-- own lots. Stamps are spent oldest first, so what is left is the balance less all that came later.
+create function app.imported_credits(p_row imported_cards, p_today date)
+returns table (id bigint, origin_id bigint, remaining int) language sql stable as $$
+  select e.id, coalesce(e.origin_id, e.id), case c.type
+    when 'point' then (select coalesce(sum(remaining), 0) from lots
+                       where card_id = c.id and entry_id = e.id and (valid_through < p_today) is not true)
+    else greatest(0, least(e.delta, c.balance - (
+      select coalesce(sum(later.delta), 0) from ledger_entries later
+      left join lateral (select id, delta from ledger_entries where id = later.undoes_id) undone on true
+      where later.card_id = c.id and later.id > e.id
+        and coalesce(undone.id > e.id and undone.delta > 0, later.delta > 0))))
+    end::int
+  from cards c join ledger_entries e on e.card_id = c.id and e.id >= p_row.credit_ids[1]
+  where c.id = coalesce(p_row.holder_id, p_row.card_id) and coalesce(e.origin_id, e.id) = any (p_row.credit_ids)
+    and not exists (select from ledger_entries where undoes_id = e.id offset 0)
+$$;
+
+-- Whether a card holds what this import gave and has seen nothing else, not even a day pass its points.
+create function app.import_is_untouched(p_row imported_cards, p_today date)
+returns boolean language plpgsql stable as $$
+begin
+  return p_row.holder_id is null
+     and not exists (select from ledger_entries where card_id = p_row.card_id and id <> all (p_row.credit_ids))
+     and not exists (select from lots where card_id = p_row.card_id and valid_through < p_today);
+end $$;
+
+-- What a customer has spent of an import: not what has expired, nor what went with a deleted account.
+create function app.import_spent(p_row imported_cards, p_today date)
+returns int language plpgsql stable as $$
+declare
+  holder_id uuid := coalesce(p_row.holder_id, p_row.card_id);
+begin
+  if app.import_is_untouched(p_row, p_today) or (select last_four is null from cards where id = holder_id) then
+    return 0;
+  end if;
+  return (
+    with credits as materialized (select * from app.imported_credits(p_row, p_today))
+    select (select coalesce(sum(delta), 0) from ledger_entries where id = any (p_row.credit_ids))
+         - (select coalesce(sum(remaining), 0) from credits)
+         - (select coalesce(sum(expired + case when valid_through < p_today then remaining else 0 end), 0) from lots
+            where card_id in (p_row.card_id, holder_id) and entry_id = any (p_row.credit_ids || array(select id from credits))));
+end $$;
+
+-- The reverse of app.open_imported_cards, for locked cards that are untouched since.
+create function app.empty_imported_cards(p_step app.import_step, p_card_ids uuid[])
+returns void language plpgsql as $$
+begin
+  with undoing as (
+    insert into ledger_entries (card_id, store_id, kind, delta, balance_after, staff_id, undoes_id, business_day,
+                                rule_version, taken_terms, created_at)
+    select card_id, store_id, 'undo_import', -delta, balance_after - delta, p_step.staff_id, id, p_step.business_day,
+           rule_version, case when p_step.type = 'stamp' then jsonb_build_object(rule_version, delta) end, p_step.now
+    from ledger_entries where card_id = any (p_card_ids) order by id desc
+    returning id, card_id, undoes_id, delta),
+  emptied as (update lots set remaining = 0 where card_id = any (p_card_ids))
+  insert into lot_debits (entry_id, lot_id, points)
+  select u.id, lot.id, -u.delta
+  from undoing u, lateral (select id from lots where card_id = u.card_id and entry_id = u.undoes_id offset 0) lot;
+
+  update cards set balance = 0, held_terms = '{}', visits = 0, is_imported = false, is_void = true, updated_at = p_step.now
+  where id = any (p_card_ids);
+end $$;
+
+-- Takes what is left of an import off a card, and gives back what it replaced. It returns what was spent.
+create function app.unimport_card(p_step app.import_step, p_row imported_cards)
+returns int language plpgsql as $$
+declare
+  card cards := app.settle_card(coalesce(p_row.holder_id, p_row.card_id), p_step.today, p_step.now);
+  spent int := app.import_spent(p_row, p_step.today);
+  credit record;
+begin
+  -- A deleted account gets nothing back.
+  if card.last_four is not null then
+    for credit in select * from app.imported_credits(p_row, p_step.today) order by id desc loop
+      perform app.post_entry(
+        p_card_id => card.id, p_kind => 'undo_import', p_delta => -credit.remaining, p_undoes_id => credit.id,
+        p_staff_id => p_step.staff_id, p_business_day => p_step.business_day, p_today => p_step.today, p_now => p_step.now);
+    end loop;
+    perform app.post_entry(
+      p_card_id => card.id, p_kind => 'undo_import', p_delta => -delta, p_staff_id => p_step.staff_id,
+      p_undoes_id => case when card_id = card.id then id end, p_dates_from => id, p_terms_from => id,
+      p_business_day => p_step.business_day, p_today => p_step.today, p_now => p_step.now)
+    from ledger_entries where id = p_row.clearing_id;
+  end if;
+  perform app.recount_visits(card.id);
+  return spent;
+end $$;
+
+-- Undoes the import for the customers at these places, and gives what they had spent of it.
+create function app.unimport_customers(p_step app.import_step, p_from int, p_until int)
+returns bigint language plpgsql as $$
+declare
+  undone imported_cards[];
+  untouched uuid[];
+  holder_ids uuid[];
+begin
+  with gone as (delete from imported_cards r
+                where import_id = p_step.import_id and position >= p_from and position < p_until returning r)
+  select array_agg(r) into undone from gone;
+  select array_agg(user_id) into holder_ids from (
+    select user_id from cards where id = any (array(select coalesce(holder_id, card_id) from unnest(undone)))
+    order by id for no key update) locked;
+
+  update regulars set name = null, name_import_id = null
+  where user_id = any (holder_ids) and store_id = p_step.store_id and name_import_id = p_step.import_id;
+  update regulars set memo = null, memo_import_id = null
+  where user_id = any (holder_ids) and store_id = p_step.store_id and memo_import_id = p_step.import_id;
+
+  untouched := array(select card_id from unnest(undone) r
+                     where app.import_is_untouched(r, p_step.today)
+                       and not exists (select from app.imports_of(r.card_id))
+                       and not exists (select from number_changes where to_card_id = r.card_id));
+  perform app.empty_imported_cards(p_step, untouched);
+  return (select coalesce(sum(app.unimport_card(p_step, r)), 0) from unnest(undone) r where card_id <> all (untouched));
+end $$;
