@@ -14,20 +14,44 @@ $$;
 
 -- What a card redeems by, as CardTerms in contract/loyalty/terms.ts. A stamp card has a goal for
 -- each rule in its held_terms and one for the rule in force. The cheapest, then oldest, leads.
-create function app.card_terms(p_store_id uuid, p_type text, p_held_terms jsonb)
-returns table (threshold int, reward_text text, goals jsonb, smaller_rewards jsonb, rate_basis_points int, is_store_type boolean)
-language sql stable as $$
-  select case when p_type = 'stamp' then (goals -> 0 -> 'stamps')::int when is_store_type then own.threshold else 1 end,
-         coalesce(goals -> 0 ->> 'rewardText', own.reward_text), goals,
-         case when is_store_type then own.smaller_rewards else '[]' end, own.rate_basis_points, is_store_type
-  from app.rule_in_force(p_store_id, p_type) own,
-  lateral (select type = p_type as is_store_type from app.rule_in_force(p_store_id)) latest,
-  lateral (
-    select coalesce(jsonb_agg(jsonb_build_object('stamps', threshold, 'rewardText', reward_text, 'heldStamps', held)
-                              order by threshold, held), '[]') as goals
-    from (select r.threshold, r.reward_text, sum(value::int) over (order by key::int) as held
+create function app.card_terms(
+  p_store_id uuid, p_type text, p_held_terms jsonb, out threshold int, out reward_text text, out goals jsonb,
+  out smaller_rewards jsonb, out rate_basis_points int, out is_store_type boolean
+) language plpgsql stable as $$
+declare
+  own loyalty_rules;
+begin
+  select * into own from app.rule_in_force(p_store_id);
+  is_store_type := own.type = p_type;
+  smaller_rewards := case when is_store_type then own.smaller_rewards else '[]' end;
+  if not is_store_type then
+    select * into own from app.rule_in_force(p_store_id, p_type);
+  end if;
+  rate_basis_points := own.rate_basis_points;
+  if p_type = 'point' then
+    threshold := case when is_store_type then own.threshold else 1 end;
+    reward_text := own.reward_text;
+    goals := '[]';
+    return;
+  end if;
+
+  goals := jsonb_build_array(app.goal_of(own, null));
+  -- Nearly every earn takes the second branch, which runs no query.
+  if p_held_terms - own.version::text <> '{}' then
+    select jsonb_agg(goal order by goal -> 'stamps', (goal ->> 'heldStamps')::int) into goals
+    from (select app.goal_of(r, sum(value::int) over (order by key::int)) as goal
           from jsonb_each(p_held_terms), app.rule_in_force(p_store_id, p_type, key::int) r
-          union all select own.threshold, own.reward_text, null where p_type = 'stamp') goal) listed
+          union all select goals -> 0) listed;
+  elsif p_held_terms <> '{}' then
+    goals := app.goal_of(own, (p_held_terms -> own.version::text)::int) || goals;
+  end if;
+  threshold := (goals -> 0 -> 'stamps')::int;
+  reward_text := goals -> 0 ->> 'rewardText';
+end $$;
+
+create function app.goal_of(p_rule loyalty_rules, p_held_stamps bigint)
+returns jsonb language sql stable as $$
+  select jsonb_build_object('stamps', p_rule.threshold, 'rewardText', p_rule.reward_text, 'heldStamps', p_held_stamps)
 $$;
 
 -- Takes stamps off a card's held_terms: from version p_first_from, then the oldest or the newest.
