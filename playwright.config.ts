@@ -1,6 +1,6 @@
 import { defineConfig } from "@playwright/test";
 
-import { findBrowser } from "./e2e/support/browser";
+import { findBrowser, lanHost } from "./e2e/support/browser";
 
 // Workers load this file too, and inherit the answer.
 const executablePath = (process.env.CHROME_PATH = findBrowser());
@@ -14,5 +14,9 @@ export default defineConfig({
   // Longer than two polls, so that a live update has time on a busy machine.
   expect: { timeout: 15_000 },
   reporter: "list",
-  use: { actionTimeout: 15_000, launchOptions: { executablePath }, screenshot: "only-on-failure" },
+  use: {
+    actionTimeout: 15_000,
+    launchOptions: { executablePath, args: [`--host-resolver-rules=MAP ${lanHost} 127.0.0.1`] },
+    screenshot: "only-on-failure",
+  },
 });

@@ -33,7 +33,8 @@ export const setUpFirstStore = endpoint({
   changes: ["store"],
   credentials: true,
   body: newStore
-    .extend({ setupToken: z.string().max(100), ownerPhoneAgain: phone })
+    // With no rule, the store starts with earning switched off.
+    .extend({ setupToken: z.string().max(100), ownerPhoneAgain: phone, rule: ruleInput.optional() })
     .refine((form) => form.ownerPhone === form.ownerPhoneAgain, {
       path: ["ownerPhoneAgain"],
       error: problem({ ko: "두 번호가 서로 달라요.", en: "The two numbers differ." }),

@@ -6,6 +6,9 @@ import which from "which";
 
 import { installDebianPackages } from "../../scripts/debian";
 
+/** A made-up name for the shop's computer, which the tests' browser resolves to loopback. */
+export const lanHost = "counter.test";
+
 const commands = [
   "chromium",
   "google-chrome",

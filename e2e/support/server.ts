@@ -8,18 +8,22 @@ import { expect } from "@playwright/test";
 import getPort from "get-port";
 
 import { adminToken, type Api } from "./api";
+import { lanHost } from "./browser";
 
 export interface ServerOptions {
   /** `serve` keeps its data in a temporary directory, and starts with no store. */
   mode?: "demo" | "serve";
+  /** `serve --lan`, which pages reach over plain HTTP by a name, and so in no secure context. */
+  lan?: boolean;
   env?: Record<string, string>;
 }
 
-const setupLink = /http\S+\/setup#\S+/;
+const setupLink = /\/setup#\S+/;
 
 /** The built server, as a process of its own on a free port. */
 export class TestServer<Helpers extends Api = Api> {
   readonly url: string;
+  private readonly localUrl: string;
   readonly api: Helpers;
   private log = "";
   private process?: ChildProcess;
@@ -30,8 +34,9 @@ export class TestServer<Helpers extends Api = Api> {
     private readonly options: ServerOptions,
     helpers: new (url: string) => Helpers,
   ) {
-    this.url = `http://127.0.0.1:${port}`;
-    this.api = new helpers(this.url);
+    this.localUrl = `http://127.0.0.1:${port}`;
+    this.url = options.lan ? `http://${lanHost}:${port}` : this.localUrl;
+    this.api = new helpers(this.localUrl);
   }
 
   static async create<Helpers extends Api>(
@@ -50,7 +55,8 @@ export class TestServer<Helpers extends Api = Api> {
       ADMIN_TOKEN: adminToken,
       ...this.options.env,
     };
-    const child = spawn(process.execPath, ["dist/store-stamp.js", this.options.mode ?? "demo"], {
+    const command = this.options.lan ? ["serve", "--lan"] : [this.options.mode ?? "demo"];
+    const child = spawn(process.execPath, ["dist/store-stamp.js", ...command], {
       env,
     });
     this.process = child;
@@ -58,7 +64,7 @@ export class TestServer<Helpers extends Api = Api> {
       output.on("data", (text) => (this.log += text));
 
     const answers = () =>
-      fetch(`${this.url}/api/health`).then(
+      fetch(`${this.localUrl}/api/health`).then(
         ({ ok }) => ok,
         () => false,
       );
@@ -88,7 +94,7 @@ export class TestServer<Helpers extends Api = Api> {
   /** The one-time link that `serve` prints until a store exists. */
   async setupUrl(): Promise<string> {
     await expect.poll(() => this.log).toMatch(setupLink);
-    return setupLink.exec(this.log)?.[0] ?? "";
+    return this.url + (setupLink.exec(this.log)?.[0] ?? "");
   }
 
   /** Takes the lines logged since the last call that hold a phone number, a code or a token. */

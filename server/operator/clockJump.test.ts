@@ -7,6 +7,7 @@ import { expect, test } from "vitest";
 import { GuardedClock, SettableClock } from "../clock";
 import { refused } from "../testing/client";
 import { emptyPostgresUrl, scratchFolder } from "../testing/databases";
+import { movableClock } from "../testing/movableClock";
 import { adminToken, people, pointRule } from "../testing/people";
 import { cli, serve } from "../testing/processes";
 
@@ -25,14 +26,8 @@ test.each([
 });
 
 function shiftableClock() {
-  const CLOCK_SHIFT = join(scratchFolder(), "days");
-  const shift = (days) => {
-    fs.writeFileSync(`${CLOCK_SHIFT}.next`, String(days));
-    fs.renameSync(`${CLOCK_SHIFT}.next`, CLOCK_SHIFT);
-  };
-  shift(0);
-  const NODE_OPTIONS = "--import ./server/testing/shiftedClock.js";
-  return { shift, clockSettings: { CLOCK_SHIFT, NODE_OPTIONS, ADMIN_TOKEN: adminToken } };
+  const { shift, settings } = movableClock(scratchFolder());
+  return { shift, clockSettings: { ...settings, ADMIN_TOKEN: adminToken } };
 }
 
 const earn = (server, { token }) =>

@@ -19,7 +19,7 @@ export default function StaffEarnRoute() {
         </>
       }
     >
-      <QueryState compact query={rule}>
+      <QueryState compact={rule.data !== undefined} query={rule}>
         {(loaded) => <Keypad key={loaded.type} rule={loaded} />}
       </QueryState>
     </StaffScreen>

@@ -1,6 +1,9 @@
 import { setUpFirstStore } from "@store-stamp/contract/stores/endpoints";
+import { serviceWords } from "@store-stamp/contract/stores/wording";
 import { router } from "expo-router";
+import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { z } from "zod";
 
 import FormPhoneField from "@/components/form/FormPhoneField";
 import FormTextField from "@/components/form/FormTextField";
@@ -8,13 +11,30 @@ import RuleFields, { startingRule } from "@/components/rule/RuleFields";
 import Banner from "@/components/ui/Banner";
 import Button from "@/components/ui/Button";
 import Card from "@/components/ui/Card";
+import ChoiceTile from "@/components/ui/ChoiceTile";
 import Screen from "@/components/ui/Screen";
 import Sections from "@/components/ui/Sections";
 import Text from "@/components/ui/Text";
 import TitleHeader from "@/components/ui/TitleHeader";
 import { useApiMutation } from "@/hooks/api/useApiMutation";
+import { useServerInfo } from "@/hooks/api/useServerInfo";
 import { useSchemaForm } from "@/hooks/form/useSchemaForm";
+import { useLanguage } from "@/hooks/ui/useLanguage";
 import { startSession } from "@/store/session";
+
+const offered = ["stamps", "waitlist"] as const;
+
+type Body = z.input<typeof setUpFirstStore.body>;
+type Values = Omit<Body, "services" | "rule"> & {
+  services: Record<(typeof offered)[number], boolean>;
+  rule: NonNullable<Body["rule"]>;
+};
+
+/** The rule's fields count only while they show. */
+const setupForm = z
+  .custom<Values>()
+  .transform(({ rule, ...store }): Body => (store.services.stamps ? { ...store, rule } : store))
+  .pipe(setUpFirstStore.body);
 
 interface SetupFormProps {
   setupToken: string;
@@ -22,19 +42,25 @@ interface SetupFormProps {
 
 export default function SetupForm({ setupToken }: SetupFormProps) {
   const { t } = useTranslation();
-  const { control, handleSubmit } = useSchemaForm(setUpFirstStore.body, {
+  const language = useLanguage();
+  const canSendMessages = useServerInfo()?.canSendMessages;
+  const { control, handleSubmit } = useSchemaForm(setupForm, {
     // The link's token is added on sending: a fault in it has no field to show beside.
     setupToken: "",
     name: "",
     category: "",
     ownerPhone: "",
     ownerPhoneAgain: "",
+    services: { stamps: true, waitlist: false },
     rule: startingRule,
   });
+  const { field: services } = useController({ control, name: "services" });
+  const wantsAny = offered.some((service) => services.value[service]);
   const setUp = useApiMutation(setUpFirstStore, {
     onSuccess(signedIn) {
       startSession(signedIn);
-      router.replace("/staff");
+      // With no texts, the key is the only way back in, so it comes before all else.
+      router.replace(canSendMessages ? "/staff/start" : "/staff/recovery");
     },
   });
 
@@ -46,6 +72,7 @@ export default function SetupForm({ setupToken }: SetupFormProps) {
       ) : (
         <Button
           label={t("setup.create")}
+          disabled={!wantsAny}
           loading={setUp.isPending}
           onPress={handleSubmit((form) => setUp.mutate({ body: { ...form, setupToken } }))}
         />
@@ -72,10 +99,28 @@ export default function SetupForm({ setupToken }: SetupFormProps) {
           <FormPhoneField control={control} name="ownerPhone" own hint={t("setup.ownerHelp")} />
           <FormPhoneField control={control} name="ownerPhoneAgain" label={t("setup.phoneAgain")} />
         </Card>
-        <Card title={t("setup.rule")}>
-          <RuleFields control={control} />
-          <Text variant="caption">{t("setup.ruleHelp")}</Text>
+        <Card title={t("setup.wants")}>
+          {offered.map((service) => (
+            <ChoiceTile
+              key={service}
+              role="checkbox"
+              label={serviceWords[service][language]}
+              subtitle={t(`running.services.${service}Help`)}
+              selected={services.value[service]}
+              onPress={() =>
+                services.onChange({ ...services.value, [service]: !services.value[service] })
+              }
+            />
+          ))}
+          <Text variant="caption" color={wantsAny ? "muted" : "danger"}>
+            {t(wantsAny ? "setup.ruleHelp" : "setup.wantsOne")}
+          </Text>
         </Card>
+        {services.value.stamps && (
+          <Card title={t("setup.rule")}>
+            <RuleFields control={control} />
+          </Card>
+        )}
       </Sections>
     </Screen>
   );
