@@ -7,6 +7,7 @@ import type { Page } from "./http/page";
 import type { Route } from "./http/route";
 import type { NoticeTemplate } from "./notices/template";
 import type { StoreRow } from "./stores/tables";
+import type { WaitRow } from "./waitlist/tables";
 import type { Chore } from "./work/chore";
 
 /** Everything that one domain adds to the server. */
@@ -31,6 +32,8 @@ export interface Module {
   storeCreated?(scope: Scope, storeId: string, store: NewStore): Promise<unknown>;
   /** Its hours or days off. The store is locked. */
   hoursChanged?(scope: Scope, store: StoreRow): Promise<void>;
+  /** It is as it was before the seating. */
+  partySeated?(scope: Scope, wait: WaitRow): Promise<void>;
   /** They are losing their numbers, by age or by a deletion. Whatever else tells of them must go. */
   waitsForgotten?(scope: Scope, waitIds: string[]): Promise<void>;
 }

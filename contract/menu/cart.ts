@@ -3,11 +3,13 @@ import { z } from "zod";
 import { id, instant, text, wholeNumber } from "../http/fields";
 import { problem } from "../http/inputProblems";
 import { article } from "./content";
-import { choiceId, maxGroupChoices, maxLineQty, maxOptionGroups } from "./item";
+import { choiceId, choiceName, maxGroupChoices, maxLineQty, maxOptionGroups } from "./item";
 
 export const maxCartLines = 100;
 const maxSavedContent = 20;
+/** What one person may write. Notes written at once are joined, and may be longer together. */
 export const maxNoteLength = 200;
+const maxJoinedNoteLength = 5_000;
 export const maxCartEditors = 100;
 
 export const lineInput = z.object({
@@ -20,6 +22,11 @@ export const lineInput = z.object({
     .default([]),
   /** The unit price that the customer last saw. It sets no price: it only flags a change. */
   seenPrice: z.int().min(0).optional(),
+  /** The names that the customer last saw for `options`, in that order. They only flag a renaming. */
+  seenNames: z
+    .array(choiceName)
+    .max(maxOptionGroups * maxGroupChoices)
+    .optional(),
 });
 export type LineInput = z.output<typeof lineInput>;
 
@@ -31,6 +38,12 @@ export const lineInputs = z.array(lineInput).max(
   }),
 );
 
+/** There where the item, or any of the choices, has an English name. */
+export const englishNames = {
+  nameEn: z.string().optional(),
+  optionNamesEn: z.array(z.string()).optional(),
+};
+
 /** A line as it is kept. It carries its names, so that it can be shown once its item is gone. */
 const savedLine = z.object({
   menuItemId: id,
@@ -38,16 +51,17 @@ const savedLine = z.object({
   options: z.array(z.string()),
   name: z.string(),
   optionNames: z.array(z.string()),
+  ...englishNames,
   seenPrice: z.int(),
 });
 export type SavedLine = z.infer<typeof savedLine>;
 
-/** `changed`: the item's options or minimum no longer allow the line as it was picked. */
+/** `changed`: the item's options or minimum no longer allow the line, or a choice was renamed. */
 export const lineFlags = ["removed", "soldOut", "changed", "repriced"] as const;
 export type LineFlag = (typeof lineFlags)[number];
 
 export const cartLine = savedLine.extend({
-  /** Today's price of one, with its options. */
+  /** The price of one, with its options: today's, until the party is seated or orders. */
   price: z.int(),
   /** What the line adds to the total: nothing when it cannot be had. */
   lineTotal: z.int(),
@@ -56,7 +70,8 @@ export const cartLine = savedLine.extend({
 });
 export type CartLine = z.infer<typeof cartLine>;
 
-export const cartNote = text({ ko: "메모", en: "The note" }, maxNoteLength, 0);
+const noteLabel = { ko: "메모", en: "The note" };
+export const cartNote = text(noteLabel, maxNoteLength, 0);
 
 export const savedContent = article.pick({ id: true, kind: true, title: true });
 export type SavedContent = z.infer<typeof savedContent>;
@@ -80,7 +95,10 @@ export const waitCart = z.object({
   note: z.string(),
   content: z.array(savedContent),
   marks: z.array(editorMark),
-  state: z.enum(["open", "ordered", "waitEnded"]),
+  /** The party has said that it is done picking. A change to the lines takes that back. */
+  done: z.boolean(),
+  state: z.enum(["open", "awaitingPayment", "ordered", "waitEnded"]),
+  viewer: z.enum(["party", "companion", "staff"]),
   /** It is open, and the caller is of the party. */
   editable: z.boolean(),
   orderId: id.nullable(),
@@ -94,7 +112,8 @@ export const cartWrite = z.object({
   version: z.int().min(0),
   items: lineInputs,
   /** Left out, the note and the saved content stay as they are. */
-  note: cartNote.optional(),
+  note: text(noteLabel, maxJoinedNoteLength, 0).optional(),
+  done: z.boolean().optional(),
   contentIds: z
     .array(id)
     .max(

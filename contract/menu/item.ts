@@ -18,11 +18,14 @@ export const choiceId = z.string().regex(
   }),
 );
 
-const choice = z.object({ id: z.string(), name: z.string(), priceDelta: z.int() });
+/** A group or a choice with no English name has no such field. */
+const names = { name: z.string(), nameEn: z.string().optional() };
+
+const choice = z.object({ id: z.string(), ...names, priceDelta: z.int() });
 export type Choice = z.infer<typeof choice>;
 
 const optionGroup = z.object({
-  name: z.string(),
+  ...names,
   min: z.int(),
   max: z.int(),
   choices: z.array(choice),
@@ -32,6 +35,9 @@ export type OptionGroup = z.infer<typeof optionGroup>;
 export const menuItem = z.object({
   id,
   category: z.string(),
+  /** These two are blank where there is no English name. */
+  categoryEn: z.string(),
+  nameEn: z.string(),
   name: z.string(),
   description: z.string(),
   price: z.int(),
@@ -51,10 +57,14 @@ const choiceCount = problem({
   en: `An option group holds 1 to ${maxGroupChoices} choices.`,
 });
 
+export const englishName = text({ ko: "영어 이름", en: "An English name" }, 80, 0);
+export const choiceName = text({ ko: "선택지 이름", en: "A choice's name" }, 40);
+
 const choiceInput = z.object({
   /** Carts point at it. Left out, a choice keeps the id that it had under the same names. */
   id: choiceId.optional(),
-  name: text({ ko: "선택지 이름", en: "A choice's name" }, 40),
+  name: choiceName,
+  nameEn: englishName.optional(),
   priceDelta: wholeNumber(
     { ko: "추가 금액", en: "A price difference" },
     -maxPriceWon,
@@ -65,6 +75,7 @@ const choiceInput = z.object({
 const optionGroupInput = z
   .object({
     name: text({ ko: "옵션 이름", en: "An option group's name" }, 40),
+    nameEn: englishName.optional(),
     min: wholeNumber({ ko: "최소 선택", en: "The fewest choices" }, 0, maxGroupChoices).default(0),
     max: wholeNumber({ ko: "최대 선택", en: "The most choices" }, 1, maxGroupChoices).default(1),
     choices: z.array(choiceInput).min(1, choiceCount).max(maxGroupChoices, choiceCount),
@@ -90,7 +101,10 @@ export const categoryName = text({ ko: "분류", en: "The category" }, 30);
 /** What staff may write about an item. */
 export const itemDetails = z.object({
   category: categoryName,
+  /** It is the whole category's: a new one goes to all of its items. */
+  categoryEn: englishName,
   name: text({ ko: "메뉴 이름", en: "The item's name" }, 60),
+  nameEn: englishName,
   description: text({ ko: "설명", en: "The description" }, 200, 0),
   price: wholeNumber({ ko: "가격", en: "The price" }, 0, maxPriceWon),
   photo: photoId.nullable(),
@@ -112,5 +126,34 @@ export const itemDetails = z.object({
     ),
 });
 
-export const newItem = itemDetails.partial().required({ category: true, name: true, price: true });
+interface Priced {
+  price: number;
+  options?: { min: number; max: number; choices: { priceDelta: number }[] }[];
+}
+
+/** What one costs with the cheapest choices that its groups allow. */
+export function lowestPrice({ price, options = [] }: Priced): number {
+  const cheapest = options.flatMap(({ min, max, choices }) =>
+    choices
+      .map(({ priceDelta }) => priceDelta)
+      .sort((one, other) => one - other)
+      .filter((priceDelta, place) => place < (priceDelta < 0 ? max : min)),
+  );
+  return cheapest.reduce((sum, priceDelta) => sum + priceDelta, price);
+}
+
+export const belowZero = {
+  ko: "옵션을 고르면 가격이 0원보다 낮아져요. 가격이나 추가 금액을 고쳐 주세요.",
+  en: "Its choices can take the price below zero. Change the price or a choice's difference.",
+};
+
+export const neverBelowZero = z.refine<Priced>((item) => lowestPrice(item) >= 0, {
+  path: ["price"],
+  error: problem(belowZero),
+});
+
+export const newItem = itemDetails
+  .partial()
+  .required({ category: true, name: true, price: true })
+  .check(neverBelowZero);
 export type NewItem = z.output<typeof newItem>;

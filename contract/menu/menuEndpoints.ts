@@ -3,7 +3,7 @@ import { z } from "zod";
 import { editOf } from "../http/edits";
 import { endpoint } from "../http/endpoint";
 import { id, idParams, pageOf, pageQuery, serialId, storeParams } from "../http/fields";
-import { categoryName, itemDetails, maxMenuItems, menuItem, newItem } from "./item";
+import { categoryName, englishName, itemDetails, maxMenuItems, menuItem, newItem } from "./item";
 import { article, post, postDetails } from "./content";
 
 export const getMenu = endpoint({
@@ -83,7 +83,7 @@ export const renameCategory = endpoint({
   access: ["staff"],
   changes: ["menu"],
   params: storeParams,
-  body: z.object({ from: categoryName, to: categoryName }),
+  body: z.object({ from: categoryName, to: categoryName, toEn: englishName.optional() }),
 });
 
 export const listContent = endpoint({

@@ -49,7 +49,32 @@ export function pickLine(item: MenuItem, { qty, options }: Picked): SavedLine {
     options: chosen.map(({ id }) => id),
     name: item.name,
     optionNames: chosen.map(({ name }) => name),
+    ...(item.nameEn && { nameEn: item.nameEn }),
+    ...(chosen.some(({ nameEn }) => nameEn) && {
+      optionNamesEn: chosen.map(({ name, nameEn }) => nameEn ?? name),
+    }),
     seenPrice: unitPrice(item, options),
+  };
+}
+
+type Named = Pick<SavedLine, "options" | "optionNames">;
+
+function wasRenamed({ options, optionNames }: Named, item: MenuItem): boolean {
+  return chosenOf(item, options).some(({ id, name }) => optionNames[options.indexOf(id)] !== name);
+}
+
+/** The line with the choices' names as its customer saw them, so that a renaming stays flagged. */
+function pickAsSeen(item: MenuItem, line: LineInput, kept?: SavedLine): SavedLine {
+  const { options, seenNames } = line;
+  const today = pickLine(item, line);
+  const picked = { ...today, seenPrice: line.seenPrice ?? today.seenPrice };
+  const seen = seenNames?.length === options.length ? { options, optionNames: seenNames } : kept;
+  if (!seen || !wasRenamed(seen, item)) return picked;
+  return {
+    ...picked,
+    options: seen.options,
+    optionNames: seen.optionNames,
+    optionNamesEn: undefined,
   };
 }
 
@@ -72,11 +97,8 @@ export function acceptLines(
   return [...merged].map(([key, line]) => {
     const item = menu.get(line.menuItemId);
     const problem = item ? lineProblem(item, line) : menuRefusals.unknown_item();
-    if (item && !problem) {
-      const picked = pickLine(item, line);
-      return { ...picked, seenPrice: line.seenPrice ?? picked.seenPrice };
-    }
     const kept = savedByKey.get(key);
+    if (item && !problem) return pickAsSeen(item, line, kept);
     if (kept?.qty === line.qty) return kept;
     throw problem;
   });
@@ -94,7 +116,7 @@ export function withQty(line: Omit<CartLine, "lineTotal">, qty: number): CartLin
 function flagOf(line: SavedLine, item: MenuItem | undefined): LineFlag | null {
   if (!item) return "removed";
   if (item.soldOut) return "soldOut";
-  if (lineProblem(item, line)) return "changed";
+  if (lineProblem(item, line) || wasRenamed(line, item)) return "changed";
   return unitPrice(item, line.options) === line.seenPrice ? null : "repriced";
 }
 
@@ -119,12 +141,16 @@ export function priceCart(lines: SavedLine[], menu: MenuIndex) {
   return { items, total: totalOf(items) };
 }
 
-/** Lines that have been paid for, which no later change to the menu touches. */
-export function priceAsOrdered(lines: SavedLine[]) {
-  const items = lines.map((line) =>
+/** Lines at the prices that their customer last saw. */
+export function priceAsSeen(lines: SavedLine[]): CartLine[] {
+  return lines.map((line) =>
     withQty({ ...line, price: line.seenPrice, minQty: 1, flag: null }, line.qty),
   );
-  return { items, total: totalOf(items) };
+}
+
+/** Takes today's price as seen. A line that cannot be had stays flagged. */
+export function acceptPrice(line: CartLine): CartLine {
+  return isAvailable(line) ? { ...line, seenPrice: line.price, flag: null } : line;
 }
 
 /** Rounded up, so that the shares cover the bill. */

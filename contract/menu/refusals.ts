@@ -48,6 +48,16 @@ export const menuRefusals = defineRefusals({
     ko: "그사이 고른 메뉴가 바뀌었어요. 새로 불러온 뒤 다시 담아 주세요.",
     en: "The picks have changed meanwhile. Load them again and repeat the change.",
   },
+  picks_changed: {
+    status: 409,
+    ko: "그사이 손님이 메뉴나 메모를 바꿨어요. 바뀐 내용을 확인해 주세요.",
+    en: "The party has changed its picks or its note meanwhile. Please check what is new.",
+  },
+  party_left: {
+    status: 409,
+    ko: "이미 웨이팅에서 빠진 팀이에요.",
+    en: "This party has left the line.",
+  },
   cart_closed: {
     status: 409,
     ko: "웨이팅이 끝나서 고른 메뉴를 바꿀 수 없어요.",
@@ -55,7 +65,7 @@ export const menuRefusals = defineRefusals({
   },
   cart_ordered: {
     status: 409,
-    ko: "이미 주문한 메뉴예요.",
-    en: "These picks have already been ordered.",
+    ko: "이미 주문했거나 결제 중인 메뉴예요.",
+    en: "These picks have been ordered, or are being paid for.",
   },
 });

@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { id, instant } from "../http/fields";
+import { englishNames } from "../menu/cart";
 
 export const maxOrderWon = 10_000_000;
 
@@ -46,6 +47,7 @@ export const orderLine = z.object({
   qty: z.int(),
   options: z.array(z.string()),
   optionNames: z.array(z.string()),
+  ...englishNames,
   /** The price of one, with its options. */
   price: z.int(),
 });
@@ -79,5 +81,9 @@ export const order = z.object({
 });
 export type Order = z.infer<typeof order>;
 
-export const queuedOrder = order.extend({ maskedPhone: z.string() });
+export const queuedOrder = order.extend({
+  maskedPhone: z.string(),
+  /** The waiting party whose picks it was made from. */
+  party: z.object({ queueNo: z.int(), table: z.string().nullable() }).nullable(),
+});
 export type QueuedOrder = z.infer<typeof queuedOrder>;

@@ -1,6 +1,17 @@
 import { defineRefusals } from "../http/refusal";
-import { groupDigits } from "../language";
-import { maxOrderWon } from "./order";
+import { type Bilingual, groupDigits } from "../language";
+import { maxOrderWon, type OrderState } from "./order";
+
+const stateWords: Record<OrderState, Bilingual> = {
+  pending_payment: { ko: "결제 대기", en: "Awaiting payment" },
+  paid: { ko: "결제 완료", en: "Paid" },
+  accepted: { ko: "접수", en: "Accepted" },
+  preparing: { ko: "준비 중", en: "Preparing" },
+  ready: { ko: "준비 완료", en: "Ready" },
+  picked_up: { ko: "픽업 완료", en: "Picked up" },
+  cancelled: { ko: "취소됨", en: "Cancelled" },
+  refunded: { ko: "환불 완료", en: "Refunded" },
+};
 
 export const orderRefusals = defineRefusals({
   ordering_off: {
@@ -58,6 +69,11 @@ export const orderRefusals = defineRefusals({
     ko: "이미 픽업한 주문이에요.",
     en: "This order has been picked up.",
   },
+  order_changed: (state: OrderState) => ({
+    status: 409,
+    ko: `그사이 주문이 ‘${stateWords[state].ko}’ 상태로 바뀌었어요. 확인하고 다시 눌러 주세요.`,
+    en: `The order has changed meanwhile, to “${stateWords[state].en}”. Check it and try again.`,
+  }),
   step_passed: {
     status: 409,
     ko: "이미 지난 단계예요. 주문은 다음 단계로만 넘길 수 있어요.",

@@ -1,21 +1,27 @@
+import { explainInput } from "@store-stamp/contract/http/inputProblems";
 import { commonRefusals } from "@store-stamp/contract/http/refusal";
 import {
+  type CartLine,
+  cartNote,
   type CartWrite,
   type EditorMark,
   maxCartEditors,
+  maxNoteLength,
   type SavedLine,
 } from "@store-stamp/contract/menu/cart";
 import {
   acceptLines,
+  acceptPrice,
   countOf,
   lineKey,
   type MenuIndex,
-  priceAsOrdered,
+  priceAsSeen,
   priceCart,
+  totalOf,
 } from "@store-stamp/contract/menu/pricing";
 import { menuRefusals } from "@store-stamp/contract/menu/refusals";
 import { isActive } from "@store-stamp/contract/waitlist/wait";
-import { and, eq, inArray, lte } from "drizzle-orm";
+import { and, eq, inArray, lte, sql } from "drizzle-orm";
 
 import type { Caller } from "../auth/caller";
 import type { Scope } from "../context";
@@ -30,17 +36,23 @@ type Cart = Omit<CartRow, "waitId">;
 
 const emptyCart: Cart = {
   ...{ version: 0, lines: [], pickCount: 0, note: "", contentIds: [], marks: [] },
-  ...{ changedIn: 0, changedAt: null, unseen: false, orderId: null },
+  ...{ changedIn: 0, changedAt: null, unseen: false, changed: false, orderId: null },
+  ...{ done: false, fixedLines: null, started: null },
 };
+
+/** The number of the order that a cart became, once it is paid for. */
+export const paidOrderNo = sql<number | null>`(
+  select o.order_no from orders o where o.id = ${carts.orderId} and o.state <> 'pending_payment')`;
 
 async function cartSeenBy({ db }: Scope, caller: Caller, waitId: string) {
   const [row] = await db
-    .select({ wait: waits, cart: carts })
+    .select({ wait: waits, cart: carts, paidOrderNo })
     .from(waits)
     .leftJoin(carts, eq(carts.waitId, waits.id))
     .where(eq(waits.id, waitId));
-  const { wait, cart } = found(row);
-  return { wait, cart: cart ?? emptyCart, viewer: viewerOf(caller, wait) };
+  const { wait, cart, paidOrderNo: orderNo } = found(row);
+  const isPaid = orderNo !== null;
+  return { wait, cart: cart ?? emptyCart, viewer: viewerOf(caller, wait), isPaid };
 }
 
 /** A party's cart, held against other writers and the wait's ending until the transaction ends. */
@@ -50,26 +62,49 @@ export async function lockCart(scope: Scope, caller: Caller, waitId: string) {
     .from(waits)
     .where(eq(waits.id, waitId))
     .for("no key update");
-  const { wait, cart, viewer } = await cartSeenBy(scope, caller, waitId);
-  if (viewer === "staff") throw commonRefusals.forbidden();
-  if (cart.orderId) throw menuRefusals.cart_ordered();
-  return { wait, cart, viewer };
+  const seen = await cartSeenBy(scope, caller, waitId);
+  if (seen.viewer === "staff") throw commonRefusals.forbidden();
+  if (seen.cart.orderId) throw menuRefusals.cart_ordered();
+  return seen;
 }
 
-function stateOf(wait: WaitRow, cart: Cart) {
-  if (cart.orderId) return "ordered";
+/** A cart's lines at today's prices, or at those that seating or checkout fixed. */
+export function linesOf(
+  { state }: Pick<WaitRow, "state">,
+  cart: Cart,
+  menu: MenuIndex,
+): CartLine[] {
+  if (state !== "seated" && !cart.orderId) return priceCart(cart.lines, menu).items;
+  return cart.fixedLines ?? priceAsSeen(cart.lines);
+}
+
+/** Seating fixes the picks' names and prices, unless an order already has. */
+export async function fixPicks(scope: Scope, { id, storeId }: WaitRow): Promise<void> {
+  const isIt = eq(carts.waitId, id);
+  const [cart] = await scope.db.select().from(carts).where(isIt);
+  if (!cart || cart.orderId) return;
+  const { items } = priceCart(cart.lines, await itemsNamedBy(scope, storeId, cart.lines));
+  await scope.db
+    .update(carts)
+    .set({ fixedLines: items.map(acceptPrice) })
+    .where(isIt);
+}
+
+function stateOf(wait: WaitRow, cart: Cart, isPaid: boolean) {
+  if (cart.orderId) return isPaid ? "ordered" : "awaitingPayment";
   return isActive(wait.state) ? "open" : "waitEnded";
 }
 
 async function describeCart(
   scope: Scope,
-  { wait, cart, viewer }: Awaited<ReturnType<typeof cartSeenBy>>,
+  { wait, cart, viewer, isPaid }: Awaited<ReturnType<typeof cartSeenBy>>,
   menu: MenuIndex,
 ) {
-  const state = stateOf(wait, cart);
+  const state = stateOf(wait, cart, isPaid);
+  const items = linesOf(wait, cart, menu);
   return {
     ...cart,
-    ...(cart.orderId ? priceAsOrdered(cart.lines) : priceCart(cart.lines, menu)),
+    ...{ items, total: totalOf(items), viewer },
     storeId: wait.storeId,
     partySize: wait.partySize,
     content: await readContent(scope, wait.storeId, cart.contentIds),
@@ -84,8 +119,16 @@ export async function readCart(scope: Scope, caller: Caller, waitId: string) {
 }
 
 /** What a host acts on. Accepting a new price or saving an article is no news to them. */
-function whatStaffRead(lines: SavedLine[], note: string): string {
-  return JSON.stringify([lines.map((line) => [lineKey(line), line.qty]), note]);
+function whatStaffRead(lines: SavedLine[]): string {
+  return JSON.stringify(lines.map((line) => [lineKey(line), line.qty, line.optionNames]));
+}
+
+/** A write adds one person's note at most, beside whatever companions have written. */
+function requireRoomFor(note: string, before: string): void {
+  const written = new Set(before.split("\n"));
+  const added = note.split("\n").filter((line) => !written.delete(line));
+  if (note.length > before.length && added.join("\n").length > maxNoteLength)
+    throw commonRefusals.bad_input(explainInput(cartNote, note));
 }
 
 /** Keeps each editor's highest mark, and forgets the editors that have been quiet longest. */
@@ -101,7 +144,8 @@ function mergeMarks(kept: EditorMark[], added: EditorMark[]): EditorMark[] {
 }
 
 export async function saveCart(scope: Scope, caller: Caller, waitId: string, write: CartWrite) {
-  const { wait, cart: before, viewer } = await lockCart(scope, caller, waitId);
+  const locked = await lockCart(scope, caller, waitId);
+  const { wait, cart: before } = locked;
   if (!isActive(wait.state)) throw menuRefusals.cart_closed();
   if (write.version !== before.version) throw menuRefusals.cart_stale();
 
@@ -109,19 +153,29 @@ export async function saveCart(scope: Scope, caller: Caller, waitId: string, wri
   const lines = acceptLines(write.items, menu, before.lines);
   const { note = before.note, contentIds = before.contentIds } = write;
   const version = before.version + 1;
-  const isNews = whatStaffRead(lines, note) !== whatStaffRead(before.lines, before.note);
+  requireRoomFor(note, before.note);
+  const sameLines = whatStaffRead(lines) === whatStaffRead(before.lines);
+  const isNews = !sameLines || note !== before.note;
+  const changed = before.changed || before.done || (before.changedIn > 0 && !before.unseen);
   const cart = {
     ...before,
     ...{ version, lines, note, pickCount: countOf(lines) },
+    done: write.done ?? (before.done && sameLines),
     contentIds: await acceptContent(scope, wait.storeId, contentIds, before.contentIds),
     marks: mergeMarks(before.marks, write.marks),
-    ...(isNews && { changedIn: version, changedAt: scope.now, unseen: true }),
+    ...(isNews && { changedIn: version, changedAt: scope.now, unseen: true, changed }),
   };
   await scope.db
     .insert(carts)
     .values({ ...cart, waitId })
     .onConflictDoUpdate({ target: carts.waitId, set: cart });
-  return describeCart(scope, { wait, cart, viewer }, menu);
+  return describeCart(scope, { ...locked, cart }, menu);
+}
+
+/** One of the store's waits, held against its party's writes until the transaction ends. */
+export async function holdOwnWait({ db }: Scope, storeId: string, waitId: string) {
+  const isOwn = and(eq(waits.id, waitId), eq(waits.storeId, storeId));
+  return found((await db.select().from(waits).where(isOwn).for("share"))[0]);
 }
 
 /** A change made after the version that the host was reading stays marked. */
@@ -131,11 +185,10 @@ export async function markSeen(
   waitId: string,
   version: number,
 ): Promise<void> {
-  const isOwn = and(eq(waits.id, waitId), eq(waits.storeId, storeId));
-  found((await scope.db.select({ id: waits.id }).from(waits).where(isOwn).for("share"))[0]);
+  await holdOwnWait(scope, storeId, waitId);
   await scope.db
     .update(carts)
-    .set({ unseen: false })
+    .set({ unseen: false, changed: false })
     .where(and(eq(carts.waitId, waitId), lte(carts.changedIn, version)));
 }
 

@@ -1,14 +1,17 @@
 import { randomBytes } from "node:crypto";
 
 import { acceptEdit, type Edit } from "@store-stamp/contract/http/edits";
+import { commonRefusals } from "@store-stamp/contract/http/refusal";
 import {
+  belowZero,
+  lowestPrice,
   maxMenuItems,
   type NewItem,
   type OptionGroup,
   type OptionGroupInput,
 } from "@store-stamp/contract/menu/item";
 import { menuRefusals } from "@store-stamp/contract/menu/refusals";
-import { and, eq, inArray, sql } from "drizzle-orm";
+import { and, eq, inArray, ne, sql } from "drizzle-orm";
 
 import type { Scope } from "../context";
 import { only } from "../db/query";
@@ -54,8 +57,31 @@ function withChoiceIds(groups: OptionGroupInput[], before: OptionGroup[]): Optio
   }
   return groups.map((group) => ({
     ...group,
-    choices: group.choices.map((one) => ({ ...one, id: one.id ?? idFor(group.name, one.name) })),
+    nameEn: group.nameEn || undefined,
+    choices: group.choices.map((one) => ({
+      ...one,
+      id: one.id ?? idFor(group.name, one.name),
+      nameEn: one.nameEn || undefined,
+    })),
   }));
+}
+
+function inCategory(storeId: string, category: string) {
+  return and(eq(menuItems.storeId, storeId), eq(menuItems.category, category));
+}
+
+/** Gives a category's English name: the one `given`, which all its items then take, or its own. */
+async function nameCategory({ db }: Scope, menu: Menu, category: string, given?: string) {
+  const isInIt = inCategory(menu.storeId, category);
+  if (given === undefined) {
+    const [sibling] = await db.select().from(menuItems).where(isInIt).limit(1);
+    return sibling?.categoryEn ?? "";
+  }
+  await db
+    .update(menuItems)
+    .set({ categoryEn: given, changedIn: menu.version })
+    .where(and(isInIt, ne(menuItems.categoryEn, given)));
+  return given;
 }
 
 function itemOf(storeId: string, itemId: string) {
@@ -68,10 +94,23 @@ export async function addItem(scope: Scope, author: StoreAuthor, details: NewIte
   const menu = await beginChange(scope, storeId);
   if ((await countItems(scope, storeId)) >= maxMenuItems) throw menuRefusals.menu_full();
   const options = withChoiceIds(details.options ?? [], []);
+  const categoryEn = await nameCategory(
+    scope,
+    menu,
+    details.category,
+    details.categoryEn || undefined,
+  );
   const item = only(
     await scope.db
       .insert(menuItems)
-      .values({ ...details, storeId, options, position: menu.version, changedIn: menu.version })
+      .values({
+        ...details,
+        storeId,
+        options,
+        categoryEn,
+        position: menu.version,
+        changedIn: menu.version,
+      })
       .returning(),
   );
   await showPhoto(scope, author, "menuItem", item);
@@ -89,12 +128,17 @@ export async function changeItem(
   const menu = await beginChange(scope, storeId);
   const before = found((await scope.db.select().from(menuItems).where(itemOf(storeId, itemId)))[0]);
   const change = acceptEdit(before, edit);
-  const moves = change.category !== undefined && change.category !== before.category;
+  const after = { ...before, ...change };
+  if ((change.price !== undefined || change.options) && lowestPrice(after) < 0)
+    throw commonRefusals.bad_input(belowZero);
+  const moves = after.category !== before.category;
+  const categoryEn = await nameCategory(scope, menu, after.category, change.categoryEn);
   const item = only(
     await scope.db
       .update(menuItems)
       .set({
         ...change,
+        categoryEn,
         options: change.options && withChoiceIds(change.options, before.options),
         position: moves ? menu.version : before.position,
         changedIn: menu.version,
@@ -146,14 +190,13 @@ export async function arrangeMenu(
 export async function renameCategory(
   scope: Scope,
   storeId: string,
-  { from, to }: { from: string; to: string },
+  { from, to, toEn }: { from: string; to: string; toEn?: string },
 ): Promise<void> {
   const menu = await beginChange(scope, storeId);
   found(menu.categories.find((name) => name === from));
-  await scope.db
-    .update(menuItems)
-    .set({ category: to })
-    .where(and(eq(menuItems.storeId, storeId), eq(menuItems.category, from)));
+  const kept = (await nameCategory(scope, menu, to)) || (await nameCategory(scope, menu, from));
+  await scope.db.update(menuItems).set({ category: to }).where(inCategory(storeId, from));
+  await nameCategory(scope, menu, to, toEn ?? kept);
   const renamed = menu.categories.map((name) => (name === from ? to : name));
   await reshape(scope, menu, renamed);
 }

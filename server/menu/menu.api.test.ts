@@ -21,7 +21,7 @@ test("a bare item gets defaults, and anyone can read it", async () => {
   const fields = { category: "커피", name: "라테", price: 4_500 };
   const { id } = await store.owner.ok.post(path, fields);
   expect((await server.guest.ok.get(path)).items).toEqual([
-    { id, ...fields, description: "", photo: null, soldOut: false, minQty: 1, options: [] },
+    { id, ...fields, nameEn: "", categoryEn: "", description: "", photo: null, soldOut: false, minQty: 1, options: [] },
   ]);
 });
 
@@ -100,9 +100,9 @@ test("a choice keeps its id through a rewrite, so carts keep the choice", async 
 
   await grill.editItem(item, size("중", "대"));
   await grill.editItem(item, {
-    options: [{ name: "양", choices: [{ id: large.id, name: "곱빼기" }] }],
+    options: [{ name: "양", choices: [{ id: large.id, name: "대" }] }],
   });
-  expect((await party.read()).items).toMatchObject([{ optionNames: ["곱빼기"], flag: null }]);
+  expect((await party.read()).items).toMatchObject([{ optionNames: ["대"], flag: null }]);
 });
 
 const one = [{ name: "a" }];

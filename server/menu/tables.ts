@@ -1,4 +1,4 @@
-import type { EditorMark, SavedLine } from "@store-stamp/contract/menu/cart";
+import type { CartLine, EditorMark, SavedLine } from "@store-stamp/contract/menu/cart";
 import type { OptionGroup } from "@store-stamp/contract/menu/item";
 import { boolean, index, integer, jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
 
@@ -31,6 +31,9 @@ export const menuItems = pgTable(
     /** The order within the category. */
     position: integer().notNull(),
     name: text().notNull(),
+    nameEn: text().notNull().default(""),
+    /** The same on every item of a category. */
+    categoryEn: text().notNull().default(""),
     description: text().notNull().default(""),
     price: integer().notNull(),
     photo: text(),
@@ -83,6 +86,13 @@ export const carts = pgTable(
     changedAt: moment(),
     /** Staff have not marked that change as seen. */
     unseen: boolean().notNull(),
+    /** That change came after staff had seen the picks, or after the party had said it was done. */
+    changed: boolean().notNull().default(false),
+    done: boolean().notNull().default(false),
+    /** The lines as priced at seating or checkout. They count while it is seated or has an order. */
+    fixedLines: jsonb().$type<CartLine[]>(),
+    /** What the kitchen has started, in which version, and when. */
+    started: jsonb().$type<{ lines: CartLine[]; version: number; at: string }>(),
     /** The order that the picks became. While it is set they cannot change. */
     orderId: uuid(),
   },

@@ -1,5 +1,5 @@
-import type { SavedLine } from "@store-stamp/contract/menu/cart";
-import { acceptLines, priceCart } from "@store-stamp/contract/menu/pricing";
+import type { CartLine } from "@store-stamp/contract/menu/cart";
+import { acceptLines, priceCart, totalOf } from "@store-stamp/contract/menu/pricing";
 import type { NewOrder } from "@store-stamp/contract/orders/endpoints";
 import { maxOrderWon, orderLine } from "@store-stamp/contract/orders/order";
 import { orderRefusals } from "@store-stamp/contract/orders/refusals";
@@ -19,10 +19,11 @@ import { picksToOrder } from "./waitPicks";
 /** Food that is confirmed as paid later than this is no longer wanted. */
 const confirmWithinMs = 10 * minuteMs;
 
-async function priceOrder(scope: Scope, request: NewOrder, picks?: SavedLine[]) {
+async function priceOrder(scope: Scope, request: NewOrder, picks?: CartLine[]) {
   const { storeId, items, expectedTotal } = request;
-  const menu = await itemsNamedBy(scope, storeId, picks ?? items);
-  const { items: lines, total } = priceCart(picks ?? acceptLines(items, menu), menu);
+  const menu = await itemsNamedBy(scope, storeId, picks ? [] : items);
+  const lines = picks ?? priceCart(acceptLines(items, menu), menu).items;
+  const total = totalOf(lines);
 
   const flagged = lines.find(({ flag }) => flag !== null);
   if (flagged?.flag === "soldOut") throw orderRefusals.sold_out(flagged.name);
@@ -60,6 +61,6 @@ export async function createOrder(scope: Scope, caller: Member, request: NewOrde
       })
       .returning({ id: orders.id }),
   );
-  if (waitId) await markPicksOrdered(scope, waitId, id);
+  if (waitId) await markPicksOrdered(scope, waitId, id, lines);
   return id;
 }

@@ -6,6 +6,7 @@ import type { Scope } from "../context";
 import { found } from "../http/found";
 import { toPage } from "../http/paging";
 import { stores } from "../stores/tables";
+import { waits } from "../waitlist/tables";
 import { hasLapsed } from "./lifecycle";
 import { isQueued, orders, payments } from "./tables";
 
@@ -25,12 +26,14 @@ async function findOrders({ db, now }: Scope, where: SQL | undefined, sort: SQL,
       row: orders,
       storeName: stores.name,
       phone: users.phone,
+      party: { queueNo: waits.queueNo, table: waits.tableName },
       refundPending: sumOfPayments(sql`p.refund_due_at is not null`),
       refunded: sumOfPayments(sql`p.refunded_at is not null`),
     })
     .from(orders)
     .innerJoin(stores, eq(stores.id, orders.storeId))
     .leftJoin(users, eq(users.id, orders.userId))
+    .leftJoin(waits, eq(waits.id, orders.waitId))
     .where(where)
     .orderBy(sort)
     .limit(limit);

@@ -1,6 +1,6 @@
 import { commonRefusals } from "@store-stamp/contract/http/refusal";
-import type { LineInput, SavedLine } from "@store-stamp/contract/menu/cart";
-import { lineKey } from "@store-stamp/contract/menu/pricing";
+import type { CartLine, LineInput } from "@store-stamp/contract/menu/cart";
+import { isAvailable, lineKey } from "@store-stamp/contract/menu/pricing";
 import { menuRefusals } from "@store-stamp/contract/menu/refusals";
 import type { NewOrder } from "@store-stamp/contract/orders/endpoints";
 import { isActive } from "@store-stamp/contract/waitlist/wait";
@@ -8,7 +8,8 @@ import { and, eq, isNull } from "drizzle-orm";
 
 import type { Member } from "../auth/caller";
 import type { Scope } from "../context";
-import { lockCart, saveCart } from "../menu/carts";
+import { linesOf, lockCart, saveCart } from "../menu/carts";
+import { itemsNamedBy } from "../menu/menus";
 import { lockOrder } from "./lifecycle";
 import { orders } from "./tables";
 
@@ -28,7 +29,7 @@ export async function picksToOrder(
   caller: Member,
   waitId: string,
   { storeId, items }: NewOrder,
-): Promise<{ lines: SavedLine[]; note: string }> {
+): Promise<{ lines: CartLine[]; note: string }> {
   const [earlier] = await scope.db
     .select({ id: orders.id })
     .from(orders)
@@ -43,7 +44,9 @@ export async function picksToOrder(
     const write = { version: cart.version, items, marks: [] };
     return { lines: (await saveCart(scope, caller, waitId, write)).items, note: cart.note };
   }
+  const all = linesOf(wait, cart, await itemsNamedBy(scope, storeId, cart.lines));
   // A companion may have changed the picks after the customer last saw them.
-  if (items.length > 0 && !samePicks(items, cart.lines)) throw menuRefusals.cart_stale();
-  return cart;
+  if (items.length > 0 && !samePicks(items, all)) throw menuRefusals.cart_stale();
+  // Once seated, a party can no longer take out a line that was sold out by then.
+  return { lines: wait.state === "seated" ? all.filter(isAvailable) : all, note: cart.note };
 }

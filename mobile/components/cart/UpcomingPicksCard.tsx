@@ -1,4 +1,4 @@
-import { getUpcomingPicks, partiesToPrepareFor } from "@store-stamp/contract/menu/cartEndpoints";
+import { getUpcomingPicks, partiesToPrepareFor } from "@store-stamp/contract/menu/kitchenEndpoints";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";

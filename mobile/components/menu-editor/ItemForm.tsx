@@ -37,6 +37,7 @@ export default function ItemForm({ item, categories }: ItemFormProps) {
   const storeId = useOwnStoreId();
   const labels = {
     name: t("menu.editor.name"),
+    nameEn: t("menu.editor.nameEn"),
     price: t("menu.editor.price"),
     category: t("menu.editor.category"),
     description: t("menu.editor.description"),
@@ -78,6 +79,12 @@ export default function ItemForm({ item, categories }: ItemFormProps) {
     >
       <Card>
         <FormTextField control={control} name="name" label={labels.name} />
+        <FormTextField
+          control={control}
+          name="nameEn"
+          label={labels.nameEn}
+          hint={t("menu.editor.nameEnHint")}
+        />
         <FormNumberField
           control={control}
           name="price"

@@ -1,11 +1,11 @@
-import { itemDetails } from "@store-stamp/contract/menu/item";
+import { itemDetails, neverBelowZero } from "@store-stamp/contract/menu/item";
 import type { Control } from "react-hook-form";
 import type { z } from "zod";
 
 import { formatChange } from "@/utils/format";
 
-/** Sold out is a switch in the list. */
-export const itemForm = itemDetails.omit({ soldOut: true });
+/** Sold out is a switch in the list, and a category is named there. */
+export const itemForm = itemDetails.omit({ soldOut: true, categoryEn: true }).check(neverBelowZero);
 export type ItemValues = z.input<typeof itemForm>;
 export type ItemControl = Control<ItemValues, unknown, z.output<typeof itemForm>>;
 
@@ -26,6 +26,7 @@ export function blankItem(category = ""): ItemValues {
   return {
     category,
     name: "",
+    nameEn: "",
     description: "",
     price: NaN,
     photo: null,

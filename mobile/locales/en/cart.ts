@@ -25,6 +25,7 @@ export default {
   notAnOrderYet: "This is not an order yet. Paying places it.",
   movesOntoWait: "This is not an order. Join the waitlist and the store will see your picks.",
   closed: {
+    awaitingPayment: "Not paid yet. The order is placed once the payment arrives.",
     ordered: "These picks have been ordered.",
     waitEnded: "The wait has ended, so the picks can no longer be changed.",
   },

@@ -49,6 +49,8 @@ export default {
     categoryHint: "A new name makes a new category.",
     existingCategories: "Existing categories",
     name: "Name",
+    nameEn: "In English (optional)",
+    nameEnHint: "A phone in any language but Korean shows this first.",
     price: "Price",
     unit: "won",
     description: "Description (optional)",

@@ -21,6 +21,7 @@ export default {
   notAnOrderYet: "아직 주문이 아니에요. 결제하면 주문이 들어가요.",
   movesOntoWait: "주문이 아니에요. 웨이팅을 하면 고른 메뉴가 매장에 전해져요.",
   closed: {
+    awaitingPayment: "아직 결제되지 않았어요. 결제가 끝나면 주문이 들어가요.",
     ordered: "주문을 마친 메뉴예요.",
     waitEnded: "웨이팅이 끝나서 메뉴를 더 담거나 바꿀 수 없어요.",
   },

@@ -45,6 +45,8 @@ export default {
     categoryHint: "새 이름을 적으면 분류가 만들어져요.",
     existingCategories: "기존 분류",
     name: "메뉴 이름",
+    nameEn: "영어 이름 (선택)",
+    nameEnHint: "한국어가 아닌 휴대폰에는 이 이름이 먼저 나와요.",
     price: "가격",
     unit: "원",
     description: "설명 (선택)",
