@@ -1,3 +1,4 @@
+import { createHmac } from "node:crypto";
 import type { IncomingHttpHeaders } from "node:http";
 
 import { Webhook } from "standardwebhooks";
@@ -19,12 +20,16 @@ export function signedPost(
   payload: object,
 ): Promise<Reply> {
   const body = JSON.stringify(payload);
-  const sentAt = new Date();
+  const timestamp = String(Math.floor(Date.now() / 1000));
+  // The library's SHA-256 is written in JavaScript, which is too slow to sign every notice with.
+  const signature = createHmac("sha256", Buffer.from(secret.slice("whsec_".length), "base64"))
+    .update(`${id}.${timestamp}.${body}`)
+    .digest("base64");
   const headers = {
     "content-type": "application/json",
     "webhook-id": id,
-    "webhook-timestamp": String(Math.floor(sentAt.getTime() / 1000)),
-    "webhook-signature": new Webhook(secret).sign(id, sentAt, body),
+    "webhook-timestamp": timestamp,
+    "webhook-signature": `v1,${signature}`,
   };
   return post(url, headers, body);
 }

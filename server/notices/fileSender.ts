@@ -79,7 +79,7 @@ async function postTo(request: ProviderRequest, message: RelayMessage) {
   for (const [name, value] of Object.entries(request.headers ?? {}))
     headers[name.toLowerCase()] = filledText(value, values);
   return post(
-    url.origin + url.pathname + url.search,
+    url.href,
     headers,
     request.form ? formBody(request.form, values) : JSON.stringify(filled(request.json, values)),
   );
