@@ -34,6 +34,8 @@ export interface Module {
   hoursChanged?(scope: Scope, store: StoreRow): Promise<void>;
   /** It is as it was before the seating. */
   partySeated?(scope: Scope, wait: WaitRow): Promise<void>;
+  /** The store is locked. */
+  seatingGroupsChanged?(scope: Scope, store: StoreRow): Promise<void>;
   /** They are losing their numbers, by age or by a deletion. Whatever else tells of them must go. */
   waitsForgotten?(scope: Scope, waitIds: string[]): Promise<void>;
 }

@@ -1,8 +1,9 @@
 import { z } from "zod";
 
-import { id, text, wholeNumber } from "../http/fields";
+import { id, text } from "../http/fields";
 import { problem } from "../http/inputProblems";
 import { photoList } from "../photos/photo";
+import { avgSeatMinutes, seatingGroup, seatingGroups } from "../waitlist/groups";
 import { datesOff, hours } from "./hours";
 
 export const services = z.object({
@@ -51,7 +52,8 @@ export const storeDetails = z.object({
   datesOff,
   photos: photoList(maxStorePhotos),
   services: services.partial(),
-  avgSeatMinutes: wholeNumber({ ko: "입장 간격(분)", en: "Minutes between seatings" }, 1, 240),
+  avgSeatMinutes,
+  seatingGroups,
 });
 
 /** The part that the store editor's details form holds. */
@@ -79,6 +81,7 @@ export const store = z.object({
   photos: z.array(z.string()),
   services,
   avgSeatMinutes: z.int(),
+  seatingGroups: z.array(seatingGroup).default([]),
   ratingAvg: z.number(),
   reviewCount: z.int(),
   openState: z.enum(["open", "break", "closed"]),

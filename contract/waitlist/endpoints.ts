@@ -2,10 +2,11 @@ import { z } from "zod";
 
 import { type Endpoint, endpoint } from "../http/endpoint";
 import { id, idParams, pageOf, storeParams } from "../http/fields";
+import { problem } from "../http/inputProblems";
 import { phone } from "../phone";
-import { board, line } from "./line";
+import { board, display, line } from "./line";
 import { type PartyAction, seenParty } from "./seen";
-import { partySize, wait } from "./wait";
+import { partySize, sizeRange, tableName, wait } from "./wait";
 
 /** Null where the server has no public address. */
 const link = z.string().nullable();
@@ -23,16 +24,26 @@ export const getLine = endpoint({
 export const joinWaitlist = endpoint({
   method: "POST",
   path: "/waitlist",
-  summary: "Join a line with one's own number, or as its staff or door tablet with any number",
+  summary: "Join a line with one's own number, or as its staff or door tablet with any or none",
   access: ["customer", "lockedTablet"],
   changes: ["line"],
-  body: z.object({
-    storeId: id,
-    partySize,
-    phone: phone.optional(),
-    /** The version of the privacy text that was shown. */
-    privacyVersion: z.int().min(1).max(1000).optional(),
-  }),
+  body: z
+    .object({
+      storeId: id,
+      partySize,
+      phone: phone.optional(),
+      /** For a guest with no Korean number, whose only ticket is the reply's link. */
+      noPhone: z.boolean().optional(),
+      /** The version of the privacy text that was shown. */
+      privacyVersion: z.int().min(1).max(1000).optional(),
+    })
+    .refine((body) => !(body.noPhone && body.phone), {
+      path: ["phone"],
+      error: problem({
+        ko: "번호 없이 접수할 때는 번호를 비워 주세요.",
+        en: "Give a number or noPhone, not both.",
+      }),
+    }),
   reply: wait.extend({ link }),
 });
 
@@ -50,7 +61,7 @@ export const getWait = endpoint({
   path: "/waitlist/:id",
   summary: "A wait's place in line, for its party, its companions or its store's staff",
   access: ["customer", "waitLink", "companionLink"],
-  reads: ["line"],
+  reads: ["line", "store"],
   params: idParams,
   reply: wait,
 });
@@ -88,11 +99,17 @@ function waitAction<const Access extends Endpoint["access"]>(
 const partyOrStaff = ["customer", "waitLink"] as const;
 
 export const callParty = waitAction("call", "Call a party, or call it again", ["staff"]);
-export const seatParty = waitAction("seat", "Seat a party, called or not", ["staff"]);
+export const seatParty = endpoint({
+  ...waitAction("seat", "Seat a party, called or not", ["staff"]),
+  body: saying.extend({ table: tableName.optional() }),
+});
 export const markNoShow = waitAction("noshow", "Give up on a called party", ["staff"]);
 export const restoreWait = waitAction("restore", "Put an ended wait back in its place", ["staff"]);
 export const cancelWait = waitAction("cancel", "Leave the line, or remove a party", partyOrStaff);
 export const postponeWait = waitAction("postpone", "Move to the back of the line", partyOrStaff);
+export const undoPostpone = waitAction("undo-postpone", "Take back a postponement by staff", [
+  "staff",
+]);
 export const sayOnMyWay = waitAction("on-my-way", "Answer a call", partyOrStaff);
 
 export const resizeParty = endpoint({
@@ -104,6 +121,21 @@ export const resizeParty = endpoint({
   params: idParams,
   body: saying.extend({ partySize }),
   reply: wait,
+});
+
+export const setTable = endpoint({
+  ...waitAction("table", "Say where a seated party sits", ["staff"]),
+  body: saying.extend({ table: tableName }),
+});
+
+export const getDisplay = endpoint({
+  method: "GET",
+  path: "/stores/:storeId/waitlist/display",
+  summary: "The called and next numbers",
+  access: ["staff"],
+  reads: ["line", "store"],
+  params: storeParams,
+  reply: display,
 });
 
 export const getBoard = endpoint({
@@ -126,12 +158,14 @@ export const pauseLine = endpoint({
   body: z.object({ paused: z.boolean(), seen: z.object({ paused: z.boolean() }).optional() }),
 });
 
+const pace = z.object({ measuredMinutes: z.int().nullable(), seatings: z.int() });
+
 export const getSeatingPace = endpoint({
   method: "GET",
   path: "/stores/:storeId/waitlist/pace",
   summary: "The measured minutes between seatings while parties were waiting",
   access: ["staff"],
-  reads: ["line"],
+  reads: ["line", "store"],
   params: storeParams,
-  reply: z.object({ measuredMinutes: z.int().nullable(), seatings: z.int() }),
+  reply: pace.extend({ groups: z.array(pace.extend(sizeRange.shape)) }),
 });

@@ -2,14 +2,15 @@ import { z } from "zod";
 
 import { wholeNumber } from "../http/fields";
 import { problem } from "../http/inputProblems";
-import { maxPartySize, partySize } from "./wait";
+import { type SizeRange, maxPartySize, partySize } from "./wait";
 
 export const maxSeatingGroups = 4;
+export const maxSeatMinutes = 240;
 
 export const avgSeatMinutes = wholeNumber(
   { ko: "입장 간격(분)", en: "Minutes between seatings" },
   1,
-  240,
+  maxSeatMinutes,
 );
 
 export const seatingGroup = z.object({ maxSize: partySize, avgSeatMinutes });
@@ -38,9 +39,6 @@ export interface Seating {
   seatingGroups: SeatingGroup[];
   avgSeatMinutes: number;
 }
-
-export const sizeRange = z.object({ minSize: z.int(), maxSize: z.int() });
-export type SizeRange = z.infer<typeof sizeRange>;
 
 /** Every size is in one: the last takes all larger parties, and a line with no groups is one. */
 export function groupsOf({ seatingGroups, avgSeatMinutes }: Seating): (SeatingGroup & SizeRange)[] {

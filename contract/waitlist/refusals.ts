@@ -84,6 +84,21 @@ export const waitRefusals = defineRefusals({
     ko: `순서는 ${maxPostpones}번까지 미룰 수 있어요.`,
     en: `A wait can be postponed ${maxPostpones} times at most.`,
   },
+  already_last: {
+    status: 409,
+    ko: "뒤에 기다리는 팀이 없어서 미룰 수 없어요.",
+    en: "Nobody is waiting behind this party, so there is nothing to postpone.",
+  },
+  no_postponement_to_undo: {
+    status: 409,
+    ko: "매장에서 미룬 순서만, 1분 안에 되돌릴 수 있어요.",
+    en: "Only a postponement by staff can be undone, within a minute.",
+  },
+  not_seated: {
+    status: 409,
+    ko: "착석한 팀에만 테이블을 정할 수 있어요.",
+    en: "Only a party that is seated has a table.",
+  },
   still_in_line: {
     status: 409,
     ko: "이미 대기 줄에 있는 팀이에요.",
@@ -91,8 +106,8 @@ export const waitRefusals = defineRefusals({
   },
   too_late_to_restore: {
     status: 409,
-    ko: "영업이 끝난 날의 웨이팅은 되돌릴 수 없어요.",
-    en: "A wait cannot be restored once its business day is over.",
+    ko: "웨이팅은 같은 영업일이나 끝난 뒤 1시간 안에만 되돌릴 수 있어요.",
+    en: "A wait can be restored only on the same business day, or within an hour.",
   },
   party_erased: {
     status: 409,

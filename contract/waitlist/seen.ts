@@ -5,14 +5,14 @@ import { type Wait, isActive, waitBasics } from "./wait";
 
 /** A party as the writer saw it. An action is refused if a part that bears on it has changed. */
 export const seenParty = waitBasics
-  .pick({ state: true, queueNo: true, calls: true, partySize: true, onMyWay: true })
+  .pick({ state: true, queueNo: true, calls: true, partySize: true, onMyWay: true, table: true })
   .partial();
 export type SeenParty = z.infer<typeof seenParty>;
 
 type Standing = Pick<Wait, keyof SeenParty>;
 
-export function seenOf({ state, queueNo, calls, partySize, onMyWay }: Standing): Standing {
-  return { state, queueNo, calls, partySize, onMyWay };
+export function seenOf({ state, queueNo, calls, partySize, onMyWay, table }: Standing): Standing {
+  return { state, queueNo, calls, partySize, onMyWay, table };
 }
 
 /** A call or a seat is for a table of some size. Nothing depends on picks or on the place in line. */
@@ -24,7 +24,9 @@ const bearsOn = {
   cancel: ["queueNo", "calls"],
   restore: ["state", "queueNo"],
   "on-my-way": ["queueNo"],
+  "undo-postpone": ["queueNo", "calls"],
   resize: ["partySize"],
+  table: ["table"],
 } satisfies Record<string, (keyof SeenParty)[]>;
 
 export type PartyAction = keyof typeof bearsOn;
@@ -40,6 +42,11 @@ function whatChanged(part: keyof SeenParty, now: Standing) {
     return {
       ko: `그사이 인원이 ${partySize}명으로 바뀌었어요.`,
       en: `The party size has changed to ${partySize} meanwhile.`,
+    };
+  if (part === "table")
+    return {
+      ko: `그사이 테이블이 바뀌었어요: ${now.table ?? "없음"}`,
+      en: `The table has changed meanwhile: ${now.table ?? "none"}`,
     };
   if (part === "onMyWay")
     return { ko: "방금 가는 중이라고 답했어요.", en: "The party has just said it is on its way." };
@@ -67,7 +74,9 @@ export const staleRefusals = defineRefusals({
 
 /** An action on a party that has left the line, or come back to it, has its own refusal. */
 export function mustBeAsSeen(action: PartyAction, seen: SeenParty | undefined, now: Standing) {
-  if (isActive(now.state) === (action === "restore")) return;
-  const changed = bearsOn[action].find((part) => (seen?.[part] ?? now[part]) !== now[part]);
+  if (isActive(now.state) === (action === "restore" || action === "table")) return;
+  const changed = bearsOn[action].find(
+    (part) => seen?.[part] !== undefined && seen[part] !== now[part],
+  );
   if (changed) throw staleRefusals.party_changed(changed, now);
 }

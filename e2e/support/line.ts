@@ -8,15 +8,23 @@ import { type Api, newPhone } from "./api";
 export const everyDay = (open: string, close: string) =>
   Object.fromEntries(weekdays.map((day) => [day, { open, close }]));
 
-export async function openLine(api: Api, hours = everyDay("00:00", "00:00")) {
+export const threeGroups = [
+  { maxSize: 2, avgSeatMinutes: 5 },
+  { maxSize: 4, avgSeatMinutes: 9 },
+  { maxSize: 20, avgSeatMinutes: 15 },
+];
+
+export async function openLine(api: Api, hours = everyDay("00:00", "00:00"), more = {}) {
   const store = await api.createStore({
     name: "연탄마당",
     hours,
     services: { waitlist: true },
     avgSeatMinutes: 6,
+    ...more,
   });
-  async function add(partySize = 2, phone = newPhone()) {
-    const body = { storeId: store.id, partySize, phone };
+  /** A null phone is a guest with none. */
+  async function add(partySize = 2, phone: string | null = newPhone()) {
+    const body = { storeId: store.id, partySize, ...(phone ? { phone } : { noPhone: true }) };
     const wait = await api.call(waitlist.joinWaitlist, { body }, store.owner);
     return { ...wait, phone, link: wait.link ?? "" };
   }

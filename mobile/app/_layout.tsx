@@ -10,6 +10,7 @@ import LockGuard from "@/components/navigation/LockGuard";
 import SessionUpkeep from "@/components/navigation/SessionUpkeep";
 import NoticeBanner from "@/components/notices/NoticeBanner";
 import TapShield from "@/components/ui/TapShield";
+import CallWatch from "@/components/waitlist/CallWatch";
 import { isLockedRoute, stackOptions } from "@/constants/navigation";
 import { offlineCopyOptions, queryClient } from "@/services/api/queryClient";
 
@@ -30,6 +31,7 @@ export default function RootLayout() {
       />
       <SessionUpkeep />
       <NoticeBanner />
+      <CallWatch />
       <TapShield />
     </PersistQueryClientProvider>
   );

@@ -18,8 +18,9 @@ function wantedLanguage(): Language {
   const spoken = getLocales().map(({ languageCode }) =>
     languages.find((one) => one === languageCode),
   );
+  const { guestLanguage, language } = usePreferences.getState();
   // Someone whose device speaks neither language is likelier to read English.
-  return usePreferences.getState().language ?? spoken.find(Boolean) ?? "en";
+  return guestLanguage ?? language ?? spoken.find(Boolean) ?? "en";
 }
 
 const texts: Record<Language, Record<keyof typeof ko, object>> = { ko, en };

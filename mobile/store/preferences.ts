@@ -7,6 +7,8 @@ import { secureStorage } from "@/services/secureStorage";
 interface Preferences {
   /** Null follows the device. */
   language: Language | null;
+  /** Chosen by the guest who is at a shop's tablet now. It is not stored. */
+  guestLanguage: Language | null;
   /** These two are for the owner's checklist. */
   hasOpenedPoster: boolean;
   hidesFirstSteps: boolean;
@@ -14,8 +16,17 @@ interface Preferences {
 
 // No secret, but this storage reads at once, so the first frame is in the right language.
 export const usePreferences = create<Preferences>()(
-  persist((): Preferences => ({ language: null, hasOpenedPoster: false, hidesFirstSteps: false }), {
-    name: "preferences",
-    storage: createJSONStorage(() => secureStorage),
-  }),
+  persist(
+    (): Preferences => ({
+      language: null,
+      guestLanguage: null,
+      hasOpenedPoster: false,
+      hidesFirstSteps: false,
+    }),
+    {
+      name: "preferences",
+      partialize: ({ guestLanguage: _unstored, ...kept }) => kept,
+      storage: createJSONStorage(() => secureStorage),
+    },
+  ),
 );

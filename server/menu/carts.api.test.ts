@@ -178,6 +178,7 @@ test("picks follow the wait: kept on postponing, seating and restoring, and fixe
   const kept = { version: 1, total: 18_000, note: "땅콩" };
   const host = cartAt(grill.owner, party);
 
+  await grill.addParty();
   await grill.act("postpone", party);
   for (const ending of ["cancel", "seat"]) {
     expect(await party.read()).toMatchObject({ ...kept, state: "open", editable: true });

@@ -1,13 +1,13 @@
 import { pollMs } from "@store-stamp/contract/notices/endpoints";
 import type { Language } from "@store-stamp/contract/language";
 import { after, seoulDay } from "@store-stamp/contract/time/seoul";
-import { type SQL, and, desc, eq, inArray, isNotNull, isNull, lt, ne, or } from "drizzle-orm";
+import { type SQL, and, desc, eq, inArray, isNotNull, isNull, lt, ne, or, sql } from "drizzle-orm";
 
 import { users } from "../auth/tables";
 import type { Scope } from "../context";
 import { stores } from "../stores/tables";
 import { isStillTrue, renderNotice } from "./render";
-import { notices } from "./tables";
+import { notices, priorities } from "./tables";
 
 const listeningMs = 4 * pollMs;
 const mostPushesAtOnce = 20;
@@ -61,7 +61,24 @@ async function keepListening({ db, now }: Scope, userId: string, pushToken: stri
     .where(and(eq(users.id, userId), isNotNull(users.phone), isHalfSpent));
 }
 
-/** A local push counts as sent only here, once the app has come for it. Oldest first. */
+function awaitsApp(userId: string): SQL | undefined {
+  return and(eq(notices.userId, userId), eq(notices.state, "queued"), eq(notices.channel, "push"));
+}
+
+const isCall = eq(notices.priority, priorities.call);
+
+/** The customer has answered a call, so its push has done its job. */
+export async function notePushSeen({ db }: Scope, userId: string, subjectId: string) {
+  await db
+    .update(notices)
+    .set({ state: "sent", dueAt: null })
+    .where(and(awaitsApp(userId), isCall, eq(notices.subjectId, subjectId)));
+}
+
+/**
+ * A local push counts as sent only here, once the app has come for it. Oldest first. A call also
+ * has to be answered, since the phone may lie unwatched, so until then it is handed out again.
+ */
 export async function collectPushes(
   scope: Scope,
   userId: string,
@@ -69,18 +86,17 @@ export async function collectPushes(
   language: Language,
 ) {
   await keepListening(scope, userId, pushToken);
-  const isWaiting = and(
-    eq(notices.userId, userId),
-    eq(notices.state, "queued"),
-    eq(notices.channel, "push"),
-  );
+  const isWaiting = awaitsApp(userId);
   const isCurrent = and(isWaiting, isStillTrue(scope, seoulDay(scope.now)));
   const current = (await readNotices(scope, isCurrent, mostPushesAtOnce, language)).reverse();
   if (current.length === 0) return [];
 
   const collected = await scope.db
     .update(notices)
-    .set({ state: "sent", dueAt: null })
+    .set({
+      state: sql`case when ${isCall} then state else 'sent' end`,
+      dueAt: sql`case when ${isCall} then due_at end`,
+    })
     .where(
       and(
         isWaiting,

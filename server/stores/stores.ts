@@ -81,5 +81,7 @@ export async function changeStore(
   );
   if (change.hours || change.datesOff)
     for (const module of scope.modules) await module.hoursChanged?.(scope, store);
+  if (change.seatingGroups)
+    for (const module of scope.modules) await module.seatingGroupsChanged?.(scope, store);
   return store;
 }

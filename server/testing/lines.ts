@@ -5,10 +5,16 @@ export async function openLine(server, fields = {}) {
   const store = await server.openStore({ services: { waitlist: true }, ...fields });
   const { id: storeId, owner } = store;
 
+  /** A null phone is a guest with none. */
+  const joining = (phone, partySize) => ({
+    storeId,
+    partySize,
+    ...(phone ? { phone } : { noPhone: true }),
+  });
   const tryToAdd = (phone = newPhone(), partySize = 2) =>
-    owner.post("/waitlist", { storeId, partySize, phone });
+    owner.post("/waitlist", joining(phone, partySize));
   const add = async (phone = newPhone(), partySize = 2) => ({
-    ...(await owner.ok.post("/waitlist", { storeId, partySize, phone })),
+    ...(await owner.ok.post("/waitlist", joining(phone, partySize))),
     phone,
   });
 

@@ -31,6 +31,9 @@ const table = {
   "POST /waitlist/:id/seat": [undefined, hostOnly],
   "POST /waitlist/:id/noshow": [undefined, hostOnly],
   "POST /waitlist/:id/restore": [undefined, hostOnly],
+  "POST /waitlist/:id/undo-postpone": [undefined, hostOnly],
+  "POST /waitlist/:id/table": [{ table: "7" }, hostOnly],
+  "GET /stores/:storeId/waitlist/display": [undefined, hostOnly],
   "PATCH /waitlist/:id": [{ partySize: 5 }, hostOnly],
   "GET /stores/:storeId/waitlist": [undefined, hostOnly],
   "PUT /stores/:storeId/waitlist/pause": [{ paused: false }, hostOnly],
@@ -66,8 +69,11 @@ test.each(Object.entries(table))("%s", async (route, [body, expected]) => {
     const wait = await line.add();
     const customer = await server.signIn(wait.phone);
     const { link } = await customer.ok.get(`/waitlist/${wait.id}/companion-link`);
-    await line.act(pattern.endsWith("restore") ? "cancel" : "call", wait);
-    server.advance(10 * minuteMs);
+    const action = pattern.split("/").at(-1);
+    if (action.endsWith("postpone")) await line.add();
+    const before = { restore: "cancel", table: "seat", "undo-postpone": "postpone" };
+    await line.act(before[action] ?? "call", wait);
+    if (action === "noshow") server.advance(10 * minuteMs);
     const clients = {
       ...{ ...others, customer },
       waitLink: holderOf(server, wait.link),

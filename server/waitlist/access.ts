@@ -9,17 +9,24 @@ import { type WaitRow, waits } from "./tables";
 
 type Viewer = Wait["viewer"];
 
+/** Its number has been erased, by age or with its account, and its picks and links with it. */
+export function isForgotten({ userId, noPhone }: Pick<WaitRow, "userId" | "noPhone">): boolean {
+  return userId === null && !noPhone;
+}
+
 /** What the caller is to this wait. For anyone else it does not exist. */
-export function viewerOf(caller: Caller, wait: Pick<WaitRow, "id" | "userId" | "storeId">): Viewer {
+export function viewerOf(
+  caller: Caller,
+  wait: Pick<WaitRow, "id" | "userId" | "storeId" | "noPhone">,
+): Viewer {
   if (
     (caller.kind === "waitLink" || caller.kind === "companionLink") &&
     caller.subjectId === wait.id
   ) {
-    // Deleting an account ends its links.
-    if (wait.userId === null) throw commonRefusals.link_expired();
+    if (isForgotten(wait)) throw commonRefusals.link_expired();
     return caller.kind === "waitLink" ? "party" : "companion";
   }
-  if (caller.kind === "member" && caller.userId === wait.userId) return "party";
+  if (caller.kind === "member" && wait.userId && caller.userId === wait.userId) return "party";
   if (worksAt(caller, wait.storeId)) return "staff";
   throw commonRefusals.not_found();
 }

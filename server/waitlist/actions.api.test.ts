@@ -23,7 +23,11 @@ describe("the host", () => {
     expect(await line.act("call", second)).toMatchObject({ state: "called", partiesAhead: 0 });
     expect((await line.status(third)).partiesAhead).toBe(1);
     expect((await line.act("seat", first)).state).toBe("seated");
-    expect(await line.status(third)).toMatchObject({ partiesAhead: 0, estimatedMinutes: 0 });
+    expect(await line.status(third)).toMatchObject({
+      partiesAhead: 0,
+      estimatedMinutes: 0,
+      partiesCalled: 1,
+    });
   });
 
   test("may mark a no-show at 10:00 after the first call, not at 9:59", async () => {
@@ -76,6 +80,21 @@ describe("the host", () => {
     expect(await line.attempt("restore", yesterdays)).toMatchObject(
       refused(409, "too_late_to_restore"),
     );
+  });
+
+  test("names a table at seating or afterwards, and a restore takes it away", async () => {
+    const line = await openLine(server);
+    const wait = await line.add();
+    const post = (action, body) => line.owner.post(`/waitlist/${wait.id}/${action}`, body);
+    expect(await post("table", { table: "7" })).toMatchObject(refused(409, "not_seated"));
+    expect((await post("seat", { table: "01000005678" })).status).toBe(400);
+    expect((await post("seat", { table: " 창가 2 " })).body.table).toBe("창가 2");
+    expect(await post("table", { table: "7", seen: { table: null } })).toMatchObject(
+      refused(409, "party_changed"),
+    );
+    await post("table", { table: "7" });
+    expect((await line.board()).ended).toMatchObject([{ table: "7" }]);
+    expect((await line.act("restore", wait)).table).toBeNull();
   });
 
   test("changes a party's size within 1 to 20", async () => {
@@ -132,7 +151,7 @@ describe("the board", () => {
 
     const board = await line.board();
     expect(board.active).toMatchObject([
-      { queueNo: 4, partySize: 4, maskedPhone: "010-****-5678", pickCount: 2, picksChanged: true },
+      { queueNo: 4, partySize: 4, maskedPhone: "010-****-5678", pickCount: 2, picksChanged: false },
     ]);
     expect(board.ended.map(({ queueNo }) => queueNo)).toEqual([3, 2, 1]);
     expect(board.today).toEqual({ seated: 2, left: 1, averageWaitMinutes: 15 });
@@ -148,13 +167,13 @@ describe("the board", () => {
   test("measures minutes between seatings only while somebody waits", async () => {
     const line = await openLine(server);
     const pace = () => line.owner.ok.get(`/stores/${line.id}/waitlist/pace`);
-    expect(await pace()).toEqual({ measuredMinutes: null, seatings: 0 });
+    expect(await pace()).toEqual({ measuredMinutes: null, seatings: 0, groups: [] });
     for (const [index, wait] of (await line.addMany(3)).entries()) {
       server.advance([1, 4, 8][index] * minuteMs);
       await line.act("seat", wait);
     }
     server.advance(120 * minuteMs);
     await line.act("seat", await line.add());
-    expect(await pace()).toEqual({ measuredMinutes: 6, seatings: 2 });
+    expect(await pace()).toEqual({ measuredMinutes: 6, seatings: 2, groups: [] });
   });
 });

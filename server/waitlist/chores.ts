@@ -1,5 +1,6 @@
 import { after, dayMs, hourMs, minuteMs } from "@store-stamp/contract/time/seoul";
-import { and, eq, inArray, isNotNull, isNull, lte, notExists, sql } from "drizzle-orm";
+import { graceMs } from "@store-stamp/contract/waitlist/closing";
+import { and, eq, inArray, isNotNull, isNull, lte, notExists, or, sql } from "drizzle-orm";
 
 import { users } from "../auth/tables";
 import type { Scope } from "../context";
@@ -9,7 +10,6 @@ import { notices } from "../notices/tables";
 import { stores } from "../stores/tables";
 import { type Chore, sweep } from "../work/chore";
 import { takeOut } from "./actions";
-import { graceMs } from "./closingTime";
 import { moveLineUp } from "./line";
 import { waits } from "./tables";
 
@@ -77,14 +77,19 @@ export const forgetNumbers = inSteps("forget waits' numbers", hourMs, async (sco
   const old = await db
     .select({ id: waits.id, userId: waits.userId })
     .from(waits)
-    .where(and(lte(waits.endedAt, after(now, -numberKeptMs)), isNotNull(waits.userId)))
+    .where(
+      and(
+        lte(waits.endedAt, after(now, -numberKeptMs)),
+        or(isNotNull(waits.userId), sql`${waits.noPhone}`),
+      ),
+    )
     .limit(rowsPerStep)
     .for("no key update", { skipLocked: true });
   if (old.length === 0) return 0;
 
   const waitIds = old.map(({ id }) => id);
   for (const module of scope.modules) await module.waitsForgotten?.(scope, waitIds);
-  await db.update(waits).set({ userId: null }).where(inArray(waits.id, waitIds));
+  await db.update(waits).set({ userId: null, noPhone: false }).where(inArray(waits.id, waitIds));
   await eraseBarePlaceholders(
     scope,
     old.flatMap(({ userId }) => userId ?? []),

@@ -38,9 +38,36 @@ describe("numbers", () => {
     server.setTime("2027-01-08 23:58");
     const [first, second] = await line.addMany(2);
     server.setTime("2027-01-09 00:03");
-    expect(await line.add()).toMatchObject({ queueNo: 1, partiesAhead: 2 });
+    expect(await line.add()).toMatchObject({ queueNo: 3, partiesAhead: 2 });
     expect((await line.status(second)).partiesAhead).toBe(1);
-    expect(await line.act("postpone", first)).toMatchObject({ queueNo: 2, partiesAhead: 2 });
+    expect(await line.act("postpone", first)).toMatchObject({ queueNo: 4, partiesAhead: 2 });
+  });
+
+  test("a new day starts at 1 and skips only the numbers still in line", async () => {
+    const line = await openLine(server);
+    server.setTime("2027-01-08 23:58");
+    const [first] = await line.addMany(2);
+    await line.act("seat", first);
+    server.setTime("2027-01-09 00:03");
+    expect((await line.addMany(2)).map(({ queueNo }) => queueNo)).toEqual([1, 3]);
+  });
+
+  test("a party removed at 23:59 stays on the board and can be restored for an hour", async () => {
+    const line = await openLine(server);
+    server.setTime("2027-01-08 23:59");
+    const removed = await line.addMany(3);
+    for (const wait of removed) await line.act("cancel", wait);
+    server.setTime("2027-01-09 00:58");
+    const newcomer = await line.add();
+    expect(await line.board()).toMatchObject({ ended: { length: 3 }, today: { left: 0 } });
+    expect(await line.act("restore", removed[1])).toMatchObject({ queueNo: 2, partiesAhead: 0 });
+    // Its own number is the newcomer's by now.
+    expect(await line.act("restore", removed[0])).toMatchObject({ queueNo: 4, partiesAhead: 1 });
+    expect(await line.status(newcomer)).toMatchObject({ queueNo: 1, partiesAhead: 2 });
+    server.setTime("2027-01-09 00:59");
+    expect(await line.attempt("restore", removed[2])).toMatchObject(
+      refused(409, "too_late_to_restore"),
+    );
   });
 
   test("new hours that turn the business day back let nobody jump the line", async () => {
@@ -53,19 +80,32 @@ describe("numbers", () => {
 });
 
 describe("closing", () => {
-  test("parties left an hour after it are cancelled with a notice, for good", async () => {
+  test("parties left an hour after it are cancelled with a notice, and stay on view", async () => {
     const line = await openLine(server, evenings);
     server.setTime("2027-01-09 01:50");
     const [called, waiting, removed] = await line.addMany(3);
     await line.act("call", called);
+    expect(waiting.cutOffAt).toBeNull();
     await line.act("cancel", removed);
     expect(await stateAt("2027-01-09 02:59", line, waiting)).toBe("waiting");
+    expect((await line.status(waiting)).cutOffAt).toBe("2027-01-08T18:00:00.000Z");
     expect((await line.board()).ended).toHaveLength(1);
     await line.act("restore", removed);
 
     expect(await stateAt("2027-01-09 03:00", line, waiting)).toBe("cancelled");
-    expect((await line.board()).active).toEqual([]);
+    server.setTime("2027-01-09 03:01");
+    expect(await line.board()).toMatchObject({
+      active: [],
+      ended: { length: 3 },
+      today: { left: 3 },
+    });
     expect((await server.messagesTo(called.phone)).at(-1).body).toContain("영업이 끝나");
+    await line.act("restore", removed);
+    expect(await stateAt("2027-01-09 04:00", line, removed)).toBe("waiting");
+    expect(await stateAt("2027-01-09 04:01", line, removed)).toBe("cancelled");
+
+    server.setTime("2027-01-09 05:01");
+    expect(await line.board()).toMatchObject({ ended: [], today: { left: 0 } });
     expect(await line.attempt("restore", waiting)).toMatchObject(
       refused(409, "too_late_to_restore"),
     );

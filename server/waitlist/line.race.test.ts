@@ -53,10 +53,10 @@ test("of a cancel and a seat at once, one wins and is the only ending announced"
   }
 });
 
-test("five postpones at once move a party twice", async () => {
+test("five postpones at once move a party once, to last place", async () => {
   const line = await openLine(server);
-  const wait = await line.add();
-  expect(tally(await times(5, () => line.attempt("postpone", wait)))).toEqual({ 200: 2, 409: 3 });
+  const [wait] = await line.addMany(2);
+  expect(tally(await times(5, () => line.attempt("postpone", wait)))).toEqual({ 200: 1, 409: 4 });
 });
 
 test("of a restore and a new join at once, one wins", async () => {

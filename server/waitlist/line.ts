@@ -1,38 +1,59 @@
 import { openStateAt } from "@store-stamp/contract/stores/hours";
 import { after } from "@store-stamp/contract/time/seoul";
+import { longestWaitMs, nextClosing } from "@store-stamp/contract/waitlist/closing";
+import { groupsOf } from "@store-stamp/contract/waitlist/groups";
 import type { Line, LineState } from "@store-stamp/contract/waitlist/line";
-import { maxPartiesInLine, nearlyAhead } from "@store-stamp/contract/waitlist/wait";
-import { and, eq, isNull, sql } from "drizzle-orm";
+import { type WaitState, maxPartiesInLine, nearlyAhead } from "@store-stamp/contract/waitlist/wait";
+import { and, between, eq, isNull, sql } from "drizzle-orm";
 
 import type { Scope } from "../context";
 import { only, rows } from "../db/query";
 import type { StoreRow } from "../stores/tables";
-import { longestWaitMs, nextClosing } from "./closingTime";
 import { type PlaceNotice, tellParty, waitNotices } from "./notices";
 import { type Status, readStatus } from "./status";
 import { type WaitRow, linePauses, waits } from "./tables";
+
+interface Count {
+  seatingGroup: number;
+  state: WaitState;
+  parties: number;
+}
+
+const sum = (counts: Count[]) => counts.reduce((total, { parties }) => total + parties, 0);
+
+function lengthOf(counts: Count[]) {
+  return {
+    partiesWaiting: sum(counts.filter(({ state }) => state === "waiting")),
+    partiesCalled: sum(counts.filter(({ state }) => state === "called")),
+  };
+}
 
 export async function readLine(
   { db, now }: Scope,
   store: StoreRow,
 ): Promise<Line & { paused: boolean; full: boolean }> {
-  const { partiesWaiting, full, paused } = only(
-    await rows<{ partiesWaiting: number; full: boolean; paused: boolean }>(
+  const { counts, paused } = only(
+    await rows<{ counts: Count[]; paused: boolean }>(
       db,
-      sql`select count(*) filter (where state = 'waiting') as "partiesWaiting",
-                 count(*) >= ${maxPartiesInLine} as full,
+      sql`select coalesce(json_agg(counted), '[]') as counts,
                  exists (select from line_pauses where store_id = ${store.id} and until > ${now}) as paused
-          from waits where store_id = ${store.id} and ended_at is null`,
+          from (select seating_group as "seatingGroup", state, count(*) as parties from waits
+                where store_id = ${store.id} and ended_at is null group by 1, 2) counted`,
     ),
   );
+  const full = sum(counts) >= maxPartiesInLine;
   function state(): LineState {
     if (!store.services.waitlist) return "off";
     const doors = openStateAt(store, now);
     if (doors !== "open") return doors;
     return paused ? "paused" : full ? "full" : "open";
   }
-  const estimatedMinutes = partiesWaiting * store.avgSeatMinutes;
-  return { state: state(), partiesWaiting, estimatedMinutes, paused, full };
+  const groups = groupsOf(store).map((group, index) => {
+    const length = lengthOf(counts.filter(({ seatingGroup }) => seatingGroup === index));
+    return { ...group, ...length, estimatedMinutes: length.partiesWaiting * group.avgSeatMinutes };
+  });
+  const estimatedMinutes = Math.max(...groups.map((group) => group.estimatedMinutes));
+  return { ...lengthOf(counts), state: state(), estimatedMinutes, groups, paused, full };
 }
 
 /** A pause lapses at closing, so that one made at last orders does not block tomorrow's line. */
@@ -42,20 +63,6 @@ export async function setPaused({ db, now }: Scope, store: StoreRow, paused: boo
   const closing = nextClosing(store, now);
   const until = closing > now ? closing : after(now, longestWaitMs);
   await db.insert(linePauses).values({ storeId: store.id, until });
-}
-
-/** The next number. A change of hours can turn the business day back, but never the line's order. */
-export async function backOfLine({ db }: Scope, storeId: string, today: string) {
-  return only(
-    await rows<{ businessDay: string; queueNo: number }>(
-      db,
-      sql`select day as "businessDay",
-                 (select coalesce(max(queue_no), 0) + 1 from waits
-                  where store_id = ${storeId} and business_day = day) as "queueNo"
-          from (select greatest(${today}::date, max(business_day)) as day from waits
-                where store_id = ${storeId} and ended_at is null) latest`,
-    ),
-  );
 }
 
 export async function changeWait({ db }: Scope, waitId: string, change: Partial<WaitRow>) {
@@ -75,17 +82,27 @@ export async function announcePlace(
   return status;
 }
 
-/** After a party stops waiting: tells those who have just come near the front. */
+/** After a party stops waiting: tells those who have just come near the front of their group. */
 export async function moveLineUp(scope: Scope, storeId: string): Promise<void> {
-  const front = await scope.db
-    .select()
-    .from(waits)
-    .where(and(eq(waits.storeId, storeId), eq(waits.state, "waiting"), isNull(waits.endedAt)))
-    .orderBy(waits.businessDay, waits.queueNo)
-    .limit(nearlyAhead + 1);
-  for (const [partiesAhead, wait] of front.entries()) {
-    if (wait.toldNearly) continue;
-    await changeWait(scope, wait.id, { toldNearly: true });
+  const near = await rows<Pick<Status, "id" | "userId" | "storeId" | "queueNo" | "partiesAhead">>(
+    scope.db,
+    sql`update waits w set told_nearly = true
+        from (select id, row_number() over (partition by seating_group order by business_day, queue_no) - 1 as ahead
+              from waits where store_id = ${storeId} and state = 'waiting' and ended_at is null) placed
+        where w.id = placed.id and placed.ahead <= ${nearlyAhead} and not w.told_nearly
+        returning w.id, w.user_id as "userId", w.store_id as "storeId", w.queue_no as "queueNo",
+                  placed.ahead::int as "partiesAhead"`,
+  );
+  for (const { partiesAhead, ...wait } of near)
     await tellParty(scope, wait, waitNotices.nearly, { partiesAhead });
+}
+
+/** Under the store's lock: the parties in line now wait in its new seating groups. */
+export async function regroup(scope: Scope, store: StoreRow): Promise<void> {
+  const inLine = and(eq(waits.storeId, store.id), isNull(waits.endedAt));
+  for (const [seatingGroup, { minSize, maxSize }] of groupsOf(store).entries()) {
+    const fits = between(waits.partySize, minSize, maxSize);
+    await scope.db.update(waits).set({ seatingGroup }).where(and(inLine, fits));
   }
+  await moveLineUp(scope, store.id);
 }

@@ -9,6 +9,7 @@ import type { Module } from "../module";
 import { closeLines, forgetNumbers, sweepOldWaits } from "./chores";
 import { followNewHours } from "./closingTime";
 import { eraseWaitsOf } from "./erase";
+import { regroup } from "./line";
 import { waitNotices } from "./notices";
 import { waitRoutes } from "./routes";
 
@@ -18,13 +19,14 @@ export const waitlistModule: Module = {
   notices: Object.values(waitNotices),
   erase: eraseWaitsOf,
   hoursChanged: followNewHours,
+  seatingGroupsChanged: regroup,
   invariants: {
     "a line is within its limit": sql`
       select store_id as id from waits where ended_at is null
       group by store_id having count(*) > ${maxPartiesInLine}`,
 
     "a customer's active waits are within their limit": sql`
-      select user_id as id from waits where ended_at is null
+      select user_id as id from waits where ended_at is null and not no_phone
       group by user_id having count(*) > ${maxActiveWaits}`,
 
     "a wait's calls and postponements agree with its state": sql`

@@ -44,7 +44,7 @@ test("nearly your turn comes once, on moving up to two ahead", async () => {
 
 test("each call, each ending and each new place is announced", async () => {
   const line = await openLine(server);
-  const wait = await line.add();
+  const [wait] = await line.addMany(2);
   const steps = "call call noshow restore postpone cancel restore seat restore".split(" ");
   for (const action of steps) {
     await server.work();
@@ -54,8 +54,8 @@ test("each call, each ending and each new place is announced", async () => {
   await server.work();
   await holderOf(server, wait.link).ok.post(`/waitlist/${wait.id}/cancel`);
   expect((await templatesTo(wait)).map((name) => name.replace("wait_", ""))).toEqual([
-    ...["joined_next", "called", "called_again", "noshow", "restored_next", "postponed_next"],
-    ...["cancelled_by_staff", "restored_next", "seated", "restored_next", "cancelled_by_party"],
+    ...["joined_next", "called", "called_again", "noshow", "restored_next", "postponed"],
+    ...["cancelled_by_staff", "restored", "seated", "restored", "cancelled_by_party"],
   ]);
 });
 

@@ -1,3 +1,4 @@
+import { longestWaitMs } from "@store-stamp/contract/waitlist/closing";
 import {
   type Canceller,
   type WaitState,
@@ -13,7 +14,6 @@ import {
   queueNotice,
   wasQueuedWithin,
 } from "../notices/template";
-import { longestWaitMs } from "./closingTime";
 import { type WaitRow, waits } from "./tables";
 
 interface Numbered {

@@ -1,6 +1,7 @@
 import { commonRefusals } from "@store-stamp/contract/http/refusal";
 import type { LinkKind } from "@store-stamp/contract/links";
 import { after } from "@store-stamp/contract/time/seoul";
+import { longestWaitMs } from "@store-stamp/contract/waitlist/closing";
 import * as api from "@store-stamp/contract/waitlist/endpoints";
 import {
   type PartyAction,
@@ -17,10 +18,12 @@ import { route, routeInSteps } from "../http/route";
 import { lockStore, readStore } from "../stores/stores";
 import { waitSeenBy } from "./access";
 import * as actions from "./actions";
-import { measurePace, readBoard } from "./board";
-import { longestWaitMs } from "./closingTime";
-import { joinLine, numberToJoin } from "./join";
+import { readBoard } from "./board";
+import { readDisplay } from "./display";
+import { joinLine, noteGuestsLanguage, numberToJoin } from "./join";
 import { readLine, setPaused } from "./line";
+import { measurePace } from "./pace";
+import { postpone, undoPostponing } from "./postponing";
 import { describeWait, ownWaits, pollWait, readStatus } from "./status";
 
 type OnWait = Scope & { caller: Caller; params: { id: string }; body: { seen?: SeenParty } };
@@ -31,7 +34,7 @@ async function act(call: OnWait, name: PartyAction, action: Action) {
   const { caller, params } = call;
   const store = await lockStore(call, (await waitSeenBy(call, caller, params.id)).storeId);
   const wait = await waitSeenBy(call, caller, params.id);
-  mustBeAsSeen(name, call.body.seen, wait);
+  mustBeAsSeen(name, call.body.seen, { ...wait, table: wait.tableName });
   await action(call, { wait, store }, wait.viewer);
   return describeWait(await readStatus(call, wait.id), wait.viewer, call.now);
 }
@@ -56,7 +59,9 @@ const partyRoutes = [
       const { caller, body } = call;
       const phone = numberToJoin(caller, body);
       const viewer = caller.kind === "member" && caller.phone === phone ? "party" : "staff";
-      const status = await joinLine(call, { ...body, phone });
+      const status = await joinLine(call, body, phone);
+      if (caller.kind !== "member" && status.userId)
+        await noteGuestsLanguage(call, status.userId, call.language);
       return waitReply.parse(describeWait(status, viewer, call.now));
     },
     // The link is added afterwards, so that no stored reply holds one.
@@ -81,13 +86,19 @@ const partyRoutes = [
       actions.cancel(scope, held, viewer === "staff" ? "staff" : "party"),
     ),
   ),
-  route(api.postponeWait, (call) => act(call, "postpone", actions.postpone)),
+  route(api.postponeWait, (call) => act(call, "postpone", postpone)),
   route(api.sayOnMyWay, (call) => act(call, "on-my-way", actions.answerCall)),
 ];
 
 const hostRoutes = [
   route(api.callParty, (call) => actAsHost(call, "call", actions.call)),
-  route(api.seatParty, (call) => actAsHost(call, "seat", actions.seat)),
+  route(api.seatParty, (call) =>
+    actAsHost(call, "seat", (scope, held) => actions.seat(scope, held, call.body.table)),
+  ),
+  route(api.setTable, (call) =>
+    actAsHost(call, "table", (scope, held) => actions.setTable(scope, held, call.body.table)),
+  ),
+  route(api.undoPostpone, (call) => actAsHost(call, "undo-postpone", undoPostponing)),
   route(api.markNoShow, (call) => actAsHost(call, "noshow", actions.giveUpOn)),
   route(api.restoreWait, (call) => actAsHost(call, "restore", actions.restore)),
   route(api.resizeParty, (call) =>
@@ -95,6 +106,9 @@ const hostRoutes = [
   ),
 
   route(api.getBoard, async (call) => readBoard(call, await readStore(call, call.caller.storeId))),
+  route(api.getDisplay, async (call) =>
+    readDisplay(call, await readStore(call, call.caller.storeId)),
+  ),
   route(api.pauseLine, async (call) => {
     const store = await lockStore(call, call.caller.storeId);
     const { paused } = await readLine(call, store);

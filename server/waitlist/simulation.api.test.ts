@@ -8,28 +8,44 @@ import { useServer } from "../testing/useServer";
 
 const server = useServer();
 
+const seatingGroups = [
+  { maxSize: 2, avgSeatMinutes: 5 },
+  { maxSize: 4, avgSeatMinutes: 9 },
+  { maxSize: 20, avgSeatMinutes: 15 },
+];
+
 /** One evening's line as a plain list. Each action says whether it was allowed. */
-function modelLine() {
+function modelLine(groups) {
   const parties = [];
-  let [minute, lastNumber, paused] = [0, 0, false];
+  let [minute, paused] = [0, false];
+  const nextNumber = () => Math.max(0, ...parties.map(({ queueNo }) => queueNo)) + 1;
+  const groupOf = ({ size }) => groups.find(({ maxSize }) => size <= maxSize);
+  const peersOf = (party) => parties.filter((other) => groupOf(other) === groupOf(party));
   const isActive = ({ state }) => state === "waiting" || state === "called";
-  const isInLine = (phone) => parties.some((party) => party.phone === phone && isActive(party));
+  const isInLine = (phone) =>
+    phone && parties.some((party) => party.phone === phone && isActive(party));
   const when = (allowed, party, change) => allowed && Boolean(Object.assign(party, change()));
-  const ends = (state) => (party) => when(isActive(party), party, () => ({ state }));
+  const ends = (state) => (party) => when(isActive(party), party, () => ({ state, undo: null }));
+  const isLast = (party) =>
+    !peersOf(party).some(
+      (other) => other.queueNo > party.queueNo && [party.state, "waiting"].includes(other.state),
+    );
 
   return {
     parties,
     pass: (minutes) => (minute += minutes),
+    isPaused: () => paused,
     togglePause: () => (paused = !paused),
-    join(phone) {
+    join(phone, size) {
       if (paused || isInLine(phone)) return false;
       return Boolean(
-        parties.push({ phone, state: "waiting", queueNo: (lastNumber += 1), postpones: 0 }),
+        parties.push({ phone, size, state: "waiting", queueNo: nextNumber(), postpones: 0 }),
       );
     },
     call: (party) =>
       when(isActive(party), party, () => ({
         state: "called",
+        undo: null,
         calledAt: party.state === "called" ? party.calledAt : minute,
       })),
     seat: ends("seated"),
@@ -37,34 +53,53 @@ function modelLine() {
     noshow: (party) =>
       party.state === "called" && minute - party.calledAt >= 10 && ends("noshow")(party),
     postpone: (party) =>
-      when(isActive(party) && party.postpones < 2, party, () => ({
+      when(isActive(party) && party.postpones < 2 && !isLast(party), party, () => ({
         state: "waiting",
-        queueNo: (lastNumber += 1),
+        queueNo: nextNumber(),
+        undo: { minute, to: { ...party, undo: null } },
         postpones: party.postpones + 1,
       })),
-    restore: (party) => when(!isInLine(party.phone), party, () => ({ state: "waiting" })),
-    statusOf({ state, queueNo }) {
-      const ahead = parties.filter((other) => other.state === "waiting" && other.queueNo < queueNo);
+    "undo-postpone": (party) => when(party.undo?.minute === minute, party, () => party.undo.to),
+    restore: (party) =>
+      when(!isActive(party) && !isInLine(party.phone), party, () => ({ state: "waiting" })),
+    statusOf(party) {
+      const { state, queueNo } = party;
+      const ahead = peersOf(party).filter(
+        (other) => other.state === "waiting" && other.queueNo < queueNo,
+      );
       const partiesAhead = state === "waiting" ? ahead.length : 0;
-      return { state, queueNo, partiesAhead, estimatedMinutes: partiesAhead * 7 };
+      return {
+        state,
+        queueNo,
+        partiesAhead,
+        estimatedMinutes: partiesAhead * groupOf(party).avgSeatMinutes,
+      };
     },
     order: () => parties.filter(isActive).sort((one, other) => one.queueNo - other.queueNo),
     count: (...states) => parties.filter(({ state }) => states.includes(state)).length,
   };
 }
 
-const actions = "join join join call call seat cancel noshow noshow postpone restore pause".split(
-  " ",
-);
+const actions =
+  "join join join join call call seat cancel noshow noshow postpone postpone restore pause".split(
+    " ",
+  );
 const step = fc.noBias(fc.tuple(fc.constantFrom(...actions), fc.nat(999), fc.nat(3)));
 
-test.each([1, 2])(
-  "evening %i agrees with the model at every step, across midnight",
-  async (seed) => {
-    const line = await openLine(server, { hours: everyDay("17:00", "09:00"), avgSeatMinutes: 7 });
+test.each([
+  ["one line", 1, []],
+  ["three groups", 2, seatingGroups],
+])(
+  "an evening with %s agrees with the model at every step, across midnight",
+  async (_, seed, seatingGroups) => {
+    const line = await openLine(server, {
+      hours: everyDay("17:00", "09:00"),
+      avgSeatMinutes: 7,
+      seatingGroups,
+    });
     server.setTime("2027-01-08 22:00");
-    const phones = Array.from({ length: 12 }, newPhone);
-    const model = modelLine();
+    const phones = [...Array.from({ length: 12 }, newPhone), null, null, null];
+    const model = modelLine([...seatingGroups, { maxSize: 20, avgSeatMinutes: 7 }]);
     const succeeded = new Set();
 
     for (const [action, choice, minutes] of fc.sample(step, { seed, numRuns: 180 })) {
@@ -74,16 +109,20 @@ test.each([1, 2])(
       const party = candidates[choice % candidates.length];
 
       if (action === "pause") {
-        if (choice % 2 === 0) await line.pause(model.togglePause());
+        if (model.isPaused() || choice % 4 === 0) await line.pause(model.togglePause());
       } else if (action === "join") {
         const phone = phones[choice % phones.length];
-        const { status, body } = await line.tryToAdd(phone);
-        expect(status).toBe(model.join(phone) ? 200 : 409);
+        const size = 1 + (choice % 7);
+        const { status, body } = await line.tryToAdd(phone, size);
+        expect(status).toBe(model.join(phone, size) ? 200 : 409);
         if (status === 200) model.parties.at(-1).id = body.id;
       } else if (party) {
-        const { status } = await line.attempt(action, party);
-        expect(status, action).toBe(model[action](party) ? 200 : 409);
-        if (status === 200) succeeded.add(action);
+        const thinksAgain = action === "postpone" && choice % 3 === 0;
+        for (const each of thinksAgain ? [action, "undo-postpone"] : [action]) {
+          const { status } = await line.attempt(each, party);
+          expect(status, each).toBe(model[each](party) ? 200 : 409);
+          if (status === 200) succeeded.add(each);
+        }
       }
 
       const statuses = await Promise.all(model.parties.map(line.status));
@@ -102,6 +141,7 @@ test.each([1, 2])(
       "postpone",
       "restore",
       "seat",
+      "undo-postpone",
     ]);
   },
 );

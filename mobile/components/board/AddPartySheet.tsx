@@ -6,6 +6,7 @@ import FormPhoneField from "@/components/form/FormPhoneField";
 import PrivacyText from "@/components/pad/PrivacyText";
 import Banner from "@/components/ui/Banner";
 import ConfirmSheet from "@/components/ui/ConfirmSheet";
+import ToggleRow from "@/components/ui/ToggleRow";
 import OfflineBanner from "@/components/ui/OfflineBanner";
 import JoinedTicket from "@/components/waitlist/JoinedTicket";
 import PartySizeSelector, { usualPartySize } from "@/components/waitlist/PartySizeSelector";
@@ -24,16 +25,17 @@ interface AddPartySheetProps {
 export default function AddPartySheet({ onClose }: AddPartySheetProps) {
   const { t } = useTranslation();
   const online = useOnline();
-  const { control, handleSubmit } = useSchemaForm(joinWaitlist.body, {
+  const { control, handleSubmit, setValue, clearErrors } = useSchemaForm(joinWaitlist.body, {
     storeId: useOwnStoreId(),
     partySize: usualPartySize,
     phone: "",
     privacyVersion,
   });
   const size = useFormField({ control, name: "partySize" });
+  const noPhone = useFormField({ control, name: "noPhone" });
   const join = useApiMutation(joinWaitlist, { label: spellJoining });
   const submit = handleSubmit((body) => {
-    if (!join.isPending) join.mutate({ body });
+    if (!join.isPending) join.mutate({ body }, { isAnother: body.noPhone && join.isIdle });
   });
 
   if (join.data) {
@@ -62,9 +64,19 @@ export default function AddPartySheet({ onClose }: AddPartySheetProps) {
       onClose={onClose}
     >
       <OfflineBanner />
-      <FormPhoneField control={control} name="phone" onSubmitEditing={submit} />
+      {!noPhone.value && <FormPhoneField control={control} name="phone" onSubmitEditing={submit} />}
+      <ToggleRow
+        title={t("board.add.noPhone")}
+        subtitle={t("board.add.noPhoneHelp")}
+        value={noPhone.value === true}
+        onChange={(isOn) => {
+          noPhone.onChange(isOn);
+          setValue("phone", isOn ? undefined : "");
+          clearErrors("phone");
+        }}
+      />
       <PartySizeSelector value={Number(size.value)} onChange={size.onChange} />
-      <PrivacyText />
+      {!noPhone.value && <PrivacyText />}
     </ConfirmSheet>
   );
 }

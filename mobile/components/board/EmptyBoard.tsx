@@ -15,7 +15,7 @@ import type { BoardView } from "./boardViews";
 
 interface EmptyBoardProps {
   board: Board;
-  view: BoardView;
+  view: BoardView["value"];
 }
 
 /** Says why there is nobody, and leads a new store to its hours and then to the switch. */

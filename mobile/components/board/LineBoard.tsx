@@ -11,10 +11,12 @@ import PillSelector from "@/components/ui/PillSelector";
 import { useIsWide } from "@/hooks/ui/useIsWide";
 
 import BoardOverview from "./BoardOverview";
-import { type BoardView, boardViews, findParty, partiesIn } from "./boardViews";
+import { type BoardView, findParty, viewsOf } from "./boardViews";
 import EmptyBoard from "./EmptyBoard";
+import JustDone from "./JustDone";
 import PartyRow from "./PartyRow";
 import PartySheet from "./PartySheet";
+import TableSheet from "./TableSheet";
 
 interface LineBoardProps {
   board: Board;
@@ -25,18 +27,25 @@ interface LineBoardProps {
 export default function LineBoard({ board, controls }: LineBoardProps) {
   const { t } = useTranslation();
   const isWide = useIsWide();
-  const [view, setView] = useState<BoardView>("all");
+  const [tab, setTab] = useState<BoardView["value"]>("all");
+  const views = viewsOf(board);
+  const { value: view, parties } = views.find(({ value }) => value === tab) ?? views[0];
   const panel = useRef<ScrollView>(null);
   const [selectedId, setSelectedId] = useState<string | null>(null);
-  const [sheetOpen, setSheetOpen] = useState(false);
+  const [sheet, setSheet] = useState<"party" | "table" | null>(null);
 
   function select(id: string) {
     setSelectedId(id);
     panel.current?.scrollTo({ y: 0, animated: false });
   }
 
+  function open(kind: typeof sheet, id: string) {
+    select(id);
+    setSheet(kind);
+  }
+
   const chosen = findParty(board, selectedId);
-  const selected = isWide ? (chosen ?? board.active[0]) : undefined;
+  const selected = isWide ? (chosen ?? views[0].parties[0]) : undefined;
   const { state } = board;
   const isExplainedByEmptyBoard =
     board.active.length === 0 && (state === "off" || state === "closed");
@@ -48,18 +57,15 @@ export default function LineBoard({ board, controls }: LineBoardProps) {
 
   return (
     <View className="flex-1 flex-row gap-4">
-      <View className="flex-1 gap-3">
+      <View className="flex-1 gap-2">
         <View className="flex-row items-end justify-between gap-2">
-          <View className="max-w-md flex-1">
+          <View className="max-w-xl flex-1 overflow-hidden">
             <PillSelector
               label={t("board.filter")}
               layout="fill"
-              options={boardViews.map((value) => ({
-                value,
-                label: t(`board.views.${value}`, { count: board.active.length }),
-              }))}
+              options={views}
               value={view}
-              onChange={setView}
+              onChange={setTab}
             />
           </View>
           {controls}
@@ -69,26 +75,25 @@ export default function LineBoard({ board, controls }: LineBoardProps) {
         )}
         <FlashList
           key={view}
-          data={partiesIn(board, view)}
+          data={parties}
           keyExtractor={({ id }) => id}
-          renderItem={({ item }) => (
-            <View className="pb-3">
-              <PartyRow
-                party={item}
-                selected={item.id === selected?.id}
-                onSelect={() => select(item.id)}
-                onMore={() => {
-                  select(item.id);
-                  setSheetOpen(true);
-                }}
-              />
-            </View>
+          renderItem={({ item, index }) => (
+            <PartyRow
+              party={item}
+              selected={item.id === selected?.id}
+              isFirst={index === 0}
+              isLast={index === parties.length - 1}
+              onSelect={() => select(item.id)}
+              onMore={() => open("party", item.id)}
+            />
           )}
+          ListFooterComponent={<View className="h-3" />}
           ListEmptyComponent={<EmptyBoard board={board} view={view} />}
           maintainVisibleContentPosition={{ disabled: true }}
           showsVerticalScrollIndicator={false}
           tabIndex={0}
         />
+        <JustDone board={board} onTable={({ id }) => open("table", id)} />
       </View>
       {isWide && (
         <View className="w-72 lg:w-80 xl:w-[360px]">
@@ -100,8 +105,11 @@ export default function LineBoard({ board, controls }: LineBoardProps) {
           </ScrollView>
         </View>
       )}
-      {sheetOpen && chosen && (
-        <PartySheet party={chosen} onClose={() => setSheetOpen(false)}>
+      {sheet === "table" && chosen && (
+        <TableSheet board={board} party={chosen} onClose={() => setSheet(null)} />
+      )}
+      {sheet === "party" && chosen && (
+        <PartySheet party={chosen} onClose={() => setSheet(null)} onTable={() => setSheet("table")}>
           {!isWide && picksOf(chosen)}
         </PartySheet>
       )}

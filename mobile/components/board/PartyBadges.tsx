@@ -6,9 +6,9 @@ import { useTranslation } from "react-i18next";
 import Badge from "@/components/ui/Badge";
 import { stateTones } from "@/components/waitlist/waitText";
 
-import { isCallUnheard } from "./boardViews";
+import { whyCallIsUnheard } from "./boardViews";
 import { useServerNow } from "./hostContext";
-import { spellClock } from "./partyText";
+import { spellClock, spellTable } from "./partyText";
 
 function CalledBadge({ calledAt }: { calledAt: string }) {
   const { t } = useTranslation();
@@ -29,13 +29,16 @@ export default function PartyBadges({ party }: PartyBadgesProps) {
   const { t } = useTranslation();
   const { state, calledAt, cancelledBy } = party;
   const isCalled = state === "called";
+  const unheard = whyCallIsUnheard(party);
   const ending = state === "seated" || state === "noshow" ? state : cancelledBy;
   return (
     <>
       {ending && <Badge tone={stateTones[state]} label={t(`board.endings.${ending}`)} />}
+      {party.table && <Badge tone="neutral" label={spellTable(party.table)} />}
       {isCalled && calledAt && <CalledBadge calledAt={calledAt} />}
       {isCalled && party.onMyWay && <Badge label={t("board.onMyWay")} />}
-      {isCallUnheard(party) && <Badge tone="danger" label={t("board.undelivered")} />}
+      {unheard && <Badge tone="danger" label={t(`board.unheard.${unheard}`)} />}
+      {party.donePicking && <Badge label={t("board.donePicking")} />}
       {party.picksChanged && <Badge tone="warn" label={t("board.picksChanged")} />}
     </>
   );

@@ -15,63 +15,89 @@ import { forParty, spellParty, spellStay } from "./partyText";
 interface PartyRowProps {
   party: BoardParty;
   selected: boolean;
+  /** The rows make one card, whose corners are theirs. */
+  isFirst: boolean;
+  isLast: boolean;
   onSelect: () => void;
   onMore: () => void;
 }
 
 /** A narrow row shows only the next step. The party's sheet has every action. */
-export default function PartyRow({ party, selected, onSelect, onMore }: PartyRowProps) {
+export default function PartyRow(props: PartyRowProps) {
+  const { party, selected, isFirst, isLast, onSelect, onMore } = props;
   const { t } = useTranslation();
   const { now } = useHost();
   const isWide = useIsWide();
-  const fitsTwo = useIsRoomy();
-  const [next, other] =
-    party.state === "called" ? (["seat", "call"] as const) : (["call", "seat"] as const);
+  const isRoomy = useIsRoomy();
+  const isCalled = party.state === "called";
+  const [next, other] = isCalled ? (["seat", "call"] as const) : (["call", "seat"] as const);
   // A seated party leaves the list, and a phone has no panel that would keep its picks in view.
-  const opensPicks = !isWide && next === "seat" && party.pickCount > 0;
-  // The thicker border takes its point from the padding, so that selecting moves nothing.
-  const look = selected
-    ? "border-2 border-brand-bright bg-brand-soft pr-[11px]"
-    : "border border-line bg-surface p-px pr-3";
+  const opensPicks = !isWide && isCalled && (party.pickCount > 0 || party.note !== "");
+  const fill = selected ? "bg-brand-soft" : isCalled ? "bg-warn-soft" : "bg-surface";
+  const ends = `${isFirst ? "rounded-t-3xl border-t pt-1" : ""} ${isLast ? "rounded-b-3xl pb-1" : ""}`;
 
   return (
-    <View className={`flex-row items-center gap-2 rounded-3xl ${look}`}>
+    <View
+      className={`flex-row items-center gap-2 overflow-hidden border-x border-b border-line pr-3 ${ends} ${fill}`}
+    >
+      {selected && <View className="absolute inset-y-0 left-0 w-1.5 bg-brand-bright" />}
       <Touchable
         aria-current={selected}
+        meaning={party.id}
         onPress={isWide ? onSelect : onMore}
-        className="flex-1 flex-row items-center gap-3 py-3.5 pl-3"
+        className={`flex-1 flex-row items-center gap-3 pl-3 ${isRoomy ? "py-[3px]" : "py-2"}`}
       >
         <Text
-          variant={isWide ? "figure" : "title"}
-          color={party.endedAt ? "faint" : "brand"}
-          className={`text-center ${isWide ? "min-w-12" : "min-w-9"}`}
+          variant="title"
+          color={party.endedAt ? "faint" : isCalled ? "warn" : "brand"}
+          className={`text-center ${isWide ? "min-w-14" : "min-w-9"}`}
         >
           {party.queueNo}
         </Text>
-        <View className="flex-1 gap-0.5">
-          <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+        <View className="flex-1">
+          <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
             <Text variant="strong">{spellParty(party)}</Text>
             <PartyBadges party={party} />
           </View>
-          <Text variant="caption">{spellStay(party, now)}</Text>
+          <View className={isRoomy ? "flex-row gap-2" : ""}>
+            <Text variant="caption" className="shrink-0">
+              {spellStay(party, now)}
+            </Text>
+            {party.note !== "" && (
+              <Text
+                variant="label"
+                color="danger"
+                numberOfLines={isRoomy ? 1 : 2}
+                className="shrink"
+              >
+                {party.note.replace(/\s*\n\s*/g, " / ")}
+              </Text>
+            )}
+          </View>
         </View>
       </Touchable>
       {party.endedAt ? (
         <ActionButton party={party} action="restore" variant="secondary" />
       ) : (
         <>
-          {fitsTwo && (
+          {isRoomy && (
             <ActionButton party={party} action={other} variant="secondary" onDone={onSelect} />
           )}
-          <ActionButton party={party} action={next} onDone={opensPicks ? onMore : onSelect} />
-          {isWide && (
-            <IconButton
-              icon="ellipsis-horizontal"
-              label={forParty(party, t("board.actions.more"))}
-              onPress={onMore}
-            />
-          )}
+          <ActionButton
+            party={party}
+            action={next}
+            variant={isCalled ? "dark" : "primary"}
+            onDone={opensPicks ? onMore : onSelect}
+          />
         </>
+      )}
+      {isWide && (
+        <IconButton
+          icon="ellipsis-horizontal"
+          variant="ghost"
+          label={forParty(party, t("board.actions.more"))}
+          onPress={onMore}
+        />
       )}
     </View>
   );

@@ -9,7 +9,14 @@ const now = "2027-01-08T10:00:00.000Z";
 const waiting = {
   ...{ id: sampleId, state: "waiting", queueNo: 7, partySize: 2, maskedPhone: "010-****-5678" },
   ...{ createdAt: now, calledAt: null, endedAt: null, calls: 0, onMyWay: false, cancelledBy: null },
-  ...{ callDelivery: null, pickCount: 0, picksChanged: false },
+  ...{
+    callDelivery: null,
+    pickCount: 0,
+    picksChanged: false,
+    note: "",
+    donePicking: false,
+    postponed: null,
+  },
 };
 const today = { seated: 0, left: 0, averageWaitMinutes: null };
 
@@ -17,7 +24,7 @@ test("a double tap on Call does not seat the party", async () => {
   const server = stubServer();
   let party = waiting;
   server.on(getBoard, () =>
-    reply({ state: "open", paused: false, active: [party], ended: [], today, now }),
+    reply({ state: "open", paused: false, groups: [], active: [party], ended: [], today, now }),
   );
   server.on(callParty, () => {
     party = { ...waiting, state: "called", calledAt: now, calls: 1 };

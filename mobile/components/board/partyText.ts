@@ -12,8 +12,9 @@ export function spellClock(ms: number): string {
 }
 
 /** `4명 · 5678`. */
-export function spellParty({ partySize, maskedPhone }: BoardParty): string {
-  return `${i18n.t("wait.people", { count: partySize })} · ${maskedPhone.slice(-4)}`;
+export function spellParty({ partySize, maskedPhone, noPhone }: BoardParty): string {
+  const who = noPhone ? i18n.t("board.noPhone") : maskedPhone.slice(-4);
+  return `${i18n.t("wait.people", { count: partySize })} · ${who}`;
 }
 
 /** `18분째 · 고른 메뉴 4개`. An ended wait gives the time at which it ended. */
@@ -26,6 +27,10 @@ export function spellStay({ createdAt, endedAt, pickCount }: BoardParty, now: st
   const picks =
     pickCount > 0 ? i18n.t("board.picks", { count: pickCount }) : i18n.t("board.noPicks");
   return `${endedAt ? formatTime(endedAt) : waited} · ${picks}`;
+}
+
+export function spellTable(table: string): string {
+  return i18n.t("wait.table", { table });
 }
 
 /** A control's name with its party's number, for a screen reader. */

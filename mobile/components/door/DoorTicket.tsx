@@ -11,6 +11,8 @@ import { useNow } from "@/hooks/ui/useNow";
 
 /** The QR code can cancel the wait, so it is not left up for the next party. */
 const shownForSeconds = 30;
+/** For a guest with no number, who gets no message with the link. */
+const onlyTicketSeconds = 60;
 
 interface DoorTicketProps {
   wait: JoinedWait;
@@ -22,7 +24,8 @@ export default function DoorTicket({ wait, onOver }: DoorTicketProps) {
   const isWide = useIsWide();
   const now = useNow();
   const [shownAt] = useState(now);
-  const secondsLeft = shownForSeconds - Math.round((now - shownAt) / 1_000);
+  const secondsLeft =
+    (wait.noPhone ? onlyTicketSeconds : shownForSeconds) - Math.round((now - shownAt) / 1_000);
   useEffect(() => {
     if (secondsLeft <= 0) onOver();
   }, [secondsLeft, onOver]);

@@ -8,10 +8,12 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import EditScreen from "@/components/form/EditScreen";
+import ConfirmSheet from "@/components/ui/ConfirmSheet";
 import Text from "@/components/ui/Text";
 import { useEditForm } from "@/hooks/form/useEditForm";
 import { useFormField } from "@/hooks/form/useFormField";
 import { useLanguage } from "@/hooks/ui/useLanguage";
+import { useEarlierClosing } from "@/hooks/waitlist/useEarlierClosing";
 import { formatDay } from "@/utils/format";
 import { completeTypedDay } from "@/utils/typedMoments";
 
@@ -85,13 +87,21 @@ export default function HoursForm({ store }: HoursFormProps) {
     return true;
   }
 
+  const warningFor = useEarlierClosing(store);
+  const [warning, setWarning] = useState<string | null>(null);
+  const saveOrAsk = edit.form.handleSubmit((next) => {
+    const found = warningFor(next);
+    if (found) setWarning(found);
+    else edit.save();
+  });
+
   const hasTypedDate = typedDate.trim() !== "";
   const withTypedDate = {
     ...edit,
     isDirty: edit.isDirty || hasTypedDate,
     isSaved: edit.isSaved && !hasTypedDate,
     hasErrors: edit.hasErrors || dateProblem !== undefined,
-    save: () => void ((!hasTypedDate || addTypedDate()) && edit.save()),
+    save: () => void ((!hasTypedDate || addTypedDate()) && saveOrAsk()),
   };
   return (
     <EditScreen title={t("running.hours.title")} list="/staff/store" edit={withTypedDate}>
@@ -119,6 +129,20 @@ export default function HoursForm({ store }: HoursFormProps) {
         onAdd={addTypedDate}
         onRemove={(date) => datesOff.onChange(dates.filter((kept) => kept !== date))}
       />
+      {warning && (
+        <ConfirmSheet
+          open
+          destructive
+          title={t("board.closing.title")}
+          message={warning}
+          confirmLabel={t("board.closing.confirm")}
+          onConfirm={() => {
+            setWarning(null);
+            edit.save();
+          }}
+          onClose={() => setWarning(null)}
+        />
+      )}
     </EditScreen>
   );
 }

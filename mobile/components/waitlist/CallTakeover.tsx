@@ -1,47 +1,50 @@
-import { noShowFrom } from "@store-stamp/contract/waitlist/wait";
+import type { Wait } from "@store-stamp/contract/waitlist/wait";
+import { router, usePathname } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import Banner from "@/components/ui/Banner";
 import Button from "@/components/ui/Button";
-import IconButton from "@/components/ui/IconButton";
 import IconDisc from "@/components/ui/IconDisc";
-import { usableData } from "@/components/ui/QueryState";
 import Takeover from "@/components/ui/Takeover";
 import Text from "@/components/ui/Text";
-import { useWait } from "@/hooks/waitlist/useWait";
+import { useRinging } from "@/hooks/waitlist/useRinging";
 import { useWaitAction } from "@/hooks/waitlist/useWaitAction";
 
 import { spellDeadline } from "./waitText";
 
 interface CallTakeoverProps {
-  waitId: string;
+  wait: Wait;
 }
 
-/** Covers whatever screen of the wait is open, once for each call. What is below stays as it was. */
-export default function CallTakeover({ waitId }: CallTakeoverProps) {
+/** Covers the whole app and rings until the party answers. Key it by the call. */
+export default function CallTakeover({ wait }: CallTakeoverProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const wait = usableData(useWait(waitId));
-  const answer = useWaitAction("answer", waitId);
-  const [dismissedCall, setDismissedCall] = useState<string>();
+  const pathname = usePathname();
+  const answer = useWaitAction("answer", wait.id);
+  const [isAnswered, setAnswered] = useState(false);
+  useRinging(!isAnswered);
+  if (isAnswered) return null;
 
-  if (wait?.state !== "called" || wait.onMyWay || wait.viewer === "staff") return null;
-  const call = `${wait.calledAt} ${wait.queueNo} ${wait.calls}`;
-  if (call === dismissedCall) return null;
-  const dismiss = () => setDismissedCall(call);
+  const isParty = wait.viewer === "party";
+  const deadline = spellDeadline(wait);
+  function confirm() {
+    if (isParty) answer.run(wait);
+    setAnswered(true);
+  }
+  function seeOptions() {
+    setAnswered(true);
+    if (pathname !== `/wait/${wait.id}`) router.navigate(`/wait/${wait.id}`);
+  }
 
   return (
-    <Takeover label={t("wait.call.title")} onClose={dismiss}>
+    <Takeover label={t("wait.call.title")} onClose={seeOptions}>
       <View
         className="flex-1 bg-brand"
         style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
       >
-        <View className="items-end p-3">
-          <IconButton icon="close" variant="onDark" label={t("common.close")} onPress={dismiss} />
-        </View>
         <ScrollView tabIndex={0} contentContainerClassName="grow justify-center">
           <View className="items-center gap-3 px-6">
             <IconDisc icon="notifications" large />
@@ -51,9 +54,9 @@ export default function CallTakeover({ waitId }: CallTakeoverProps) {
             <Text variant="plain" color="surface" className="text-9xl font-bold leading-tight">
               {wait.queueNo}
             </Text>
-            {Date.parse(wait.now) < noShowFrom(wait.calledAt ?? wait.now) && (
+            {deadline && (
               <Text variant="section" color="surface" className="text-center">
-                {t("wait.call.deadline", { time: spellDeadline(wait) })}
+                {deadline}
               </Text>
             )}
             <Text color="surface" className="text-center">
@@ -64,18 +67,13 @@ export default function CallTakeover({ waitId }: CallTakeoverProps) {
           </View>
         </ScrollView>
         <View className="w-full max-w-xl gap-3 self-center p-5">
-          <Banner tone="danger" message={answer.error?.message} />
-          {wait.viewer === "party" ? (
-            <Button
-              variant="soft"
-              icon="walk-outline"
-              label={t("wait.call.onMyWay")}
-              loading={answer.isPending}
-              onPress={() => answer.run(wait)}
-            />
-          ) : (
-            <Button variant="soft" label={t("common.confirm")} onPress={dismiss} />
-          )}
+          <Button
+            variant="soft"
+            icon={isParty ? "walk-outline" : undefined}
+            label={t(isParty ? "wait.call.onMyWay" : "common.confirm")}
+            onPress={confirm}
+          />
+          {isParty && <Button size="medium" label={t("wait.call.notNow")} onPress={seeOptions} />}
         </View>
       </View>
     </Takeover>

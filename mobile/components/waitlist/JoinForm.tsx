@@ -78,7 +78,7 @@ export default function JoinForm({ storeId }: JoinFormProps) {
   return (
     <Screen header={<BackHeader title={title} fallback={`/store/${storeId}`} />} footer={footer}>
       <QueryState compact query={line}>
-        {(loaded) => <LineSummaryCard line={loaded} />}
+        {(loaded) => <LineSummaryCard line={loaded} partySize={partySize} />}
       </QueryState>
       <Card>
         <PartySizeSelector value={partySize} onChange={size.onChange} />

@@ -5,7 +5,7 @@ import { View } from "react-native";
 import QrCode from "@/components/ui/QrCode";
 import Text from "@/components/ui/Text";
 
-import { spellEstimate } from "./waitText";
+import { spellAhead, spellEstimate } from "./waitText";
 
 export type JoinedWait = Wait & { link: string | null };
 
@@ -19,10 +19,7 @@ interface JoinedTicketProps {
 export default function JoinedTicket({ wait, large }: JoinedTicketProps) {
   const { t } = useTranslation();
   const { queueNo, partySize, partiesAhead, estimatedMinutes, link } = wait;
-  const place =
-    partiesAhead === 0
-      ? [t("wait.next")]
-      : [t("wait.ahead", { count: partiesAhead }), spellEstimate(estimatedMinutes)];
+  const place = [spellAhead(wait), ...(partiesAhead > 0 ? [spellEstimate(estimatedMinutes)] : [])];
   return (
     <View className="flex-row flex-wrap items-center justify-center gap-x-16 gap-y-2">
       <View role="status" className="max-w-full items-center">
@@ -40,8 +37,12 @@ export default function JoinedTicket({ wait, large }: JoinedTicketProps) {
       {link && (
         <View className="w-72 max-w-full">
           <QrCode value={link} label={t("board.add.qr")} size={large ? 260 : 200} />
-          <Text color="muted" className="text-center">
-            {t("board.add.scan")}
+          <Text
+            variant={wait.noPhone ? "strong" : "body"}
+            color={wait.noPhone ? "ink" : "muted"}
+            className="text-center"
+          >
+            {t(wait.noPhone ? "board.add.scanTicket" : "board.add.scan")}
           </Text>
         </View>
       )}

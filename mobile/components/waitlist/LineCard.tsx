@@ -6,7 +6,7 @@ import Row from "@/components/ui/Row";
 import RowsCard from "@/components/ui/RowsCard";
 import { useLine, useMyWaitAt } from "@/hooks/waitlist/useWait";
 
-import { spellEstimate, spellPlace, stateTones } from "./waitText";
+import { spellEstimate, spellPlace, spellSizes, stateTones } from "./waitText";
 
 interface LineCardProps {
   storeId: string;
@@ -21,9 +21,14 @@ export default function LineCard({ storeId }: LineCardProps) {
 
   return (
     <QueryState compact query={query}>
-      {({ state, partiesWaiting: count, estimatedMinutes }) => {
+      {({ state, partiesWaiting: count, estimatedMinutes, groups }) => {
         const length = count > 0 ? t("wait.line.summary", { count }) : t("wait.line.empty");
-        const estimate = count > 0 ? spellEstimate(estimatedMinutes) : undefined;
+        const byGroup = groups.map((group) => {
+          const wait = group.partiesWaiting > 0 && spellEstimate(group.estimatedMinutes);
+          return `${spellSizes(group)} ${wait || t("wait.line.empty")}`;
+        });
+        const estimates = groups.length > 1 ? byGroup.join(" · ") : spellEstimate(estimatedMinutes);
+        const estimate = count > 0 ? estimates : undefined;
         return (
           <RowsCard>
             {mine && (

@@ -1,4 +1,6 @@
+import { holds } from "@store-stamp/contract/waitlist/groups";
 import type { Line } from "@store-stamp/contract/waitlist/line";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -6,30 +8,39 @@ import Banner from "@/components/ui/Banner";
 import Card from "@/components/ui/Card";
 import Text from "@/components/ui/Text";
 
-import { spellEstimate } from "./waitText";
+import { spellEstimate, spellSizes } from "./waitText";
 
 interface LineSummaryCardProps {
   line: Line;
+  partySize: number;
+  action?: ReactNode;
 }
 
-/** The current wait, shown before anyone gives a number, and why the line is shut if it is. */
-export default function LineSummaryCard({ line }: LineSummaryCardProps) {
+/** The wait for a party of this size, shown before it gives a number, and why the line is shut. */
+export default function LineSummaryCard({ line, partySize, action }: LineSummaryCardProps) {
   const { t } = useTranslation();
-  const { state, partiesWaiting, estimatedMinutes } = line;
+  const { state, groups } = line;
+  const group = groups.length > 1 ? groups.find((each) => holds(each, partySize)) : undefined;
+  const { partiesWaiting, partiesCalled, estimatedMinutes } = group ?? line;
+  const aside =
+    partiesWaiting > 0
+      ? spellEstimate(estimatedMinutes)
+      : partiesCalled > 0 && t("wait.called", { count: partiesCalled });
   return (
     <>
-      <Card>
-        <View>
-          <Text variant="caption">{t("wait.line.now")}</Text>
-          <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+      <Card className="flex-row items-center">
+        <View role="status" className="flex-1">
+          <Text variant="caption">
+            {group ? t("wait.line.nowFor", { sizes: spellSizes(group) }) : t("wait.line.now")}
+          </Text>
+          <View className="flex-row flex-wrap items-baseline gap-x-3">
             <Text variant="figure">
-              {partiesWaiting > 0
-                ? t("wait.parties", { count: partiesWaiting })
-                : t("wait.line.empty")}
+              {aside ? t("wait.parties", { count: partiesWaiting }) : t("wait.line.empty")}
             </Text>
-            {partiesWaiting > 0 && <Text variant="section">{spellEstimate(estimatedMinutes)}</Text>}
+            {aside && <Text variant="section">{aside}</Text>}
           </View>
         </View>
+        {action}
       </Card>
       {state !== "open" && (
         <Banner tone="warn" icon="alert-circle-outline" message={t(`wait.line.${state}`)} />

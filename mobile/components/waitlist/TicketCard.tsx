@@ -8,7 +8,7 @@ import Text from "@/components/ui/Text";
 import { formatTime } from "@/utils/format";
 
 import Figures from "./Figures";
-import { spellEstimate, stateTones } from "./waitText";
+import { spellEstimate, spellSizes, stateTones } from "./waitText";
 
 interface TicketCardProps {
   wait: Wait;
@@ -17,7 +17,7 @@ interface TicketCardProps {
 /** The queue number, with the parties ahead and the minutes while they matter. */
 export default function TicketCard({ wait }: TicketCardProps) {
   const { t } = useTranslation();
-  const { state, partiesAhead, estimatedMinutes, calledAt } = wait;
+  const { state, partiesAhead, partiesCalled, estimatedMinutes, calledAt, group, table } = wait;
   const tone = stateTones[state];
 
   const place = [
@@ -31,6 +31,11 @@ export default function TicketCard({ wait }: TicketCardProps) {
     { label: t("wait.figures.joinedAt"), value: formatTime(wait.createdAt) },
     ...(calledAt ? [{ label: t("wait.figures.calledAt"), value: formatTime(calledAt) }] : []),
   ];
+  const remarks = [
+    state === "waiting" && group && t("wait.inGroup", { sizes: spellSizes(group) }),
+    partiesCalled > 0 && t("wait.called", { count: partiesCalled }),
+    table && t("wait.table", { table }),
+  ].filter(Boolean);
   const size = {
     label: t("wait.figures.size"),
     value: t("wait.figures.people", { count: wait.partySize }),
@@ -57,6 +62,11 @@ export default function TicketCard({ wait }: TicketCardProps) {
       <View className="h-0 rounded-sm border-[0.5px] border-dashed border-outline" />
       <View role="status" className="py-1">
         <Figures figures={[...(state === "waiting" ? place : times), size]} />
+        {remarks.length > 0 && (
+          <Text variant="caption" className="pt-2 text-center">
+            {remarks.join(" · ")}
+          </Text>
+        )}
       </View>
     </Card>
   );

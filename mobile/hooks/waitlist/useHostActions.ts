@@ -10,6 +10,7 @@ const endpoints = {
   seat: api.seatParty,
   noshow: api.markNoShow,
   postpone: api.postponeWait,
+  undoPostpone: api.undoPostpone,
   cancel: api.cancelWait,
   restore: api.restoreWait,
 };
@@ -38,6 +39,12 @@ export function useHostActions() {
       enqueue(
         api.resizeParty,
         { params: { id: party.id }, body: { partySize, seen: seen(party) } },
+        { label },
+      ),
+    giveTable: (party: BoardParty, table: string, label: string) =>
+      enqueue(
+        party.endedAt ? api.setTable : api.seatParty,
+        { params: { id: party.id }, body: { table, seen: seen(party) } },
         { label },
       ),
     isUnderWay: (action: HostAction, id: string) =>

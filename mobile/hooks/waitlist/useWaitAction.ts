@@ -14,6 +14,7 @@ export function useWaitAction(action: keyof typeof endpoints, waitId: string, on
   const params = { id: waitId };
   const showWait = useSetApiData(api.getWait, { params });
   const mutation = useApiMutation(endpoints[action], {
+    evenOffline: action === "answer",
     onSuccess(wait) {
       showWait(wait);
       onDone?.();

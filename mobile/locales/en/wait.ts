@@ -14,6 +14,14 @@ export default {
   about: "~{{time}}",
   ahead: "{{count}} ahead",
   next: "You're next",
+  afterCalled: "Next after {{count}} called",
+  called: "{{count}} called",
+  sizesFrom: "{{value}}+",
+  inGroup: "Among parties of {{sizes}}",
+  table: "Table {{table}}",
+  closed: "The store has closed. If you are not seated by {{time}}, this wait is cancelled.",
+  closedShort: "Store closed",
+  noPhone: "You get no messages. Keep this page open, and it will tell you when it's your turn.",
   partySize: "Party size",
   sizeShort: "{{value}}",
   states: {
@@ -40,8 +48,10 @@ export default {
   advice: {
     nearly: "It's nearly your turn. Please stay close by.",
     next: "You're next. Please wait by the door.",
-    called: "Please come in now. After {{time}} you may lose your place.",
-    onMyWay: "The store knows you're on your way. Please arrive by {{time}}.",
+    afterCalled: "You're next after {{count}} parties that were called. Please wait by the door.",
+    afterCalled_one: "You're next after one party that was called. Please wait by the door.",
+    called: "It's your turn. If you are late, you may lose your place.",
+    onMyWay: "The store knows you're on your way.",
     seated: "You're seated. Enjoy!",
     noshow:
       "The wait ended because the call went unanswered. If you're at the door, tell the host.",
@@ -52,7 +62,8 @@ export default {
   call: {
     title: "It's your turn",
     help: "Show this number to the host at {{store}}.",
-    deadline: "Please arrive by {{time}}",
+    deadline: "Please arrive by {{time}}.",
+    notNow: "Postpone or cancel",
     picksKept: "Your picks are kept.",
     onMyWay: "On my way",
   },
@@ -92,6 +103,7 @@ export default {
   },
   line: {
     now: "Waiting now",
+    nowFor: "Waiting, parties of {{sizes}}",
     empty: "No wait",
     summary: "{{count}} parties waiting",
     summary_one: "1 party waiting",

@@ -29,6 +29,8 @@ export const localNotifier: Notifier = {
 
   onMessage(handler) {
     let listening = true;
+    // A call comes again at each poll until it is answered.
+    let handed: unknown[] = [];
     async function collect() {
       if (!focusManager.isFocused()) return;
       const body = { token: await ownToken() };
@@ -36,7 +38,9 @@ export const localNotifier: Notifier = {
       const pushes = await callApi(collectPushes, { body }, { idempotencyKey: null }).catch(
         () => null,
       );
-      if (listening) pushes?.items.forEach((notice) => handler(notice));
+      if (!listening || !pushes) return;
+      pushes.items.filter(({ id }) => !handed.includes(id)).forEach((notice) => handler(notice));
+      handed = pushes.items.map(({ id }) => id);
     }
     void collect();
     const timer = setInterval(collect, pollMs);

@@ -6,6 +6,7 @@ import BackHeader from "@/components/ui/BackHeader";
 import QueryState, { usableData } from "@/components/ui/QueryState";
 import Screen from "@/components/ui/Screen";
 import CompanionsCard from "@/components/waitlist/CompanionsCard";
+import LanguageButton from "@/components/waitlist/LanguageButton";
 import PartyActions from "@/components/waitlist/PartyActions";
 import StaleWaitBanner from "@/components/waitlist/StaleWaitBanner";
 import TicketCard from "@/components/waitlist/TicketCard";
@@ -27,7 +28,12 @@ export default function WaitStatusRoute() {
   }
   return (
     <Screen
-      header={<BackHeader title={t("wait.title", { store: wait.storeName })} />}
+      header={
+        <BackHeader
+          title={t("wait.title", { store: wait.storeName })}
+          action={<LanguageButton />}
+        />
+      }
       footer={<WaitFooter wait={wait} />}
     >
       <StaleWaitBanner waitId={id} />
