@@ -83,6 +83,10 @@ const report = z.object({
       averageWaitMinutes: z.int().nullable(),
     })
     .nullable(),
+  /** Notices that the provider accepted. A long SMS has over 90 bytes. Null if there were none. */
+  messages: z
+    .object({ push: z.int(), messenger: z.int(), shortSms: z.int(), longSms: z.int() })
+    .nullable(),
 });
 export type Report = z.infer<typeof report>;
 
@@ -90,7 +94,7 @@ export const getReport = endpoint({
   method: "GET",
   path: "/stores/:storeId/report",
   summary:
-    "Stamps or points by business day, employee, customer and promotion, and the line. `type` is the rule's by default",
+    "Stamps or points by business day, employee, customer and promotion, the line, and messages. `type` is the rule's by default",
   access: ["owner"],
   reads: ["cards"],
   params: storeParams,

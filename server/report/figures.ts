@@ -9,6 +9,7 @@ import type { Scope } from "../context";
 import { promotions } from "../loyalty/tables";
 import { type Amounts, readAmounts } from "./amounts";
 import { readLineFigures } from "./lineFigures";
+import { readMessageFigures } from "./messageFigures";
 import type { Period } from "./period";
 import { type Visitors, readVisitors } from "./visitors";
 
@@ -94,5 +95,6 @@ export async function readReport(scope: Scope, period: Period, type: CardType): 
     topCustomers: visitors.topCustomers,
     promotions: await byPromotion(scope, lines),
     line: await readLineFigures(scope, period),
+    messages: await readMessageFigures(scope, period),
   };
 }

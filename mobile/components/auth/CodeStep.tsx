@@ -1,4 +1,5 @@
 import {
+  codeIn,
   type requestCode,
   resendAfterSeconds,
   signInCode,
@@ -41,7 +42,7 @@ export default function CodeStep({ phone, request, onBack }: CodeStepProps) {
   const secondsLeft = request.isSuccess ? resendAfterSeconds - secondsSinceSent : 0;
 
   function typeCode(text: string) {
-    const code = text.replace(/\D/g, "");
+    const code = codeIn(text).replace(/\D/g, "");
     onChange(code);
     if (verify.isError) verify.reset();
     if (code !== codeField.value && signInCode.safeParse(code).success) void submit();

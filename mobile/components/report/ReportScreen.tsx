@@ -17,6 +17,7 @@ import ChartCard from "./ChartCard";
 import DaysCard from "./DaysCard";
 import LineFiguresCard from "./LineFiguresCard";
 import MarkedEarnsCard from "./MarkedEarnsCard";
+import MessageFiguresCard from "./MessageFiguresCard";
 import MonthSelector from "./MonthSelector";
 import PromotionFiguresCard from "./PromotionFiguresCard";
 import StaffFiguresCard from "./StaffFiguresCard";
@@ -82,6 +83,7 @@ export default function ReportScreen() {
               {report.days.length > 1 && <ChartCard report={report} />}
               <PromotionFiguresCard report={report} />
               <LineFiguresCard report={report} />
+              <MessageFiguresCard report={report} />
               <MarkedEarnsCard period={period} />
             </View>
             <View className={column}>

@@ -26,6 +26,15 @@ export default {
     partyCount: "{{amount}}",
     minutes: "{{amount}} min",
   },
+  messages: {
+    title: "Messages sent",
+    messenger: "Messenger",
+    shortSms: "Short texts",
+    longSms: "Long texts",
+    push: "App pushes",
+    amount: "{{amount}}",
+    help: "A text over 90 bytes costs more. Everyday notices stay short if your store's name has up to 14 letters, or 7 in Hangul. Sign-in codes are not counted.",
+  },
   cardType: "Type of card",
   types: { stamp: "Stamps", point: "Points" },
   figures: {

@@ -23,6 +23,15 @@ export default {
     partyCount: "{{amount}}팀",
     minutes: "{{amount}}분",
   },
+  messages: {
+    title: "보낸 메시지",
+    messenger: "알림톡",
+    shortSms: "단문 문자",
+    longSms: "장문 문자",
+    push: "앱 푸시",
+    amount: "{{amount}}건",
+    help: "90바이트가 넘는 문자는 장문 요금이 나가요. 매장 이름이 한글 7자 이하면 평소 알림은 단문으로 가요. 인증번호 문자는 세지 않아요.",
+  },
   cardType: "카드 종류",
   types: { stamp: "스탬프", point: "포인트" },
   figures: {
