@@ -17,6 +17,16 @@ export const getStatus = endpoint({
   reply: serverStatus,
 });
 
+export const downloadOwnBackup = endpoint({
+  method: "GET",
+  path: "/stores/:storeId/backup",
+  summary: "A backup of the whole server, for the owner of its only store",
+  access: ["owner"],
+  reads: [],
+  params: storeParams,
+  download: "application/gzip",
+});
+
 export const getSetUp = endpoint({
   method: "GET",
   path: "/setup",

@@ -12,6 +12,8 @@ export const backupStatus = z.object({
 export type BackupStatus = z.infer<typeof backupStatus>;
 
 export const serverStatus = z.object({
+  /** Its owner may then download a backup, and accept a new date. */
+  isOnlyStore: z.boolean(),
   messages: messageStatus,
   /** Null on PostgreSQL, whose backups and disk are its operator's. */
   backup: backupStatus.nullable(),

@@ -6,7 +6,7 @@ import { getTableName } from "drizzle-orm";
 import type { Scope } from "../context";
 import { appliedMigrations } from "../db/migrate";
 import { clockMark } from "../db/tables";
-import { type BackupHeader, batchLine, trailer } from "./format";
+import { type BackupHeader, batchLine, chunkSize, trailer } from "./format";
 import { type Snapshot, transactionSnapshot } from "./snapshot";
 import { tableNames } from "./tableNames";
 import { triggerSnapshot } from "./triggerSnapshot";
@@ -49,5 +49,9 @@ async function* backupLines({ database, db, now }: Scope) {
 
 /** Every table as it stands at one moment, read as fast as the stream's reader takes it. */
 export function streamBackup(scope: Scope): Readable {
-  return pipeline(Readable.from(backupLines(scope), { objectMode: false }), createGzip(), () => {});
+  return pipeline(
+    Readable.from(backupLines(scope), { objectMode: false }),
+    createGzip({ chunkSize }),
+    () => {},
+  );
 }

@@ -19,6 +19,9 @@ export const backupHeader = z.object({
 });
 export type BackupHeader = z.infer<typeof backupHeader>;
 
+/** Each chunk takes a turn of the event loop, which a busy keypad makes long. */
+export const chunkSize = 512 * 1024;
+
 export const trailer = '"end"';
 
 export function batchLine(table: string, jsonRows: string): string {
@@ -35,8 +38,8 @@ export function readBatch(line: string): { table: string; jsonRows: string } {
 export function linesOf(file: string): AsyncIterable<string> {
   // The pipeline hands any failure on to its last stream, whose reader then throws it.
   return pipeline(
-    createReadStream(file),
-    createGunzip(),
+    createReadStream(file, { highWaterMark: chunkSize }),
+    createGunzip({ chunkSize }),
     splitLines({ readableHighWaterMark: 1 }),
     () => {},
   );

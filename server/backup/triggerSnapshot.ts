@@ -1,4 +1,5 @@
 import { randomBytes } from "node:crypto";
+import { setTimeout as pause } from "node:timers/promises";
 
 import type { Connection } from "../db/database";
 import { only } from "../db/query";
@@ -7,6 +8,8 @@ import type { Batch, Snapshot } from "./snapshot";
 
 /** The most of a table that one statement looks at, so that a waiting earn soon has its turn. */
 const pagesPerRead = 16;
+/** Long enough for the few queries of a waiting earn to follow one another. */
+const breatherMs = 4;
 
 function keepChangedRows(schema: string, tables: string[], isOld: (row: string) => string): string {
   const triggers = tables.map(
@@ -44,6 +47,7 @@ export async function triggerSnapshot(connection: Connection, tables: string[]):
     async read(table, most) {
       const at = progress.get(table);
       if (!at || at.page >= at.pages) return null;
+      await pause(breatherMs);
       const endPage = at.page + pagesPerRead;
       const isNext = (place: string) =>
         `${place} > '(${at.page},${at.slot})' and ${place} < '(${endPage},0)'`;

@@ -1,5 +1,5 @@
 import { type Refusal, commonRefusals } from "@store-stamp/contract/http/refusal";
-import { clockRefusals } from "@store-stamp/contract/operator/refusals";
+import { operatorRefusals } from "@store-stamp/contract/operator/refusals";
 import { seoulDay } from "@store-stamp/contract/time/seoul";
 
 import { jumpOf } from "../clock";
@@ -9,5 +9,5 @@ import type { Context } from "../context";
 export function whyReadOnly({ database, clock }: Context): Refusal | null {
   if (!database.hasRoom()) return commonRefusals.disk_full();
   const jump = jumpOf(clock);
-  return jump && clockRefusals.clock_jumped(seoulDay(jump.seen), seoulDay(jump.shown));
+  return jump && operatorRefusals.clock_jumped(seoulDay(jump.seen), seoulDay(jump.shown));
 }

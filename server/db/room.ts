@@ -1,4 +1,4 @@
-import { diskRefusals } from "@store-stamp/contract/operator/refusals";
+import { operatorRefusals } from "@store-stamp/contract/operator/refusals";
 
 import type { Database } from "./database";
 
@@ -17,5 +17,5 @@ export function hasRoomFor({ database }: { database: Database }, bytes = 0): boo
 
 export function requireRoomFor(scope: { database: Database }, bytes = 0): void {
   if (hasRoomFor(scope, bytes)) return;
-  throw diskRefusals.disk_low(Math.ceil((reserveBytes + marginBytes + bytes) / megabyte));
+  throw operatorRefusals.disk_low(Math.ceil((reserveBytes + marginBytes + bytes) / megabyte));
 }

@@ -1,5 +1,4 @@
 import * as api from "@store-stamp/contract/operator/endpoints";
-import { clockRefusals } from "@store-stamp/contract/operator/refusals";
 import { sql } from "drizzle-orm";
 
 import type { Scope } from "../context";
@@ -7,7 +6,7 @@ import { rows } from "../db/query";
 import { route } from "../http/route";
 import { readMetrics } from "../metrics";
 import type { Module } from "../module";
-import { stores } from "../stores/tables";
+import { requireOneStore } from "../stores/onlyStore";
 import { acceptClock, markTheTime } from "./clockMark";
 
 const mostPerRule = 100;
@@ -42,9 +41,7 @@ export const operatorModule: Module = {
     })),
 
     route(api.acceptClock, async (call) => {
-      const speaksForServer =
-        call.caller.kind === "operator" || (await call.db.$count(stores)) === 1;
-      if (!speaksForServer) throw clockRefusals.operator_decides();
+      if (call.caller.kind !== "operator") await requireOneStore(call);
       return { now: await acceptClock(call) };
     }),
   ],

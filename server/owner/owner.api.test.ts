@@ -1,3 +1,5 @@
+import { gunzipSync } from "node:zlib";
+
 import { sql } from "drizzle-orm";
 import { expect, test } from "vitest";
 
@@ -35,6 +37,12 @@ test("a waitlist is set up with no rule, and its first steps are ticked as they 
     await take();
     expect(await owner.ok.get(`${at}/first-steps`)).toEqual(Object.assign(done, { [step]: true }));
   }
+
+  // Nobody else's data is on this server yet, so its owner may take a backup of it all.
+  const download = () => owner.get(`${at}/backup`);
+  expect(gunzipSync((await download()).body).toString()).toMatch(/연탄마당[^]*"end"\n$/);
+  await server.openStore();
+  expect(await download()).toMatchObject(refused(409, "operator_decides"));
 });
 
 test("a recovery key signs its owner in, however it is copied, until the next replaces it", async () => {

@@ -25,7 +25,9 @@ export default function StatusRoute() {
                 message={t(`owner.advice.${trouble}`)}
               />
             ))}
-            {status.clockJump && <ClockJumpCard jump={status.clockJump} />}
+            {status.clockJump && (
+              <ClockJumpCard jump={status.clockJump} isOnlyStore={status.isOnlyStore} />
+            )}
             <StatusRows status={status} />
           </>
         )}

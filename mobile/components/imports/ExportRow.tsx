@@ -1,6 +1,7 @@
 import type { exportCustomers, exportLedger } from "@store-stamp/contract/imports/endpoints";
 import type { exportMenu } from "@store-stamp/contract/imports/menuEndpoints";
 import type { CardType } from "@store-stamp/contract/loyalty/rule";
+import type { downloadOwnBackup } from "@store-stamp/contract/owner/endpoints";
 import { seoulDay } from "@store-stamp/contract/time/seoul";
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
@@ -16,14 +17,16 @@ import { useOwnStoreId } from "@/store/session";
 import { saveFile } from "@/utils/saveFile";
 
 interface ExportRowProps {
-  endpoint: typeof exportCustomers | typeof exportLedger | typeof exportMenu;
+  endpoint:
+    typeof exportCustomers | typeof exportLedger | typeof exportMenu | typeof downloadOwnBackup;
+  extension?: string;
   type?: CardType;
   icon: IconName;
   title: string;
   subtitle: string;
 }
 
-export default function ExportRow({ endpoint, type, ...row }: ExportRowProps) {
+export default function ExportRow({ endpoint, type, extension = "csv", ...row }: ExportRowProps) {
   const { t } = useTranslation();
   const params = { storeId: useOwnStoreId() };
   const [savedAs, setSavedAs] = useState<string>();
@@ -31,7 +34,7 @@ export default function ExportRow({ endpoint, type, ...row }: ExportRowProps) {
   const download = useMutation({
     mutationFn: () => callApi<typeof endpoint>(endpoint, input),
     onSuccess(file) {
-      const name = `${row.title} ${seoulDay(Date.now())}.csv`;
+      const name = `${row.title} ${seoulDay(Date.now())}.${extension}`;
       saveFile?.(file, name);
       setSavedAs(name);
     },

@@ -12,9 +12,10 @@ import { useUser } from "@/store/session";
 
 interface ClockJumpCardProps {
   jump: { seen: string; shown: string };
+  isOnlyStore: boolean;
 }
 
-export default function ClockJumpCard({ jump }: ClockJumpCardProps) {
+export default function ClockJumpCard({ jump, isOnlyStore }: ClockJumpCardProps) {
   const { t } = useTranslation();
   const isOwner = useUser()?.isOwner;
   const [isAsking, setIsAsking] = useState(false);
@@ -24,7 +25,7 @@ export default function ClockJumpCard({ jump }: ClockJumpCardProps) {
   return (
     <Card>
       <Text>{t("owner.status.clockDates", dates)}</Text>
-      {isOwner && (
+      {isOwner && isOnlyStore && (
         <Button
           variant="secondary"
           size="medium"

@@ -1,11 +1,15 @@
 import { groupDigits } from "@store-stamp/contract/language";
+import { downloadOwnBackup } from "@store-stamp/contract/owner/endpoints";
 import type { ServerStatus } from "@store-stamp/contract/owner/status";
 import { useTranslation } from "react-i18next";
 
+import ExportRow from "@/components/imports/ExportRow";
 import Row from "@/components/ui/Row";
 import RowsCard from "@/components/ui/RowsCard";
 import { useServerInfo } from "@/hooks/api/useServerInfo";
+import { useUser } from "@/store/session";
 import { formatMoment } from "@/utils/format";
+import { saveFile } from "@/utils/saveFile";
 
 const messageTones = { off: "neutral", ok: "brand", partial: "warn", down: "danger" } as const;
 
@@ -13,8 +17,11 @@ interface StatusRowsProps {
   status: ServerStatus;
 }
 
-export default function StatusRows({ status: { messages, backup, disk } }: StatusRowsProps) {
+export default function StatusRows({
+  status: { messages, backup, disk, isOnlyStore },
+}: StatusRowsProps) {
   const { t } = useTranslation();
+  const isOwner = useUser()?.isOwner;
   const server = useServerInfo();
   const links = !server?.publicUrl
     ? "linksOff"
@@ -44,6 +51,15 @@ export default function StatusRows({ status: { messages, backup, disk } }: Statu
               ? t("owner.status.lastBackup", { moment: formatMoment(backup.lastAt) })
               : t(backup.isFailing ? "owner.trouble.backup" : "owner.status.noBackup")
           }
+        />
+      )}
+      {isOwner && isOnlyStore && saveFile && (
+        <ExportRow
+          endpoint={downloadOwnBackup}
+          extension="backup"
+          icon="download-outline"
+          title={t("owner.status.backupFile")}
+          subtitle={t("owner.status.backupFileHelp")}
         />
       )}
       {disk && (

@@ -2,20 +2,21 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import Button from "@/components/ui/Button";
+import IconButton from "@/components/ui/IconButton";
 import { useGravestTrouble } from "@/hooks/store/useStatus";
+import { useIsWide } from "@/hooks/ui/useIsWide";
 
 /** For the header of staff mode, where its coming and going moves no key. */
 export default function TroubleButton() {
   const { t } = useTranslation();
   const trouble = useGravestTrouble();
+  const isWide = useIsWide();
   if (!trouble) return null;
-  return (
-    <Button
-      variant="destructive"
-      size="small"
-      icon="warning-outline"
-      label={t(`owner.trouble.${trouble}`)}
-      onPress={() => router.push("/staff/status")}
-    />
-  );
+  const button = {
+    variant: "destructive",
+    icon: "warning-outline",
+    label: t(`owner.trouble.${trouble}`),
+    onPress: () => router.push("/staff/status"),
+  } as const;
+  return isWide ? <Button {...button} size="small" /> : <IconButton {...button} />;
 }

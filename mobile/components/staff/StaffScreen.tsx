@@ -67,7 +67,7 @@ export default function StaffScreen({ section, action, ...screen }: StaffScreenP
           {store?.name ?? t("staff.mode")}
         </Text>
         <TroubleButton />
-        {(store?.services.waitlist || store?.services.order) && <SoundOffButton />}
+        {isWide && (store?.services.waitlist || store?.services.order) && <SoundOffButton />}
         {action}
         {inOneRow && pills}
         <IconButton

@@ -6,6 +6,7 @@ import Touchable from "./Touchable";
 const variants = {
   outline: { box: "border border-line bg-surface", color: "ink" },
   primary: { box: "bg-brand", color: "surface" },
+  destructive: { box: "bg-danger", color: "surface" },
   soft: { box: "bg-brand-soft", color: "brand" },
   ghost: { box: "", color: "muted" },
   danger: { box: "", color: "danger" },

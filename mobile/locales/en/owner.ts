@@ -17,6 +17,9 @@ export default {
     backup: "Daily backup",
     lastBackup: "Last backup: {{moment}}",
     noBackup: "None yet. The first is made shortly, then one each day at 04:00.",
+    backupFile: "Backup file",
+    backupFileHelp:
+      "Save one to another device now and then, in case the server's computer fails. It holds customers' numbers.",
     disk: "Disk space",
     diskOk: "Plenty.",
     links: "Customers' QR codes",

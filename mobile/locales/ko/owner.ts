@@ -14,6 +14,9 @@ export default {
     backup: "자동 백업",
     lastBackup: "마지막 백업: {{moment}}",
     noBackup: "아직 없어요. 곧 첫 백업을 하고, 그 뒤로는 매일 새벽 4시에 해요.",
+    backupFile: "백업 파일",
+    backupFileHelp:
+      "서버 컴퓨터가 고장 날 때를 대비해 가끔 다른 기기에 받아 두세요. 고객 번호가 들어 있어요.",
     disk: "저장 공간",
     diskOk: "넉넉해요.",
     links: "고객용 QR 코드",
