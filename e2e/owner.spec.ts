@@ -24,7 +24,7 @@ test("a store moves from another service, exports its list and undoes the move",
   await file.setInputFiles(`${samples}/problems.csv`);
   await expect(page.getByRole("heading", { name: "확인할 행 7개" })).toBeVisible();
   await expect(page.getByText("4행 · -5")).toBeVisible();
-  await expect(page.getByRole("button", { name: "새로 가져올 고객이 없어요" })).toBeDisabled();
+  await expect(page.getByRole("button", { name: "새로 가져올 내용이 없어요" })).toBeDisabled();
   await expectAccessible(page);
 
   await file.setInputFiles(`${samples}/korean-excel-cp949.csv`);
@@ -38,7 +38,7 @@ test("a store moves from another service, exports its list and undoes the move",
   const saving = page.waitForEvent("download");
   await page.getByRole("button", { name: "고객 목록 (포인트) 받기" }).click();
   const saved = readFileSync(await (await saving).path(), "utf8");
-  expect(saved).toContain("\uFEFF휴대폰 번호,포인트,유효기간\r\n");
+  expect(saved).toContain("\uFEFF휴대폰 번호,포인트,유효기간,이름,메모,방문 횟수,최근 방문일\r\n");
   expect(saved).toContain("010-0000-1002,3200,2031-04-30");
   await expectAccessible(page);
 
@@ -83,6 +83,8 @@ test("the owner picks an unclear column, adds to a balance and skips a bad row",
   await page.getByRole("button", { name: "Import", exact: true }).click();
   await expect(page.getByText("Your customers are in")).toBeVisible();
   expect((await api.call(listCards, {}, regular)).items[0].balance).toBe(6);
+  await page.getByRole("button", { name: "Skipped rows: 1" }).click();
+  await expect(page.getByText("A mobile number is 010 followed by eight digits.")).toBeVisible();
 });
 
 test("an invited employee works, shows in the report and is removed", async ({
@@ -118,6 +120,13 @@ test("an invited employee works, shows in the report and is removed", async ({
   await expect(owner.getByText("연속 적립", { exact: true })).toHaveCount(1);
   await expect(owner.getByText("본인 번호", { exact: true })).toHaveCount(1);
   await expectAccessible(owner);
+  await owner.getByRole("tab", { name: "월별" }).click();
+  await expect(owner.getByRole("button", { name: "다음 달" })).toBeDisabled();
+  await owner.getByRole("button", { name: "이전 달" }).click();
+  await expect(owner.getByText("이 기간에는 적립도 사용도 없었어요.")).toBeVisible();
+  await owner.getByRole("tab", { name: "오늘" }).click();
+  await owner.getByRole("button", { name: /연속 적립/ }).click();
+  await expect(owner.getByText("4 / 10", { exact: true })).toBeVisible();
 
   await owner.goto("/staff/team");
   await owner.getByRole("button", { name: /주말 근무/ }).click();

@@ -2,11 +2,12 @@ import { sql } from "drizzle-orm";
 
 import type { Module } from "../module";
 import { eraseStagedNumber } from "./erase";
+import { menuImportRoutes } from "./menuRoutes";
 import { importRoutes } from "./routes";
 import { advanceImports, dropAbandonedImports } from "./steps";
 
 export const importsModule: Module = {
-  routes: importRoutes,
+  routes: [...importRoutes, ...menuImportRoutes],
   routines: ["imports/imports.sql"],
   chores: [advanceImports, dropAbandonedImports],
   erase: eraseStagedNumber,

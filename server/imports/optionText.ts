@@ -1,4 +1,4 @@
-import type { OptionGroup } from "@store-stamp/contract/menu/item";
+import type { OptionGroupInput } from "@store-stamp/contract/menu/item";
 
 import { BadCell } from "./problems";
 
@@ -71,12 +71,8 @@ function writeNames({ name, nameEn }: { name: string; nameEn?: string }): string
   return writeName(name) + (nameEn ? ` [${writeName(nameEn)}]` : "");
 }
 
-type Written = Omit<OptionGroup, "choices"> & {
-  choices: Omit<OptionGroup["choices"][number], "id">[];
-};
-
-export function writeOptions(groups: Written[]): string {
-  const writeChoice = (choice: Written["choices"][number]) =>
+export function writeOptions(groups: OptionGroupInput[]): string {
+  const writeChoice = (choice: OptionGroupInput["choices"][number]) =>
     writeNames(choice) +
     (choice.priceDelta === 0 ? "" : ` ${choice.priceDelta > 0 ? "+" : ""}${choice.priceDelta}`);
   return groups

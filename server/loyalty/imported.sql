@@ -40,7 +40,7 @@ begin
   new_cards as (
     insert into cards (id, user_id, store_id, type, last_four, balance, held_terms, visits, is_imported, created_at, updated_at)
     select card_id, user_id, p_step.store_id, p_step.type, right(phone, 4), total,
-           app.add_stamps('{}', case p_step.type when 'stamp' then total else 0 end, null, stamp_version),
+           case p_step.type when 'stamp' then app.add_stamps('{}', total, null, stamp_version) else '{}' end,
            coalesce(visits, 0), true, p_step.now, p_step.now
     from listed on conflict (user_id, store_id, type) do nothing returning id),
   opened as materialized (select * from listed where card_id in (select id from new_cards offset 0) is true),

@@ -22,19 +22,22 @@ import { menuItems, menus } from "./tables";
 
 type Menu = typeof menus.$inferSelect;
 
-/** Takes the menu's lock and its next version. */
-async function beginChange({ db }: Scope, storeId: string): Promise<Menu> {
+/** Takes the menu's lock and its next version, or as many as there are positions to give out. */
+export async function beginChange({ db }: Scope, storeId: string, versions = 1): Promise<Menu> {
   return only(
     await db
       .insert(menus)
-      .values({ storeId, version: 1, reshapedIn: 1, categories: [] })
-      .onConflictDoUpdate({ target: menus.storeId, set: { version: sql`${menus.version} + 1` } })
+      .values({ storeId, version: versions, reshapedIn: versions, categories: [] })
+      .onConflictDoUpdate({
+        target: menus.storeId,
+        set: { version: sql`${menus.version} + ${versions}` },
+      })
       .returning(),
   );
 }
 
 /** Ends a change that added, removed or moved something. A category lasts as long as its items. */
-async function reshape({ db }: Scope, { storeId, version }: Menu, order: string[]) {
+export async function reshape({ db }: Scope, { storeId, version }: Menu, order: string[]) {
   const inUse = await db
     .selectDistinct({ category: menuItems.category })
     .from(menuItems)
@@ -45,7 +48,7 @@ async function reshape({ db }: Scope, { storeId, version }: Menu, order: string[
 }
 
 /** Gives each choice an id. One that was there before keeps its own, so that carts still find it. */
-function withChoiceIds(groups: OptionGroupInput[], before: OptionGroup[]): OptionGroup[] {
+export function withChoiceIds(groups: OptionGroupInput[], before: OptionGroup[]): OptionGroup[] {
   const taken = new Set(groups.flatMap(({ choices }) => choices.map(({ id }) => id)));
   function idFor(groupName: string, choiceName: string): string {
     const earlier = before
@@ -71,7 +74,7 @@ function inCategory(storeId: string, category: string) {
 }
 
 /** Gives a category's English name: the one `given`, which all its items then take, or its own. */
-async function nameCategory({ db }: Scope, menu: Menu, category: string, given?: string) {
+export async function nameCategory({ db }: Scope, menu: Menu, category: string, given?: string) {
   const isInIt = inCategory(menu.storeId, category);
   if (given === undefined) {
     const [sibling] = await db.select().from(menuItems).where(isInIt).limit(1);

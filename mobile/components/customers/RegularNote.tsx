@@ -19,7 +19,7 @@ interface RegularNoteProps {
 export default function RegularNote({ customer, lines }: RegularNoteProps) {
   const { t } = useTranslation();
   const [editing, setEditing] = useState(false);
-  const { customerId, name, memo } = customer;
+  const { customerId, maskedPhone, name, memo } = customer;
   if (!customerId) return null;
   const look = memo ? "border-warn-line bg-warn-soft" : "border-line bg-surface";
   return (
@@ -44,7 +44,8 @@ export default function RegularNote({ customer, lines }: RegularNoteProps) {
       {editing && (
         <RegularSheet
           key={customerId}
-          regular={{ ...customer, customerId }}
+          {...{ customerId, maskedPhone }}
+          saved={{ name, memo }}
           onClose={() => setEditing(false)}
         />
       )}

@@ -86,14 +86,7 @@ export default function ImportScreen() {
           {preview.existing.customers > 0 && (
             <ExistingCard preview={preview} choices={draft.choices} onChoose={drafting.choose} />
           )}
-          {isClear ? (
-            <ProblemsCard found={preview} />
-          ) : (
-            <Banner
-              tone="warn"
-              message={preview.problems.map(({ message }) => message).join("\n")}
-            />
-          )}
+          <ProblemsCard found={preview} isClear={Boolean(isClear)} />
           <ColumnsCard
             layout={layout}
             roles={columnRoles

@@ -2,6 +2,7 @@ import type { RowProblems } from "@store-stamp/contract/imports/endpoints";
 import { groupDigits } from "@store-stamp/contract/language";
 import { useTranslation } from "react-i18next";
 
+import Banner from "@/components/ui/Banner";
 import MoreButton from "@/components/ui/MoreButton";
 import Row from "@/components/ui/Row";
 import RowsCard from "@/components/ui/RowsCard";
@@ -10,13 +11,20 @@ import { useFirstFew } from "@/hooks/ui/useFirstFew";
 
 interface ProblemsCardProps {
   found: RowProblems;
+  /** False while a sheet or a column is still to be picked, which is no fault of a row. */
+  isClear?: boolean;
 }
 
-export default function ProblemsCard({ found: { problems, problemCount } }: ProblemsCardProps) {
+export default function ProblemsCard({
+  found: { problems, problemCount },
+  isClear = true,
+}: ProblemsCardProps) {
   const { t } = useTranslation();
   const shown = useFirstFew(problems, 10);
   const unnamed = problemCount - problems.length;
   if (problemCount === 0) return null;
+  if (!isClear)
+    return <Banner tone="warn" message={problems.map(({ message }) => message).join("\n")} />;
   return (
     <>
       <RowsCard title={t("imports.problems", { amount: groupDigits(problemCount) })}>

@@ -53,7 +53,11 @@ export function useImportDraft<E extends ImportEndpoint>(endpoint: E) {
     retry: draft && request.error && !request.error.isFinal ? () => show(draft) : undefined,
     chooseFile: (file: ListFile) => show({ file, choices: {} }),
     choose: (choices: ImportChoices) => void (draft && show({ ...draft, choices })),
-    clear: () => setDraft(null),
+    clear() {
+      // Also lets go of a preview that is still on its way.
+      request.reset();
+      setDraft(null);
+    },
   };
 }
 

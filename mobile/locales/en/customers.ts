@@ -21,8 +21,6 @@ export default {
     memo: "Memo",
     memoExample: "Such as: oat milk, little ice",
     help: "Only this store's staff see these. They go if the customer deletes their account.",
-    newer: "A colleague has just changed it to: {{text}}",
-    erased: "(blank)",
   },
   matches: "Matches",
   since: "Since {{day}}",

@@ -18,8 +18,6 @@ export default {
     memo: "메모",
     memoExample: "예: 오트밀크, 얼음 적게",
     help: "이 매장 직원에게만 보여요. 고객이 탈퇴하면 함께 지워져요.",
-    newer: "다른 직원이 방금 바꿨어요: {{text}}",
-    erased: "(지움)",
   },
   matches: "찾은 고객",
   since: "{{day}} 등록",

@@ -17,8 +17,9 @@ import { ApiError } from "./apiError";
 import { noteReachable } from "./connection";
 import { serverAddress } from "./serverAddress";
 
-/** A browser's file, or a file on a phone by its address. */
-export type UploadFile = Blob | { uri: string; name: string; type: string };
+/** A browser's file, or on a phone one by its address or its text. */
+export type UploadFile =
+  Blob | (({ uri: string } | { string: string }) & { name: string; type: string });
 
 type Parts<Request> = {
   [Part in keyof Request as object extends Request[Part] ? never : Part]: Request[Part];

@@ -79,7 +79,9 @@ function readRows(table: Table, columns: Columns, terms: ListTerms) {
       return (typed && checked(regularDetails.shape[field], typed)) || undefined;
     };
     return {
-      ...{ row: line.row, phone, amount },
+      row: line.row,
+      phone,
+      amount,
       // Nothing expires of nothing, and other services leave an old date beside a 0.
       validThrough: amount === 0 ? null : readExpiry(line.tidy(expiryColumn)),
       name: detail("name"),

@@ -20,8 +20,6 @@ import {
 /** A field for which the file has no column is left out, and so stays as it is on the menu. */
 export type ListedDish = Omit<NewItem, "category"> & { row: number; category?: string };
 
-const listedFields = newItem.partial({ category: true });
-
 function readPrice(cell: string): number {
   const price = priceIn(cell);
   if (price !== null) return price;
@@ -45,7 +43,9 @@ function readRows(table: Table, columns: MenuColumns) {
 
   function passesOver(cells: string[]): boolean {
     const name = tidy(cellOf(cells, nameColumn));
-    if (isAboutTheList(table, cells, name ? [name] : cells)) return true;
+    // `합계 세트` is a dish, but `합계 (12개)` is not.
+    const labels = name ? [name.replaceAll(" ", "")] : cells;
+    if (isAboutTheList(table, cells, labels)) return true;
     latestCategory = asTyped(cellOf(cells, categoryColumn)) || latestCategory;
     return !name && !tidy(cellOf(cells, priceColumn));
   }
@@ -56,8 +56,9 @@ function readRows(table: Table, columns: MenuColumns) {
       return column ? readCell(column) : undefined;
     };
     refuseSpill(table, line.cells, priceColumn ?? 0);
+    const category = line.text(categoryColumn) || latestCategory;
     const fields = {
-      category: line.text(categoryColumn) || latestCategory || undefined,
+      category: category || "?",
       categoryEn: field("categoryEn", line.text),
       price: readPrice(line.tidy(priceColumn)),
       minQty: field("minQty", (column) =>
@@ -69,7 +70,8 @@ function readRows(table: Table, columns: MenuColumns) {
       nameEn: field("nameEn", line.text),
       name: line.text(nameColumn),
     };
-    return { row: line.row, ...checked(listedFields, fields) };
+    const dish = checked(newItem, fields);
+    return { ...dish, row: line.row, category: category ? dish.category : undefined };
   }
   return readLines(table, { passesOver, read });
 }

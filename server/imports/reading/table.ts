@@ -163,7 +163,7 @@ export interface Line {
 }
 
 const totalLabel =
-  /^(?:총 ?합 ?계?|합 ?계|총 ?계|소 ?계|계|(?:grand |sub ?)?totals?|sum)(?!\p{L})/iu;
+  /^(?:총 ?합 ?계?|합 ?계|총 ?계|소 ?계|계|(?:grand ?|sub ?)?totals?|sum)(?!\p{L})/iu;
 
 /** A total, named in one of `labels`, or the header again at the top of a page. */
 export function isAboutTheList({ sheet, headerIndex }: Table, cells: string[], labels = cells) {
@@ -221,6 +221,7 @@ export function readLines<Read>({ sheet, headerIndex }: Table, reader: LineReade
 }
 
 export function groupBy<Item>(items: Item[], keyOf: (item: Item) => unknown): Item[][] {
+  if (items.length === 1) return [items];
   const groups = new Map<unknown, Item[]>();
   for (const item of items) {
     const group = groups.get(keyOf(item));

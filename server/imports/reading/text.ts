@@ -36,7 +36,6 @@ function split(text: string, delimiter: string, options: { to: number; lenient?:
     relax_quotes: true,
     ltrim: true,
     skip_records_with_error: options.lenient,
-    on_record: options.lenient ? undefined : toRow,
   });
 }
 
@@ -65,7 +64,7 @@ export function readText(bytes: Buffer, kind: ListKind): Rows {
     refuseEndlessRow(text, separator);
     const rows = split(text, separator, { to: maxSheetRows + 1 });
     if (rows.length > maxSheetRows) throw importRefusals.too_many_rows();
-    return rows;
+    return rows.map(toRow);
   } catch (error) {
     throw error instanceof CsvError
       ? importRefusals.broken_quotes(Number(error.records) + 1)

@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import EditorList from "@/components/menu-editor/EditorList";
 import MenuSearchField from "@/components/menu/MenuSearchField";
@@ -40,11 +41,20 @@ export default function MenuEditorRoute() {
         </>
       }
       footer={
-        <Button
-          icon="add"
-          label={t("menu.editor.add")}
-          onPress={() => router.push("/staff/menu/new")}
-        />
+        <View className="flex-row flex-wrap gap-2">
+          <Button
+            variant="secondary"
+            className="grow"
+            label={t("imports.menu.open")}
+            onPress={() => router.push("/staff/menu/import")}
+          />
+          <Button
+            icon="add"
+            className="grow"
+            label={t("menu.editor.add")}
+            onPress={() => router.push("/staff/menu/new")}
+          />
+        </View>
       }
     >
       <QueryState query={query}>

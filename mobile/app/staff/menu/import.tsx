@@ -1,0 +1,5 @@
+import MenuImportScreen from "@/components/imports/MenuImportScreen";
+
+export default function MenuImportRoute() {
+  return <MenuImportScreen />;
+}

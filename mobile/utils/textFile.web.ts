@@ -1,0 +1,3 @@
+export function textFile(text: string, name: string): File {
+  return new File([text], name);
+}
