@@ -318,6 +318,7 @@ test("a rule is edited with a live example, and a stale preview is never written
   );
   await confirm(page, "동의받고 150P 적립");
   await expect(page.getByRole("alert")).toContainText("적립 규칙이 방금 바뀌었어요");
+  await page.getByRole("alert").getByRole("button").click();
   await page.getByRole("button", { name: /다시 입력$/ }).click();
   await button(page, "69P 적립").click();
   await expectAccessibleSheet(page);

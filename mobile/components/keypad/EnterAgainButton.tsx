@@ -10,10 +10,11 @@ import type { Write } from "@/services/writes/write";
 interface EnterAgainButtonProps {
   till: Till;
   write: Write;
+  onDone: () => void;
 }
 
 /** A refused earn returns to the keys only when asked: by then they may be the next customer's. */
-export default function EnterAgainButton({ till, write }: EnterAgainButtonProps) {
+export default function EnterAgainButton({ till, write, onDone }: EnterAgainButtonProps) {
   const { t } = useTranslation();
   if (endpointName(write.endpoint) !== endpointName(earn)) return null;
   const { phone, customerId, amount } = (write.input as InputOf<typeof earn>).body;
@@ -26,6 +27,7 @@ export default function EnterAgainButton({ till, write }: EnterAgainButtonProps)
       onPress={() => {
         till.dispatch({ type: "enteredAgain", phone, customerId, amount });
         forgetWrite(write.key);
+        onDone();
       }}
     />
   );

@@ -6,7 +6,6 @@ import RegularNote from "@/components/customers/RegularNote";
 import Banner from "@/components/ui/Banner";
 import Card from "@/components/ui/Card";
 import OfflineBanner from "@/components/ui/OfflineBanner";
-import WriteTray from "@/components/ui/WriteTray";
 import { useOnline } from "@/hooks/api/useOnline";
 import { useCounterEarn } from "@/hooks/keypad/useCounterEarn";
 import { useCounterLayout } from "@/hooks/keypad/useCounterLayout";
@@ -21,8 +20,8 @@ import { amountOf } from "@/store/sale";
 
 import CounterActivity from "./CounterActivity";
 import CustomerCard from "./CustomerCard";
-import EnterAgainButton from "./EnterAgainButton";
 import KeypadLayout from "./KeypadLayout";
+import KeypadTray from "./KeypadTray";
 import PadCard from "./PadCard";
 import SaleSheets from "./SaleSheets";
 import StampsStepper from "./StampsStepper";
@@ -61,7 +60,6 @@ export default function Keypad({ rule }: KeypadProps) {
     <>
       <OfflineBanner message={t("keypad.offline")} />
       {!isEarning && <Banner tone="neutral" message={t("keypad.earningOff")} />}
-      <WriteTray actionFor={(write) => <EnterAgainButton {...{ till, write }} />} />
     </>
   );
 
@@ -70,6 +68,7 @@ export default function Keypad({ rule }: KeypadProps) {
       <KeypadLayout
         layout={layout}
         alerts={alerts}
+        tray={<KeypadTray {...{ till, compact }} />}
         pad={
           <PadCard
             {...{ till, rule, compact }}

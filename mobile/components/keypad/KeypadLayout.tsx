@@ -20,7 +20,7 @@ function Column({ children }: { children: ReactNode }) {
 }
 
 interface KeypadLayoutProps extends Record<
-  "alerts" | "pad" | "customer" | "amount" | "activity",
+  "alerts" | "tray" | "pad" | "customer" | "amount" | "activity",
   ReactNode
 > {
   layout: ReturnType<typeof useCounterLayout>;
@@ -30,6 +30,7 @@ interface KeypadLayoutProps extends Record<
 export default function KeypadLayout({
   layout,
   alerts,
+  tray,
   pad,
   customer,
   amount,
@@ -45,6 +46,7 @@ export default function KeypadLayout({
         </View>
         <Column>
           {alerts}
+          {tray}
           {customer}
           {amount}
           {activity}
@@ -60,6 +62,7 @@ export default function KeypadLayout({
           <Column>
             {amount}
             {alerts}
+            {tray}
             {activity}
           </Column>
         </View>
@@ -69,6 +72,8 @@ export default function KeypadLayout({
   }
   return (
     <View className="flex-1" onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}>
+      {/* Over the store's name, above the tabs. */}
+      <View className="absolute inset-x-0 bottom-full mb-16">{tray}</View>
       <Column>
         <View className="gap-2" style={{ minHeight: Math.min(room - 8, tallestOnPhone) }}>
           {alerts}

@@ -1,32 +1,22 @@
-import { useIsFocused } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
-import { useShallow } from "zustand/react/shallow";
 
+import { type TrayWrite, useTrayWrites } from "@/hooks/api/useTrayWrites";
 import { attempt, forgetWrite } from "@/services/writes/queue";
-import { isForGood, useWrites, type Write } from "@/services/writes/write";
+import { isForGood } from "@/services/writes/write";
 
 import Banner from "./Banner";
 import Button from "./Button";
-
-const looks = {
-  unsettled: { tone: "warn", icon: "sync-outline" },
-  unknown: { tone: "danger", icon: "help-circle-outline" },
-  settled: { tone: "brand", icon: "checkmark-circle-outline" },
-  refused: { tone: "danger", icon: "alert-circle-outline" },
-} as const;
-
-function isNews({ shownBy, state, settledLateAt }: Write): boolean {
-  if (shownBy !== "tray" || state === "sending") return false;
-  return state !== "settled" || settledLateAt !== undefined;
-}
+import { writeLook } from "./writeLook";
 
 interface WriteTrayProps {
   /** A screen's own way to deal with a refusal, as a small button. */
-  actionFor?: (write: Write) => ReactNode;
+  actionFor?: (write: TrayWrite) => ReactNode;
   /** Only those made since then, for a sheet that covers the screen's tray. */
   since?: number;
+  /** Takes all the height that it needs, where it has a sheet to itself. */
+  whole?: boolean;
   className?: string;
   marginBottom?: number;
 }
@@ -34,23 +24,19 @@ interface WriteTrayProps {
 /** The writes that were refused or have no answer, wherever they were made. `Screen` has one. */
 export default function WriteTray({
   actionFor,
-  since = 0,
+  since,
+  whole,
   className = "",
   marginBottom,
 }: WriteTrayProps) {
   const { t } = useTranslation();
-  const inView = useIsFocused();
-  const news = useWrites(
-    useShallow(({ writes }) => writes.filter((write) => write.madeAt >= since && isNews(write))),
-  );
-  if (!inView || news.length === 0) return null;
+  const writes = useTrayWrites(since);
+  if (writes.length === 0) return null;
 
-  function bannerFor(write: Write) {
-    const { key, state, label, error } = write;
-    if (state === "sending") return null;
+  function bannerFor(write: TrayWrite) {
+    const { key, state, error } = write;
     // An entry or an order may be given up only if the server itself keeps failing on it.
     const canDismiss = state !== "unsettled" || !isForGood(write) || Boolean(error?.status);
-    const reason = state !== "unsettled" || error?.status ? error?.message : "";
     const retry = (
       <Button
         variant="ghost"
@@ -62,8 +48,7 @@ export default function WriteTray({
     return (
       <Banner
         key={key}
-        {...looks[state]}
-        message={t(`writes.${state}`, { label, reason }).trim()}
+        {...writeLook(write)}
         action={state === "unsettled" ? retry : state === "refused" && actionFor?.(write)}
         onDismiss={canDismiss ? () => forgetWrite(key) : undefined}
       />
@@ -74,11 +59,11 @@ export default function WriteTray({
     <View
       role="region"
       aria-label={t("writes.title")}
-      className={`max-h-48 ${className}`}
+      className={`${whole ? "" : "max-h-52"} ${className}`}
       style={{ marginBottom }}
     >
       <ScrollView tabIndex={0} keyboardShouldPersistTaps="always">
-        <View className="gap-2">{[...news].reverse().map(bannerFor)}</View>
+        <View className="gap-2">{writes.map(bannerFor)}</View>
       </ScrollView>
     </View>
   );
