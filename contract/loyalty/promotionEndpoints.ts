@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { editOf } from "../http/edits";
 import { endpoint } from "../http/endpoint";
 import { idParams, storeParams } from "../http/fields";
 import { promotion, promotionFields, promotionInput } from "./promotion";
@@ -37,7 +38,7 @@ export const updatePromotion = endpoint({
   access: ["staff"],
   changes: ["rule"],
   params: idParams,
-  body: promotionFields.partial(),
+  body: editOf(promotionFields),
   reply: promotion,
 });
 

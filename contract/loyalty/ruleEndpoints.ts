@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { editOf } from "../http/edits";
 import { endpoint } from "../http/endpoint";
 import { instant, pageOf, pageQuery, storeParams } from "../http/fields";
 import { cardLook } from "./look";
@@ -121,6 +122,6 @@ export const setCardLook = endpoint({
   access: ["owner"],
   changes: ["rule"],
   params: storeParams,
-  body: cardLook.partial(),
+  body: editOf(cardLook),
   reply: cardLook,
 });

@@ -1,6 +1,7 @@
 export { default as account } from "./en/account";
 export { default as auth } from "./en/auth";
 export { default as board } from "./en/board";
+export { default as cardLook } from "./en/cardLook";
 export { default as cards } from "./en/cards";
 export { default as cart } from "./en/cart";
 export { default as common } from "./en/common";

@@ -1,6 +1,7 @@
 export { default as account } from "./ko/account";
 export { default as auth } from "./ko/auth";
 export { default as board } from "./ko/board";
+export { default as cardLook } from "./ko/cardLook";
 export { default as cards } from "./ko/cards";
 export { default as cart } from "./ko/cart";
 export { default as common } from "./ko/common";

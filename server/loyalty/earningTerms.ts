@@ -1,5 +1,4 @@
 import { promotionGraceMinutes } from "@store-stamp/contract/loyalty/counterEndpoints";
-import { plainLook } from "@store-stamp/contract/loyalty/look";
 import { type Offer, type Promotion, promotionsAt } from "@store-stamp/contract/loyalty/promotion";
 import { loyaltyRefusals } from "@store-stamp/contract/loyalty/refusals";
 import type { RuleNow } from "@store-stamp/contract/loyalty/ruleEndpoints";
@@ -10,8 +9,9 @@ import { and, eq, sql } from "drizzle-orm";
 import type { Scope } from "../context";
 import { anyIn, batched, prepared } from "../db/query";
 import { found } from "../http/found";
+import { readLook } from "./look";
 import { type RuleColumns, ruleColumns, toRule } from "./rules";
-import { cardLooks, promotions } from "./tables";
+import { promotions } from "./tables";
 
 type StoreTerms = RuleColumns &
   Schedule & { key: string; earning: boolean; promotions: Promotion[] | null };
@@ -62,11 +62,10 @@ export async function promotionFor(scope: Scope, terms: StoreTerms, promisedId?:
 
 export async function readRuleNow(scope: Scope, storeId: string): Promise<RuleNow> {
   const terms = found((await readTerms(scope, [storeId]))[0]);
-  const [look] = await scope.db.select().from(cardLooks).where(eq(cardLooks.storeId, storeId));
   return {
     ...toRule(terms),
     promotion: terms.earning ? await promotionFor(scope, terms) : null,
     today: businessDayAt(terms, scope.now),
-    look: look ?? plainLook,
+    look: await readLook(scope, storeId),
   };
 }

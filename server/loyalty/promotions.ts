@@ -1,3 +1,4 @@
+import { type Edit, acceptEdit, sameValue } from "@store-stamp/contract/http/edits";
 import { explainInput } from "@store-stamp/contract/http/inputProblems";
 import { commonRefusals } from "@store-stamp/contract/http/refusal";
 import {
@@ -47,7 +48,7 @@ function refuseIfOver(input: PromotionInput, store: Schedule, now: Date): void {
 
 function sameTerms(a: PromotionInput, b: PromotionInput): boolean {
   const fields = ["title", "multiplier", "from", "to", "days", "start", "end"] as const;
-  return fields.every((field) => String(a[field] ?? null) === String(b[field] ?? null));
+  return fields.every((field) => sameValue(a[field] ?? null, b[field] ?? null));
 }
 
 export async function createPromotion(scope: Scope, storeId: string, input: PromotionInput) {
@@ -69,11 +70,12 @@ export async function updatePromotion(
   scope: Scope,
   storeId: string,
   id: string,
-  change: Partial<PromotionInput>,
+  edit: Edit<PromotionInput>,
 ) {
   const store = await lockStore(scope, storeId);
   const { items } = await listPromotions(scope, storeId);
-  const changed = { ...found(items.find((one) => one.id === id)), ...change };
+  const before = found(items.find((one) => one.id === id));
+  const changed = { ...before, ...acceptEdit(before, edit) };
   const input = promotionInput.safeParse(changed).data;
   if (!input) throw commonRefusals.bad_input(explainInput(promotionInput, changed));
   refuseIfOver(input, store, scope.now);

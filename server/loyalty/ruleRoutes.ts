@@ -1,16 +1,14 @@
-import { plainLook } from "@store-stamp/contract/loyalty/look";
 import * as promotionApi from "@store-stamp/contract/loyalty/promotionEndpoints";
 import * as api from "@store-stamp/contract/loyalty/ruleEndpoints";
 
-import { only } from "../db/query";
 import { toPage } from "../http/paging";
 import { route } from "../http/route";
 import { readRuleNow } from "./earningTerms";
+import { changeLook } from "./look";
 import { createPromotion, endPromotion, listPromotions, updatePromotion } from "./promotions";
 import { changeRule, readRuleHistory, undoRuleChange } from "./ruleChanges";
 import { effectsOf } from "./ruleEffects";
 import { currentRule, ruleInForce, toRule } from "./rules";
-import { cardLooks } from "./tables";
 
 export const ruleRoutes = [
   route(api.getRule, (call) => readRuleNow(call, call.params.storeId)),
@@ -40,15 +38,7 @@ export const ruleRoutes = [
     return { current, other: other ? toRule(other) : null };
   }),
 
-  route(api.setCardLook, async ({ db, caller: { storeId }, body }) =>
-    only(
-      await db
-        .insert(cardLooks)
-        .values({ storeId, ...plainLook, ...body })
-        .onConflictDoUpdate({ target: cardLooks.storeId, set: { storeId, ...body } })
-        .returning(),
-    ),
-  ),
+  route(api.setCardLook, (call) => changeLook(call, call.caller.storeId, call.body)),
 
   route(promotionApi.listPromotions, (call) => listPromotions(call, call.caller.storeId)),
 

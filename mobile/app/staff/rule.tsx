@@ -1,19 +1,17 @@
+import { getLastRules } from "@store-stamp/contract/loyalty/ruleEndpoints";
 import { useTranslation } from "react-i18next";
 
+import FormLoader from "@/components/form/FormLoader";
 import RuleEditor from "@/components/rule/RuleEditor";
-import BackHeader from "@/components/ui/BackHeader";
-import QueryState from "@/components/ui/QueryState";
-import Screen from "@/components/ui/Screen";
-import { useOwnRule } from "@/hooks/keypad/useOwnRule";
+import { useApiQuery } from "@/hooks/api/useApiQuery";
+import { useOwnStoreId } from "@/store/session";
 
 export default function StaffRuleRoute() {
   const { t } = useTranslation();
-  const rule = useOwnRule();
-  const header = <BackHeader title={t("ruleEditor.title")} fallback="/staff/store" />;
-  if (rule.data) return <RuleEditor header={header} current={rule.data} />;
+  const query = useApiQuery(getLastRules, { params: { storeId: useOwnStoreId() } }, { poll: true });
   return (
-    <Screen header={header}>
-      <QueryState query={rule} />
-    </Screen>
+    <FormLoader query={query} title={t("ruleEditor.title")} fallback="/staff/store">
+      {(last) => <RuleEditor last={last} />}
+    </FormLoader>
   );
 }

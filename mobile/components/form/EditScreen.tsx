@@ -16,6 +16,8 @@ interface Removal {
   /** The sheet's title, if not the label. */
   question?: string;
   help: string;
+  /** The sheet's button, if not "Delete". */
+  confirmLabel?: string;
   write: { isPending: boolean; isSuccess: boolean; error: Error | null };
   onConfirm: () => void;
 }
@@ -79,7 +81,7 @@ export default function EditScreen({
             open={confirming && !isGone}
             title={removal.question ?? removal.label}
             message={removal.help}
-            confirmLabel={t("common.delete")}
+            confirmLabel={removal.confirmLabel ?? t("common.delete")}
             loading={removal.write.isPending}
             error={removal.write.error?.message}
             onConfirm={removal.onConfirm}

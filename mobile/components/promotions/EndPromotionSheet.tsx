@@ -11,20 +11,18 @@ import { offerName, promotionPeriod } from "./promotionText";
 interface EndPromotionSheetProps {
   promotion: Offer | Promotion;
   onClose: () => void;
-  onEnded?: () => void;
   children?: ReactNode;
 }
 
 export default function EndPromotionSheet({
   promotion,
   onClose,
-  onEnded = onClose,
   children,
 }: EndPromotionSheetProps) {
   const { t } = useTranslation();
   const end = useApiMutation(endPromotion, {
     label: `${promotion.title} ${t("promotions.end.action")}`,
-    onSuccess: onEnded,
+    onSuccess: onClose,
   });
   return (
     <ConfirmSheet

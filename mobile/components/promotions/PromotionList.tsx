@@ -1,4 +1,5 @@
 import type { Promotion } from "@store-stamp/contract/loyalty/promotion";
+import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import Badge from "@/components/ui/Badge";
@@ -35,6 +36,7 @@ export default function PromotionList({ promotions }: PromotionListProps) {
             title={offerName(promotion)}
             subtitle={promotionPeriod(promotion)}
             trailing={promotion.running && <Badge label={t("promotions.now")} />}
+            onPress={() => router.push(`/staff/promotions/${promotion.id}`)}
           />
         ))}
       </RowsCard>

@@ -1,12 +1,17 @@
-import { getRule, setRule } from "@store-stamp/contract/loyalty/ruleEndpoints";
-import { type Rule, ruleInput } from "@store-stamp/contract/loyalty/rule";
-import { type ReactNode, useState } from "react";
+import {
+  pointsPerStamp as stampValue,
+  type RuleChange,
+  ruleInput,
+} from "@store-stamp/contract/loyalty/rule";
+import { setRule } from "@store-stamp/contract/loyalty/ruleEndpoints";
+import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { z } from "zod";
 
+import ClashSheet from "@/components/form/ClashSheet";
 import DiscardGuard from "@/components/form/DiscardGuard";
+import BackHeader from "@/components/ui/BackHeader";
 import Banner from "@/components/ui/Banner";
 import Button from "@/components/ui/Button";
 import Card from "@/components/ui/Card";
@@ -15,58 +20,89 @@ import OfflineBanner from "@/components/ui/OfflineBanner";
 import Screen from "@/components/ui/Screen";
 import Text from "@/components/ui/Text";
 import { useApiMutation } from "@/hooks/api/useApiMutation";
-import { useSetApiData } from "@/hooks/api/useApiQuery";
 import { useOnline } from "@/hooks/api/useOnline";
-import { useSchemaForm } from "@/hooks/form/useSchemaForm";
+import { useRuleEffects } from "@/hooks/rule/useRuleEffects";
+import { type LastRules, type RuleFormValues, useRuleForm } from "@/hooks/rule/useRuleForm";
 import { useOwnStoreId } from "@/store/session";
 
-import { effectsOnCards, ruleExample } from "./ruleChange";
-import RuleFields, { startingRule } from "./RuleFields";
-
-const ruleForm = z.object({ rule: ruleInput });
+import ConversionCard from "./ConversionCard";
+import EffectsList from "./EffectsList";
+import { changesInWords, ruleDetails, ruleExample, ruleInFull } from "./ruleChange";
+import RuleFields from "./RuleFields";
+import RuleHistoryCard from "./RuleHistoryCard";
+import SmallerRewardsCard from "./SmallerRewardsCard";
 
 interface RuleEditorProps {
-  header: ReactNode;
-  current: Rule;
+  last: LastRules;
 }
 
-export default function RuleEditor({ header, current }: RuleEditorProps) {
+export default function RuleEditor({ last }: RuleEditorProps) {
   const { t } = useTranslation();
+  const { current } = last;
   const online = useOnline();
   const params = { storeId: useOwnStoreId() };
-  const { control, handleSubmit } = useSchemaForm(ruleForm, {
-    rule: { ...startingRule, ...current },
-  });
-  const [confirming, setConfirming] = useState<Rule | null>(null);
-  const showRule = useSetApiData(getRule, { params });
+  const { form, wasOvertaken, hasClash, settleClashes, markSaved } = useRuleForm(last);
+  const { control } = form;
+  const [asking, setAsking] = useState<RuleChange | "clash" | null>(null);
   const save = useApiMutation(setRule, {
-    onSuccess(saved) {
-      showRule(saved);
-      setConfirming(null);
+    label: t("ruleEditor.title"),
+    onSuccess() {
+      markSaved();
+      setAsking(null);
     },
+    onError: ({ code }) => code === "rule_edited" && setAsking(null),
   });
 
-  const typed = ruleInput.safeParse(useWatch({ control, name: "rule" })).data;
-  const effects = typed ? effectsOnCards(current, typed) : [];
-  const isUnchanged = typed !== undefined && effects.length === 0;
-  const [example, ...details] = typed ? ruleExample(typed) : [t("ruleEditor.noExample")];
+  const values = useWatch({ control });
+  const typed = ruleInput.safeParse(values.rule).data;
+  const { effects, isCurrent, error: countError, recount } = useRuleEffects(typed);
+  const loose = values.rule?.type === "point" && effects?.loose.cards ? effects.loose : null;
+  const pointsPerStamp = (loose && stampValue.safeParse(values.pointsPerStamp).data) ?? null;
+  const sentences = typed ? changesInWords(current, typed) : [];
+  const isUnchanged = typed !== undefined && sentences.length === 0 && !pointsPerStamp;
+  const effectsList = <EffectsList {...{ sentences, effects, pointsPerStamp }} />;
 
-  const effectLines = effects.map((effect) => <Text key={effect}>{effect}</Text>);
+  function confirm({ rule }: RuleFormValues) {
+    if (loose && current.type === "stamp" && !pointsPerStamp)
+      return form.setError(
+        "pointsPerStamp",
+        { message: t("ruleEditor.convert.needed") },
+        { shouldFocus: true },
+      );
+    // The form's reward is the stamp card's. A points rule keeps the one it had.
+    const rewardText = current.type === "point" ? current.rewardText : "";
+    const forPoints = rule.type === "point" && {
+      rewardText,
+      pointsPerStamp: pointsPerStamp ?? undefined,
+    };
+    save.reset();
+    void recount();
+    setAsking({ ...rule, ...forPoints, seenVersion: current.version });
+  }
 
   const footer = (
     <>
       <OfflineBanner />
-      <Banner message={save.isSuccess && isUnchanged ? t("ruleEditor.saved") : null} />
+      <Banner tone="danger" message={asking ? null : save.error?.message} />
+      {wasOvertaken && (
+        <Banner tone="warn" message={t("ruleEditor.overtaken", { rule: ruleInFull(current) })} />
+      )}
+      {save.isSuccess && save.data.version === current.version && isUnchanged && (
+        <Banner message={t("ruleEditor.saved")} />
+      )}
       <Button
         label={t("common.save")}
         disabled={!online || isUnchanged}
-        onPress={handleSubmit(({ rule }) => setConfirming(rule))}
+        onPress={form.handleSubmit((valid) => (hasClash() ? setAsking("clash") : confirm(valid)))}
       />
     </>
   );
 
   return (
-    <Screen header={header} footer={footer}>
+    <Screen
+      header={<BackHeader title={t("ruleEditor.title")} fallback="/staff/store" />}
+      footer={footer}
+    >
       <DiscardGuard when={!isUnchanged} />
       <View
         aria-live="polite"
@@ -74,26 +110,44 @@ export default function RuleEditor({ header, current }: RuleEditorProps) {
       >
         <Text variant="caption">{t("ruleEditor.example")}</Text>
         <Text variant={typed ? "large" : "body"} color={typed ? "brand" : "muted"}>
-          {example}
+          {typed ? ruleExample(typed) : t("ruleEditor.noExample")}
         </Text>
-        {details.length > 0 && <Text variant="caption">{details.join(" · ")}</Text>}
+        {typed && <Text variant="caption">{ruleDetails(typed).join(" · ")}</Text>}
       </View>
       <Card>
         <RuleFields control={control} />
       </Card>
-      {effects.length > 0 && <Card title={t("ruleEditor.existingCards")}>{effectLines}</Card>}
-      <ConfirmSheet
-        open={confirming !== null}
-        title={t("ruleEditor.confirmTitle")}
-        subtitle={example}
-        confirmLabel={t("ruleEditor.confirm")}
-        loading={save.isPending}
-        error={save.error?.message}
-        onConfirm={() => confirming && save.mutate({ params, body: confirming })}
-        onClose={() => setConfirming(null)}
-      >
-        {effectLines}
-      </ConfirmSheet>
+      {values.rule?.type === "stamp" && <SmallerRewardsCard control={control} />}
+      {loose && <ConversionCard {...{ control, loose }} />}
+      {typed && !isUnchanged && <Card title={t("ruleEditor.existingCards")}>{effectsList}</Card>}
+      <RuleHistoryCard />
+      {asking === "clash" && typed && (
+        <ClashSheet
+          clashes={[
+            { label: t("ruleEditor.title"), theirs: ruleInFull(current), mine: ruleInFull(typed) },
+          ]}
+          onChoose={(side) => {
+            setAsking(null);
+            if (side !== "later") settleClashes(side);
+            if (side === "mine") void form.handleSubmit(confirm)();
+          }}
+        />
+      )}
+      {asking && asking !== "clash" && (
+        <ConfirmSheet
+          open
+          title={t("ruleEditor.confirmTitle")}
+          subtitle={ruleInFull(asking)}
+          confirmLabel={t("ruleEditor.confirm")}
+          loading={save.isPending || !isCurrent}
+          error={(save.error ?? countError)?.message}
+          onConfirm={() => save.mutate({ params, body: asking })}
+          onClose={() => setAsking(null)}
+        >
+          {effectsList}
+          <Text variant="caption">{t("ruleEditor.undo.offer")}</Text>
+        </ConfirmSheet>
+      )}
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import { cardTypes, type ruleInput } from "@store-stamp/contract/loyalty/rule";
+import type { Reward } from "@store-stamp/contract/loyalty/terms";
 import { type Control, useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import type { z } from "zod";
@@ -14,6 +15,7 @@ export const startingRule = {
   type: "stamp",
   rewardText: "",
   stampsForReward: 10,
+  smallerRewards: [] as Reward[],
   pointRatePct: 5,
   minRedeemPoints: 1_000,
   pointExpiryDays: 365,

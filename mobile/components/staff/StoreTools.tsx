@@ -5,6 +5,7 @@ import { View } from "react-native";
 
 import { ruleSummary } from "@/components/keypad/keypadText";
 import FirstStepsCard from "@/components/owner/FirstStepsCard";
+import { offerName } from "@/components/promotions/promotionText";
 import type { IconName } from "@/components/ui/Icon";
 import Row from "@/components/ui/Row";
 import RowsCard from "@/components/ui/RowsCard";
@@ -29,6 +30,19 @@ export default function StoreTools() {
         {isOwner && <FirstStepsCard />}
         <RowsCard title={t("staff.groups.rewards")}>
           {link("/staff/rule", "ribbon-outline", t("ruleEditor.title"), rule && ruleSummary(rule))}
+          {link(
+            "/staff/promotions",
+            "flash-outline",
+            t("promotions.title"),
+            rule?.promotion ? offerName(rule.promotion) : t("promotions.help"),
+          )}
+          {isOwner &&
+            link(
+              "/staff/card-look",
+              "color-palette-outline",
+              t("cardLook.title"),
+              t("cardLook.help"),
+            )}
           {link(
             "/staff/coupons",
             "ticket-outline",

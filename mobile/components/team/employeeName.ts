@@ -1,5 +1,5 @@
 import type { Employee } from "@store-stamp/contract/report/endpoints";
 
-export function employeeName({ name, maskedPhone }: Employee): string {
+export function employeeName({ name, maskedPhone }: Omit<Employee, "id">): string {
   return name ?? maskedPhone;
 }

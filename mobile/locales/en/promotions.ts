@@ -25,7 +25,6 @@ export default {
   now: "Running",
   add: "New promotion",
   edit: "Edit promotion",
-  gone: "This promotion is over",
   form: {
     name: "Name",
     nameExample: "For example: Rainy day",
@@ -36,6 +35,7 @@ export default {
     from: "First day",
     to: "Last day",
     days: "Weekdays",
+    everyDay: "Every day",
     someHours: "Only at certain hours",
     start: "From",
     end: "Until",
