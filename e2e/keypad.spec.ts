@@ -296,10 +296,10 @@ test("a rule is edited with a live example, and a stale preview is never written
   await page.goto("/staff/store");
   await page.getByRole("button", { name: /적립 규칙/ }).click();
   await page.getByRole("textbox", { name: "혜택까지 필요한 스탬프" }).fill("12");
-  await expect(page.getByText(/이번 혜택까지 지금 기준\(10개\) 그대로/)).toBeVisible();
+  await expect(page.getByText(/모으던 혜택은 그때 기준 그대로/)).toBeVisible();
   await page.getByRole("radio", { name: "포인트" }).click();
   await expect(page.getByText("12,345원을 결제하면 617P 적립")).toBeVisible();
-  await expect(page.getByText(/스탬프 카드에는 더 적립되지 않고/)).toBeVisible();
+  await expect(page.getByText(/앞으로는 포인트가 쌓여요/)).toBeVisible();
   await expectAccessible(page);
   await button(page, "저장").click();
   await expectAccessibleSheet(page);
