@@ -30,6 +30,7 @@ const serverFolders = [
   "reviews",
   "coupons",
   "team",
+  "devices",
   "imports",
   "report",
   "editor-picks",

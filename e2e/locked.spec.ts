@@ -1,5 +1,7 @@
 import { getMe } from "../contract/auth/endpoints";
+import { endOtherSignIns } from "../contract/devices/endpoints";
 import { listCards } from "../contract/loyalty/cardEndpoints";
+import { updateStore } from "../contract/stores/endpoints";
 import {
   expect,
   expectAccessible,
@@ -9,6 +11,7 @@ import {
   test,
 } from "./support/fixtures";
 import { button, masked, openKeypad, tapDigits, tapPhone } from "./support/keypad";
+import { doubleTap } from "./support/touch";
 
 const pin = "2580";
 const welcome = (page) => page.getByRole("heading", { name: "휴대폰 번호만으로 적립돼요" });
@@ -59,6 +62,7 @@ test("a locked tablet earns what staff approve, shows nobody else, and takes the
   await expectAccessible(page);
   await button(page, "동의하고 적립").click();
   await expect(page.getByText(`${masked(customer.phone)} · 2 / 10`)).toBeVisible();
+  await button(page, "완료").click();
   await expect(welcome(page)).toBeVisible();
   const kept = (await page.content()) + (await page.evaluate(() => JSON.stringify(localStorage)));
   expect(kept).not.toMatch(new RegExp(`(\\*-|0000-?)${customer.phone.slice(-4)}`));
@@ -104,5 +108,66 @@ test("a small locked phone gives points without scrolling, and a forgotten PIN s
   await expectAccessibleSheet(page);
   await button(page, "PIN을 잊었어요").click();
   await button(page, "로그아웃").click();
+  await expect(button(page, "인증번호 받기")).toBeVisible();
+});
+
+test("a locked tablet keeps its promises through a bad connection, and notices what changes", async ({
+  startServer,
+  openTablet,
+}) => {
+  const server = await startServer();
+  const { api } = server;
+  const { id: storeId, owner } = await api.createStore();
+  const [ownersPhone, customer] = [await api.signIn(owner.phone), await api.signIn()];
+  const page = await openTablet({ as: owner, server, failingRequests: true, touch: true });
+  const start = button(page, "직원용 · 적립 시작");
+  const setEarning = (stamps) =>
+    api.call(updateStore, { params: { storeId }, body: { services: { stamps } } }, ownersPhone);
+  async function typeWithLostReply(path, digits) {
+    const loseReply = (route) => route.fetch().then(() => route.abort());
+    await page.route(`**/api/tablet/${path}`, loseReply, { times: 1 });
+    const lost = page.waitForEvent("requestfailed", (request) => request.url().endsWith(path));
+    await tapDigits(page.getByRole("dialog"), digits);
+    await lost;
+    await page.reload();
+  }
+  await setEarning(false);
+  await openKeypad(page);
+
+  await button(page, "손님용 화면").click();
+  await typeWithLostReply("lock", pin + pin);
+  await lock(page);
+  await button(page, "잠금 풀기").click();
+  await typeWithLostReply("unlock", pin);
+  await expect(page.getByText("지금은 적립을 받지 않아요.")).toBeVisible();
+
+  await setEarning(true);
+  await start.click();
+  await tapDigits(page, pin);
+  await tapPhone(page, customer.phone);
+  await doubleTap(button(page, "동의하고 적립"), 500);
+  await expect(page.getByText(`${masked(customer.phone)} · 1 / 10`)).toBeVisible();
+
+  await start.click();
+  await tapDigits(page, pin);
+  await expect(page.getByText("개인정보 수집·이용 안내")).toBeVisible();
+  await page.context().setOffline(true);
+  await tapPhone(page, customer.phone);
+  await button(page, "동의하고 적립").click();
+  await expect(page.getByText(`${masked(customer.phone)} 스탬프 1개: 결과를`)).toBeVisible();
+  await api.setClock(new Date(Date.now() + 10 * 60_000));
+  await page.context().setOffline(false);
+  await expect(page.getByText(`${masked(customer.phone)} 스탬프 1개: 처리됐어요.`)).toBeVisible();
+  expect((await api.call(listCards, {}, customer)).items).toMatchObject([{ balance: 2 }]);
+
+  await start.click();
+  await tapDigits(page, pin);
+  await tapPhone(page, customer.phone);
+  await setEarning(false);
+  await button(page, "동의하고 적립").click();
+  await expect(page.getByText(`${masked(customer.phone)} 스탬프 1개: 처리되지`)).toBeVisible();
+  await expect(page.getByText(customer.phone)).toBeHidden();
+
+  await api.call(endOtherSignIns, {}, ownersPhone);
   await expect(button(page, "인증번호 받기")).toBeVisible();
 });

@@ -1,6 +1,7 @@
 import { accountModule } from "./account/module";
 import { authModule } from "./auth/module";
 import { couponsModule } from "./coupons/module";
+import { devicesModule } from "./devices/module";
 import { directoryModule } from "./directory/module";
 import { dutyModule } from "./duty/module";
 import { editorPicksModule } from "./editor-picks/module";
@@ -39,6 +40,7 @@ export const modules: Module[] = [
   importsModule,
   reportModule,
   teamModule,
+  devicesModule,
   menuModule,
   couponsModule,
   reviewsModule,

@@ -46,7 +46,7 @@ export const signOut = endpoint({
   method: "POST",
   path: "/auth/sign-out",
   summary: "End this sign-in",
-  access: ["customer", "lockedTablet"],
+  access: ["customer", "staffDevice", "lockedTablet"],
   changes: [],
   credentials: true,
 });

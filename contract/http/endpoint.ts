@@ -4,7 +4,8 @@ import type { Topic } from "./topics";
 
 /**
  * Who may call an endpoint. Roles add up: an owner is also staff, and everyone who is signed in is
- * a customer. A locked tablet and a link are only what they are named.
+ * a customer. A staff device is staff but no customer, so name both on a route that both use. Any
+ * other device, a locked tablet and a link are only what they are named.
  */
 export type Audience =
   | "guest"
@@ -12,7 +13,11 @@ export type Audience =
   | "staff"
   | "owner"
   | "editor"
+  | "staffDevice"
   | "lockedTablet"
+  | "counterDevice"
+  | "doorDevice"
+  | "displayDevice"
   | "cardLink"
   | "waitLink"
   | "companionLink"

@@ -4,9 +4,11 @@
  */
 export type Topic =
   | "account"
+  | "asks"
   | "cards"
   | "cart"
   | "coupons"
+  | "devices"
   | "editorPicks"
   | "imports"
   | "line"

@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { approvalId } from "../auth/lockedTablet";
 import { endpoint } from "../http/endpoint";
 import { day, id, instant, serialId, text, wholeNumber } from "../http/fields";
 import { problem } from "../http/inputProblems";
@@ -29,9 +30,8 @@ export const customerReference = z
 export const earn = endpoint({
   method: "POST",
   path: "/earn",
-  summary:
-    "Give stamps, or points for a purchase. A locked tablet needs `PUT /tablet/approval` first",
-  access: ["staff", "lockedTablet"],
+  summary: "Give stamps, or points for a purchase. A tablet that faces customers needs an approval",
+  access: ["staff", "lockedTablet", "counterDevice"],
   changes: ["cards"],
   keyLastsForGood: true,
   body: customerReference.safeExtend({
@@ -46,6 +46,8 @@ export const earn = endpoint({
     ruleVersion: z.int32().optional(),
     /** The promotion that the preview showed. It is honoured for a while after it ends. */
     promotionId: id.optional(),
+    /** The approval under which the customer typed their number. */
+    approvalId: approvalId.optional(),
     /** The version of the privacy text that the tablet showed. */
     privacyVersion: z.int().min(1).max(1000).optional(),
   }),

@@ -8,7 +8,7 @@ export const uploadPhoto = endpoint({
   method: "POST",
   path: "/photos",
   summary: "Upload a photo. It is removed unless something uses its id within a day",
-  access: ["customer"],
+  access: ["customer", "staff"],
   changes: [],
   upload: { maxBytes: maxPhotoMegabytes * 2 ** 20 },
   reply: z.object({ id }),

@@ -7,11 +7,13 @@ import { problem } from "../http/inputProblems";
 
 export const invitationMinutes = 10;
 export const invitationDigits = 8;
+export const maxNamedEmployees = 50;
 
 const teamMember = z.object({
   id,
   name: z.string().nullable(),
-  maskedPhone: z.string(),
+  /** Null for an employee who was added by name, and so has no sign-in. */
+  maskedPhone: z.string().nullable(),
   isOwner: z.boolean(),
 });
 export type TeamMember = z.infer<typeof teamMember>;
@@ -40,6 +42,27 @@ export const inviteEmployee = endpoint({
   reply: z.object({ code: z.string(), expiresAt: instant }),
 });
 
+export const getInvitation = endpoint({
+  method: "GET",
+  path: "/stores/:storeId/invitation",
+  summary: "Whether the caller's latest invitation code can still be used",
+  access: ["owner"],
+  reads: ["team"],
+  params: storeParams,
+  reply: z.object({ isOpen: z.boolean() }),
+});
+
+export const addEmployee = endpoint({
+  method: "POST",
+  path: "/stores/:storeId/staff",
+  summary: "Add an employee by name alone, for staff devices to credit",
+  access: ["owner"],
+  changes: ["team"],
+  params: storeParams,
+  body: z.object({ name: text({ ko: "이름", en: "The name" }, 30) }),
+  reply: teamMember,
+});
+
 const codeProblem = problem({
   ko: `초대 코드는 숫자 ${invitationDigits}자리예요.`,
   en: `An invitation code is ${invitationDigits} digits.`,
@@ -60,6 +83,15 @@ export const joinStore = endpoint({
     /** What the owner sees in the team and the report. */
     name: text({ ko: "이름", en: "Your name" }, 30, 0).optional(),
   }),
+  reply: user,
+});
+
+export const leaveStore = endpoint({
+  method: "DELETE",
+  path: "/me/store",
+  summary: "Leave the store at which the caller works",
+  access: ["customer"],
+  changes: ["account", "team"],
   reply: user,
 });
 

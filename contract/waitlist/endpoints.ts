@@ -25,7 +25,7 @@ export const joinWaitlist = endpoint({
   method: "POST",
   path: "/waitlist",
   summary: "Join a line with one's own number, or as its staff or door tablet with any or none",
-  access: ["customer", "lockedTablet"],
+  access: ["customer", "staff", "lockedTablet", "doorDevice"],
   changes: ["line"],
   body: z
     .object({
@@ -60,7 +60,7 @@ export const getWait = endpoint({
   method: "GET",
   path: "/waitlist/:id",
   summary: "A wait's place in line, for its party, its companions or its store's staff",
-  access: ["customer", "waitLink", "companionLink"],
+  access: ["customer", "staff", "waitLink", "companionLink"],
   reads: ["line", "store"],
   params: idParams,
   reply: wait,
@@ -70,7 +70,7 @@ export const getCompanionLink = endpoint({
   method: "GET",
   path: "/waitlist/:id/companion-link",
   summary: "A link that shows the wait and edits its picks, but cannot cancel or postpone",
-  access: ["customer", "waitLink"],
+  access: ["customer", "staff", "waitLink"],
   reads: [],
   params: idParams,
   reply: z.object({ link }),
@@ -96,7 +96,7 @@ function waitAction<const Access extends Endpoint["access"]>(
   });
 }
 
-const partyOrStaff = ["customer", "waitLink"] as const;
+const partyOrStaff = ["customer", "staff", "waitLink"] as const;
 
 export const callParty = waitAction("call", "Call a party, or call it again", ["staff"]);
 export const seatParty = endpoint({
@@ -132,7 +132,7 @@ export const getDisplay = endpoint({
   method: "GET",
   path: "/stores/:storeId/waitlist/display",
   summary: "The called and next numbers",
-  access: ["staff"],
+  access: ["staff", "displayDevice"],
   reads: ["line", "store"],
   params: storeParams,
   reply: display,

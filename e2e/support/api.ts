@@ -6,6 +6,8 @@ import {
   setDemoClock,
   signInToDemo,
 } from "../../contract/demo/endpoints";
+import type { Device, DeviceKind } from "../../contract/devices/device";
+import { issuePairingCode, pair } from "../../contract/devices/pairing";
 import { type Endpoint, pathOf, type ReplyOf, type RequestOf } from "../../contract/http/endpoint";
 import { earn } from "../../contract/loyalty/counterEndpoints";
 import { createStore } from "../../contract/stores/endpoints";
@@ -15,6 +17,22 @@ export const adminToken = "admin-token-of-the-browser-tests-0123456789";
 export interface SignedIn {
   token: string;
   user: User;
+}
+
+/** What the app keeps of a sign-in. A person's is as release 0.1.0 wrote it. */
+export function storedSession(as: {
+  token: string;
+  user: User | null;
+  device?: Device | null;
+}): string {
+  const { token, user, device } = as;
+  const facingThePublic = device &&
+    device.kind !== "staff" && {
+      lockedStoreId: device.storeId,
+      lockedHome: `/locked/${device.kind}`,
+    };
+  const state = { token, user, device, lockedStoreId: null, ...facingThePublic };
+  return JSON.stringify({ state, version: 0 });
 }
 
 // Above the demo's sample customers. Each worker has its own servers, and so its own count.
@@ -97,6 +115,14 @@ export class Api {
     };
     const { id } = await this.call(createStore, { body });
     return { id, name: body.name, owner: await this.signIn(body.ownerPhone) };
+  }
+
+  /** Pairs a device with the owner's store. Pass the result as a page's `as`. */
+  async pairDevice(owner: SignedIn, kind: DeviceKind, name = `${kind} tablet`) {
+    const input = { params: { storeId: owner.user.storeId ?? "" }, body: { name, kind } };
+    const { code } = await this.call(issuePairingCode, input, owner);
+    this.secrets.add(code);
+    return this.call(pair, { body: { code } });
   }
 
   /** `amount` is stamps, or won paid. */

@@ -1,12 +1,12 @@
 import type { Browser, BrowserContext, Page } from "@playwright/test";
 
-import type { SignedIn } from "./api";
+import { storedSession } from "./api";
 import type { TestServer } from "./server";
 import { prepareTouchScreen } from "./touch";
 
 export interface DeviceOptions {
-  /** Starts signed in as this user. */
-  as?: SignedIn;
+  /** Starts signed in as this user, or as this paired device. */
+  as?: Parameters<typeof storedSession>[0];
   /** By default the worker's shared demo server. */
   server?: TestServer;
   locale?: "ko-KR" | "en-US";
@@ -28,11 +28,7 @@ export class Devices {
 
   async open(options: DeviceOptions & { server: TestServer }): Promise<Page> {
     const { as, server, locale = "ko-KR", viewport, failingRequests, touch } = options;
-    const session = as && {
-      state: { token: as.token, user: as.user, lockedStoreId: null },
-      version: 0,
-    };
-    const localStorage = session ? [{ name: "session", value: JSON.stringify(session) }] : [];
+    const localStorage = as ? [{ name: "session", value: storedSession(as) }] : [];
     const context = await this.browser.newContext({
       baseURL: server.url,
       locale,

@@ -7,6 +7,7 @@ import LanguageCard from "@/components/settings/LanguageCard";
 import PermissionsCard from "@/components/settings/PermissionsCard";
 import SessionCard from "@/components/settings/SessionCard";
 import JoinStoreCard from "@/components/team/JoinStoreCard";
+import LeaveStoreCard from "@/components/team/LeaveStoreCard";
 import BackHeader from "@/components/ui/BackHeader";
 import Screen from "@/components/ui/Screen";
 import Sections from "@/components/ui/Sections";
@@ -23,6 +24,7 @@ export default function SettingsRoute() {
         <LanguageCard />
         <PermissionsCard />
         {user?.role === "customer" && <JoinStoreCard user={user} />}
+        {user?.role === "staff" && <LeaveStoreCard />}
         {user && <SessionCard user={user} />}
       </Sections>
       <DemoCard />

@@ -8,6 +8,7 @@ export { default as common } from "./en/common";
 export { default as coupons } from "./en/coupons";
 export { default as customers } from "./en/customers";
 export { default as demo } from "./en/demo";
+export { default as devices } from "./en/devices";
 export { default as directory } from "./en/directory";
 export { default as duty } from "./en/duty";
 export { default as editorPicks } from "./en/editorPicks";

@@ -8,6 +8,7 @@ export { default as common } from "./ko/common";
 export { default as coupons } from "./ko/coupons";
 export { default as customers } from "./ko/customers";
 export { default as demo } from "./ko/demo";
+export { default as devices } from "./ko/devices";
 export { default as directory } from "./ko/directory";
 export { default as duty } from "./ko/duty";
 export { default as editorPicks } from "./ko/editorPicks";

@@ -9,6 +9,8 @@ interface Preferences {
   language: Language | null;
   /** Chosen by the guest who is at a shop's tablet now. It is not stored. */
   guestLanguage: Language | null;
+  /** The counter tablet beside this keypad, in a store that has several. */
+  counterTabletId?: string;
   /** These two are for the owner's checklist. */
   hasOpenedPoster: boolean;
   hidesFirstSteps: boolean;

@@ -1,6 +1,7 @@
 import { lockTablet } from "@store-stamp/contract/auth/lockedTablet";
 import { listIssuedCoupons } from "@store-stamp/contract/coupons/endpoints";
 import { listDemoMessages, setDemoClock, signInToDemo } from "@store-stamp/contract/demo/endpoints";
+import { issuePairingCode, pair } from "@store-stamp/contract/devices/pairing";
 import { listEditorPicks } from "@store-stamp/contract/editor-picks/endpoints";
 import { redeem } from "@store-stamp/contract/loyalty/cardEndpoints";
 import { earn, lookUpCustomer } from "@store-stamp/contract/loyalty/counterEndpoints";
@@ -55,7 +56,15 @@ export async function setScene() {
   const linkTo = (route) =>
     messages.items.map(({ body }) => new RegExp(`${route}#\\S+`).exec(body)?.[0]).find(Boolean);
 
+  async function paired(kind) {
+    const body = { name: `${kind} tablet`, kind };
+    const { code } = await callAs(owner, issuePairingCode, { params, body });
+    return callApi(pair, { body: { code } });
+  }
+
   return {
+    displayTablet: await paired("display"),
+    counterTablet: await paired("counter"),
     ...{ customer, owner, cafeOwner, storeId, cardId, voucher, item, wait },
     editor: await signIn("editor"),
     tablet: await callAs(host, lockTablet, { body: { pin: "2580" } }),

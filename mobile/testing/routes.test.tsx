@@ -7,7 +7,7 @@ import { Dimensions } from "react-native";
 
 import { i18n } from "@/services/i18n";
 import { changeDraft, clearDraft } from "@/store/carts";
-import { startLockedSession, startSession } from "@/store/session";
+import { startLockedSession, startPairedSession, startSession } from "@/store/session";
 
 import { callAs, setScene } from "./demoScene";
 import { startDemoServer } from "./demoServer";
@@ -60,7 +60,8 @@ test.each([
   const { as, ids, at, withDraft, shows } = visits[route](scene);
   const errors = jest.spyOn(console, "error").mockClear();
   Dimensions.set({ window: { ...windows[device], scale: 2, fontScale: 1 } });
-  if (as) (as.user ? startSession : startLockedSession)(as);
+  if (as?.device) startPairedSession(as);
+  else if (as) (as.user ? startSession : startLockedSession)(as);
   if (withDraft) {
     const { storeId, item } = scene;
     const line = priceLine(pickLine(item, { qty: 1, options: [] }), item);

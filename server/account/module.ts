@@ -26,7 +26,7 @@ export const accountModule: Module = {
   ],
   invariants: {
     "an erased user has no number, name, push token or role": sql`
-      select id from users where (deleted_at is not null or phone is null)
+      select id from users where deleted_at is not null
         and (num_nonnulls(phone, name, push_token) > 0 or role <> 'customer')`,
   },
 };

@@ -11,7 +11,12 @@ const store = sharedStore(server);
 let elsewhere;
 
 /** The audiences that each caller belongs to, beside its own name. */
-const alsoIs = { staff: ["customer"], owner: ["customer", "staff"], editor: ["customer"] };
+const alsoIs = {
+  staff: ["customer"],
+  owner: ["customer", "staff"],
+  editor: ["customer"],
+  staffDevice: ["staff"],
+};
 
 const isAdmitted = (role, { access }) =>
   [role, "guest", ...(alsoIs[role] ?? [])].some((audience) => access.includes(audience));
@@ -59,6 +64,7 @@ test("a guest can write only to sign in, to set up and to report a signed deposi
   );
   expect(open.map(([name]) => name).sort()).toEqual([
     "POST /auth/code",
+    "POST /auth/pair",
     "POST /auth/recover",
     "POST /auth/verify",
     "POST /messages/reports",

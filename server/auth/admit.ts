@@ -10,7 +10,16 @@ import { openLink } from "./links";
 import { findSignIn } from "./signIns";
 
 const guest: Caller = { kind: "guest" };
-const storeAudiences: Audience[] = ["staff", "owner", "lockedTablet", "operator"];
+const storeAudiences: Audience[] = [
+  "staff",
+  "owner",
+  "staffDevice",
+  "lockedTablet",
+  "counterDevice",
+  "doorDevice",
+  "displayDevice",
+  "operator",
+];
 
 async function identify(context: Context, token: string): Promise<Caller> {
   const isLink = token.startsWith(linkTokenPrefix);

@@ -12,7 +12,7 @@ import type { Scope } from "../context";
 import { type Committing, CountedRefusal } from "../db/commit";
 import { inTransaction, only } from "../db/query";
 import type { Relay, RelayMessage } from "../notices/relay";
-import { countEvent, resetCount, uncountEvent } from "./counters";
+import { countEvent, minutesUntil, resetCount, uncountEvent } from "./counters";
 import { sameSecret } from "./keyring";
 import { signInCodes } from "./tables";
 
@@ -51,7 +51,7 @@ async function changeRow({ db }: Scope, row: CodeRow, change: Partial<CodeRow>):
 }
 
 function lockRefusal(lockedUntil: Date, now: Date): Refusal {
-  return authRefusals.number_locked(Math.ceil((lockedUntil.getTime() - now.getTime()) / minuteMs));
+  return authRefusals.number_locked(minutesUntil(lockedUntil, now));
 }
 
 function refuseIfLocked({ lockedUntil }: CodeRow, now: Date): void {

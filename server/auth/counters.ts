@@ -1,4 +1,4 @@
-import { after } from "@store-stamp/contract/time/seoul";
+import { after, minuteMs } from "@store-stamp/contract/time/seoul";
 import { and, eq, gt, sql } from "drizzle-orm";
 
 import type { Scope } from "../context";
@@ -51,4 +51,8 @@ export async function uncountEvent({ db, keyring }: Scope, tally: Tally, subject
 export async function hasCounted({ db, now, keyring }: Scope, tally: Tally, subject: string) {
   const isSubjects = eq(counters.keyHash, keyring.digest(tally.name, subject));
   return (await db.$count(counters, and(isSubjects, gt(counters.resetsAt, now)))) > 0;
+}
+
+export function minutesUntil(moment: Date, now: Date): number {
+  return Math.ceil((moment.getTime() - now.getTime()) / minuteMs);
 }

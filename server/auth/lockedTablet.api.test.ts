@@ -59,6 +59,8 @@ test("a locked tablet can only earn, join and leave, even when the owner locked 
   }
   expect(admitted.sort()).toEqual([
     "DELETE /tablet/approval",
+    "GET /tablet",
+    "GET /tablet/card-link",
     "POST /earn",
     "POST /tablet/unlock",
     "POST /waitlist",

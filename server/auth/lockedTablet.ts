@@ -1,14 +1,14 @@
-import { approvalMinutes, tabletRefusals } from "@store-stamp/contract/auth/lockedTablet";
+import { tabletRefusals } from "@store-stamp/contract/auth/lockedTablet";
 import { commonRefusals } from "@store-stamp/contract/http/refusal";
-import { after, dayMs, minuteMs } from "@store-stamp/contract/time/seoul";
-import { and, eq, gt } from "drizzle-orm";
+import { dayMs, minuteMs } from "@store-stamp/contract/time/seoul";
+import { eq } from "drizzle-orm";
 
 import type { Scope } from "../context";
 import { type Committing, CountedRefusal } from "../db/commit";
 import type { LockedTablet, Staff } from "./caller";
-import { countEvent, resetCount } from "./counters";
+import { countEvent, minutesUntil, resetCount } from "./counters";
 import { randomToken, sameSecret } from "./keyring";
-import { endSignIn, startSignIn } from "./signIns";
+import { endSignIn, swapToken } from "./signIns";
 import { signIns } from "./tables";
 import { readUser } from "./users";
 
@@ -16,85 +16,74 @@ const triesInARow = { name: "PIN tries", windowMs: 10 * minuteMs, limit: 5 };
 /** Every sale resets the first tally, so a patient guesser needs one that nothing resets. */
 const wrongInADay = { name: "wrong PINs", windowMs: dayMs, limit: 30 };
 
-const noApproval = { approvedAmount: null, approvedUntil: null };
+/** In place of a PIN's hash, on a device that stays locked until its owner sets a new one. */
+const blocked = "blocked";
 
-const rowOf = ({ tokenHash }: Staff | LockedTablet) => eq(signIns.tokenHash, tokenHash);
+interface Swap {
+  pin: string;
+  onFirstUse?: boolean;
+}
 
-function hashPin({ keyring }: Scope, storeId: string, salt: string, pin: string): string {
+type Lock = Pick<LockedTablet, "tokenHash" | "storeId">;
+
+const rowOf = ({ tokenHash }: Lock) => eq(signIns.tokenHash, tokenHash);
+
+function hashPin({ keyring }: Scope, storeId: string, pin: string, salt = randomToken()): string {
   return `${salt}.${keyring.digest("tablet PIN", `${storeId} ${salt} ${pin}`)}`;
 }
 
-/** Holds the sign-in's row for this transaction, so that it is swapped only once. */
-async function takeSignIn({ db }: Scope, caller: Staff | LockedTablet) {
-  const [signIn] = await db.select().from(signIns).where(rowOf(caller)).for("update");
-  if (!signIn) throw commonRefusals.not_signed_in();
-  return signIn;
-}
-
-async function refusalOfPin(scope: Scope, tablet: LockedTablet, pin: string) {
-  const pinHash = (await takeSignIn(scope, tablet)).pinHash ?? "";
-  const { count, resetsAt } = await countEvent(scope, triesInARow, tablet.tokenHash);
-  const locked = tabletRefusals.pin_locked(
-    Math.ceil((resetsAt.getTime() - scope.now.getTime()) / minuteMs),
-  );
-  if (count > triesInARow.limit) return locked;
-
-  const [salt = ""] = pinHash.split(".");
-  if (sameSecret(hashPin(scope, tablet.storeId, salt, pin), pinHash)) {
-    await resetCount(scope, triesInARow, tablet.tokenHash);
-    return null;
-  }
-  if ((await countEvent(scope, wrongInADay, tablet.tokenHash)).count >= wrongInADay.limit) {
+async function giveUpOnPin(scope: Scope, tablet: LockedTablet) {
+  if (!tablet.isDevice) {
     await endSignIn(scope, tablet);
     return commonRefusals.not_signed_in();
   }
+  await scope.db.update(signIns).set({ pinHash: blocked }).where(rowOf(tablet));
+  return tabletRefusals.pin_blocked();
+}
+
+async function refusalOfPin(scope: Scope, tablet: LockedTablet, pin: string) {
+  // Held for this transaction, so that guesses take turns.
+  const [signIn] = await scope.db.select().from(signIns).where(rowOf(tablet)).for("no key update");
+  const pinHash = signIn?.pinHash;
+  if (!pinHash) return commonRefusals.not_signed_in();
+  if (pinHash === blocked) return tabletRefusals.pin_blocked();
+
+  const { count, resetsAt } = await countEvent(scope, triesInARow, tablet.tokenHash);
+  const locked = tabletRefusals.pin_locked(minutesUntil(resetsAt, scope.now));
+  if (count > triesInARow.limit) return locked;
+
+  const [salt] = pinHash.split(".");
+  if (sameSecret(hashPin(scope, tablet.storeId, pin, salt), pinHash)) {
+    await resetCount(scope, triesInARow, tablet.tokenHash);
+    return null;
+  }
+  if ((await countEvent(scope, wrongInADay, tablet.tokenHash)).count >= wrongInADay.limit)
+    return giveUpOnPin(scope, tablet);
   return count < triesInARow.limit ? tabletRefusals.wrong_pin(triesInARow.limit - count) : locked;
 }
 
-async function checkPin(scope: Committing, tablet: LockedTablet, pin: string): Promise<void> {
+/** Call it before the request writes anything: a wrong guess commits, so that it counts. */
+export async function checkPin(scope: Committing, tablet: LockedTablet, pin: string) {
   const refusal = await refusalOfPin(scope, tablet, pin);
   if (refusal) throw new CountedRefusal(refusal);
 }
 
-export async function lockTablet(scope: Scope, staff: Staff, pin: string) {
-  const { userId, storeId } = staff;
-  await takeSignIn(scope, staff);
-  await endSignIn(scope, staff);
-  const pinHash = hashPin(scope, storeId, randomToken(), pin);
-  return { token: await startSignIn(scope, userId, pinHash), storeId };
+export async function replacePin(scope: Scope, lock: Lock, pin: string): Promise<void> {
+  const pinHash = hashPin(scope, lock.storeId, pin);
+  await scope.db.update(signIns).set({ pinHash }).where(rowOf(lock));
+  for (const tally of [triesInARow, wrongInADay]) await resetCount(scope, tally, lock.tokenHash);
 }
 
-export async function unlockTablet(scope: Committing, tablet: LockedTablet, pin: string) {
-  await checkPin(scope, tablet, pin);
-  await endSignIn(scope, tablet);
-  const { userId } = tablet;
-  return { token: await startSignIn(scope, userId), user: await readUser(scope, userId) };
+export async function lockTablet(scope: Scope, staff: Staff, { pin, onFirstUse }: Swap) {
+  const { storeId } = staff;
+  const pinHash = hashPin(scope, storeId, pin);
+  return { token: await swapToken(scope, staff, { pinHash, onFirstUse }), storeId };
 }
 
-/** A new approval replaces the last, so they never pile up. */
-export async function approveEarn(
-  scope: Committing,
-  tablet: LockedTablet,
-  pin: string,
-  amount: number,
-) {
-  await checkPin(scope, tablet, pin);
-  await scope.db
-    .update(signIns)
-    .set({ approvedAmount: amount, approvedUntil: after(scope.now, approvalMinutes * minuteMs) })
-    .where(rowOf(tablet));
-}
-
-export async function withdrawApproval({ db }: Scope, tablet: LockedTablet): Promise<void> {
-  await db.update(signIns).set(noApproval).where(rowOf(tablet));
-}
-
-/** Call it in the earn's own transaction, so that one approval gives exactly one earn. */
-export async function spendApproval({ db, now }: Scope, tablet: LockedTablet, amount: number) {
-  const spent = await db
-    .update(signIns)
-    .set(noApproval)
-    .where(and(rowOf(tablet), eq(signIns.approvedAmount, amount), gt(signIns.approvedUntil, now)))
-    .returning({ userId: signIns.userId });
-  if (spent.length === 0) throw tabletRefusals.not_approved();
+export async function unlockTablet(scope: Committing, tablet: LockedTablet, swap: Swap) {
+  await checkPin(scope, tablet, swap.pin);
+  return {
+    token: await swapToken(scope, tablet, { pinHash: null, onFirstUse: swap.onFirstUse }),
+    user: tablet.isDevice ? null : await readUser(scope, tablet.userId),
+  };
 }

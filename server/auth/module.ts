@@ -3,23 +3,24 @@ import { eq, lte, sql } from "drizzle-orm";
 
 import type { Module } from "../module";
 import { sweep } from "../work/chore";
-import { lockedTabletRoutes } from "./lockedTabletRoutes";
 import { authRoutes } from "./routes";
 import { unusedSince } from "./signIns";
-import { counters, signInCodes, signIns } from "./tables";
+import { approvals, counters, signInCodes, signIns } from "./tables";
 
 export const authModule: Module = {
-  routes: [...authRoutes, ...lockedTabletRoutes],
+  routes: authRoutes,
   routines: ["auth/users.sql"],
   chores: [
     sweep("unused sign-ins", signIns, (now) => lte(signIns.lastUsedAt, unusedSince(now))),
     // A day outlasts both a code and the longest lock.
     sweep("old codes", signInCodes, (now) => lte(signInCodes.touchedAt, after(now, -dayMs))),
+    sweep("lapsed approvals", approvals, (now) => lte(approvals.expiresAt, now)),
     sweep("lapsed counters", counters, (now) => lte(counters.resetsAt, now)),
   ],
   invariants: {
     "an erased user has no sign-in": sql`
-      select u.id from sign_ins s join users u on u.id = s.user_id where u.phone is null`,
+      select u.id from sign_ins s join users u on u.id = s.user_id
+      where u.phone is null and s.device_kind is null`,
   },
   async erase({ db }, userId) {
     await db.delete(signIns).where(eq(signIns.userId, userId));

@@ -1,8 +1,10 @@
 import * as api from "@store-stamp/contract/auth/endpoints";
+import * as lockApi from "@store-stamp/contract/auth/lockedTablet";
 import { eq } from "drizzle-orm";
 
 import { route } from "../http/route";
 import { issueUnsentCode, sendCode, spendCode } from "./codes";
+import { lockTablet, unlockTablet } from "./lockedTablet";
 import { endSignIn } from "./signIns";
 import { users } from "./tables";
 import { grantRole, readUser, signInNumber, userIdFor } from "./users";
@@ -18,7 +20,15 @@ export const authRoutes = [
     return signInNumber(call, call.body.phone, call.language);
   }),
 
-  route(api.signOut, (call) => endSignIn(call, call.caller)),
+  route(api.signOut, async (call) => {
+    const { kind, isDevice } = call.caller;
+    if (kind === "lockedTablet" && isDevice) throw lockApi.tabletRefusals.unlock_first();
+    await endSignIn(call, call.caller);
+  }),
+
+  route(lockApi.lockTablet, (call) => lockTablet(call, call.caller, call.body)),
+
+  route(lockApi.unlockTablet, (call) => unlockTablet(call, call.caller, call.body)),
 
   route(api.getMe, (call) => readUser(call, call.caller.userId)),
 

@@ -1,9 +1,20 @@
 import { roles } from "@store-stamp/contract/auth/user";
+import { deviceKinds } from "@store-stamp/contract/devices/device";
 import { defaultLanguage, languages } from "@store-stamp/contract/language";
+import { cardTypes } from "@store-stamp/contract/loyalty/rule";
 import { isNotNull, sql } from "drizzle-orm";
-import { boolean, check, index, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import {
+  boolean,
+  check,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from "drizzle-orm/pg-core";
 
-import { moment, randomId } from "../db/columns";
+import { moment, randomId, serialRef } from "../db/columns";
 import { stores } from "../stores/tables";
 
 /** The only table that holds a phone number. Everything else points here. */
@@ -11,7 +22,7 @@ export const users = pgTable(
   "users",
   {
     id: randomId(),
-    /** E.164. Null once erased. */
+    /** E.164. Null once erased, and for a store's device or an employee added by name. */
     phone: text().unique(),
     name: text(),
     role: text({ enum: roles }).notNull().default("customer"),
@@ -41,17 +52,56 @@ export const signIns = pgTable(
   "sign_ins",
   {
     tokenHash: text().primaryKey(),
+    id: uuid().notNull().unique().defaultRandom(),
     userId: uuid()
       .notNull()
       .references(() => users.id),
+    /** A person's browser and system. */
+    label: text(),
+    /** Both are set for a store's paired device. */
+    storeId: uuid().references(() => stores.id),
+    deviceKind: text({ enum: deviceKinds }),
+    servingId: uuid().references(() => users.id, { onDelete: "set null" }),
     /** Set for a tablet that is locked to face customers. */
     pinHash: text(),
-    /** The one earn that staff have allowed a locked tablet, in stamps or won. */
-    approvedAmount: integer(),
-    approvedUntil: moment(),
+    /** A lock or an unlock that takes effect when its token is first used. */
+    nextTokenHash: text().unique(),
+    nextPinHash: text(),
     lastUsedAt: moment().notNull(),
   },
-  (table) => [index().on(table.userId), index().on(table.lastUsedAt)],
+  (table) => [
+    index().on(table.userId),
+    index().on(table.lastUsedAt),
+    index().on(table.storeId).where(isNotNull(table.storeId)),
+    index().on(table.servingId).where(isNotNull(table.servingId)),
+    check("devices_have_a_store", sql`(${table.storeId} is null) = (${table.deviceKind} is null)`),
+  ],
+);
+
+/** One earn that staff have allowed a tablet which faces customers. */
+export const approvals = pgTable(
+  "approvals",
+  {
+    signInId: uuid()
+      .notNull()
+      .references(() => signIns.id, { onDelete: "cascade" }),
+    id: text().notNull(),
+    /** Orders those made at one moment. */
+    serial: serialRef().generatedByDefaultAsIdentity(),
+    staffId: uuid().notNull(),
+    type: text({ enum: cardTypes }).notNull(),
+    /** Stamps, or won paid. */
+    amount: integer().notNull(),
+    state: text({ enum: ["open", "earned", "declined", "cancelled"] }).notNull(),
+    entryId: serialRef(),
+    createdAt: moment().notNull(),
+    expiresAt: moment().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.signInId, table.id] }),
+    index().on(table.signInId, table.createdAt),
+    index().on(table.expiresAt),
+  ],
 );
 
 export const signInCodes = pgTable(

@@ -7,6 +7,7 @@ import { and, eq, isNull, sql } from "drizzle-orm";
 import type { Scope } from "../context";
 import { only, rows } from "../db/query";
 import { found } from "../http/found";
+import { type Requested, labelOf } from "./signInLabel";
 import { startSignIn } from "./signIns";
 import { users } from "./tables";
 
@@ -23,21 +24,24 @@ export async function readUser({ db }: Scope, userId: string) {
 /** Keeps the user from being erased until the transaction ends, or finds that they just were. */
 export async function holdUser({ db }: Scope, userId: string): Promise<void> {
   const [user] = await db
-    .select({ phone: users.phone })
+    .select({ deletedAt: users.deletedAt })
     .from(users)
     .where(eq(users.id, userId))
     .for("key share");
-  if (!user?.phone) throw commonRefusals.not_signed_in();
+  if (!user || user.deletedAt) throw commonRefusals.not_signed_in();
 }
 
 /** Signs a number in. A placeholder becomes the account, with all that was attached to it. */
-export async function signInNumber(scope: Scope, phone: string, language: Language) {
+export async function signInNumber(scope: Requested, phone: string, language: Language) {
   const userId = await userIdFor(scope, phone);
   await scope.db
     .update(users)
     .set({ registeredAt: scope.now, language })
     .where(and(eq(users.id, userId), isNull(users.registeredAt)));
-  return { token: await startSignIn(scope, userId), user: await readUser(scope, userId) };
+  return {
+    token: await startSignIn(scope, userId, { label: labelOf(scope) }),
+    user: await readUser(scope, userId),
+  };
 }
 
 /** A user holds one role at most. */

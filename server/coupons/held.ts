@@ -2,7 +2,7 @@ import { type UserCoupon, discountOn } from "@store-stamp/contract/coupons/coupo
 import { couponRefusals } from "@store-stamp/contract/coupons/refusals";
 import { type SQL, and, desc, eq, sql } from "drizzle-orm";
 
-import type { Staff } from "../auth/caller";
+import { type Staff, creditOf } from "../auth/caller";
 import type { Scope } from "../context";
 import { only } from "../db/query";
 import { found } from "../http/found";
@@ -63,7 +63,7 @@ export async function spendCoupon(scope: Scope, staff: Staff, id: string, purcha
   const discount = discountOn(held, purchaseAmount);
   await scope.db
     .update(userCoupons)
-    .set({ usedAt: scope.now, usedBy: staff.userId, purchaseAmount, discount })
+    .set({ usedAt: scope.now, usedBy: creditOf(staff), purchaseAmount, discount })
     .where(isIt);
   return { discount, payable: purchaseAmount - discount };
 }

@@ -193,7 +193,10 @@ export async function* ledgerLines(
       entry.delta,
       entry.balanceAfter,
       entry.purchaseAmount,
-      staff && [staff.name, maskPhone(staff.phone)].filter(Boolean).join(" "),
+      staff &&
+        [staff.name, (staff.phone || !staff.name) && maskPhone(staff.phone)]
+          .filter(Boolean)
+          .join(" "),
       entry.undoesId,
       entry.note,
     ];

@@ -3,13 +3,13 @@ import { explainInput } from "@store-stamp/contract/http/inputProblems";
 import { commonRefusals } from "@store-stamp/contract/http/refusal";
 import type { earn as earnEndpoint } from "@store-stamp/contract/loyalty/counterEndpoints";
 import { loyaltyRefusals } from "@store-stamp/contract/loyalty/refusals";
-import { earnAmount } from "@store-stamp/contract/loyalty/rule";
+import { type CardType, earnAmount } from "@store-stamp/contract/loyalty/rule";
 import { earnedBy } from "@store-stamp/contract/loyalty/terms";
 import { businessDayAt } from "@store-stamp/contract/stores/hours";
 import { seoulDay } from "@store-stamp/contract/time/seoul";
 
-import type { LockedTablet, Staff } from "../auth/caller";
-import { spendApproval } from "../auth/lockedTablet";
+import { spendApproval } from "../auth/approvals";
+import { type Staff, type Tablet, creditOf } from "../auth/caller";
 import type { Scope } from "../context";
 import { inTransaction } from "../db/query";
 import { found } from "../http/found";
@@ -17,28 +17,48 @@ import { type RequestKey, orFirstReply, recallReply } from "../http/idempotency"
 import { relayChannels } from "../notices/template";
 import { phoneOfCustomer } from "./customers";
 import { type PricedEarn, postEarn, postEarnWithOthers } from "./earnBatch";
-import { loadTerms, promotionFor } from "./earningTerms";
+import { loadTerms, promotionFor, readTerms } from "./earningTerms";
 import type { CardChange } from "./notices";
 import { toRule, validThrough } from "./rules";
 
 type EarnInput = ValidRequestOf<typeof earnEndpoint>["body"];
 
-type Counter = (Pick<Staff, "storeId" | "userId"> & { kind?: "member" }) | LockedTablet;
+type Counter =
+  | (Pick<Staff, "storeId" | "userId" | "servingId"> & { kind?: "member" })
+  | Tablet<"lockedTablet" | "counterDevice">;
+
+function checkAmount({ type, earning }: { type: CardType; earning: boolean }, amount: number) {
+  if (!earnAmount[type].safeParse(amount).success)
+    throw commonRefusals.bad_input(explainInput(earnAmount[type], amount));
+  if (!earning) throw loyaltyRefusals.earning_off();
+}
+
+/** Refuses an amount that could not earn, before a customer is asked for their number. */
+export async function checkEarnable(
+  scope: Scope,
+  storeId: string,
+  amount: number,
+  typeSeen?: CardType,
+): Promise<CardType> {
+  const terms = found((await readTerms(scope, [storeId]))[0]);
+  if (typeSeen && typeSeen !== terms.type) throw loyaltyRefusals.rule_changed();
+  checkAmount(terms, amount);
+  if (earnedBy(toRule(terms), amount) === 0) throw loyaltyRefusals.nothing_to_earn();
+  return terms.type;
+}
 
 async function priceEarn(
   scope: Scope,
-  { storeId, userId }: Counter,
+  counter: Counter,
   input: EarnInput,
   key: RequestKey | null,
 ): Promise<PricedEarn> {
+  const { storeId } = counter;
   const terms = found(await loadTerms(scope, storeId));
   const { type, version } = terms;
   if (input.ruleVersion !== undefined && input.ruleVersion !== version)
     throw loyaltyRefusals.rule_changed();
-  if (!earnAmount[type].safeParse(input.amount).success) {
-    throw commonRefusals.bad_input(explainInput(earnAmount[type], input.amount));
-  }
-  if (!terms.earning) throw loyaltyRefusals.earning_off();
+  checkAmount(terms, input.amount);
   const promotion = await promotionFor(scope, terms, input.promotionId);
   const delta = earnedBy({ ...toRule(terms), promotion }, input.amount);
   if (delta === 0) throw loyaltyRefusals.nothing_to_earn();
@@ -48,7 +68,7 @@ async function priceEarn(
     keyHash: key?.keyHash,
     requestHash: key?.requestHash,
     storeId,
-    staffId: userId,
+    staffId: creditOf(counter),
     type,
     delta,
     today,
@@ -75,11 +95,15 @@ export function earn(
   // A retry gets its first reply even if today's rule would refuse it.
   return orFirstReply(scope, key, async () => {
     const priced = await priceEarn(scope, counter, input, key);
-    if (counter.kind !== "lockedTablet") return found(await postEarnWithOthers(scope, priced));
+    if (counter.kind !== "lockedTablet" && counter.kind !== "counterDevice")
+      return found(await postEarnWithOthers(scope, priced));
     return inTransaction(scope, async (within) => {
-      const isRetry = key && (await recallReply(within, key));
-      if (!isRetry) await spendApproval(within, counter, input.amount);
-      return found(await postEarn(within.db, priced));
+      const stored = key && (await recallReply<CardChange>(within, key));
+      if (stored) return stored.reply;
+      const approved = { id: input.approvalId, type: priced.type, amount: input.amount };
+      return spendApproval(within, counter, approved, async (staffId) =>
+        found(await postEarn(within.db, { ...priced, staffId })),
+      );
     });
   });
 }

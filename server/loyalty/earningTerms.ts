@@ -24,7 +24,7 @@ const selectTerms = prepared<{ storeIds: string[]; today: string }, StoreTerms>(
       where s.id = ${anyIn("storeIds", "uuid")}`,
 );
 
-function readTerms({ db, now }: Scope, storeIds: string[]) {
+export function readTerms({ db, now }: Scope, storeIds: string[]) {
   return selectTerms(db, { storeIds, today: seoulDay(now) });
 }
 

@@ -6,7 +6,7 @@ import type { redeem as redeemEndpoint } from "@store-stamp/contract/loyalty/car
 import { loyaltyRefusals } from "@store-stamp/contract/loyalty/refusals";
 import { type RewardChoice, rewardsOf } from "@store-stamp/contract/loyalty/terms";
 
-import { type Member, worksAt } from "../auth/caller";
+import { type Member, creditOf, worksAt } from "../auth/caller";
 import type { Scope } from "../context";
 import { only } from "../db/query";
 import { cardSeenBy, readCard } from "./cards";
@@ -46,7 +46,7 @@ export async function redeem(scope: Scope, caller: Member, cardId: string, redem
   const { amount, rewardText, oldestFirst } = spending(card, redemption);
 
   const isByStaff = caller.userId !== holderId || (atCounter && worksAt(caller, storeId));
-  const staffId = isByStaff ? caller.userId : null;
+  const staffId = isByStaff ? creditOf(caller) : null;
   const posting = { kind: "redeem", delta: -amount, staffId, oldestFirst } as const;
   const entryId = await postEntry(scope, cardId, posting);
   const details = rewardsOf(card).length > 1 ? { chosenReward: rewardText } : {};

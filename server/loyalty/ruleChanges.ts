@@ -8,7 +8,7 @@ import { after, hourMs } from "@store-stamp/contract/time/seoul";
 import { and, desc, eq, lt } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 
-import type { Staff } from "../auth/caller";
+import { type Staff, creditOf } from "../auth/caller";
 import { users } from "../auth/tables";
 import type { Scope } from "../context";
 import { only } from "../db/query";
@@ -55,14 +55,15 @@ export async function changeRule(scope: Scope, staff: Staff, next: RuleChange): 
   const isSame = isDeepStrictEqual(current, { ...toColumns(next), version: current.version });
   if (isSame && !pointsPerStamp) return;
 
-  const rule = await addRule(scope, storeId, next, { createdBy: staff.userId, pointsPerStamp });
+  const rule = await addRule(scope, storeId, next, { createdBy: creditOf(staff), pointsPerStamp });
   if (pointsPerStamp) await advanceConversion(scope, rule);
 }
 
 /** Why this person cannot undo the store's last change, if they cannot. */
 function undoRefusal(last: RuleRow, staff: Staff, now: Date) {
   if (last.version === 1 || last.undoneAt) return ruleRefusals.no_change_to_undo();
-  if (!staff.isOwner && last.createdBy !== staff.userId) return ruleRefusals.rule_undo_forbidden();
+  if (!staff.isOwner && last.createdBy !== creditOf(staff))
+    return ruleRefusals.rule_undo_forbidden();
   if (now >= after(last.createdAt, ruleUndoHours * hourMs))
     return ruleRefusals.rule_undo_too_late();
   return null;
@@ -76,7 +77,7 @@ export async function undoRuleChange(scope: Scope, staff: Staff, seenVersion: nu
   const undone = only(
     await scope.db
       .update(loyaltyRules)
-      .set({ undoneAt: scope.now, undoneBy: staff.userId, convertedThrough: null })
+      .set({ undoneAt: scope.now, undoneBy: creditOf(staff), convertedThrough: null })
       .where(isVersion(last))
       .returning(),
   );

@@ -8,7 +8,7 @@ import { pointsKeptAfter } from "@store-stamp/contract/loyalty/terms";
 import { after, minuteMs } from "@store-stamp/contract/time/seoul";
 import { and, eq } from "drizzle-orm";
 
-import type { Staff } from "../auth/caller";
+import { type Staff, creditOf } from "../auth/caller";
 import type { Scope } from "../context";
 import { found } from "../http/found";
 import { cardOfStore } from "./cards";
@@ -113,7 +113,7 @@ export async function undoEntry(
     if (!reason) throw loyaltyRefusals.reason_required();
   }
 
-  const by = { staffId: staff.userId, note: reason };
+  const by = { staffId: creditOf(staff), note: reason };
   if (entry.kind === "redeem") {
     if (returnedWon !== undefined) throw loyaltyRefusals.not_a_purchase();
     return undoRedemption(scope, staff, entry, by);

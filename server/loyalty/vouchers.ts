@@ -2,7 +2,7 @@ import { loyaltyRefusals } from "@store-stamp/contract/loyalty/refusals";
 import { maskPhone } from "@store-stamp/contract/phone";
 import { type SQL, and, desc, eq, getTableColumns, ne } from "drizzle-orm";
 
-import type { Staff } from "../auth/caller";
+import { type Staff, creditOf } from "../auth/caller";
 import { users } from "../auth/tables";
 import type { Scope } from "../context";
 import { only } from "../db/query";
@@ -55,7 +55,7 @@ export async function handOverVoucher(scope: Scope, staff: Staff, entryId: numbe
   return only(
     await scope.db
       .update(vouchers)
-      .set({ state: "used", usedAt: scope.now, usedBy: staff.userId })
+      .set({ state: "used", usedAt: scope.now, usedBy: creditOf(staff) })
       .where(eq(vouchers.entryId, entryId))
       .returning(voucherColumns),
   );

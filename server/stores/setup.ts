@@ -4,6 +4,7 @@ import { storeRefusals } from "@store-stamp/contract/stores/refusals";
 import { sql } from "drizzle-orm";
 
 import { sameSecret } from "../auth/keyring";
+import type { Requested } from "../auth/signInLabel";
 import { signInNumber } from "../auth/users";
 import type { Scope } from "../context";
 import { createStore } from "./stores";
@@ -26,7 +27,7 @@ function ruleForLater(language: Language): NewStore["rule"] {
 }
 
 export async function setUpFirstStore(
-  scope: Scope,
+  scope: Requested,
   token: string,
   store: Omit<NewStore, "rule"> & Partial<Pick<NewStore, "rule">>,
   language: Language,

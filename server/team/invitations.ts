@@ -7,7 +7,7 @@ import { after, hourMs, minuteMs } from "@store-stamp/contract/time/seoul";
 import { and, eq, gt } from "drizzle-orm";
 
 import type { Member, Staff } from "../auth/caller";
-import { countEvent, resetCount } from "../auth/counters";
+import { countEvent, minutesUntil, resetCount } from "../auth/counters";
 import { users } from "../auth/tables";
 import { grantRole } from "../auth/users";
 import type { Scope } from "../context";
@@ -38,13 +38,17 @@ export async function invite(scope: Scope, owner: Staff) {
   }
 }
 
+export async function hasOpenInvitation({ db, now }: Scope, owner: Staff): Promise<boolean> {
+  const isOpen = and(eq(invitations.ownerId, owner.userId), gt(invitations.expiresAt, now));
+  return (await db.$count(invitations, isOpen)) > 0;
+}
+
 /** Call it outside the transaction that joins: a wrong guess counts although the request fails. */
 export async function countTry(scope: Scope, member: Member): Promise<void> {
   if (member.role !== "customer") throw authRefusals.has_role_elsewhere();
   const { count, resetsAt } = await countEvent(scope, triesOfUser, member.userId);
   if (count <= triesOfUser.limit) return;
-  const minutes = Math.ceil((resetsAt.getTime() - scope.now.getTime()) / minuteMs);
-  throw teamRefusals.too_many_invitation_tries(minutes);
+  throw teamRefusals.too_many_invitation_tries(minutesUntil(resetsAt, scope.now));
 }
 
 export async function acceptInvitation(

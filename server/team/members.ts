@@ -1,14 +1,17 @@
 import { commonRefusals } from "@store-stamp/contract/http/refusal";
 import { maskPhone } from "@store-stamp/contract/phone";
+import { maxNamedEmployees } from "@store-stamp/contract/team/endpoints";
 import { teamRefusals } from "@store-stamp/contract/team/refusals";
-import { and, eq, gt, isNotNull } from "drizzle-orm";
+import { and, eq, gt, isNotNull, isNull } from "drizzle-orm";
 
-import type { Staff } from "../auth/caller";
+import type { Member, Staff } from "../auth/caller";
 import { signIns, users } from "../auth/tables";
 import { readUser } from "../auth/users";
 import type { Scope } from "../context";
+import { only } from "../db/query";
 import { found } from "../http/found";
 import { lockStore } from "../stores/stores";
+import { stopServing } from "./serving";
 
 export async function listMembers(
   { db }: Scope,
@@ -22,7 +25,10 @@ export async function listMembers(
     .where(and(eq(users.storeId, storeId), after ? gt(users.id, after) : undefined))
     .orderBy(users.id)
     .limit(limit);
-  return members.map((member) => ({ ...member, maskedPhone: maskPhone(member.phone) }));
+  return members.map((member) => ({
+    ...member,
+    maskedPhone: member.phone && maskPhone(member.phone),
+  }));
 }
 
 /** Changes to a team take turns, and an owner who lost the role while waiting makes none. */
@@ -32,27 +38,51 @@ export async function lockTeam(scope: Scope, owner: Staff): Promise<void> {
   if (!isOwner || storeId !== owner.storeId) throw commonRefusals.forbidden();
 }
 
+export async function addByName(scope: Scope, owner: Staff, name: string) {
+  const { db, now } = scope;
+  const { storeId } = owner;
+  await lockTeam(scope, owner);
+  const isOnTeam = eq(users.storeId, storeId);
+  if (await db.$count(users, and(isOnTeam, eq(users.name, name)))) throw teamRefusals.name_taken();
+  if ((await db.$count(users, and(isOnTeam, isNull(users.phone)))) >= maxNamedEmployees)
+    throw teamRefusals.too_many_named_employees();
+  const added = await db
+    .insert(users)
+    .values({ name, role: "staff", storeId, createdAt: now })
+    .returning();
+  return { ...only(added), maskedPhone: null };
+}
+
+/** Under the store's lock. */
 export async function changeMember(
-  scope: Scope,
-  owner: Staff,
+  { db }: Scope,
+  storeId: string,
   userId: string,
   change: Partial<Pick<typeof users.$inferSelect, "isOwner" | "role" | "storeId">>,
 ): Promise<void> {
-  const { db } = scope;
-  await lockTeam(scope, owner);
-  const isOnTeam = eq(users.storeId, owner.storeId);
+  const isOnTeam = eq(users.storeId, storeId);
   const [changed] = await db
     .update(users)
     .set(change)
     .where(and(eq(users.id, userId), isOnTeam))
-    .returning({ id: users.id });
-  found(changed);
+    .returning({ phone: users.phone });
+  if (!found(changed).phone && change.isOwner) throw teamRefusals.owner_needs_number();
   if ((await db.$count(users, and(isOnTeam, eq(users.isOwner, true)))) === 0)
     throw teamRefusals.store_needs_owner();
 }
 
-/** Their own sign-ins and cards stay. A tablet that they locked would follow them to a new job. */
-export async function removeMember(scope: Scope, owner: Staff, userId: string): Promise<void> {
-  await changeMember(scope, owner, userId, { role: "customer", storeId: null, isOwner: false });
+/**
+ * Under the store's lock. Their own sign-ins and cards stay, and so does their name in the report.
+ * A tablet that they locked would follow them to a new job.
+ */
+export async function removeMember(scope: Scope, storeId: string, userId: string): Promise<void> {
+  await changeMember(scope, storeId, userId, { role: "customer", storeId: null, isOwner: false });
   await scope.db.delete(signIns).where(and(eq(signIns.userId, userId), isNotNull(signIns.pinHash)));
+  await stopServing(scope, userId);
+}
+
+export async function leaveStore(scope: Scope, { storeId, userId }: Member): Promise<void> {
+  if (!storeId) return;
+  await lockStore(scope, storeId);
+  await removeMember(scope, storeId, userId);
 }

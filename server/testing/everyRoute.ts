@@ -1,9 +1,11 @@
+import { pairingDigits } from "@store-stamp/contract/devices/pairing";
 import { pathOf } from "@store-stamp/contract/http/endpoint";
 import { invitationDigits } from "@store-stamp/contract/team/endpoints";
 import { after, dayMs } from "@store-stamp/contract/time/seoul";
 
 import { linkToken } from "../auth/links";
 import { modules } from "../modules";
+import { pairDevice } from "./devices";
 import { openCafe } from "./ordering";
 import { everyDay, newPhone, pointRule } from "./people";
 import { blankPicture, fileForm, uploadPhoto } from "./pictures";
@@ -42,7 +44,17 @@ export async function storeWithEverything(server) {
   await cafe.earn(customer.phone, 10);
   const coupon = await owner.ok.post(`${at}/coupons`, couponFields);
   const post = await owner.ok.post(`${at}/posts`, article);
+  const [staffDevice, counterDevice, doorDevice, displayDevice] = [
+    await pairDevice(server, cafe, "staff"),
+    await pairDevice(server, cafe, "counter"),
+    await pairDevice(server, cafe, "door"),
+    await pairDevice(server, cafe, "display"),
+  ];
   const ids = {
+    devices: counterDevice.id,
+    customers: customer.id,
+    asks: (await owner.ok.post(`/devices/${counterDevice.id}/asks`, { amount: 1 })).id,
+    "pairing-codes": (await customer.ok.post("/me/pairing-codes")).id,
     cards: cardId,
     ledger: entryId,
     vouchers: (await customer.ok.post(`/cards/${cardId}/redeem`)).entryId,
@@ -66,6 +78,7 @@ export async function storeWithEverything(server) {
     server.clientFor(linkToken(server.scope(), kind, id, after(server.clock.now(), dayMs)));
   const callers = {
     ...{ guest: server.guest, customer, staff, owner, editor, operator: server.operator },
+    ...{ staffDevice, counterDevice, doorDevice, displayDevice },
     lockedTablet: server.clientFor((await locker.ok.post("/tablet/lock", { pin })).token),
     cardLink: link("cardLink", cardId),
     waitLink: link("waitLink", ids.waitlist),
@@ -112,6 +125,8 @@ export async function storeWithEverything(server) {
       delivered: true,
       purchaseAmount: 1_000,
       isOwner: false,
+      table: "7",
+      employeeId: staff.id,
       storeIds: [storeId],
       lat: 37.5,
       lng: 127,
@@ -148,6 +163,8 @@ export async function storeWithEverything(server) {
       if (/\/rule(\/preview)?$/.test(endpoint.path)) body = { ...pointRule, pointsPerStamp: 100 };
       if (endpoint.path.includes("/promotions")) body = promotion;
       if (endpoint.path === "/me/store") body.code = "0".repeat(invitationDigits);
+      if (endpoint.path === "/auth/pair") body.code = "0".repeat(pairingDigits);
+      if (endpoint.path === "/stores/:storeId/pairing-codes") body.kind = "door";
       endpoint.body.parse(body);
       return { ...request, body };
     },

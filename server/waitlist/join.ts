@@ -9,7 +9,7 @@ import { lineRefusals, waitRefusals } from "@store-stamp/contract/waitlist/refus
 import { maxActiveWaits, maxJoinsADay } from "@store-stamp/contract/waitlist/wait";
 import { and, eq, gte, isNotNull, isNull } from "drizzle-orm";
 
-import type { LockedTablet, Member } from "../auth/caller";
+import type { Member, Tablet } from "../auth/caller";
 import { users } from "../auth/tables";
 import { userIdFor } from "../auth/users";
 import type { Scope } from "../context";
@@ -24,7 +24,7 @@ import { waits } from "./tables";
 type Joining = ValidRequestOf<typeof joinWaitlist>["body"];
 
 /** Whose wait it is to be. Only a store's own people may give a number that is not theirs, or none. */
-export function numberToJoin(caller: Member | LockedTablet, joining: Joining): string | null {
+export function numberToJoin(caller: Member | Tablet, joining: Joining): string | null {
   const { storeId, phone, noPhone } = joining;
   const own = caller.kind === "member" ? caller.phone : undefined;
   if (own && !noPhone && (phone ?? own) === own) return own;

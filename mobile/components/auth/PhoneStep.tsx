@@ -65,6 +65,13 @@ export default function PhoneStep({ lastPhone, request, onHasCode }: PhoneStepPr
           onPress={() => router.push("/recover")}
         />
       </Card>
+      <Button
+        variant="secondary"
+        size="medium"
+        icon="tablet-landscape-outline"
+        label={t("devices.pair.entry")}
+        onPress={() => router.push("/pair")}
+      />
       <DemoCard />
     </Screen>
   );

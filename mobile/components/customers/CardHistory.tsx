@@ -8,6 +8,7 @@ import { View } from "react-native";
 
 import BalanceCard from "@/components/cards/BalanceCard";
 import LedgerList from "@/components/cards/LedgerList";
+import CardQrSheet from "@/components/devices/CardQrSheet";
 import CounterRedeemSheet from "@/components/keypad/CounterRedeemSheet";
 import RedeemButton from "@/components/keypad/RedeemButton";
 import Banner from "@/components/ui/Banner";
@@ -35,7 +36,9 @@ export default function CardHistory({ card, customer, children }: CardHistoryPro
   const isOwner = useUser()?.isOwner ?? false;
   // An employee's time to undo an entry runs out while the screen is open.
   const ledger = useApiPages(listLedger, { params: { id: card.id } }, { poll: !isOwner });
-  const [sheet, setSheet] = useState<"redeem" | "adjust" | "move" | LedgerEntry | null>(null);
+  const [sheet, setSheet] = useState<"qr" | "redeem" | "adjust" | "move" | LedgerEntry | null>(
+    null,
+  );
   const [outcome, setOutcome] = useState<string | null>(null);
   const onClose = () => setSheet(null);
 
@@ -52,6 +55,14 @@ export default function CardHistory({ card, customer, children }: CardHistoryPro
         {children}
         <BalanceCard card={card} />
         {canRedeem(card) && <RedeemButton card={card} onRedeem={() => setSheet("redeem")} />}
+        <Button
+          variant="secondary"
+          size="small"
+          icon="qr-code-outline"
+          label={t("devices.card.title")}
+          disabled={!online}
+          onPress={() => setSheet("qr")}
+        />
         {isOwner && (
           <View className="flex-row flex-wrap gap-2">
             <Button
@@ -72,6 +83,9 @@ export default function CardHistory({ card, customer, children }: CardHistoryPro
         )}
         <Text variant="caption">{t(isOwner ? "customers.ownerHelp" : "customers.staffHelp")}</Text>
       </LedgerList>
+      {sheet === "qr" && (
+        <CardQrSheet cardId={card.id} maskedPhone={card.maskedPhone} onClose={onClose} />
+      )}
       {sheet === "redeem" && <CounterRedeemSheet {...{ card, onClose }} onRedeemed={setOutcome} />}
       {sheet === "adjust" && <AdjustSheet {...{ card, onClose }} />}
       {sheet === "move" && (

@@ -3,6 +3,8 @@ import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import CounterCouponsEntry from "@/components/coupons/CounterCouponsEntry";
+import CounterTabletCard from "@/components/devices/CounterTabletCard";
+import ServingCard from "@/components/devices/ServingCard";
 import UndoSheet from "@/components/customers/UndoSheet";
 import QueryState from "@/components/ui/QueryState";
 import RowsCard from "@/components/ui/RowsCard";
@@ -22,6 +24,8 @@ export default memo(function CounterActivity() {
 
   return (
     <>
+      <ServingCard />
+      <CounterTabletCard />
       <CounterCouponsEntry />
       <QueryState compact query={counter}>
         {({ recent, waitingVouchers, now }) => {

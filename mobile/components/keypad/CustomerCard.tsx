@@ -5,6 +5,7 @@ import { View } from "react-native";
 
 import type { CardStyle } from "@/components/cards/cardStyle";
 import { offerName } from "@/components/promotions/promotionText";
+import AskStatus from "@/components/devices/AskStatus";
 import Banner from "@/components/ui/Banner";
 import Button from "@/components/ui/Button";
 import { useApiQuery } from "@/hooks/api/useApiQuery";
@@ -91,7 +92,7 @@ function Content({ lookup, ...view }: CustomerCardProps) {
   const waitingFor = lookup.state === "loading" ? "looking" : isSending ? "sending" : null;
   if (compact && !waitingFor && vouchers[0])
     return <WaitingVoucherHint till={till} voucher={vouchers[0]} waiting={vouchers.length} />;
-  return (
+  const hint = (
     <PadHint
       compact={compact}
       icon={waitingFor ? "hourglass-outline" : "keypad-outline"}
@@ -99,6 +100,7 @@ function Content({ lookup, ...view }: CustomerCardProps) {
       message={rule.promotion ? offerName(rule.promotion) : ruleSummary(rule)}
     />
   );
+  return waitingFor ? hint : <AskStatus compact={compact}>{hint}</AskStatus>;
 }
 
 /** Whoever the digits name, or else the last confirmation. Its least height keeps the rest still. */

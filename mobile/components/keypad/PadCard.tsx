@@ -2,6 +2,7 @@ import type { RuleNow } from "@store-stamp/contract/loyalty/ruleEndpoints";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import AskButton from "@/components/devices/AskButton";
 import DigitPad from "@/components/pad/DigitPad";
 import PadSurface from "@/components/pad/PadSurface";
 import { type Till, useSale } from "@/hooks/keypad/useSale";
@@ -69,7 +70,9 @@ export default function PadCard({
         disabled={disabled}
         onSubmit={onSubmit}
       />
-      <EarnButton till={till} rule={rule} disabled={disabled || !canEarn} onPress={onSubmit} />
+      <AskButton till={till} rule={rule} disabled={disabled}>
+        <EarnButton till={till} rule={rule} disabled={disabled || !canEarn} onPress={onSubmit} />
+      </AskButton>
     </PadSurface>
   );
 }

@@ -18,12 +18,14 @@ import { useCounterLayout } from "@/hooks/keypad/useCounterLayout";
 import { useTill } from "@/hooks/keypad/useSale";
 import type { DigitTarget } from "@/store/digitEntry";
 import { amountOf } from "@/store/sale";
+import { randomId } from "@/utils/randomId";
 
+import type { Approval } from "./CustomerTurn";
 import StepLayout from "./StepLayout";
 
 interface ApprovalStepProps {
   rule: RuleNow;
-  onApproved: (amount: number) => void;
+  onApproved: (approval: Approval) => void;
   onCancel: () => void;
 }
 
@@ -46,8 +48,9 @@ export default function ApprovalStep({ rule, onApproved, onCancel }: ApprovalSte
   };
   const isPoints = rule.type === "point";
   const [typingWon, setTypingWon] = useState(isPoints);
+  const [approvalId] = useState(randomId);
   const approve = useApiMutation(approveEarn, {
-    onSuccess: (_, { body }) => onApproved(body.amount),
+    onSuccess: (_, { body }) => onApproved({ id: approvalId, amount: body.amount }),
   });
   const toPin = () => setTypingWon(earnedBy(rule, amountOf(till.store.getState())) === 0);
   const ghost = { variant: "ghost", size: "medium" } as const;
@@ -80,7 +83,7 @@ export default function ApprovalStep({ rule, onApproved, onCancel }: ApprovalSte
           error={approve.error?.message}
           disabled={!online || approve.isPending}
           onEntered={(pin) =>
-            approve.mutate({ body: { pin, amount: amountOf(till.store.getState()) } })
+            approve.mutate({ body: { pin, approvalId, amount: amountOf(till.store.getState()) } })
           }
         />
       )}

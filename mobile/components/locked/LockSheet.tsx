@@ -1,9 +1,7 @@
 import { lockTablet } from "@store-stamp/contract/auth/lockedTablet";
 import type { Href } from "expo-router";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import PinPad from "@/components/pad/PinPad";
 import Button from "@/components/ui/Button";
 import Sheet from "@/components/ui/Sheet";
 import Text from "@/components/ui/Text";
@@ -12,36 +10,32 @@ import { useSwapObstacle } from "@/hooks/locked/useSwapObstacle";
 import { lastPin } from "@/store/lastPin";
 import { startLockedSession } from "@/store/session";
 
+import NewPinPad from "./NewPinPad";
+
 function NewPin({ destination }: { destination: Href }) {
   const { t } = useTranslation();
-  const [{ first, differed }, setTry] = useState({ first: "", differed: false });
   const obstacle = useSwapObstacle();
   const lock = useApiMutation(lockTablet, {
     onSuccess: (reply) => startLockedSession(reply, destination),
   });
-
-  function take(pin: string) {
-    lock.reset();
-    setTry({ first: first ? "" : pin, differed: first !== "" && first !== pin });
-    if (pin === first) lock.mutate({ body: { pin } });
-  }
+  const lockWith = (pin: string) => lock.mutate({ body: { pin, onFirstUse: true } });
 
   const samePin = lastPin();
-  const disabled = obstacle !== undefined || lock.isPending;
   return (
     <>
       {samePin && (
         <Button
           label={t("locked.samePin")}
-          disabled={disabled}
-          onPress={() => lock.mutate({ body: { pin: samePin } })}
+          disabled={obstacle !== undefined || lock.isPending}
+          onPress={() => lockWith(samePin)}
         />
       )}
-      <PinPad
-        label={t(first || lock.isPending ? "locked.pinAgain" : "locked.newPin")}
-        error={obstacle ?? lock.error?.message ?? (differed ? t("locked.pinsDiffer") : undefined)}
-        disabled={disabled}
-        onEntered={take}
+      <NewPinPad
+        error={obstacle ?? lock.error?.message}
+        disabled={obstacle !== undefined}
+        isSending={lock.isPending}
+        onTyped={lock.reset}
+        onChosen={lockWith}
       />
     </>
   );

@@ -7,13 +7,15 @@ import Screen, { type ScreenProps } from "@/components/ui/Screen";
 import Text from "@/components/ui/Text";
 import { useOwnStore } from "@/hooks/store/useOwnStore";
 import { useIsWide } from "@/hooks/ui/useIsWide";
+import { useDevice } from "@/store/session";
 
 import UnlockSheet from "./UnlockSheet";
 
-/** The frame of a screen that faces customers: the store's name, and the way out by PIN. */
+/** The frame of a screen that faces customers: the store's name, and any way out by PIN. */
 export default function LockedScreen({ children, ...screen }: Omit<ScreenProps, "header">) {
   const { t } = useTranslation();
   const [unlocking, setUnlocking] = useState(false);
+  const hasPin = (useDevice()?.kind ?? "staff") === "staff";
   const header = (
     <View className="flex-row items-center gap-2">
       <Text
@@ -24,11 +26,13 @@ export default function LockedScreen({ children, ...screen }: Omit<ScreenProps, 
       >
         {useOwnStore().data?.name ?? t("common.appName")}
       </Text>
-      <IconButton
-        icon="lock-closed-outline"
-        label={t("locked.unlock")}
-        onPress={() => setUnlocking(true)}
-      />
+      {hasPin && (
+        <IconButton
+          icon="lock-closed-outline"
+          label={t("locked.unlock")}
+          onPress={() => setUnlocking(true)}
+        />
+      )}
     </View>
   );
   return (

@@ -10,7 +10,6 @@ import PrivacyText from "@/components/pad/PrivacyText";
 import { offerName } from "@/components/promotions/promotionText";
 import Button from "@/components/ui/Button";
 import Text from "@/components/ui/Text";
-import { useOnline } from "@/hooks/api/useOnline";
 import { useCounterLayout } from "@/hooks/keypad/useCounterLayout";
 import { usePhoneEntry } from "@/hooks/pad/useDigitEntry";
 import { formatWon } from "@/utils/format";
@@ -21,22 +20,14 @@ interface NumberStepProps {
   rule: RuleNow;
   /** The stamps or won that staff approved. */
   amount: number;
-  isSending: boolean;
   onAgree: (phone: string) => void;
   onDecline: () => void;
 }
 
 /** The customer's part. Nothing is looked up, so no number typed here reveals anything. */
-export default function NumberStep({
-  rule,
-  amount,
-  isSending,
-  onAgree,
-  onDecline,
-}: NumberStepProps) {
+export default function NumberStep({ rule, amount, onAgree, onDecline }: NumberStepProps) {
   const { t } = useTranslation();
   const compact = useCounterLayout() === "phone";
-  const online = useOnline();
   const { entry, phone } = usePhoneEntry();
   const agree = () => phone && onAgree(phone);
   const buttonSize = compact ? "medium" : "large";
@@ -67,20 +58,18 @@ export default function NumberStep({
         label={t("locked.yourNumber")}
         size={compact ? "regular" : "large"}
       />
-      <DigitPad entry={entry} large={!compact} disabled={!online || isSending} onSubmit={agree} />
+      <DigitPad entry={entry} large={!compact} onSubmit={agree} />
       <View className="flex-row gap-2">
         <Button
           variant="secondary"
           size={buttonSize}
           label={t("locked.decline")}
-          disabled={isSending}
           onPress={onDecline}
         />
         <Button
           size={buttonSize}
           label={t("locked.agree")}
-          loading={isSending}
-          disabled={!phone || !online}
+          disabled={!phone}
           onPress={agree}
           className="flex-1"
         />

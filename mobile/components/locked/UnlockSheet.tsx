@@ -7,10 +7,11 @@ import PinPad from "@/components/pad/PinPad";
 import Button from "@/components/ui/Button";
 import ConfirmSheet from "@/components/ui/ConfirmSheet";
 import Sheet from "@/components/ui/Sheet";
+import Text from "@/components/ui/Text";
 import { useApiMutation } from "@/hooks/api/useApiMutation";
 import { useSwapObstacle } from "@/hooks/locked/useSwapObstacle";
 import { rememberPin } from "@/store/lastPin";
-import { endSession, startSession } from "@/store/session";
+import { endSession, unlockSession, useDevice } from "@/store/session";
 
 interface UnlockSheetProps {
   onClose: () => void;
@@ -19,15 +20,23 @@ interface UnlockSheetProps {
 export default function UnlockSheet({ onClose }: UnlockSheetProps) {
   const { t } = useTranslation();
   const [forgot, setForgot] = useState(false);
+  const isPaired = useDevice() !== null;
   const obstacle = useSwapObstacle();
   const unlock = useApiMutation(unlockTablet, {
     onSuccess(signedIn, { body }) {
-      startSession(signedIn);
+      unlockSession(signedIn);
       rememberPin(body.pin);
     },
   });
   const leave = useApiMutation(signOut, { onSuccess: endSession, onError: endSession });
 
+  if (forgot && isPaired) {
+    return (
+      <Sheet open title={t("locked.forgotPin")} onClose={onClose}>
+        <Text color="muted">{t("locked.askOwnerForPin")}</Text>
+      </Sheet>
+    );
+  }
   if (forgot) {
     return (
       <ConfirmSheet
@@ -49,7 +58,7 @@ export default function UnlockSheet({ onClose }: UnlockSheetProps) {
         label={t("locked.enterPin")}
         error={obstacle ?? unlock.error?.message}
         disabled={obstacle !== undefined || unlock.isPending}
-        onEntered={(pin) => unlock.mutate({ body: { pin } })}
+        onEntered={(pin) => unlock.mutate({ body: { pin, onFirstUse: true } })}
       />
       <Button
         variant="ghost"

@@ -3,7 +3,7 @@ import { type ReactNode, useEffect } from "react";
 import { BackHandler, Platform } from "react-native";
 
 import { isLockedRoute } from "@/constants/navigation";
-import { useSession } from "@/store/session";
+import { homeOf, useSession } from "@/store/session";
 
 interface LockGuardProps {
   /** The name of the root stack's route. */
@@ -11,10 +11,22 @@ interface LockGuardProps {
   children: ReactNode;
 }
 
-/** A locked tablet draws only the routes under `/locked`, and nobody else draws those. */
+/** The routes of paired devices that face the public. */
+const deviceRoutes = ["locked/counter", "locked/display"];
+
+function mayDraw(session: ReturnType<typeof useSession.getState>, routeName: string): boolean {
+  const { device, wasPaired, lockedStoreId } = session;
+  if (device && device.kind !== "staff") return routeName === `locked/${device.kind}`;
+  if (lockedStoreId) return isLockedRoute(routeName) && !deviceRoutes.includes(routeName);
+  // A staff device is nobody's, so of the customer's screens it has only a store's own pages.
+  if (device) return /^(staff|store)\b/.test(routeName);
+  return !isLockedRoute(routeName) && !(wasPaired && routeName === "staff");
+}
+
+/** Keeps a locked tablet and a paired device to their own routes, and everyone else out of `/locked`. */
 export default function LockGuard({ routeName, children }: LockGuardProps) {
   const isLocked = useSession((session) => session.lockedStoreId !== null);
-  const lockedHome = useSession((session) => session.lockedHome);
+  const elsewhere = useSession((session) => (mayDraw(session, routeName) ? null : homeOf(session)));
 
   // Back would end a customer's turn, and then leave the app for the tablet's home screen.
   useEffect(() => {
@@ -23,6 +35,5 @@ export default function LockGuard({ routeName, children }: LockGuardProps) {
     return () => hold.remove();
   }, [isLocked]);
 
-  if (isLocked === isLockedRoute(routeName)) return children;
-  return <Redirect href={isLocked ? lockedHome : "/staff"} />;
+  return elsewhere ? <Redirect href={elsewhere} /> : children;
 }

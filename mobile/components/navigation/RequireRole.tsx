@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useSignInHref } from "@/hooks/auth/useSignIn";
-import { useUser } from "@/store/session";
+import { useDevice, useUser } from "@/store/session";
 
 import DeadEnd from "./DeadEnd";
 
@@ -28,8 +28,10 @@ interface RequireRoleProps {
 export default function RequireRole({ of: role, children }: RequireRoleProps) {
   const { t } = useTranslation();
   const user = useUser();
-  if (!user) return <RedirectToSignIn />;
-  if (role === "customer" || holds[role](user)) return children;
+  const device = useDevice();
+  if (!user && !device) return <RedirectToSignIn />;
+  if (role === "customer") return user ? children : <Redirect href="/staff" />;
+  if (user ? holds[role](user) : role === "staff") return children;
   return (
     <DeadEnd
       icon="lock-closed-outline"

@@ -13,6 +13,7 @@ import { useArrivals } from "@/hooks/duty/useArrivals";
 import { useCounterLayout } from "@/hooks/keypad/useCounterLayout";
 import { useOwnStore } from "@/hooks/store/useOwnStore";
 import { useIsWide } from "@/hooks/ui/useIsWide";
+import { useDevice } from "@/store/session";
 
 const sections = ["earn", "waitlist", "orders", "customers", "store"] as const;
 
@@ -28,6 +29,7 @@ export default function StaffScreen({ section, action, ...screen }: StaffScreenP
   const isWide = useIsWide();
   // An upright tablet has no room for both a store's name and the sections.
   const inOneRow = useCounterLayout() !== "upright" && isWide;
+  const device = useDevice();
   const store = useOwnStore().data;
   const arrivals = useArrivals();
 
@@ -70,11 +72,13 @@ export default function StaffScreen({ section, action, ...screen }: StaffScreenP
         {isWide && (store?.services.waitlist || store?.services.order) && <SoundOffButton />}
         {action}
         {inOneRow && pills}
-        <IconButton
-          icon="home-outline"
-          label={t("staff.leave")}
-          onPress={() => router.dismissTo("/")}
-        />
+        {!device && (
+          <IconButton
+            icon="home-outline"
+            label={t("staff.leave")}
+            onPress={() => router.dismissTo("/")}
+          />
+        )}
       </View>
       {!inOneRow && pills}
     </>

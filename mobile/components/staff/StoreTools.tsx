@@ -3,6 +3,7 @@ import { type Href, router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import ThisDeviceCards from "@/components/devices/ThisDeviceCards";
 import { ruleSummary } from "@/components/keypad/keypadText";
 import FirstStepsCard from "@/components/owner/FirstStepsCard";
 import { offerName } from "@/components/promotions/promotionText";
@@ -62,6 +63,13 @@ export default function StoreTools() {
             t("running.services.help"),
           )}
           {isOwner && link("/staff/team", "people-outline", t("team.title"), t("team.help"))}
+          {isOwner &&
+            link(
+              "/staff/devices",
+              "tablet-landscape-outline",
+              t("devices.title"),
+              t("devices.help"),
+            )}
         </RowsCard>
       </View>
       <View className={column}>
@@ -97,6 +105,7 @@ export default function StoreTools() {
               t("owner.recovery.help"),
             )}
         </RowsCard>
+        <ThisDeviceCards />
       </View>
     </View>
   );

@@ -30,7 +30,8 @@ interface MemberSheetProps {
 export default function MemberSheet({ member, isMe, hasOtherOwner, onClose }: MemberSheetProps) {
   const { t } = useTranslation();
   const params = { storeId: useOwnStoreId(), userId: member.id };
-  const [action, setAction] = useState<Action | null>(null);
+  const isNameOnly = member.maskedPhone === null;
+  const [action, setAction] = useState<Action | null>(isNameOnly ? "remove" : null);
 
   const afterwards = {
     onSuccess() {
@@ -62,12 +63,14 @@ export default function MemberSheet({ member, isMe, hasOtherOwner, onClose }: Me
   }
   const actions: Action[] = member.isOwner
     ? ["demote", isMe ? "leave" : "remove"]
-    : ["promote", "handOver", "remove"];
+    : isNameOnly
+      ? ["remove"]
+      : ["promote", "handOver", "remove"];
   return (
     <ConfirmSheet
       open
       title={title}
-      subtitle={member.name ? member.maskedPhone : undefined}
+      subtitle={(member.name && member.maskedPhone) ?? undefined}
       confirmLabel={action ? t(`team.actions.${action}`) : t("common.confirm")}
       destructive={removes}
       disabled={!action}
@@ -81,7 +84,7 @@ export default function MemberSheet({ member, isMe, hasOtherOwner, onClose }: Me
           <ChoiceTile
             key={one}
             label={t(`team.actions.${one}`)}
-            subtitle={t(`team.effects.${one}`)}
+            subtitle={t(`team.effects.${isNameOnly ? "removeName" : one}`)}
             selected={one === action}
             onPress={() => setAction(one)}
           />

@@ -11,6 +11,7 @@ import RowsCard from "@/components/ui/RowsCard";
 import { useApiPages } from "@/hooks/api/useApiPages";
 import { useOwnStoreId, useUser } from "@/store/session";
 
+import AddEmployeeCard from "./AddEmployeeCard";
 import { employeeName } from "./employeeName";
 import InvitationCard from "./InvitationCard";
 import MemberSheet from "./MemberSheet";
@@ -31,7 +32,7 @@ export default function TeamScreen() {
       <QueryState query={team}>
         {(members) => (
           <>
-            <InvitationCard members={members} />
+            <AddEmployeeCard />
             <RowsCard title={t("team.members")}>
               {[...members].sort(ownersFirst).map((member) => (
                 <Row
@@ -41,7 +42,7 @@ export default function TeamScreen() {
                       ? t("team.me", { name: employeeName(member) })
                       : employeeName(member)
                   }
-                  subtitle={member.name ? member.maskedPhone : undefined}
+                  subtitle={(member.name && member.maskedPhone) ?? undefined}
                   trailing={
                     <Badge
                       tone={member.isOwner ? "brand" : "neutral"}
@@ -53,6 +54,7 @@ export default function TeamScreen() {
               ))}
             </RowsCard>
             <MoreButton query={team} />
+            <InvitationCard members={members} />
             {chosen && (
               <MemberSheet
                 member={chosen}

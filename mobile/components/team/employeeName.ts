@@ -1,5 +1,6 @@
-import type { Employee } from "@store-stamp/contract/report/endpoints";
-
-export function employeeName({ name, maskedPhone }: Omit<Employee, "id">): string {
-  return name ?? maskedPhone;
+export function employeeName(employee: {
+  name: string | null;
+  maskedPhone: string | null;
+}): string {
+  return employee.name ?? employee.maskedPhone ?? "";
 }

@@ -1,4 +1,5 @@
 import { getMe, updateMe } from "@store-stamp/contract/auth/endpoints";
+import { checkTablet } from "@store-stamp/contract/devices/endpoints";
 import { useEffect } from "react";
 
 import { useApiMutation } from "@/hooks/api/useApiMutation";
@@ -12,6 +13,9 @@ import { preloadScreens } from "@/utils/preloadScreens";
 const allScreens = /./;
 const customerScreens = /^(?!(staff|locked|editor)\/)/;
 
+/** A tablet whose sign-in has been ended clears its screen within five seconds. */
+const tabletCheckMs = 3_000;
+
 /** The background work of a sign-in: the user's role and language, and unanswered writes. */
 export function useSessionUpkeep(): void {
   const { token, user } = useSession();
@@ -20,6 +24,8 @@ export function useSessionUpkeep(): void {
 
   const { data: me } = useApiQuery(getMe, user && {});
   useEffect(() => me && refreshSessionUser(me), [me]);
+
+  useApiQuery(checkTablet, token && !user ? {} : null, { poll: tabletCheckMs });
 
   // Notices are written in the language that the server has for the user.
   const { mutate: saveSettings } = useApiMutation(updateMe, { background: true });

@@ -1,10 +1,12 @@
 import { getStore } from "@store-stamp/contract/stores/endpoints";
 
 import { useApiQuery } from "@/hooks/api/useApiQuery";
-import { useOwnStoreId } from "@/store/session";
+import { useOwnStoreId, useSession } from "@/store/session";
 
 /** The store that the signed-in staff, or the locked tablet, belongs to. */
 export function useOwnStore() {
   const storeId = useOwnStoreId();
-  return useApiQuery(getStore, storeId ? { params: { storeId } } : null);
+  // Nobody ever leaves such a screen and comes back, which is what reloads the others.
+  const poll = useSession((session) => session.lockedStoreId !== null);
+  return useApiQuery(getStore, storeId ? { params: { storeId } } : null, { poll });
 }

@@ -15,6 +15,8 @@ export default {
   unlock: "Unlock",
   enterPin: "Enter the staff PIN",
   forgotPin: "I forgot the PIN",
+  askOwnerForPin: "The owner can set a new PIN for this tablet under “Store devices”.",
+  offline: "No connection. A number already entered earns once it is back.",
   signOutTitle: "Sign this device out?",
   signOutHelp: "Staff can then sign in with their number and lock it with a new PIN.",
   signOut: "Sign out",

@@ -3,12 +3,17 @@ import type { Translation } from "../translation";
 
 export default {
   title: "Team",
-  help: "Invite and remove staff",
+  help: "Add and remove staff",
   members: "People who work here",
   owner: "Owner",
   employee: "Staff",
   me: "{{name}} (you)",
-  invite: "Invite an employee",
+  add: "Add an employee",
+  name: "Their name",
+  addHelp: "They tap their name on a staff tablet, and the report credits them.",
+  addNow: "Add",
+  invite: "Invite one with their own phone",
+  codeOver: "That code has been used or has expired.",
   inviteHelp:
     "They sign in on their own phone, then enter the code under “Join a store” in Settings.",
   makeCode: "Make an invitation code",
@@ -26,6 +31,7 @@ export default {
     leave: "Leave the store",
   },
   effects: {
+    removeName: "Their name leaves the staff tablets. Their entries stay.",
     promote: "They get the report, adjustments, customer lists and the team.",
     handOver: "They become the owner and you an employee. Only they can change it back.",
     demote: "Earning, the waitlist and orders stay. The owner's screens close.",

@@ -10,9 +10,11 @@ export default {
   refused: "{{label}}: not done. {{reason}}",
   topics: {
     account: "Your account",
+    asks: "Counter tablet",
     cards: "Card",
     cart: "Picks",
     coupons: "Coupon",
+    devices: "Devices",
     editorPicks: "Editor pick",
     imports: "Import",
     line: "Waitlist",

@@ -12,6 +12,8 @@ export default {
   unlock: "잠금 풀기",
   enterPin: "직원 PIN을 입력해 주세요",
   forgotPin: "PIN을 잊었어요",
+  askOwnerForPin: "사장님이 ‘매장 기기’에서 이 태블릿의 PIN을 새로 정할 수 있어요.",
+  offline: "연결이 끊겼어요. 이미 입력한 번호는 다시 연결되면 적립돼요.",
   signOutTitle: "이 기기에서 로그아웃할까요?",
   signOutHelp: "직원이 휴대폰 번호로 다시 로그인하면 새 PIN으로 잠글 수 있어요.",
   signOut: "로그아웃",

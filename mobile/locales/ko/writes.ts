@@ -6,9 +6,11 @@ export default {
   refused: "{{label}}: 처리되지 않았어요. {{reason}}",
   topics: {
     account: "내 정보",
+    asks: "손님 태블릿",
     cards: "적립 카드",
     cart: "고른 메뉴",
     coupons: "쿠폰",
+    devices: "기기",
     editorPicks: "에디터 추천",
     imports: "가져오기",
     line: "웨이팅",

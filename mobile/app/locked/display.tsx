@@ -1,0 +1,5 @@
+import DisplayBoard from "@/components/display/DisplayBoard";
+
+export default function PairedDisplayRoute() {
+  return <DisplayBoard />;
+}
