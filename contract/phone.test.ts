@@ -32,6 +32,19 @@ test.each([
   expect(toE164(spelling)).toBeNull();
 });
 
+test.each(["010\u2060-0000-5678", "010\u3164 0000\ufe0f5678\u034f"])(
+  "%j is that number too",
+  (spelling) => {
+    expect(toE164(spelling)).toBe("+821000005678");
+  },
+);
+
+test("only whole numbers are masked, with nothing around them lost", () => {
+  expect(maskPhonesIn("+82 10-0000-5678, 1+01000001111/01000002222 901000003333")).toBe(
+    "010-****-5678, 1+010-****-1111/010-****-2222 901000003333",
+  );
+});
+
 test("staff see the last four digits only", () => {
   expect([displayPhone("+821000005678"), maskPhone("+821000005678"), maskPhone(null)]).toEqual([
     "010-0000-5678",

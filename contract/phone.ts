@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { problem } from "./http/inputProblems";
+import { plainText } from "./typedText";
 
 // Spaces, dots, brackets, every kind of dash, and the invisible marks that contact apps paste.
 // A Korean keyboard's ㅡ passes for a dash, and NFKC gives it another code.
@@ -10,7 +11,7 @@ const mobileNumber = /^(?:0|(?:\+|00)?820?)10(\d{8})$/;
 
 /** The E.164 form of a Korean mobile number however it is spelled, or null for anything else. */
 export function toE164(spelling: string): string | null {
-  const subscriber = mobileNumber.exec(spelling.normalize("NFKC").replace(punctuation, ""))?.[1];
+  const subscriber = mobileNumber.exec(plainText(spelling).replace(punctuation, ""))?.[1];
   return subscriber ? `+8210${subscriber}` : null;
 }
 
@@ -36,8 +37,9 @@ export function maskPhone(e164: string | null): string {
 }
 
 const gap = `${punctuation.source}{0,3}`;
+// No lookbehind: Safari before 16.4 cannot parse one.
 const quotedNumber = new RegExp(
-  String.raw`(?<!\d)(?:(?:\+|00)?82${gap}(?:0${gap})?|0)10${gap}\d{4}${gap}\d{4}(?!\d)`,
+  String.raw`(^|[^\d+]|\+(?!82))((?:(?:\+|00)?82${gap}(?:0${gap})?|0)10${gap}\d{4}${gap}\d{4})(?!\d)`,
   "g",
 );
 
@@ -45,5 +47,5 @@ const quotedNumber = new RegExp(
 export function maskPhonesIn(text: string): string {
   return text
     .replace(/[\uff08-\uff19]/g, (wide) => wide.normalize("NFKC"))
-    .replace(quotedNumber, (quote) => maskPhone(toE164(quote)));
+    .replace(quotedNumber, (_, before, quote) => before + maskPhone(toE164(quote)));
 }

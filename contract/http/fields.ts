@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { type Bilingual, groupDigits } from "../language";
+import { tidyText } from "../typedText";
 import { problem } from "./inputProblems";
 
 export const id = z.uuid().toLowerCase();
@@ -28,7 +29,7 @@ export const day = z.iso
 // PostgreSQL stores neither NUL nor half of a surrogate pair.
 const unstorable = /[\0\p{Surrogate}]/u;
 
-/** Text that a person typed: trimmed, bounded, and named in its error. */
+/** Text that a person typed: tidied, bounded, and named in its error. */
 export function text(label: Bilingual, maxLength: number, minLength = 1) {
   const range = problem({
     ko: `${label.ko}: ${minLength > 0 ? `${minLength}~${groupDigits(maxLength)}자로` : `${groupDigits(maxLength)}자 이내로`} 적어 주세요.`,
@@ -36,8 +37,7 @@ export function text(label: Bilingual, maxLength: number, minLength = 1) {
   });
   return z
     .string(range)
-    .trim()
-    .normalize("NFC")
+    .overwrite(tidyText)
     .min(minLength, range)
     .max(maxLength, range)
     .refine(

@@ -1,6 +1,7 @@
 import { pinLength } from "@store-stamp/contract/auth/lockedTablet";
 import { earnAmount, maxPurchaseWon } from "@store-stamp/contract/loyalty/rule";
 import { toE164 } from "@store-stamp/contract/phone";
+import { plainText } from "@store-stamp/contract/typedText";
 
 import { parseTypedNumber } from "./typedNumber";
 
@@ -28,7 +29,7 @@ export const phoneFormat: DigitFormat = {
     return digits.startsWith(phonePrefix) ? longer.slice(phonePrefix.length) : null;
   },
   read(text) {
-    if (/^\d{4}$/.test(text.trim())) return text.trim();
+    if (/^\d{4}$/.test(plainText(text))) return plainText(text);
     return (toE164(text) ?? wholePhone(text))?.slice(-phoneDigitCount) ?? null;
   },
 };
@@ -40,7 +41,7 @@ export const wonFormat: DigitFormat = {
     return won > 0 ? String(won) : "";
   },
   read(text) {
-    const won = parseTypedNumber(text.replace(/^\s*[₩￦]|원\s*$/g, ""));
+    const won = parseTypedNumber(plainText(text).replace(/^₩|원$/g, ""));
     return earnAmount.point.safeParse(won).success ? String(won) : null;
   },
 };

@@ -1,3 +1,5 @@
+import { searchWords } from "@store-stamp/contract/typedText";
+
 const initials = "ㄱㄲㄴㄷㄸㄹㅁㅂㅃㅅㅆㅇㅈㅉㅊㅋㅌㅍㅎ";
 const finals = " ㄱㄲㄳㄴㄵㄶㄷㄹㄺㄻㄼㄽㄾㄿㅀㅁㅂㅄㅅㅆㅇㅈㅊㅋㅌㅍㅎ";
 /** A keyboard joins these pairs of consonants into one letter. */
@@ -33,7 +35,7 @@ function lastLetterPattern(letter: string): string {
 }
 
 function fold(text: string): string {
-  return text.normalize("NFC").toLowerCase().replace(/\s/g, "");
+  return searchWords(text).join("");
 }
 
 /** Finds the typed text anywhere, spaces and case aside. A lone consonant stands for a syllable. */

@@ -8,7 +8,7 @@ const namedKeys: Partial<Record<string, PadKey>> = { Backspace: "erase", Delete:
 
 /** The pad listens while it is in view, under no sheet, and no field has the cursor. */
 function listens(pad: HTMLElement | null | undefined, { target }: Event): pad is HTMLElement {
-  const sheet = [...document.querySelectorAll("[aria-modal=true]")].at(-1);
+  const sheet = [...document.querySelectorAll("[aria-modal=true]")].pop();
   const inField = target instanceof HTMLInputElement || target instanceof HTMLTextAreaElement;
   return Boolean(pad?.offsetParent) && !inField && (!sheet || sheet.contains(pad ?? null));
 }

@@ -87,7 +87,7 @@ export default function ChartCard({ report: { type, days, total } }: ChartCardPr
             {bars}
           </Svg>
           <View className="flex-row justify-between gap-2">
-            {[days[0], days.at(-1)].map(
+            {[days[0], days[days.length - 1]].map(
               (end) =>
                 end && (
                   <Text key={end.day} variant="caption" className="shrink">

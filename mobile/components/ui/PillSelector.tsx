@@ -35,7 +35,7 @@ export default function PillSelector<Value extends string | number>({
 }: PillSelectorProps<Value>) {
   const line = useRef<ScrollView>(null);
   const scrolls = layout === "scroll" || (layout === "fill" && role === "tab");
-  const isLast = options.at(-1)?.value === value;
+  const isLast = options[options.length - 1]?.value === value;
   const pills = (
     <View
       role={role === "tab" ? "tablist" : "radiogroup"}

@@ -1,6 +1,7 @@
 import { explainInput } from "@store-stamp/contract/http/inputProblems";
 import type { CardType } from "@store-stamp/contract/loyalty/rule";
 import { toE164 } from "@store-stamp/contract/phone";
+import { tidyText } from "@store-stamp/contract/typedText";
 import type { z } from "zod";
 
 import { BadCell } from "../problems";
@@ -12,11 +13,9 @@ const plainFigures = /^[\d-]{0,20}$/;
 /** A cell without its spacing, and without the `="…"` or `'` that keep Excel from changing it. */
 export function tidy(cell: string): string {
   if (plainFigures.test(cell)) return cell;
-  return cell
-    .trim()
-    .slice(0, longestCell)
+  return tidyText(cell.trim().slice(0, longestCell))
     .normalize("NFKC")
-    .replace(/[\p{Cf}\p{Surrogate}]/gu, "")
+    .replace(/\p{Surrogate}/gu, "")
     .replace(/[\s\p{Cc}]+/gu, " ")
     .replace(/^=?"(.*)"$|^'/, "$1")
     .trim();
