@@ -22,6 +22,7 @@ const samples = [
   },
   { name: "Blue Moon 100%", region: "제주", lat: 33.5102, lng: 126.5219 },
   { name: "피커 트럭" },
+  { name: "소담 카페 강남점", category: "디저트", address: "테헤란로 12" },
   ...Array.from({ length: 5 }, () => ({
     name: "푸드코트",
     region: "대전",
@@ -50,11 +51,22 @@ test.each([
   ["골목국수", ["골목 국수"]],
   [" 연탄 마당 ", ["연탄마당"]],
   ["blue MOON", ["Blue Moon 100%"]],
+  ["강남 소담", ["소담 카페 강남점"]],
+  ["소담\u00a0카페\u3000강\u2060남", ["소담 카페 강남점"]],
+  ["테헤란 디저트 소담", ["소담 카페 강남점"]],
+  ["소담 국수", []],
+  ["점디", []],
   ["%", ["Blue Moon 100%"]],
   ["_", []],
   ["'\\", []],
 ])("searching for %j", async (q, expected) => {
   expect(await names({ q })).toEqual(expected);
+});
+
+test("a name that was stored with a no-break space is found across it", async () => {
+  await server.query(sql`update stores set name = ${"피커\u00a0트럭"} where name = '피커 트럭'`);
+  expect(await names({ q: "커트" })).toEqual(["피커\u00a0트럭"]);
+  await server.query(sql`update stores set name = '피커 트럭' where name like '피커%'`);
 });
 
 test("every part of a name finds it", async () => {
@@ -73,21 +85,23 @@ test("regions and services narrow the list, and blank values do not", async () =
   expect(await names({ services: "waitlist", region: "부산", q: "국", ...cityHall })).toEqual([
     "골목 국수",
   ]);
-  expect(await names({ q: "", lat: "", lng: "", region: "", services: "" })).toHaveLength(10);
+  expect(await names({ q: "", lat: "", lng: "", region: "", services: "" })).toHaveLength(11);
 });
 
-test("with a position the nearest come first, and a store without one never comes", async () => {
+test("with a position the nearest come first, and stores without one last", async () => {
   const { items } = (await list(cityHall)).body;
   expect([...new Set(items.map((store) => store.name))]).toEqual([
     ...["연탄마당", "느린오후 커피", "푸드코트", "골목 국수", "Blue Moon 100%"],
+    ...["소담 카페 강남점", "피커 트럭"],
   ]);
+  expect(await names({ q: "트럭", ...cityHall })).toEqual(["피커 트럭"]);
   expect(items.slice(0, 2).map((store) => store.distanceMeters)).toEqual([451, 4728]);
   for (const far of [
     { lat: -36, lng: -52 },
     { lat: -37.57, lng: -53.02 },
     { lat: 90, lng: 0 },
   ]) {
-    expect(await names(far)).toHaveLength(9);
+    expect(await names(far)).toHaveLength(11);
   }
 });
 

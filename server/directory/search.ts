@@ -2,15 +2,16 @@ import type { ValidRequestOf } from "@store-stamp/contract/http/endpoint";
 import type { listStores } from "@store-stamp/contract/stores/directoryEndpoints";
 import { storeRefusals } from "@store-stamp/contract/stores/refusals";
 import type { Position } from "@store-stamp/contract/stores/store";
+import { searchWords } from "@store-stamp/contract/typedText";
 import { type SQL, and, getTableColumns, sql } from "drizzle-orm";
 
 import type { Scope } from "../context";
 import { rows } from "../db/query";
 import { toPage } from "../http/paging";
 import { metersFrom, nearness, storePoint } from "../stores/distance";
-import { nameHolds, nameInOrder, regionInOrder } from "../stores/nameSearch";
 import { describeStore } from "../stores/stores";
 import { stores } from "../stores/tables";
+import { holdsWord, nameInOrder, regionInOrder } from "../stores/wordSearch";
 
 type Search = ValidRequestOf<typeof listStores>["query"];
 
@@ -23,43 +24,68 @@ function originOf({ lat, lng }: Search): Position | null {
 function conditionsOf({ q, region, services }: Search): (SQL | undefined)[] {
   const wanted = JSON.stringify(Object.fromEntries((services ?? []).map((name) => [name, true])));
   return [
-    q ? nameHolds(q) : undefined,
+    ...searchWords(q ?? "").map(holdsWord),
     region ? sql`${regionInOrder} = ${region}` : undefined,
     services?.length ? sql`services @> ${wanted}::text::jsonb` : undefined,
   ];
 }
 
-/** The cursor is the last store of the page before. */
-export async function findStores({ db, now }: Scope, search: Search) {
-  const { cursor, limit } = search;
-  const origin = originOf(search);
-  const rank = origin ? nearness(origin) : nameInOrder;
+function after(cursor: string | undefined, rank: SQL): SQL | undefined {
+  if (!cursor) return undefined;
+  return sql`(${rank}, id) > ((select ${rank} from stores where id = ${cursor}), ${cursor})`;
+}
+
+function nearestFirst({ db }: Scope, search: Search, origin: Position) {
+  const rank = nearness(origin);
+  // After a store without a position its rank is null, and nothing matches.
   const matches = and(
     ...conditionsOf(search),
-    origin ? sql`${storePoint} is not null` : undefined,
-    cursor
-      ? sql`(${rank}, id) > ((select ${rank} from stores where id = ${cursor}), ${cursor})`
-      : undefined,
+    sql`${storePoint} is not null`,
+    after(search.cursor, rank),
   );
   // PostgreSQL 15 reads the index nearest first only when nothing else is in the order, so stores
   // at one spot are all fetched and told apart afterwards.
   const nearest = sql`id = any (array(
-    select id from stores where ${matches} order by ${rank} fetch first (${limit + 1}::int) rows with ties))`;
-
-  const found = await db
-    .select({
-      ...getTableColumns(stores),
-      distanceMeters: origin ? metersFrom(origin) : sql<null>`null`,
-    })
+    select id from stores where ${matches} order by ${rank} fetch first (${search.limit + 1}::int) rows with ties))`;
+  return db
+    .select({ ...getTableColumns(stores), distanceMeters: metersFrom(origin) })
     .from(stores)
-    .where(origin ? nearest : matches)
+    .where(nearest)
     .orderBy(rank, stores.id)
-    .limit(limit + 1);
+    .limit(search.limit + 1);
+}
+
+function byName({ db }: Scope, search: Search, among: SQL | undefined) {
+  return db
+    .select({ ...getTableColumns(stores), distanceMeters: sql<null>`null` })
+    .from(stores)
+    .where(and(...conditionsOf(search), among))
+    .orderBy(nameInOrder, stores.id)
+    .limit(search.limit + 1);
+}
+
+/** Stores without a position follow all the others, by name. */
+async function nearestThenUnplaced(scope: Scope, search: Search, origin: Position) {
+  const { cursor, limit } = search;
+  const placed = await nearestFirst(scope, search, origin);
+  if (placed.length > limit) return placed;
+  const isPastPlaced =
+    cursor && (await scope.db.$count(stores, sql`id = ${cursor} and lat is null`)) > 0;
+  const unplaced = and(sql`lat is null`, after(isPastPlaced ? cursor : undefined, nameInOrder));
+  return [...placed, ...(await byName(scope, search, unplaced))];
+}
+
+/** The cursor is the last store of the page before. */
+export async function findStores(scope: Scope, search: Search) {
+  const origin = originOf(search);
+  const found = await (origin
+    ? nearestThenUnplaced(scope, search, origin)
+    : byName(scope, search, after(search.cursor, nameInOrder)));
   const items = found.map((store) => ({
-    ...describeStore(store, now),
+    ...describeStore(store, scope.now),
     distanceMeters: store.distanceMeters,
   }));
-  return toPage(items, limit, (last) => last.id);
+  return toPage(items, search.limit, (last) => last.id);
 }
 
 /** Steps through the index from each region to the next, however many stores each has. */

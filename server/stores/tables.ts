@@ -7,7 +7,7 @@ import { check, doublePrecision, index, integer, jsonb, pgTable, text } from "dr
 import { moment, randomId } from "../db/columns";
 import { hasEightDigits } from "../db/quotes";
 import { storePoint } from "./distance";
-import { namePieces, nameInOrder, regionInOrder } from "./nameSearch";
+import { nameInOrder, regionInOrder, searchPieces } from "./wordSearch";
 
 export const stores = pgTable(
   "stores",
@@ -33,8 +33,11 @@ export const stores = pgTable(
     check("position_is_whole", sql`(${table.lat} is null) = (${table.lng} is null)`),
     index("addresses_with_digits").on(table.id).where(hasEightDigits(table.address)),
     index("stores_by_point").using("gist", storePoint),
-    index("stores_by_name_pieces").using("gin", namePieces).with({ fastupdate: "off" }),
+    index("stores_by_words").using("gin", searchPieces).with({ fastupdate: "off" }),
     index("stores_by_name").on(nameInOrder, table.id),
+    index("unplaced_stores_by_name")
+      .on(nameInOrder, table.id)
+      .where(sql`lat is null`),
     index("stores_by_region").on(regionInOrder, nameInOrder, table.id),
     index("stores_by_services")
       .using("gin", table.services.op("jsonb_path_ops"))
