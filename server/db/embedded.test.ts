@@ -5,7 +5,8 @@ import { sql } from "drizzle-orm";
 import { beforeAll, expect, test, vi } from "vitest";
 
 import { scratchFolder } from "../testing/databases";
-import { engineVersion, openEmbedded } from "./embedded";
+import { openEmbedded } from "./embedded";
+import { engineVersion } from "./engine";
 import { firstRow } from "./query";
 import { checkpoint, vacuum } from "./upkeep";
 

@@ -1,10 +1,11 @@
 import { randomUUID } from "node:crypto";
-import { mkdtempSync, openAsBlob } from "node:fs";
+import { mkdtempSync } from "node:fs";
 import { join } from "node:path";
 
 import { inject } from "vitest";
 
 import { runSql } from "../../scripts/postgres";
+import { emptyDatabaseFiles } from "../db/engine";
 import { openPglite } from "../db/pglite";
 import { openPostgres } from "../db/postgres";
 
@@ -21,5 +22,5 @@ export async function emptyPostgresUrl() {
 
 export async function emptyDatabase(log, kind = process.env.TEST_DATABASE) {
   if (kind === "postgres") return openPostgres(await emptyPostgresUrl(), log);
-  return openPglite({ loadDataDir: await openAsBlob(join(inject("scratch"), "empty.tar")) });
+  return openPglite({ loadDataDir: await emptyDatabaseFiles() });
 }
