@@ -1,5 +1,6 @@
 import type { Keyring } from "./auth/keyring";
 import type { Clock } from "./clock";
+import type { Change } from "./db/changes";
 import type { Database, Db } from "./db/database";
 import type { Log } from "./log";
 import type { Module } from "./module";
@@ -35,10 +36,16 @@ export interface Context extends Parts {
 export interface Scope extends Context {
   db: Db;
   now: Date;
+  /** Within a transaction: what `noteChange` holds back until the commit. */
+  uncommitted?: Change[];
 }
 
 export function openScope(context: Context): Scope {
-  return Object.assign({}, context, { db: context.database.db, now: context.clock.now() });
+  return Object.assign({}, context, {
+    db: context.database.db,
+    now: context.clock.now(),
+    uncommitted: undefined,
+  });
 }
 
 /** Makes a thing once for each running server, such as a loader or a set of sends under way. */

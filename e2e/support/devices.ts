@@ -13,6 +13,8 @@ export interface DeviceOptions {
   viewport?: { width: number; height: number };
   /** The test cuts the network or provokes a 5xx, which the browser logs as errors. */
   failingRequests?: boolean;
+  /** False lets no socket through, as behind a proxy that passes none, so screens only poll. */
+  live?: boolean;
   /** A touch screen, for `tap` and `doubleTap`. */
   touch?: boolean;
   /** Lets the service worker store the app, as it does on a real tablet. */
@@ -42,6 +44,8 @@ export class Devices {
       storageState: { cookies: [], origins: [{ origin: server.url, localStorage }] },
     });
     this.contexts.push(context);
+    if (options.live === false)
+      await context.routeWebSocket("**/api/live", (socket) => socket.close());
 
     context.on("weberror", (failure) => this.problems.push(`Page error: ${failure.error().stack}`));
     context.on("console", (message) => {
@@ -50,6 +54,8 @@ export class Devices {
       // The browser logs every failed request. A refusal by the API is an ordinary reply.
       const isRefusal = url.startsWith(`${server.url}/api/`) && /status of 4\d\d/.test(text);
       if (text.startsWith("Failed to load resource") && (isRefusal || failingRequests)) return;
+      // The app polls while it has no socket.
+      if (text.startsWith("WebSocket connection to")) return;
       this.problems.push(`Console error: ${text} (${url})`);
     });
     context.on("request", (request) => {

@@ -12,6 +12,11 @@ for (const name of [
   delete Intl[name];
 }
 
+// No socket gets through, so screens poll. services/live has tests of its own.
+globalThis.WebSocket = class {
+  close() {}
+};
+
 jest.mock("react-native-worklets", () =>
   jest.requireActual("react-native-worklets/lib/module/mock"),
 );

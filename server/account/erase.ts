@@ -3,7 +3,9 @@ import { and, eq, ne, sql } from "drizzle-orm";
 
 import { users } from "../auth/tables";
 import type { Scope } from "../context";
+import { noteChange } from "../db/changes";
 import { lockTimeoutState, sqlState } from "../db/errors";
+import { rows } from "../db/query";
 import { lockStore } from "../stores/stores";
 
 async function refuseIfLastOwner(scope: Scope, userId: string, storeId: string): Promise<void> {
@@ -15,6 +17,18 @@ async function refuseIfLastOwner(scope: Scope, userId: string, storeId: string):
     ne(users.id, userId),
   );
   if ((await scope.db.$count(users, isOtherOwner)) === 0) throw accountRefusals.hand_over_first();
+}
+
+/** Sockets that hear of an account have their sign-ins and links checked. */
+async function endSockets(scope: Scope, userId: string): Promise<void> {
+  const linked = await rows<{ id: string }>(
+    scope.db,
+    sql`select id from cards where user_id = ${userId}
+        union all select id from waits where user_id = ${userId}`,
+  );
+  const things = linked.map(({ id }) => id);
+  noteChange(scope, { topics: ["account"], owners: [userId, ...things] });
+  noteChange(scope, { topics: ["cards", "line"], owners: [], things });
 }
 
 /**
@@ -35,6 +49,7 @@ async function erase(scope: Scope, userId: string, { givesWay }: { givesWay: boo
       ...{ role: "customer", storeId: null, isOwner: false, deletedAt: now },
     })
     .where(eq(users.id, userId));
+  await endSockets(scope, userId);
   for (const module of modules) await module.erase?.(scope, userId, user.phone);
 }
 

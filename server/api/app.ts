@@ -3,6 +3,7 @@ import Fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } 
 
 import type { Context } from "../context";
 import { mountPage } from "../http/page";
+import { serveLive } from "./live/serveLive";
 import { measureRequests } from "../metrics";
 import { closePromptly } from "./closing";
 import { maxJsonKilobytes, sendError } from "./errors";
@@ -40,6 +41,7 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
     mount(app, context, route);
   for (const page of context.modules.flatMap((module) => module.pages ?? []))
     mountPage(app, context, page);
+  serveLive(app, context);
   await serveWebApp(app);
   return app;
 }

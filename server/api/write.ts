@@ -6,6 +6,7 @@ import type { FastifyRequest } from "fastify";
 import type { Caller } from "../auth/caller";
 import { holdUser } from "../auth/users";
 import type { Scope } from "../context";
+import { noteChange } from "../db/changes";
 import { commit } from "../db/commit";
 import { whyReadOnly } from "../db/readOnly";
 import {
@@ -16,6 +17,7 @@ import {
   rememberReply,
 } from "../http/idempotency";
 import type { OneStatement, Steps, Upload } from "../http/route";
+import { changeOf } from "./changeOf";
 import { requestKeyOf } from "./requestKey";
 
 export type AnyCall = Scope & { caller: Caller; request: FastifyRequest; file?: Upload };
@@ -75,6 +77,16 @@ async function prepareAndCommit(
   });
 }
 
+async function runSteps(
+  endpoint: WriteEndpoint,
+  steps: AnySteps,
+  call: AnyCall,
+  key: RequestKey | null,
+) {
+  const kept = await prepareAndCommit(endpoint, steps, call, key);
+  return steps.after ? steps.after(call, kept) : kept;
+}
+
 /** The one way in which a request changes anything. */
 export async function runWrite(endpoint: WriteEndpoint, write: Write, call: AnyCall) {
   const preview = "preview" in write && write.preview?.(call);
@@ -83,9 +95,11 @@ export async function runWrite(endpoint: WriteEndpoint, write: Write, call: AnyC
   if (refusal && !(endpoint === acceptClock && refusal.code === "clock_jumped")) throw refusal;
 
   const key = requestKeyOf(endpoint, call.request, call.file);
-  if ("oneStatement" in write) return write.oneStatement(call, key);
-  const kept = await prepareAndCommit(endpoint, write, call, key);
-  return write.after ? write.after(call, kept) : kept;
+  const reply = await ("oneStatement" in write
+    ? write.oneStatement(call, key)
+    : runSteps(endpoint, write, call, key));
+  noteChange(call, changeOf(endpoint, call.request, reply));
+  return reply;
 }
 
 /** For a retry whose first try ended the sign-in that it carries. It gets that reply and no more. */

@@ -15,6 +15,12 @@ export interface Database {
   connect(): Promise<Connection>;
   /** Whether the embedded database's disk has its reserve free, and this much beyond it. */
   hasRoom(bytes?: number): boolean;
+  /** Hears NOTIFY on a connection of its own, until stopped. Only PostgreSQL has other servers. */
+  listen?(
+    channel: string,
+    onPayload: (payload: string) => void,
+    onLost: (error: Error) => void,
+  ): Promise<() => void>;
   close(): Promise<void>;
 }
 

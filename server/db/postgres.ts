@@ -97,6 +97,24 @@ export async function openPostgres(connectionString: string, log: Log): Promise<
         release: () => client.release(true),
       };
     },
+    async listen(channel, onPayload, onLost) {
+      const client = await pool.connect();
+      let isOpen = true;
+      const stop = () => {
+        if (isOpen) client.release(true);
+        isOpen = false;
+      };
+      client.on("notification", ({ payload = "" }) => onPayload(payload));
+      await client.query(`listen ${channel}`).catch((error: unknown) => {
+        stop();
+        throw error;
+      });
+      client.once("error", (error) => {
+        stop();
+        onLost(error);
+      });
+      return stop;
+    },
     hasRoom: () => true,
     close: () => pool.end(),
   };

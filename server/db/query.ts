@@ -2,6 +2,7 @@ import DataLoader from "dataloader";
 import { type SQL, sql } from "drizzle-orm";
 
 import { type Context, type Scope, openScope, perServer } from "../context";
+import { type Change, noteChange } from "./changes";
 import type { Db } from "./database";
 import { deadlockState, sqlState } from "./errors";
 
@@ -93,7 +94,10 @@ export async function inTransaction<Within extends Scope, Result>(
 ): Promise<Result> {
   for (let attempt = 1; ; attempt += 1) {
     try {
-      return await scope.db.transaction((db) => work({ ...scope, db }));
+      const uncommitted: Change[] = [];
+      const result = await scope.db.transaction((db) => work({ ...scope, db, uncommitted }));
+      for (const change of uncommitted) noteChange(scope, change);
+      return result;
     } catch (error) {
       if (sqlState(error) !== deadlockState || attempt === attemptsOnDeadlock) throw error;
     }

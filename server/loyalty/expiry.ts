@@ -1,6 +1,7 @@
 import { addDays, minuteMs, seoulDay } from "@store-stamp/contract/time/seoul";
 import { type SQL, sql } from "drizzle-orm";
 
+import { noteChange } from "../db/changes";
 import { rows } from "../db/query";
 import { isDaytime, morning } from "../notices/changes";
 import { queueing } from "../notices/template";
@@ -21,14 +22,17 @@ function claimCardsWith(lot: SQL): SQL {
 export const expirePoints: Chore = {
   name: "expire points",
   everyMs: minuteMs,
-  async run({ db, now }) {
+  async run(scope) {
+    const { db, now } = scope;
     const today = seoulDay(now);
     const lapsed = sql`reminded in (true, false) and valid_through < ${today}`;
-    const settled = await rows(
+    const settled = await rows<{ id: string }>(
       db,
       sql`with due as materialized (${claimCardsWith(lapsed)})
-          select app.settle_card(id, ${today}, ${now}) is null from due`,
+          select id, app.settle_card(id, ${today}, ${now}) is null from due`,
     );
+    for (const { id } of settled)
+      noteChange(scope, { topics: ["cards"], owners: [], things: [id] });
     return settled.length > 0 ? "more" : "done";
   },
 };

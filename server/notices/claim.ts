@@ -5,6 +5,7 @@ import { after, dayMs, hourMs } from "@store-stamp/contract/time/seoul";
 import type { Scope } from "../context";
 import { found } from "../http/found";
 import * as changes from "./changes";
+import { noteDeliveries } from "./deliveries";
 import { type Due, type Lane, readDue, takeProbeCandidates, takeTurns } from "./due";
 import { type Health, type Healths, isAhead, isFailing, isHeld } from "./health";
 import { lockHealths, nextWait, saveHealths } from "./health";
@@ -137,6 +138,11 @@ export async function claimDue(scope: Scope, lanes: Lane[], paces: Record<Channe
 
   const decided = due.flatMap((notice) => decide(notice) ?? []);
   await changes.saveChanges(scope, decided);
+  const settled = new Set(decided.flatMap(({ id, sending }) => (sending ? [] : id)));
+  noteDeliveries(
+    scope,
+    due.filter(({ id }) => settled.has(id)),
+  );
   if (claims.some(({ isProbe }) => isProbe)) await saveHealths(scope, healths);
   // A notice that was settled has left its room unused, or is due on another channel.
   return { claims, hasMore: decided.length > claims.length || (hasMore && claims.length > 0) };

@@ -6,6 +6,7 @@ import { type SQL, and, desc, eq, inArray, isNotNull, isNull, lt, ne, or, sql } 
 import { users } from "../auth/tables";
 import type { Scope } from "../context";
 import { stores } from "../stores/tables";
+import { noteDeliveries } from "./deliveries";
 import { isStillTrue, renderNotice } from "./render";
 import { notices, priorities } from "./tables";
 
@@ -106,6 +107,10 @@ export async function collectPushes(
         ),
       ),
     )
-    .returning({ id: notices.id });
+    .returning();
+  noteDeliveries(
+    scope,
+    collected.filter(({ state }) => state === "sent"),
+  );
   return current.filter((notice) => collected.some(({ id }) => id === notice.id));
 }

@@ -7,6 +7,7 @@ import type { Chore } from "../work/chore";
 import { reportFailure } from "../work/reportFailure";
 import { answered, givenUp, saveChanges } from "./changes";
 import { type Claim, claimDue } from "./claim";
+import { noteDeliveries } from "./deliveries";
 import { lanesDue } from "./due";
 import { healthsAfter, lockHealths, saveHealths } from "./health";
 import { messageFor } from "./message";
@@ -55,7 +56,12 @@ const outboxOf = perServer((context) => ({
   underWay: new Set<Promise<void>>(),
   /** Answers that arrive together are written together. */
   record: batcher(256, async (batch: readonly Sent[]) => {
-    await record(openScope(context), batch);
+    const scope = openScope(context);
+    await record(scope, batch);
+    noteDeliveries(
+      scope,
+      batch.map(({ notice }) => notice),
+    );
     return batch.map(() => null);
   }),
 }));

@@ -2,6 +2,7 @@ import { and, eq, inArray } from "drizzle-orm";
 
 import type { Scope } from "../context";
 import { answered, fallenBack } from "./changes";
+import { noteDeliveries } from "./deliveries";
 import { readMessageId } from "./message";
 import { notices } from "./tables";
 
@@ -10,9 +11,10 @@ import { notices } from "./tables";
  * twice. One about a channel that the notice has left, or about no notice, changes nothing.
  */
 export async function recordReport(
-  { db, now }: Scope,
+  scope: Scope,
   report: { id: string; delivered: boolean },
 ): Promise<void> {
+  const { db, now } = scope;
   const message = readMessageId(report.id);
   if (!message) return;
   const { id, createdAt, channel } = message;
@@ -32,4 +34,5 @@ export async function recordReport(
     .update(notices)
     .set({ state, channel: next.channel, failures, dueAt, sending })
     .where(eq(notices.id, id));
+  noteDeliveries(scope, [row]);
 }

@@ -5,6 +5,7 @@ import { after } from "@store-stamp/contract/time/seoul";
 import { type SQL, type SQLWrapper, and, between, eq, sql } from "drizzle-orm";
 
 import type { Context, Scope } from "../context";
+import { noteChange } from "../db/changes";
 import { type Priority, notices, priorities } from "./tables";
 
 /** Informational only, with `#{name}` for a variable. The store's name goes before it, the link after. */
@@ -65,6 +66,7 @@ export async function queueNotice<Variables extends object>(
 ): Promise<void> {
   const json = sql`${JSON.stringify(variables)}::text::jsonb`;
   await scope.db.execute(sql`select ${queueing(scope, template, addressee, json)}`);
+  noteChange(scope, { topics: ["notices"], owners: [addressee.userId] });
 }
 
 export async function wasQueuedWithin(

@@ -13,6 +13,7 @@ import { and, eq, isNull, sql } from "drizzle-orm";
 
 import { type Member, worksAt } from "../auth/caller";
 import type { Scope } from "../context";
+import { noteChange } from "../db/changes";
 import { inTransaction, only } from "../db/query";
 import { found } from "../http/found";
 import { reopenPicks } from "../menu/orderedPicks";
@@ -33,8 +34,9 @@ export function requireOwnOrder(
   if (userId !== caller.userId && !worksAt(caller, storeId)) throw commonRefusals.not_found();
 }
 
-export async function updateOrder({ db }: Scope, orderId: string, change: Partial<OrderRow>) {
-  return only(await db.update(orders).set(change).where(eq(orders.id, orderId)).returning());
+export async function updateOrder(scope: Scope, orderId: string, change: Partial<OrderRow>) {
+  noteChange(scope, { topics: ["orders"], owners: [], things: [orderId] });
+  return only(await scope.db.update(orders).set(change).where(eq(orders.id, orderId)).returning());
 }
 
 /** Ends a locked order. Whatever was paid for it becomes due for refund, and its picks reopen. */

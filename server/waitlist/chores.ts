@@ -4,6 +4,7 @@ import { and, eq, inArray, isNotNull, isNull, lte, notExists, or, sql } from "dr
 
 import { users } from "../auth/tables";
 import type { Scope } from "../context";
+import { noteChange } from "../db/changes";
 import { inTransaction } from "../db/query";
 import { cards } from "../loyalty/tables";
 import { notices } from "../notices/tables";
@@ -44,6 +45,7 @@ export const closeLines = inSteps("close lines", minuteMs, async (scope) => {
     .where(and(eq(waits.storeId, store.id), isLeftOver));
   for (const wait of leftOver) await takeOut(scope, { wait, store }, "closing");
   await moveLineUp(scope, store.id);
+  noteChange(scope, { topics: ["line"], owners: [], things: leftOver.map(({ id }) => id) });
   return 1;
 });
 

@@ -1,6 +1,7 @@
 import { pollMs } from "@store-stamp/contract/notices/endpoints";
 
 import { useNow } from "@/hooks/ui/useNow";
+import { livePollMs, useLive } from "@/services/live/status";
 
 import { useOnline } from "./useOnline";
 
@@ -9,5 +10,6 @@ const missedPollsMs = 3 * pollMs;
 /** Whether a polled reply can no longer be taken for the present state. */
 export function useIsStale(query: { dataUpdatedAt: number; isError: boolean }): boolean {
   const now = useNow(pollMs);
-  return !useOnline() || query.isError || now - query.dataUpdatedAt > missedPollsMs;
+  const freshMs = missedPollsMs + (useLive() ? livePollMs : 0);
+  return !useOnline() || query.isError || now - query.dataUpdatedAt > freshMs;
 }

@@ -6,12 +6,16 @@ import { use } from "react";
 import type { ApiError } from "@/services/api/apiError";
 import { endpointName } from "@/services/api/client";
 import { LinkTokenContext } from "@/services/api/linkToken";
+import { livePollMs, useLive } from "@/services/live/status";
 import { callerOf, useSession } from "@/store/session";
 
 import { useOnline } from "./useOnline";
 
 export interface QueryOptions {
-  /** Ask again every `pollMs`, or every so many milliseconds, while the screen is in view. */
+  /**
+   * Keep it live while the screen is in view: load again when the server says that it has changed,
+   * and poll in case it cannot say. A number is how often to poll, with or without the socket.
+   */
   poll?: boolean | number;
   /** Keep the reply on the device. Only for the user's own cards, coupons and cart. */
   offlineCopy?: boolean;
@@ -32,7 +36,9 @@ export function useQueryBasics(endpoint: Endpoint, input: unknown, options: Quer
   const inView = useIsFocused();
   const online = useOnline();
   const offlineCopy = Boolean(options.offlineCopy && caller && !linkToken);
-  const everyMs = options.poll === true ? pollMs : options.poll;
+  const isLive = useLive() && endpoint.reads !== undefined && endpoint.reads.length > 0;
+  const everyMs = options.poll === true ? (isLive ? livePollMs : pollMs) : options.poll;
+  const live = options.poll ? { linkToken } : undefined;
 
   return {
     linkToken,
@@ -41,7 +47,7 @@ export function useQueryBasics(endpoint: Endpoint, input: unknown, options: Quer
     settings: {
       enabled: inView && input !== null,
       staleTime: options.staleMs,
-      meta: { offlineCopy, reads: endpoint.reads },
+      meta: { live, offlineCopy, reads: endpoint.reads },
       ...(offlineCopy && { gcTime: Infinity }),
       // Polling would replace a retry prompt with a spinner, and never changes a refusal.
       refetchInterval: ({ state }: Polled) =>

@@ -6,6 +6,7 @@ import { useApiMutation } from "@/hooks/api/useApiMutation";
 import { useApiQuery } from "@/hooks/api/useApiQuery";
 import { useOnline } from "@/hooks/api/useOnline";
 import { useLanguage } from "@/hooks/ui/useLanguage";
+import { keepLive } from "@/services/live/socket";
 import { resumeWrites } from "@/services/writes/queue";
 import { refreshSessionUser, useSession } from "@/store/session";
 import { preloadScreens } from "@/utils/preloadScreens";
@@ -35,6 +36,7 @@ export function useSessionUpkeep(): void {
   }, [languageDiffers, language, online, saveSettings]);
 
   useEffect(() => void resumeWrites(), []);
+  useEffect(() => keepLive(), []);
 
   const screens = user?.role === "customer" ? customerScreens : allScreens;
   useEffect(

@@ -13,7 +13,9 @@ interface Menu {
 
 /** A store's menu, kept fresh. After the first load a poll carries only what changed. */
 export function useMenu(storeId: string | null | undefined) {
-  const { queryKey, settings } = useQueryBasics(getMenu, storeId ?? null, { poll: true });
+  const { queryKey, settings } = useQueryBasics(getMenu, storeId ? { storeId } : null, {
+    poll: true,
+  });
   return useQuery({
     ...settings,
     queryKey,

@@ -17,7 +17,12 @@ import { endpointName } from "./client";
 declare module "@tanstack/react-query" {
   interface Register {
     defaultError: ApiError;
-    queryMeta: { offlineCopy?: boolean; reads?: readonly Topic[] };
+    queryMeta: {
+      offlineCopy?: boolean;
+      reads?: readonly Topic[];
+      /** Set on a query with `poll`. */
+      live?: { linkToken: string | null };
+    };
   }
 }
 

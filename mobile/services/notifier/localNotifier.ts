@@ -6,6 +6,7 @@ import {
 import { focusManager } from "@tanstack/react-query";
 
 import { callApi } from "@/services/api/client";
+import { onLiveChange } from "@/services/live/reload";
 import { userStorage } from "@/services/userStorage";
 import { randomId } from "@/utils/randomId";
 
@@ -44,8 +45,10 @@ export const localNotifier: Notifier = {
     }
     void collect();
     const timer = setInterval(collect, pollMs);
+    const stopHearing = onLiveChange("notices", collect);
     return () => {
       listening = false;
+      stopHearing();
       clearInterval(timer);
     };
   },
