@@ -1,7 +1,7 @@
 import { expect } from "@playwright/test";
 
 import { listLedger } from "../../contract/loyalty/cardEndpoints";
-import { searchCustomers } from "../../contract/loyalty/counterEndpoints";
+import { searchCustomers } from "../../contract/loyalty/regular";
 import { updateStore } from "../../contract/stores/endpoints";
 import { newPhone } from "../support/api";
 import { customerCard, masked } from "../support/keypad";
