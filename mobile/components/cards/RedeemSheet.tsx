@@ -5,6 +5,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import Banner from "@/components/ui/Banner";
+import Button from "@/components/ui/Button";
 import ConfirmSheet from "@/components/ui/ConfirmSheet";
 import Summary from "@/components/ui/Summary";
 import type { ApiMutation } from "@/hooks/api/useApiMutation";
@@ -49,13 +50,9 @@ export default function RedeemSheet({ card, atCounter, request, onClose }: Redee
         open
         title={t("cards.redeem.changed.title")}
         subtitle={atCounter?.subtitle}
-        confirmLabel={t(canRedeem(card) ? "cards.redeem.changed.again" : "common.close")}
+        confirmLabel={t("common.confirm")}
         error={error?.code === "card_changed" ? undefined : error?.message}
-        onConfirm={() => {
-          request.reset();
-          if (canRedeem(card)) setSeen(card.rewardsEarned);
-          else onClose();
-        }}
+        onConfirm={onClose}
         onClose={onClose}
       >
         <Banner
@@ -66,6 +63,17 @@ export default function RedeemSheet({ card, atCounter, request, onClose }: Redee
         <Summary
           lines={[[t("cards.redeem.changed.now"), formatBalance(card.type, card.balance)]]}
         />
+        {canRedeem(card) && (
+          <Button
+            variant="ghost"
+            size="medium"
+            label={t("cards.redeem.changed.again")}
+            onPress={() => {
+              request.reset();
+              setSeen(card.rewardsEarned);
+            }}
+          />
+        )}
       </ConfirmSheet>
     );
   }

@@ -18,14 +18,15 @@ interface EffectsListProps {
 export default function EffectsList({ sentences, effects, pointsPerStamp }: EffectsListProps) {
   const { t } = useTranslation();
   const gaining = effects?.cardsGaining ?? 0;
+  const figures = effects ? effectsInNumbers(effects, pointsPerStamp) : [];
   return (
     <>
       {sentences.map((sentence) => (
         <Text key={sentence}>{sentence}</Text>
       ))}
-      {effects && (
+      {effects && (figures.length > 0 || gaining === 0) && (
         <View className="gap-2 rounded-2xl bg-ground p-4">
-          {effectsInNumbers(effects, pointsPerStamp).map((line) => (
+          {figures.map((line) => (
             <Text key={line} variant="strong">
               {line}
             </Text>

@@ -80,10 +80,14 @@ export default function RuleEditor({ last }: RuleEditorProps) {
     setAsking({ ...rule, ...forPoints, seenVersion: current.version });
   }
 
+  const hasErrors = Object.keys(form.formState.errors).length > 0;
+  // The sheet shows its own error, and the banner below says more than a stale save's does.
+  const isToldElsewhere = asking || (wasOvertaken && save.error?.code === "rule_edited");
+  const refusal = isToldElsewhere ? null : save.error?.message;
   const footer = (
     <>
       <OfflineBanner />
-      <Banner tone="danger" message={asking ? null : save.error?.message} />
+      <Banner tone="danger" message={hasErrors ? t("forms.checkFields") : refusal} />
       {wasOvertaken && (
         <Banner tone="warn" message={t("ruleEditor.overtaken", { rule: ruleInFull(current) })} />
       )}
@@ -128,6 +132,7 @@ export default function RuleEditor({ last }: RuleEditorProps) {
           ]}
           onChoose={(side) => {
             setAsking(null);
+            save.reset();
             if (side !== "later") settleClashes(side);
             if (side === "mine") void form.handleSubmit(confirm)();
           }}

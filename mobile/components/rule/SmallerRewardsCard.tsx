@@ -24,30 +24,35 @@ export default function SmallerRewardsCard({ control }: SmallerRewardsCardProps)
       {fields.map(({ id }, index) => {
         const place = index + 1;
         return (
-          <View key={id} role="group" aria-label={t("one", { place })} className="flex-row gap-2">
-            <View className="w-24">
-              <FormNumberField
-                control={control}
-                name={`rule.smallerRewards.${index}.stamps`}
-                label={t("stamps")}
-              />
+          <View
+            key={id}
+            role="group"
+            aria-label={t("one", { place })}
+            className="gap-3 border-t border-fill pt-3"
+          >
+            <View className="flex-row gap-2">
+              <View className="flex-1">
+                <FormNumberField
+                  control={control}
+                  name={`rule.smallerRewards.${index}.stamps`}
+                  label={t("stamps")}
+                />
+              </View>
+              <View className="pt-7">
+                <IconButton
+                  variant="ghost"
+                  icon="trash-outline"
+                  label={t("remove", { place })}
+                  onPress={() => remove(index)}
+                />
+              </View>
             </View>
-            <View className="flex-1">
-              <FormTextField
-                control={control}
-                name={`rule.smallerRewards.${index}.rewardText`}
-                label={t("reward")}
-                placeholder={t("example")}
-              />
-            </View>
-            <View className="pt-7">
-              <IconButton
-                variant="ghost"
-                icon="close"
-                label={t("remove", { place })}
-                onPress={() => remove(index)}
-              />
-            </View>
+            <FormTextField
+              control={control}
+              name={`rule.smallerRewards.${index}.rewardText`}
+              label={t("reward")}
+              placeholder={t("example")}
+            />
           </View>
         );
       })}
