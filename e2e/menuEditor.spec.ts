@@ -70,7 +70,7 @@ test("staff add, edit, reorder and delete items", async ({ api, openTablet }) =>
   expect(await names()).not.toContain("구이/목살");
 });
 
-test("a post keeps its text through a failed save, and then shows on the store's screen", async ({
+test("a post corrected after a lost reply is added once, and shows on the store's screen", async ({
   api,
   openPhone,
 }) => {
@@ -78,14 +78,19 @@ test("a post keeps its text through a failed save, and then shows on the store's
   const page = await openPhone({ as: owner, locale: "en-US", failingRequests: true });
   await page.goto("/staff/posts");
   await button(page, "Write a post").click();
-  await field(page, "Title").fill("New beans");
+  await field(page, "Title").fill("New baens");
   await field(page, "Text").fill("<b>Dark</b> and nutty");
 
-  await page.route("**/api/stores/*/posts", (route) => route.abort(), { times: 1 });
+  await page.route("**/api/stores/*/posts", async (route) => {
+    await route.fetch();
+    await route.abort();
+  });
   await button(page, "Save").click();
-  await expect(page.getByRole("alert")).toContainText("Can't reach the server");
+  await expect(page.getByRole("alert")).toContainText("No answer yet");
   await expectAccessible(page);
+  await field(page, "Title").fill("New beans");
   await button(page, "Save").click();
+  await page.unrouteAll({ behavior: "wait" });
   await expect(button(page, /New beans/)).toBeVisible();
   await expectAccessible(page);
   expect((await api.call(listPosts, { params: { storeId: id } })).items).toHaveLength(1);

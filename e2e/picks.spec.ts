@@ -81,10 +81,12 @@ test("a party and a companion pick at once, and the host has the right total at 
   await expectAccessible(party);
   await button(party, "저장").click();
   await expect(host.getByRole("main")).toContainText(/메모: 땅콩 알레르기생삼겹살/);
-  await expect(host.getByRole("list", { name: "다음 5팀 준비 수량" })).toContainText("생삼겹살4");
-  await expect(host.getByText("메뉴 바뀜")).toBeVisible();
-  await button(host, "확인했어요").click();
+  await expect(host.getByRole("list", { name: "준비할 수량" })).toContainText("생삼겹살4");
   await expect(host.getByText("메뉴 바뀜")).toHaveCount(0);
+  await button(host, "확인했어요").click();
+  await expect(button(host, "확인했어요")).toBeHidden();
+  await button(party, "목살 수량 늘리기").click();
+  await expect(host.getByText("메뉴 바뀜")).toBeVisible();
 
   await button(host, "품절 관리").click();
   await host.getByRole("switch", { name: "목살" }).click();
@@ -111,7 +113,7 @@ test("a party and a companion pick at once, and the host has the right total at 
 
   await button(host, "1번 착석").click();
   await expect(shown(party, /웨이팅이 끝나서/)).toBeVisible();
-  await expect(host.getByRole("list", { name: "다음 5팀 준비 수량" })).toBeHidden();
+  await expect(host.getByRole("list", { name: "준비할 수량" })).toContainText("생삼겹살4");
   await expect(total(host)).toContainText("78,000원");
   await expect(host.getByRole("listitem").filter({ hasText: "목살" })).toContainText("품절");
   await expect(host.getByRole("listitem").filter({ hasText: "된장찌개" })).toContainText(
@@ -174,7 +176,7 @@ test("a regular starts from last time, edits the cart and takes it onto a new wa
     { menuItemId: grill.stew.id, qty: 1, options: [grill.stew.options[0].choices[0].id] },
     { menuItemId: grill.neck.id, qty: 1 },
   ];
-  await api.call(saveCart, { params, body: { version: 0, items } }, customer);
+  await api.call(saveCart, { params, body: { version: 0, items, note: "오이 빼고" } }, customer);
   await api.call(seatParty, { params }, grill.owner);
   await grill.editItem(grill.neck, { soldOut: true });
 
@@ -182,6 +184,7 @@ test("a regular starts from last time, edits the cart and takes it onto a new wa
   await page.goto(`/store/${grill.id}/cart`);
   await button(page, "지난번처럼 담기").click();
   await expect(total(page)).toContainText("58,000원");
+  await expect(button(page, /오이 빼고/)).toBeVisible();
   await button(page, "생삼겹살 수량 줄이기").click();
   await expect(button(page, "생삼겹살 수량 줄이기")).toBeDisabled();
   await expectAccessible(page);

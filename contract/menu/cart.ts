@@ -88,7 +88,9 @@ export type EditorMark = z.infer<typeof editorMark>;
 
 export const waitCart = z.object({
   storeId: id,
+  queueNo: z.int(),
   partySize: z.int(),
+  table: z.string().nullable(),
   version: z.int(),
   items: z.array(cartLine),
   total: z.int(),

@@ -1,15 +1,14 @@
 import { z } from "zod";
 
 import { endpoint } from "../http/endpoint";
-import { id, idParams, instant, storeParams } from "../http/fields";
+import { idParams, instant, storeParams } from "../http/fields";
 import { cartLine, cartWrite, waitCart } from "./cart";
-
-export const partiesToPrepareFor = 5;
 
 export const getCart = endpoint({
   method: "GET",
   path: "/waitlist/:id/cart",
-  summary: "A wait's picks at today's prices, for the party and for the store's staff",
+  summary:
+    "A wait's picks, at today's prices until it is seated, for the party and for the store's staff",
   access: ["customer", "staff", "waitLink", "companionLink"],
   reads: ["cart", "line", "menu", "orders"],
   params: idParams,
@@ -44,15 +43,5 @@ export const getLastPicks = endpoint({
   access: ["customer"],
   reads: ["menu"],
   params: storeParams,
-  reply: z.object({ items: z.array(cartLine), visitedAt: instant.nullable() }),
-});
-
-export const getUpcomingPicks = endpoint({
-  method: "GET",
-  path: "/stores/:storeId/upcoming-picks",
-  summary: `How many of each item the next ${partiesToPrepareFor} parties have picked`,
-  access: ["staff"],
-  reads: ["cart", "line", "menu", "orders"],
-  params: storeParams,
-  reply: z.object({ items: z.array(z.object({ menuItemId: id, name: z.string(), qty: z.int() })) }),
+  reply: z.object({ items: z.array(cartLine), note: z.string(), visitedAt: instant.nullable() }),
 });

@@ -68,7 +68,11 @@ export const setOrderState = endpoint({
   access: ["customer", "staff"],
   changes: ["orders"],
   params: idParams,
-  body: z.object({ state: z.enum(orderStates) }),
+  body: z.object({
+    state: z.enum(orderStates),
+    /** As last read. If the order has moved on since, nothing happens: 409. */
+    saw: z.object({ state: z.enum(orderStates) }).optional(),
+  }),
   reply: order,
 });
 

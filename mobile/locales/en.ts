@@ -16,6 +16,7 @@ export { default as forms } from "./en/forms";
 export { default as home } from "./en/home";
 export { default as imports } from "./en/imports";
 export { default as keypad } from "./en/keypad";
+export { default as kitchen } from "./en/kitchen";
 export { default as location } from "./en/location";
 export { default as locked } from "./en/locked";
 export { default as menu } from "./en/menu";

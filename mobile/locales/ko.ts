@@ -16,6 +16,7 @@ export { default as forms } from "./ko/forms";
 export { default as home } from "./ko/home";
 export { default as imports } from "./ko/imports";
 export { default as keypad } from "./ko/keypad";
+export { default as kitchen } from "./ko/kitchen";
 export { default as location } from "./ko/location";
 export { default as locked } from "./ko/locked";
 export { default as menu } from "./ko/menu";

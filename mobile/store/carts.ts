@@ -17,7 +17,11 @@ import { randomId } from "@/utils/randomId";
 import { onSessionEnd } from "./session";
 
 /** A cart that is on no wait. Its id marks it on the wait that it moves to, so it moves once. */
-type Draft = CartContents & { id: string };
+type Draft = CartContents & {
+  id: string;
+  /** A friend's wait, to which this phone chose not to add it. */
+  keptFrom?: string;
+};
 
 interface Carts {
   /** By store. */
@@ -59,6 +63,13 @@ export function changeDraft(storeId: string, menu: MenuIndex, changes: CartChang
 /** Empties a store's cart once it has become an order. */
 export function clearDraft(storeId: string): void {
   useCarts.setState(({ drafts }) => ({ drafts: { ...drafts, [storeId]: undefined } }));
+}
+
+export function keepDraftFrom(waitId: string, storeId: string): void {
+  useCarts.setState(({ drafts }) => {
+    const draft = drafts[storeId];
+    return { drafts: { ...drafts, [storeId]: draft && { ...draft, keptFrom: waitId } } };
+  });
 }
 
 export function pendingFor(waitId: string): PendingChange[] {

@@ -52,6 +52,7 @@ export const visits = {
   "staff/import": (s) => ({ as: s.owner, shows: "브라우저" }),
   "staff/menu/index": (s) => ({ as: s.owner, shows: dish }),
   "staff/menu/[id]": (s) => ({ as: s.owner, ids: [s.item.id], shows: dish }),
+  "staff/kitchen": (s) => ({ as: s.owner, shows: "준비할 수량" }),
   "staff/orders": (s) => ({ as: s.owner, shows: dish }),
   "staff/posts/index": (s) => ({ as: s.owner, shows: s.post.title }),
   "staff/posts/[id]": (s) => ({ as: s.owner, ids: [s.post.id], shows: s.post.title }),

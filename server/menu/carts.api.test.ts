@@ -195,6 +195,8 @@ test("the board marks picks that changed since the version that the host read", 
   const see = (version) => grill.owner.ok.post(`${party.path}/seen`, { version });
 
   await party.save([lineOf(neck, 2)]);
+  expect(await onBoard()).toMatchObject({ pickCount: 2, picksChanged: false });
+  await see(1);
   await party.save([lineOf(neck, 3)]);
   await see(1);
   expect(await onBoard()).toMatchObject({ pickCount: 3, picksChanged: true });
@@ -209,24 +211,29 @@ test("same as last time is the caller's last seating here, and no link shows it"
   const grill = await openGrill(server);
   const customer = await server.signIn();
   const path = `/stores/${grill.id}/last-picks`;
-  async function visit(items, ending) {
+  async function visit(items, ending, note) {
     server.advance(hourMs);
     const party = await grill.addParty(customer.phone);
-    await party.save(items);
+    await party.save(items, { note });
     if (ending) await grill.act(ending, party);
     return party;
   }
   await visit([lineOf(grill.belly, 2)], "seat");
-  await visit([lineOf(grill.neck, 3)], "seat");
+  await visit([lineOf(grill.neck, 3)], "seat", "땅콩 알레르기");
   await visit([], "seat");
   await visit([lineOf(grill.belly, 5)], "cancel");
   const today = await visit([]);
   await grill.editItem(grill.neck, { price: 20_000 });
 
-  expect((await customer.ok.get(path)).items).toMatchObject([
-    { name: "목살", qty: 3, price: 20_000 },
-  ]);
-  expect(await (await server.signIn()).ok.get(path)).toEqual({ items: [], visitedAt: null });
+  expect(await customer.ok.get(path)).toMatchObject({
+    items: [{ name: "목살", qty: 3, price: 20_000 }],
+    note: "땅콩 알레르기",
+  });
+  expect(await (await server.signIn()).ok.get(path)).toEqual({
+    items: [],
+    note: "",
+    visitedAt: null,
+  });
   for (const link of [today, await grill.companionOf(today)]) {
     expect((await link.client.get(path)).status).toBe(403);
   }

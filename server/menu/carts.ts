@@ -105,8 +105,8 @@ async function describeCart(
   return {
     ...cart,
     ...{ items, total: totalOf(items), viewer },
-    storeId: wait.storeId,
-    partySize: wait.partySize,
+    ...{ storeId: wait.storeId, queueNo: wait.queueNo, partySize: wait.partySize },
+    table: wait.tableName,
     content: await readContent(scope, wait.storeId, cart.contentIds),
     state,
     editable: state === "open" && viewer !== "staff",

@@ -2,6 +2,7 @@ import { randomBytes } from "node:crypto";
 
 import { acceptEdit, type Edit } from "@store-stamp/contract/http/edits";
 import { commonRefusals } from "@store-stamp/contract/http/refusal";
+import { rearranged } from "@store-stamp/contract/menu/arranging";
 import {
   belowZero,
   lowestPrice,
@@ -160,14 +161,6 @@ export async function removeItem(scope: Scope, author: StoreAuthor, itemId: stri
   const [item] = await scope.db.delete(menuItems).where(itemOf(storeId, itemId)).returning();
   await showPhoto(scope, author, "menuItem", { id: found(item).id, photo: null });
   await reshape(scope, menu, menu.categories);
-}
-
-/** The wanted values take, in their order, the places that they hold. Unknown ones are ignored. */
-function rearranged(current: string[], wanted: string[]): string[] {
-  const known = new Set(current);
-  const moving = new Set(wanted.filter((value) => known.has(value)));
-  const next = moving.values();
-  return current.map((value) => (moving.has(value) ? (next.next().value ?? value) : value));
 }
 
 export async function arrangeMenu(

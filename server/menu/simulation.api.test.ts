@@ -9,6 +9,7 @@ const server = useServer();
 const actions = [
   ...["add", "add", "add", "add", "add", "drop", "look", "look", "look", "see"],
   ...["toggleSoldOut", "reprice", "removeItem", "postpone", "seat", "cancel", "restore", "restore"],
+  ...["call", "start", "start", "unstart"],
 ];
 const step = fc.record({
   action: fc.constantFrom(...actions),
@@ -26,26 +27,45 @@ function flagOf({ dish, seenPrice }) {
 const canBeHad = ({ dish }) => !dish.removed && !dish.soldOut;
 const sum = (numbers) => numbers.reduce((all, one) => all + one, 0);
 
-/** What a party's cart must be, from a plain list of its lines. */
-function expectedCart({ lines, version, unseen, active }) {
-  return {
-    ...{ version, unseen, state: active ? "open" : "waitEnded" },
-    items: lines.map((line) => ({ menuItemId: line.dish.id, qty: line.qty, flag: flagOf(line) })),
-    total: sum(lines.filter(canBeHad).map(({ dish, qty }) => dish.price * qty)),
-  };
+/** A party's lines as they are now, or as they were when it was seated. */
+function pricedLines({ lines, atSeating }) {
+  return (
+    atSeating ??
+    lines.map((line) => ({
+      ...{ menuItemId: line.dish.id, qty: line.qty, flag: flagOf(line) },
+      lineTotal: canBeHad(line) ? line.dish.price * line.qty : 0,
+    }))
+  );
 }
 
+/** What a party's cart must be, from a plain list of its lines. */
+function expectedCart(party) {
+  const { version, unseen, active } = party;
+  const items = pricedLines(party);
+  const total = sum(items.map(({ lineTotal }) => lineTotal));
+  return { version, unseen, state: active ? "open" : "waitEnded", items, total };
+}
+
+const toCook = (party) => pricedLines(party).filter(({ lineTotal }) => lineTotal > 0);
+
 function expectedTotals(parties) {
-  const next = parties.filter(({ active }) => active).sort((a, b) => a.place - b.place);
+  const next = parties
+    .filter(({ active, called }) => active && !called)
+    .sort((a, b) => a.place - b.place)
+    .slice(0, 5);
+  const due = parties.filter(({ active, called, atSeating }) => atSeating || (active && called));
   const totals = {};
-  for (const { dish, qty } of next.slice(0, 5).flatMap(({ lines }) => lines.filter(canBeHad))) {
-    totals[dish.id] = (totals[dish.id] ?? 0) + qty;
+  for (const party of [...due, ...next]) {
+    for (const { menuItemId, qty } of toCook(party)) {
+      const started = party.started?.find((line) => line.menuItemId === menuItemId)?.qty ?? 0;
+      if (qty > started) totals[menuItemId] = (totals[menuItemId] ?? 0) + qty - started;
+    }
   }
   return totals;
 }
 
 test.each([1, 2])(
-  "carts agree with a simple model (seed %i)",
+  "carts and the kitchen agree with a simple model (seed %i)",
   { timeout: 120_000 },
   async (seed) => {
     const grill = await openGrill(server);
@@ -88,7 +108,8 @@ test.each([1, 2])(
     }
 
     const onLine = (action, change) => async (party) => {
-      if ((await grill.attempt(action, party.wait)).status === 200) Object.assign(party, change());
+      if ((await grill.attempt(action, party.wait)).status === 200)
+        Object.assign(party, change(party));
     };
     const edit = (change) => async (_, __, dish) =>
       Object.assign(dish, await grill.editItem(dish, change(dish)));
@@ -115,14 +136,29 @@ test.each([1, 2])(
         dish.removed = true;
         dishes[dishes.indexOf(dish)] = await newDish();
       },
-      postpone: onLine("postpone", () => ({ place: (lastPlace += 1) })),
-      seat: onLine("seat", () => ({ active: false })),
+      postpone: onLine("postpone", () => ({ place: (lastPlace += 1), called: false })),
+      call: onLine("call", () => ({ called: true })),
+      seat: onLine("seat", (party) => ({
+        active: false,
+        atSeating: pricedLines(party).map((line) =>
+          line.flag === "repriced" ? { ...line, flag: null } : line,
+        ),
+      })),
       cancel: onLine("cancel", () => ({ active: false })),
-      restore: onLine("restore", () => ({ active: true })),
+      restore: onLine("restore", () => ({ active: true, called: false, atSeating: undefined })),
+      async start(party) {
+        const { status } = await grill.owner.post(`${party.wait.path}/start`);
+        expect(status).toBe(party.active || party.atSeating ? 204 : 409);
+        if (status === 204) Object.assign(party, { started: toCook(party), unseen: false });
+      },
+      async unstart(party) {
+        await grill.owner.ok.delete(`${party.wait.path}/start`);
+        party.started = undefined;
+      },
     };
 
     let menu = await grill.menu();
-    for (const { action, ...chosen } of fc.sample(step, { seed, numRuns: 150, unbiased: true })) {
+    for (const { action, ...chosen } of fc.sample(step, { seed, numRuns: 180, unbiased: true })) {
       const party = parties[chosen.party];
       await perform[action](party, party.phones[chosen.phone], dishes[chosen.dish]);
 

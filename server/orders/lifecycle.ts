@@ -78,6 +78,7 @@ export async function changeState(
   caller: Member,
   orderId: string,
   wanted: OrderState,
+  seen?: OrderState,
 ): Promise<void> {
   const order = await lockOrder(scope, orderId);
   requireOwnOrder(caller, order);
@@ -86,6 +87,7 @@ export async function changeState(
   if (!isActive(order.state)) {
     throw order.cancelReason ? orderRefusals.order_cancelled() : orderRefusals.order_picked_up();
   }
+  if (seen && seen !== order.state) throw orderRefusals.order_changed(order.state);
   if (!callsOff(wanted)) return moveForward(scope, order, wanted);
 
   const asCustomer = order.userId === caller.userId && unacceptedStates.includes(order.state);

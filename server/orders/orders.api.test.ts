@@ -138,6 +138,20 @@ describe("steps", () => {
     ]);
   });
 
+  test("an action on an order that has since moved on is refused, and names its state", async () => {
+    const cafe = await openCafe(server);
+    const order = await cafe.order();
+    const ask = (state, seen) =>
+      cafe.owner.post(`/orders/${order.id}/state`, { state, saw: { state: seen } });
+    expect((await ask("preparing", "paid")).status).toBe(200);
+    for (const state of ["cancelled", "ready"]) {
+      const reply = await ask(state, "paid");
+      expect(reply).toMatchObject(refused(409, "order_changed"));
+      expect(reply.body.message).toContain("Preparing");
+    }
+    expect((await cafe.read(order)).state).toBe("preparing");
+  });
+
   test("a customer cancels only before it is accepted, and staff until it is picked up", async () => {
     const cafe = await openCafe(server);
     const [early, late] = [await cafe.order(), await cafe.order()];

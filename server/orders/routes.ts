@@ -35,7 +35,7 @@ export const orderRoutes = [
   routeInSteps(api.setOrderState, {
     async commit(call) {
       const { caller, params, body } = call;
-      await changeState(call, caller, params.id, body.state);
+      await changeState(call, caller, params.id, body.state, body.saw?.state);
       if (callsOff(body.state)) await refundAfterCommit(call, params.id);
     },
     after: (call) => readOrder(call, call.params.id),

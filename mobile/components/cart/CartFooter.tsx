@@ -40,8 +40,15 @@ export default function CartFooter({ source, cart, next }: CartFooterProps) {
     pathname: "/store/[id]/checkout",
     params: { id: storeId, ...(saved && { waitId: cart.id }) },
   } as const;
+  function finish() {
+    if (saved && cart.editable && !cart.done) cart.change({ kind: "done" });
+    router.dismissTo(placeOf(source));
+  }
   return (
     <>
+      {next.order && saved?.editable && (
+        <Button variant="secondary" label={t("cart.done")} onPress={finish} />
+      )}
       {next.waitlist && (
         <Button
           variant={next.order ? "secondary" : "primary"}
@@ -53,16 +60,12 @@ export default function CartFooter({ source, cart, next }: CartFooterProps) {
         <Button
           label={t("cart.order")}
           total={total}
-          disabled={!online || cart.saving || items.some(({ flag }) => flag)}
+          disabled={!online || cart.saving || cart.flagged.length > 0}
           onPress={() => router.push(checkout)}
         />
       )}
       {!next.order && !next.waitlist && (
-        <Button
-          label={t("cart.done")}
-          total={total}
-          onPress={() => router.dismissTo(placeOf(source))}
-        />
+        <Button label={t("cart.done")} total={total} onPress={finish} />
       )}
     </>
   );

@@ -14,7 +14,7 @@ interface CartNoticesProps {
 export default function CartNotices({ cart }: CartNoticesProps) {
   const { t } = useTranslation();
   const state = cart.saved?.state ?? "open";
-  const count = cart.items.filter(({ flag }) => flag).length;
+  const count = cart.flagged.length;
   if (state !== "open") {
     return (
       <>

@@ -17,19 +17,18 @@ import { useTakesOrders } from "@/hooks/orders/useTakesOrders";
 import CartFooter from "./CartFooter";
 import CartNotices from "./CartNotices";
 import { placeOf } from "./cartPlaces";
+import DraftOfferCard from "./DraftOfferCard";
 import LastPicksCard from "./LastPicksCard";
 import LinesCard from "./LinesCard";
 import NoteCard from "./NoteCard";
 import SavedContentCard from "./SavedContentCard";
 import Total from "./Total";
 
-/** A seated party can still pay for its picks, but can no longer settle a flagged one. */
-function mayOrder({ saved, items }: Cart, wait?: Wait): boolean {
+/** A seated party can still pay for its picks, at the prices that seating fixed. */
+function mayOrder({ saved, total }: Cart, wait?: Wait): boolean {
   if (!saved) return true;
   if (wait?.viewer !== "party") return false;
-  return (
-    saved.state !== "waitEnded" || (wait.state === "seated" && !items.some(({ flag }) => flag))
-  );
+  return saved.state !== "waitEnded" || (wait.state === "seated" && total > 0);
 }
 
 interface CartScreenProps extends CartSource {
@@ -70,6 +69,7 @@ export default function CartScreen({ wait, ...source }: CartScreenProps) {
   );
   return (
     <Screen header={header} footer={footer}>
+      <DraftOfferCard cart={cart} />
       <LinesCard cart={cart} onBrowse={() => router.dismissTo(menuBoard)} />
       <LastPicksCard cart={cart} />
       {cart.items.length > 0 && (

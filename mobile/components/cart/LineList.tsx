@@ -4,6 +4,7 @@ import { View } from "react-native";
 
 import Text from "@/components/ui/Text";
 import { formatWon } from "@/utils/format";
+import { shownOptions } from "@/utils/menuNames";
 
 import FlagBadge from "./FlagBadge";
 import { countLine } from "./lineText";
@@ -33,7 +34,7 @@ export default function LineList({ lines }: LineListProps) {
               <FlagBadge flag={line.flag} />
             </View>
             {line.optionNames.length > 0 && (
-              <Text variant="caption">{line.optionNames.join(" · ")}</Text>
+              <Text variant="caption">{shownOptions(line).join(" · ")}</Text>
             )}
           </View>
           {isAvailable(line) && <Text variant="strong">{formatWon(line.lineTotal)}</Text>}

@@ -12,6 +12,7 @@ import Stepper from "@/components/ui/Stepper";
 import Text from "@/components/ui/Text";
 import type { Cart } from "@/hooks/menu/useCart";
 import { formatWon } from "@/utils/format";
+import { secondName, shownName, shownOptions } from "@/utils/menuNames";
 
 import FlagBadge from "./FlagBadge";
 import { countLine, nameLine } from "./lineText";
@@ -44,14 +45,18 @@ export default function LineRow({ cart, line, photo, onEdit, onRemoved }: LineRo
         <View className="flex-1">
           <View className="flex-row flex-wrap items-center gap-x-2">
             <Text variant="strong" color={available ? "ink" : "faint"} className="shrink">
-              {available && editable ? line.name : countLine(line)}
+              {available && editable ? shownName(line) : countLine(line)}
             </Text>
             <FlagBadge flag={line.flag} />
           </View>
           <Text variant="caption">
-            {[...line.optionNames, available ? formatWon(line.price) : t("cart.leftOut")].join(
-              " · ",
-            )}
+            {[
+              secondName(line),
+              ...shownOptions(line),
+              available ? formatWon(line.price) : t("cart.leftOut"),
+            ]
+              .filter(Boolean)
+              .join(" · ")}
           </Text>
         </View>
         {editable && (

@@ -11,9 +11,12 @@ import EmptyState from "@/components/ui/EmptyState";
 import RowsCard from "@/components/ui/RowsCard";
 import type { Cart } from "@/hooks/menu/useCart";
 import { useMenu } from "@/hooks/menu/useMenu";
+import { shownName } from "@/utils/menuNames";
 
 import LineRow from "./LineRow";
 import SavingBadge from "./SavingBadge";
+
+const canPutBack = (line: CartLine) => isAvailable(line) || line.flag === "soldOut";
 
 interface LinesCardProps {
   cart: Cart;
@@ -24,7 +27,7 @@ export default function LinesCard({ cart, onBrowse }: LinesCardProps) {
   const { t } = useTranslation();
   const menu = indexMenu(useMenu(cart.storeId).data?.items ?? []);
   const [editing, setEditing] = useState<CartLine>();
-  const [removed, setRemoved] = useState<CartLine>();
+  const [removed, setRemoved] = useState<CartLine[]>([]);
   const editedItem = editing && menu.get(editing.menuItemId);
 
   function rowFor(line: CartLine) {
@@ -35,18 +38,15 @@ export default function LinesCard({ cart, onBrowse }: LinesCardProps) {
         key={lineKey(line)}
         cart={cart}
         line={line}
-        photo={
-          <Photo id={item?.photo} icon="restaurant-outline" className="h-14 w-14 rounded-2xl" />
-        }
+        photo={item?.photo && <Photo id={item.photo} className="h-14 w-14 rounded-2xl" />}
         onEdit={canChoose ? () => setEditing(line) : undefined}
-        onRemoved={() => setRemoved(isAvailable(line) ? line : undefined)}
+        onRemoved={() => canPutBack(line) && setRemoved([...removed, line])}
       />
     );
   }
 
-  function putBack(line: CartLine) {
-    cart.change({ kind: "add", line });
-    setRemoved(undefined);
+  function putBack() {
+    if (cart.change(...removed.map((line) => ({ kind: "add" as const, line })))) setRemoved([]);
   }
 
   return (
@@ -75,18 +75,12 @@ export default function LinesCard({ cart, onBrowse }: LinesCardProps) {
           )}
         </RowsCard>
       )}
-      {removed && cart.editable && (
+      {removed.length > 0 && cart.editable && (
         <Banner
           tone="neutral"
-          message={t("cart.removed", { name: removed.name })}
-          action={
-            <Button
-              variant="ghost"
-              size="small"
-              label={t("cart.undo")}
-              onPress={() => putBack(removed)}
-            />
-          }
+          message={t("cart.removed", { name: removed.map(shownName).join(", ") })}
+          action={<Button variant="ghost" size="small" label={t("cart.undo")} onPress={putBack} />}
+          onDismiss={() => setRemoved([])}
         />
       )}
       {editedItem && (

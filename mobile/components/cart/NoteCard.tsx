@@ -23,11 +23,12 @@ export default function NoteCard({ cart }: NoteCardProps) {
   // Swiping the sheet away saves too: an allergy must not be lost to a slip of the thumb.
   function close() {
     const to = edit?.to.trim() ?? "";
-    const isKept = !edit || to === edit.from || cart.change({ kind: "note", from: edit.from, to });
-    // One that does not fit beside a companion's stays open, to be shortened.
-    setEdit(isKept ? undefined : { from: note, to: `${note}\n${to}`.trim() });
+    if (!edit || to === edit.from || cart.change({ kind: "note", from: edit.from, to }))
+      setEdit(undefined);
   }
 
+  // Notes that were written at once may already be longer together.
+  const room = Math.max(maxNoteLength, edit?.from.length ?? 0);
   if (!editable && !note && !edit) return null;
   return (
     <>
@@ -57,8 +58,8 @@ export default function NoteCard({ cart }: NoteCardProps) {
             multiline
             label={t("cart.note")}
             placeholder={t("cart.notePlaceholder")}
-            hint={`${edit.to.length}/${maxNoteLength}`}
-            maxLength={maxNoteLength}
+            hint={`${edit.to.length}/${room}`}
+            maxLength={room}
             value={edit.to}
             onChangeText={(to) => setEdit({ ...edit, to })}
           />

@@ -2,6 +2,7 @@ import { getCart, markCartSeen } from "@store-stamp/contract/menu/cartEndpoints"
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import PrintTicketButton from "@/components/kitchen/PrintTicketButton";
 import Badge from "@/components/ui/Badge";
 import Banner from "@/components/ui/Banner";
 import Button from "@/components/ui/Button";
@@ -12,6 +13,7 @@ import { useApiQuery } from "@/hooks/api/useApiQuery";
 import { formatTime } from "@/utils/format";
 
 import LineList from "./LineList";
+import OrderBadge from "./OrderBadge";
 import Total from "./Total";
 
 interface PartyPicksProps {
@@ -26,7 +28,8 @@ export default function PartyPicks({ waitId }: PartyPicksProps) {
   const markSeen = useApiMutation(markCartSeen);
   return (
     <QueryState compact query={query}>
-      {({ items, note, total, version, unseen, changedAt, partySize, orderId }) => {
+      {(cart) => {
+        const { items, note, total, version, unseen, changedAt, partySize, state, done } = cart;
         const party = t("cart.host.party", { count: partySize });
         return (
           <>
@@ -36,7 +39,8 @@ export default function PartyPicks({ waitId }: PartyPicksProps) {
                   ? t("cart.host.changedAt", { party, time: formatTime(changedAt) })
                   : party}
               </Text>
-              {orderId && <Badge label={t("cart.ordered")} />}
+              {done && state === "open" && <Badge label={t("kitchen.done")} />}
+              <OrderBadge state={state} />
             </View>
             <Banner tone="warn" message={note && t("cart.noteIs", { note })} />
             {items.length > 0 ? (
@@ -50,15 +54,21 @@ export default function PartyPicks({ waitId }: PartyPicksProps) {
               </View>
             )}
             <Banner tone="danger" message={markSeen.error?.message} />
-            {unseen && (
-              <Button
-                variant="secondary"
-                size="medium"
-                label={t("cart.host.seen")}
-                loading={markSeen.isPending}
-                onPress={() => markSeen.mutate({ params, body: { version } })}
-              />
-            )}
+            <View className="flex-row flex-wrap gap-2 web:empty:hidden">
+              {(items.length > 0 || note !== "") && (
+                <PrintTicketButton party={cart} className="grow" />
+              )}
+              {unseen && (
+                <Button
+                  className="grow"
+                  variant="secondary"
+                  size="medium"
+                  label={t("cart.host.seen")}
+                  loading={markSeen.isPending}
+                  onPress={() => markSeen.mutate({ params, body: { version } })}
+                />
+              )}
+            </View>
           </>
         );
       }}

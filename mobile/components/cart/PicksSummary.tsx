@@ -10,6 +10,7 @@ import { useCart } from "@/hooks/menu/useCart";
 import { formatWon } from "@/utils/format";
 
 import CartProblems from "./CartProblems";
+import DraftOfferCard from "./DraftOfferCard";
 import LastPicksCard from "./LastPicksCard";
 import LineList from "./LineList";
 import SavingBadge from "./SavingBadge";
@@ -18,7 +19,7 @@ interface PicksSummaryProps {
   waitId: string;
 }
 
-/** The wait's picks on its status screen. Opening it moves a cart begun earlier onto the wait. */
+/** The wait's picks on its status screen. Opening it moves its owner's earlier cart onto the wait. */
 export default function PicksSummary({ waitId }: PicksSummaryProps) {
   const { t } = useTranslation();
   const query = useCart({ waitId });
@@ -30,6 +31,7 @@ export default function PicksSummary({ waitId }: PicksSummaryProps) {
   return (
     <>
       <CartProblems cart={cart} />
+      <DraftOfferCard cart={cart} />
       {isEmpty && editable && (
         <Card title={t("cart.summaryTitle")}>
           <Text color="muted">{t("cart.emptyWhileWaiting")}</Text>

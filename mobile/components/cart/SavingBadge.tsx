@@ -4,6 +4,8 @@ import Badge from "@/components/ui/Badge";
 import { useOnline } from "@/hooks/api/useOnline";
 import type { Cart } from "@/hooks/menu/useCart";
 
+import OrderBadge from "./OrderBadge";
+
 interface SavingBadgeProps {
   cart: Cart;
 }
@@ -17,5 +19,6 @@ export default function SavingBadge({ cart: { saved, saving } }: SavingBadgeProp
     return (
       <Badge tone={online ? "neutral" : "warn"} label={t(online ? "cart.saving" : "cart.unsent")} />
     );
-  return <Badge label={t(saved.state === "ordered" ? "cart.ordered" : "cart.shared")} />;
+  if (saved.orderId) return <OrderBadge state={saved.state} />;
+  return <Badge label={t(saved.done ? "cart.doneShared" : "cart.shared")} />;
 }

@@ -1,13 +1,13 @@
-import { getUpcomingPicks, partiesToPrepareFor } from "@store-stamp/contract/menu/kitchenEndpoints";
+import { getUpcomingPicks } from "@store-stamp/contract/menu/kitchenEndpoints";
+import { router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
+import DishTotals from "@/components/kitchen/DishTotals";
 import SoldOutSheet from "@/components/menu-editor/SoldOutSheet";
 import Button from "@/components/ui/Button";
 import Card from "@/components/ui/Card";
 import QueryState from "@/components/ui/QueryState";
-import Text from "@/components/ui/Text";
 import { useApiQuery } from "@/hooks/api/useApiQuery";
 import { useOwnStoreId } from "@/store/session";
 
@@ -17,29 +17,18 @@ export default function UpcomingPicksCard() {
   const storeId = useOwnStoreId();
   const query = useApiQuery(getUpcomingPicks, { params: { storeId } }, { poll: true });
   const [markingSoldOut, setMarkingSoldOut] = useState(false);
-  const title = t("cart.host.upcoming", { count: partiesToPrepareFor });
   return (
-    <Card title={title}>
+    <Card title={t("kitchen.totals")}>
       <QueryState compact query={query}>
-        {({ items }) =>
-          items.length === 0 ? (
-            <Text color="muted">{t("cart.host.noUpcoming")}</Text>
-          ) : (
-            <View role="list" aria-label={title} className="-mb-2">
-              {items.map(({ menuItemId, name, qty }) => (
-                <View
-                  key={menuItemId}
-                  role="listitem"
-                  className="flex-row items-center gap-3 border-t border-fill py-3"
-                >
-                  <Text className="flex-1">{name}</Text>
-                  <Text variant="section">{qty}</Text>
-                </View>
-              ))}
-            </View>
-          )
-        }
+        {({ items }) => <DishTotals totals={items} />}
       </QueryState>
+      <Button
+        variant="soft"
+        size="medium"
+        icon="flame-outline"
+        label={t("kitchen.open")}
+        onPress={() => router.push("/staff/kitchen")}
+      />
       <Button
         variant="secondary"
         size="medium"

@@ -18,6 +18,7 @@ import { useApiQuery } from "@/hooks/api/useApiQuery";
 import { type Cart, useCart } from "@/hooks/menu/useCart";
 import { useTakesOrders } from "@/hooks/orders/useTakesOrders";
 import { goBack } from "@/utils/goBack";
+import { shownName } from "@/utils/menuNames";
 
 import MethodSelector from "./MethodSelector";
 import PayFooter from "./PayFooter";
@@ -28,7 +29,7 @@ interface CheckoutProps {
 }
 
 function obstacleTo(cart: Cart, takesOrders: boolean) {
-  if (cart.saved?.orderId) return "ordered";
+  if (cart.saved?.orderId) return cart.saved.state === "ordered" ? "ordered" : "unpaid";
   if (!takesOrders) return "off";
   return cart.items.length === 0 ? "empty" : null;
 }
@@ -72,7 +73,7 @@ export default function Checkout({ storeId, waitId }: CheckoutProps) {
     );
   }
 
-  const flagged = cart.items.filter(({ flag }) => flag !== null).map(({ name }) => name);
+  const flagged = cart.flagged.map(shownName);
   return (
     <Screen header={header} footer={<PayFooter store={store} cart={cart} method={method} />}>
       {flagged.length > 0 && (

@@ -27,7 +27,8 @@ interface PayFooterProps {
 
 function orderFor({ id, storeId, saved, items, note, total }: Cart, method: PayMethod): NewOrder {
   return {
-    ...{ storeId, method, note, expectedTotal: total, waitId: saved && id },
+    ...{ storeId, method, expectedTotal: total, waitId: saved && id },
+    note: saved ? undefined : note,
     items: items.map(({ menuItemId, qty, options, price }) => ({
       ...{ menuItemId, qty, options },
       seenPrice: price,
@@ -54,7 +55,7 @@ export default function PayFooter({ store, cart, method }: PayFooterProps) {
     onError: () => setConfirming(undefined),
     label: t("orders.checkout.write", { store: store.name }),
   });
-  const isSettled = !cart.saving && cart.items.every(({ flag }) => flag === null);
+  const isSettled = !cart.saving && cart.flagged.length === 0;
 
   return (
     <>

@@ -1,6 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
 import type { MenuItem } from "@store-stamp/contract/menu/item";
-import { arrangeMenu } from "@store-stamp/contract/menu/menuEndpoints";
 import { router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -10,16 +9,14 @@ import { type BoardRow, rowsOf, sectionsOf } from "@/components/menu/boardRows";
 import CardSlice from "@/components/menu/CardSlice";
 import ItemFacts from "@/components/menu/ItemFacts";
 import NoItems from "@/components/menu/NoItems";
-import Banner from "@/components/ui/Banner";
 import IconButton from "@/components/ui/IconButton";
 import Pill from "@/components/ui/Pill";
 import SectionHeader from "@/components/ui/SectionHeader";
 import Touchable from "@/components/ui/Touchable";
-import { useApiMutation } from "@/hooks/api/useApiMutation";
-import { useOwnStoreId } from "@/store/session";
 
 import MoveButtons from "./MoveButtons";
 import RenameCategorySheet from "./RenameCategorySheet";
+import { useArranging } from "./useArranging";
 import { useSoldOut } from "./useSoldOut";
 
 interface EditorListProps {
@@ -31,20 +28,20 @@ interface EditorListProps {
 
 export default function EditorList({ items, typed, arranging }: EditorListProps) {
   const { t } = useTranslation();
-  const params = { storeId: useOwnStoreId() };
-  const arrange = useApiMutation(arrangeMenu);
+  const { shown, wanted, move } = useArranging(items);
   const switchFor = useSoldOut();
-  const [renaming, setRenaming] = useState<string>();
-  const sections = sectionsOf(items, typed);
+  const [renaming, setRenaming] = useState<MenuItem>();
+  const sections = sectionsOf(shown, typed);
+  const nextSections = sectionsOf(wanted, typed);
 
-  function categoryAction(name: string) {
+  function categoryAction(name: string, section: number) {
     if (!arranging) {
       return (
         <IconButton
           icon="pencil"
           variant="ghost"
           label={t("menu.editor.renameNamed", { name })}
-          onPress={() => setRenaming(name)}
+          onPress={() => setRenaming(sections[section]?.entries[0])}
         />
       );
     }
@@ -52,8 +49,9 @@ export default function EditorList({ items, typed, arranging }: EditorListProps)
       <MoveButtons
         name={name}
         value={name}
-        among={sections.map(({ title }) => title)}
-        onSwap={(categories) => arrange.mutate({ params, body: { categories } })}
+        among={nextSections.map(({ title }) => title)}
+        shownAt={section}
+        onSwap={(categories) => move({ categories }, name)}
       />
     );
   }
@@ -77,33 +75,35 @@ export default function EditorList({ items, typed, arranging }: EditorListProps)
       <MoveButtons
         name={item.name}
         value={item.id}
-        among={sections[section]?.entries.map(({ id }) => id) ?? []}
-        onSwap={(itemIds) => arrange.mutate({ params, body: { itemIds } })}
+        among={wanted.filter(({ category }) => category === item.category).map(({ id }) => id)}
+        shownAt={sections[section]?.entries.indexOf(item) ?? 0}
+        onSwap={(itemIds) => move({ itemIds }, item.name)}
       />
     );
   }
 
   function contentOf(row: BoardRow<MenuItem>) {
     if (row.type === "heading")
-      return <SectionHeader title={row.title} action={categoryAction(row.title)} />;
+      return <SectionHeader title={row.title} action={categoryAction(row.title, row.section)} />;
     return (
       <View className="flex-row flex-wrap items-center justify-end gap-x-3">
         <Touchable
           onPress={() => router.push(`/staff/menu/${row.entry.id}`)}
-          className="shrink grow basis-[188px] flex-row items-center gap-3 py-3"
+          className="shrink grow basis-[188px] flex-row items-center gap-3 py-2.5"
         >
           <ItemFacts small item={row.entry} />
         </Touchable>
-        <View className="pb-2 pt-1">{itemAction(row.entry, row.section)}</View>
+        <View className="py-1.5">{itemAction(row.entry, row.section)}</View>
       </View>
     );
   }
 
   return (
     <>
-      <Banner tone="danger" message={arrange.error?.message} />
       {sections.length === 0 && <NoItems searching />}
       <FlashList
+        // A new search starts at the top.
+        key={typed}
         data={rowsOf(sections)}
         keyExtractor={({ key }) => key}
         getItemType={({ type }) => type}
@@ -112,9 +112,7 @@ export default function EditorList({ items, typed, arranging }: EditorListProps)
         keyboardShouldPersistTaps="handled"
         tabIndex={0}
       />
-      {renaming && (
-        <RenameCategorySheet category={renaming} onClose={() => setRenaming(undefined)} />
-      )}
+      {renaming && <RenameCategorySheet item={renaming} onClose={() => setRenaming(undefined)} />}
     </>
   );
 }

@@ -1,5 +1,6 @@
 import { maxGroupChoices } from "@store-stamp/contract/menu/item";
-import { useFieldArray } from "react-hook-form";
+import { Fragment } from "react";
+import { useFieldArray, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -10,7 +11,7 @@ import Card from "@/components/ui/Card";
 import IconButton from "@/components/ui/IconButton";
 import Text from "@/components/ui/Text";
 
-import { blankChoice, type ItemControl } from "./itemValues";
+import { blankChoice, blankGroup, type ItemControl } from "./itemValues";
 
 interface OptionGroupCardProps {
   control: ItemControl;
@@ -26,6 +27,11 @@ export default function OptionGroupCard({ control, index, onRemove }: OptionGrou
     name: `${group}.choices`,
     keyName: "key",
   });
+  // A menu with no English on it keeps a short form.
+  const [dishEn, { nameEn, choices } = blankGroup] = useWatch({ control, name: ["nameEn", group] });
+  const showsEnglish =
+    dishEn !== "" ||
+    [nameEn, ...choices.map((one) => one.nameEn)].some((name) => name !== undefined);
   const number = index + 1;
   const title = t("menu.editor.group", { number });
   return (
@@ -47,6 +53,13 @@ export default function OptionGroupCard({ control, index, onRemove }: OptionGrou
           label={t("menu.editor.groupName")}
           placeholder={t("menu.editor.groupPlaceholder")}
         />
+        {showsEnglish && (
+          <FormTextField
+            control={control}
+            name={`${group}.nameEn`}
+            label={t("menu.editor.groupNameEn")}
+          />
+        )}
         <View className="flex-row gap-2">
           {(["min", "max"] as const).map((bound) => (
             <FormNumberField
@@ -60,31 +73,40 @@ export default function OptionGroupCard({ control, index, onRemove }: OptionGrou
         </View>
         <Text variant="caption">{t("menu.editor.minHint")}</Text>
         {fields.map(({ key }, place) => (
-          <View key={key} className="flex-row items-start gap-2">
-            <FormTextField
-              control={control}
-              name={`${group}.choices.${place}.name`}
-              label={t("menu.editor.choice", { number: place + 1 })}
-              className="flex-[5]"
-            />
-            <FormNumberField
-              signed
-              control={control}
-              name={`${group}.choices.${place}.priceDelta`}
-              label={t("menu.editor.priceDelta")}
-              emptyValue={0}
-              className="flex-[4]"
-            />
-            <View className="-mx-2 pt-7">
-              <IconButton
-                icon="close"
-                variant="ghost"
-                label={t("menu.editor.removeChoice", { number: place + 1 })}
-                disabled={fields.length === 1}
-                onPress={() => remove(place)}
+          <Fragment key={key}>
+            <View className="flex-row items-start gap-2">
+              <FormTextField
+                control={control}
+                name={`${group}.choices.${place}.name`}
+                label={t("menu.editor.choice", { number: place + 1 })}
+                className="flex-[5]"
               />
+              <FormNumberField
+                signed
+                control={control}
+                name={`${group}.choices.${place}.priceDelta`}
+                label={t("menu.editor.priceDelta")}
+                emptyValue={0}
+                className="flex-[4]"
+              />
+              <View className="-mx-2 pt-7">
+                <IconButton
+                  icon="close"
+                  variant="ghost"
+                  label={t("menu.editor.removeChoice", { number: place + 1 })}
+                  disabled={fields.length === 1}
+                  onPress={() => remove(place)}
+                />
+              </View>
             </View>
-          </View>
+            {showsEnglish && (
+              <FormTextField
+                control={control}
+                name={`${group}.choices.${place}.nameEn`}
+                label={t("menu.editor.choiceEn", { number: place + 1 })}
+              />
+            )}
+          </Fragment>
         ))}
         <Button
           variant="soft"

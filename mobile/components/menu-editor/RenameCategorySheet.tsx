@@ -1,3 +1,4 @@
+import type { MenuItem } from "@store-stamp/contract/menu/item";
 import { renameCategory } from "@store-stamp/contract/menu/menuEndpoints";
 import { useTranslation } from "react-i18next";
 
@@ -8,18 +9,21 @@ import { useSchemaForm } from "@/hooks/form/useSchemaForm";
 import { useOwnStoreId } from "@/store/session";
 
 interface RenameCategorySheetProps {
-  category: string;
+  /** Any item of the category. */
+  item: MenuItem;
   onClose: () => void;
 }
 
-export default function RenameCategorySheet({ category, onClose }: RenameCategorySheetProps) {
+export default function RenameCategorySheet({ item, onClose }: RenameCategorySheetProps) {
   const { t } = useTranslation();
+  const { category, categoryEn } = item;
   const params = { storeId: useOwnStoreId() };
   const { control, handleSubmit } = useSchemaForm(renameCategory.body, {
     from: category,
     to: category,
+    toEn: categoryEn,
   });
-  const rename = useApiMutation(renameCategory, { onSuccess: onClose });
+  const rename = useApiMutation(renameCategory, { onSuccess: onClose, label: category });
   return (
     <ConfirmSheet
       open
@@ -27,7 +31,9 @@ export default function RenameCategorySheet({ category, onClose }: RenameCategor
       confirmLabel={t("common.save")}
       loading={rename.isPending}
       error={rename.error?.message}
-      onConfirm={handleSubmit((body) => rename.mutate({ params, body }))}
+      onConfirm={handleSubmit(({ toEn, ...names }) =>
+        rename.mutate({ params, body: { ...names, ...(toEn !== categoryEn && { toEn }) } }),
+      )}
       onClose={onClose}
     >
       <FormTextField
@@ -36,6 +42,7 @@ export default function RenameCategorySheet({ category, onClose }: RenameCategor
         label={t("menu.editor.category")}
         hint={t("menu.editor.renameHelp")}
       />
+      <FormTextField control={control} name="toEn" label={t("menu.editor.nameEn")} />
     </ConfirmSheet>
   );
 }

@@ -10,17 +10,24 @@ export type ItemValues = z.input<typeof itemForm>;
 export type ItemControl = Control<ItemValues, unknown, z.output<typeof itemForm>>;
 
 export function optionWords(groups: z.output<typeof itemForm>["options"]): string {
-  const lines = groups.map(({ name, min, max, choices }) => {
+  const both = ({ name, nameEn }: { name: string; nameEn?: string }) =>
+    nameEn ? `${name}/${nameEn}` : name;
+  const lines = groups.map(({ min, max, choices, ...group }) => {
     const named = choices.map((one) =>
-      one.priceDelta ? `${one.name} ${formatChange(one.priceDelta)}` : one.name,
+      one.priceDelta ? `${both(one)} ${formatChange(one.priceDelta)}` : both(one),
     );
-    return `${name} (${min}–${max}): ${named.join(", ")}`;
+    return `${both(group)} (${min}–${max}): ${named.join(", ")}`;
   });
   return lines.join("\n");
 }
 
 export const blankChoice = { name: "", priceDelta: 0 };
-export const blankGroup = { name: "", min: 1, max: 1, choices: [blankChoice] };
+export const blankGroup: ItemValues["options"][number] = {
+  name: "",
+  min: 1,
+  max: 1,
+  choices: [blankChoice],
+};
 
 export function blankItem(category = ""): ItemValues {
   return {

@@ -9,6 +9,7 @@ import { Platform, type ScrollViewProps } from "react-native";
 import SectionHeader from "@/components/ui/SectionHeader";
 import type { Cart } from "@/hooks/menu/useCart";
 import { announce } from "@/utils/announce";
+import { shownName } from "@/utils/menuNames";
 
 import ArticleRow from "./ArticleRow";
 import ArticleSheet from "./ArticleSheet";
@@ -19,8 +20,11 @@ import ItemSheet from "./ItemSheet";
 import SaveArticleButton from "./SaveArticleButton";
 
 const keyOf = (row: BoardRow) => row.key;
-const typeOf = (row: BoardRow) =>
-  row.type === "entry" && "kind" in row.entry ? "article" : row.type;
+function typeOf(row: BoardRow): string {
+  if (row.type === "heading") return row.type;
+  if ("kind" in row.entry) return "article";
+  return row.entry.photo ? "pictured" : "compact";
+}
 const fromTheTop = { disabled: true };
 /** Rows are drawn well ahead of the scroll, so a slow phone's browser need not stop for each frame. */
 const scrollReportMs = Platform.select({ web: 48 });
@@ -46,7 +50,7 @@ function BoardList({ cart, items, rows, listRef, onScroll }: BoardListProps) {
       const line = priceLine(pickLine(item, { qty: item.minQty, options: [] }), item);
       const isPicked = cart.items.some((one) => lineKey(one) === lineKey(line));
       if (cart.change({ kind: "add", line: isPicked ? withQty(line, 1) : line })) {
-        announce(t("menu.added", { name: item.name }));
+        announce(t("menu.added", { name: shownName(item) }));
       }
     },
     [cart, t],

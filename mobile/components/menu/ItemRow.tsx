@@ -7,6 +7,7 @@ import Badge from "@/components/ui/Badge";
 import Icon from "@/components/ui/Icon";
 import Text from "@/components/ui/Text";
 import Touchable from "@/components/ui/Touchable";
+import { shownName } from "@/utils/menuNames";
 
 import ItemFacts from "./ItemFacts";
 
@@ -21,12 +22,12 @@ interface ItemRowProps {
 
 function ItemRow({ item, count, onOpen, onAdd }: ItemRowProps) {
   const { t } = useTranslation();
-  const { name } = item;
+  const name = shownName(item);
   return (
-    <View className="flex-row items-center gap-2">
+    <View className="min-h-14 flex-row items-center gap-3">
       <Touchable
         onPress={() => onOpen(item.id)}
-        className="flex-1 flex-row items-center gap-3 py-3.5"
+        className="flex-1 flex-row items-center gap-3 py-2.5"
       >
         <ItemFacts item={item} />
         {item.soldOut && <Badge tone="neutral" label={t("menu.soldOut")} />}

@@ -17,14 +17,15 @@ import type { Cart } from "@/hooks/menu/useCart";
 import { useLanguage } from "@/hooks/ui/useLanguage";
 import { announce } from "@/utils/announce";
 import { formatWon } from "@/utils/format";
+import { secondName, shownName } from "@/utils/menuNames";
 
 import OptionSelector, { isOneOf } from "./OptionSelector";
 
-/** An extra charge is the customer's to choose, so it is never chosen for them. */
+/** A dish opens at its listed price: a choice that costs more, or less, is the customer's to make. */
 function freeChoices({ options }: MenuItem): string[] {
   return options
     .filter(isOneOf)
-    .flatMap(({ choices }) => choices.find(({ priceDelta }) => priceDelta <= 0)?.id ?? []);
+    .flatMap(({ choices }) => choices.find(({ priceDelta }) => priceDelta === 0)?.id ?? []);
 }
 
 interface ItemSheetProps {
@@ -54,7 +55,7 @@ export default function ItemSheet({ cart, item, line, onClose }: ItemSheetProps)
     if (problem) return;
     const next = priceLine(picked, item);
     if (!cart.change(line ? { kind: "replace", line, next } : { kind: "add", line: next })) return;
-    announce(t("menu.added", { name: item.name }));
+    announce(t("menu.added", { name: shownName(item) }));
     onClose();
   }
 
@@ -79,8 +80,8 @@ export default function ItemSheet({ cart, item, line, onClose }: ItemSheetProps)
   return (
     <Sheet
       open
-      title={item.name}
-      subtitle={[formatWon(item.price), minimum].filter(Boolean).join(" · ")}
+      title={shownName(item)}
+      subtitle={[secondName(item), formatWon(item.price), minimum].filter(Boolean).join(" · ")}
       onClose={onClose}
       footer={footer}
     >

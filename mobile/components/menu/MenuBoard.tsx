@@ -15,6 +15,7 @@ import { useApiQuery } from "@/hooks/api/useApiQuery";
 import { type CartSource, useCart } from "@/hooks/menu/useCart";
 import { useMenu } from "@/hooks/menu/useMenu";
 import { matcherFor } from "@/utils/hangulSearch";
+import { shownName } from "@/utils/menuNames";
 
 import BoardList from "./BoardList";
 import { rowsOf, type Section, sectionsOf } from "./boardRows";
@@ -43,7 +44,11 @@ export default function MenuBoard(source: CartSource) {
     const matches = matcherFor(typed ?? "");
     const entries = content?.filter(({ title }) => matches(title)) ?? [];
     const toRead = entries.length > 0 ? [{ title: t("menu.content"), entries }] : [];
-    return items ? [...sectionsOf(items, typed ?? ""), ...toRead] : [];
+    const categories = sectionsOf(items ?? [], typed ?? "").map((section) => ({
+      ...section,
+      title: shownName({ name: section.title, nameEn: section.entries[0]?.categoryEn }),
+    }));
+    return items ? [...categories, ...toRead] : [];
   }, [items, content, typed, t]);
   const rows = useMemo(() => rowsOf(sections), [sections]);
   const { list, inView, jumpTo, toTop, onScroll } = useSectionInView(rows);

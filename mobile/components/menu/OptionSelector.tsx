@@ -6,6 +6,7 @@ import Badge from "@/components/ui/Badge";
 import ChoiceTile from "@/components/ui/ChoiceTile";
 import Text from "@/components/ui/Text";
 import { formatWon } from "@/utils/format";
+import { secondName, shownName } from "@/utils/menuNames";
 
 export function isOneOf({ min, max }: OptionGroup): boolean {
   return min === 1 && max === 1;
@@ -24,7 +25,8 @@ interface OptionSelectorProps {
 
 export default function OptionSelector({ group, value, onChange }: OptionSelectorProps) {
   const { t } = useTranslation();
-  const { name, min, max, choices } = group;
+  const { min, max, choices } = group;
+  const name = shownName(group);
   const inOtherGroups = value.filter((id) => !choices.some((choice) => choice.id === id));
   const isFull = max > 1 && value.length - inOtherGroups.length >= max;
   const required = t(min === max ? "menu.required" : "menu.requiredRange", {
@@ -53,7 +55,8 @@ export default function OptionSelector({ group, value, onChange }: OptionSelecto
         <ChoiceTile
           key={choice.id}
           role={isOneOf(group) ? "radio" : "checkbox"}
-          label={choice.name}
+          label={shownName(choice)}
+          subtitle={secondName(choice)}
           detail={spellDelta(choice.priceDelta)}
           selected={value.includes(choice.id)}
           disabled={isFull && !value.includes(choice.id)}

@@ -20,7 +20,7 @@ export function sectionsOf(items: MenuItem[], typed = ""): Section<MenuItem>[] {
   const matches = matcherFor(typed);
   const byCategory = new Map<string, MenuItem[]>();
   for (const item of items) {
-    if (typed && ![item.name, item.category].some(matches)) continue;
+    if (typed && ![item.name, item.nameEn, item.category, item.categoryEn].some(matches)) continue;
     const entries = byCategory.get(item.category) ?? [];
     byCategory.set(item.category, entries);
     entries.push(item);

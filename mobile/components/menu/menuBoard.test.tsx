@@ -53,9 +53,10 @@ test("the sheet asks for a required choice, and allows no more than the most", a
   expect(screen.getByRole("button", { name: "고른 메뉴 1개" })).toHaveTextContent(/19,000원/);
 });
 
-test("the sheet never starts on a choice that costs extra", async () => {
+test("the sheet never starts on a choice that costs more or less", async () => {
   const sizes = [
     { id: "large", name: "곱빼기", priceDelta: 2_000 },
+    { id: "half", name: "반만", priceDelta: -1_000 },
     { id: "regular", name: "보통", priceDelta: 0 },
   ];
   const noodles = dish(3, "냉면", 9_000, {

@@ -6,6 +6,7 @@ import { View } from "react-native";
 import Banner from "@/components/ui/Banner";
 import Text from "@/components/ui/Text";
 import { formatWon } from "@/utils/format";
+import { shownName, shownOptions } from "@/utils/menuNames";
 
 interface OrderLinesProps {
   items: OrderLine[];
@@ -20,9 +21,9 @@ export default function OrderLines({ items, note, total }: OrderLinesProps) {
       {items.map((line) => (
         <View key={lineKey(line)} className="flex-row flex-wrap justify-end gap-x-4">
           <View className="shrink grow basis-40">
-            <Text variant="strong">{`${line.name}\u00a0×\u00a0${line.qty}`}</Text>
+            <Text variant="strong">{`${shownName(line)}\u00a0×\u00a0${line.qty}`}</Text>
             {line.optionNames.length > 0 && (
-              <Text variant="caption">{line.optionNames.join(" · ")}</Text>
+              <Text variant="caption">{shownOptions(line).join(" · ")}</Text>
             )}
           </View>
           <Text>{formatWon(line.price * line.qty)}</Text>

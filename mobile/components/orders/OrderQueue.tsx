@@ -1,5 +1,5 @@
 import { listOrderQueue, setOrderState } from "@store-stamp/contract/orders/endpoints";
-import type { QueuedOrder } from "@store-stamp/contract/orders/order";
+import type { OrderState, QueuedOrder } from "@store-stamp/contract/orders/order";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -22,12 +22,18 @@ export default function OrderQueue() {
   const queue = useApiPages(listOrderQueue, { params, query: {} }, { poll: true });
   const [rejecting, setRejecting] = useState<QueuedOrder>();
   const move = useApiMutation(setOrderState);
-  const reject = useApiMutation(setOrderState, { onSuccess: () => setRejecting(undefined) });
+  // After a refusal the list shows the order as it is now, and the tray says why.
+  const close = () => setRejecting(undefined);
+  const reject = useApiMutation(setOrderState, { onSuccess: close, onError: close });
   const underWay = useWritesUnderWay(setOrderState);
 
   /** Until the list shows the move, the order's buttons are those of its old step. */
   const isMoving = ({ id }: QueuedOrder) => underWay.some(({ input }) => input.params.id === id);
-  const labelOf = ({ orderNo }: QueuedOrder) => `${t("writes.topics.orders")} ${orderNo}`;
+  const send = (write: typeof move, order: QueuedOrder, state: OrderState) =>
+    write.mutate(
+      { params: { id: order.id }, body: { state, saw: { state: order.state } } },
+      { label: `${t("writes.topics.orders")} ${order.orderNo}` },
+    );
 
   return (
     <>
@@ -38,9 +44,7 @@ export default function OrderQueue() {
           <QueueCard
             order={order}
             disabled={!online || isMoving(order)}
-            onMove={(state) =>
-              move.mutate({ params: { id: order.id }, body: { state } }, { label: labelOf(order) })
-            }
+            onMove={(state) => send(move, order, state)}
             onReject={() => {
               reject.reset();
               setRejecting(order);
@@ -56,14 +60,8 @@ export default function OrderQueue() {
           message={t("orders.queue.rejectHelp", { amount: formatWon(rejecting.total) })}
           confirmLabel={t("orders.queue.rejectConfirm")}
           loading={reject.isPending}
-          error={reject.error?.message}
-          onConfirm={() =>
-            reject.mutate(
-              { params: { id: rejecting.id }, body: { state: "cancelled" } },
-              { label: labelOf(rejecting) },
-            )
-          }
-          onClose={() => setRejecting(undefined)}
+          onConfirm={() => send(reject, rejecting, "cancelled")}
+          onClose={close}
         />
       )}
     </>

@@ -1,5 +1,5 @@
 import { getOrder, setOrderState } from "@store-stamp/contract/orders/endpoints";
-import { unacceptedStates } from "@store-stamp/contract/orders/order";
+import { type Order, unacceptedStates } from "@store-stamp/contract/orders/order";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -27,12 +27,15 @@ export default function OrderStatus({ id }: OrderStatusProps) {
   const params = { id };
   const query = useApiQuery(getOrder, { params }, { poll: true });
   const show = useSetApiData(getOrder, { params });
-  const [asking, setAsking] = useState(false);
+  /** The order as it was when the question opened. */
+  const [asking, setAsking] = useState<Order>();
+  const close = () => setAsking(undefined);
   const cancel = useApiMutation(setOrderState, {
     onSuccess(cancelled) {
       show(cancelled);
-      setAsking(false);
+      close();
     },
+    onError: close,
   });
   const order = usableData(query);
   const canCancel = order && unacceptedStates.includes(order.state);
@@ -48,7 +51,7 @@ export default function OrderStatus({ id }: OrderStatusProps) {
             disabled={!online}
             onPress={() => {
               cancel.reset();
-              setAsking(true);
+              setAsking(order);
             }}
           />
         )
@@ -60,22 +63,28 @@ export default function OrderStatus({ id }: OrderStatusProps) {
             <StatusCard order={loaded} />
             <DepositCard order={loaded} />
             <ReceiptCard order={loaded} />
-            <ConfirmSheet
-              destructive
-              open={asking && !loaded.cancelReason}
-              title={t("orders.cancel.title")}
-              message={t(`orders.cancel.${loaded.paidAt ? "paid" : "unpaid"}`, {
-                amount: formatWon(loaded.total),
-              })}
-              confirmLabel={t("orders.cancel.confirm")}
-              loading={cancel.isPending}
-              error={cancel.error?.message}
-              onConfirm={() => cancel.mutate({ params, body: { state: "cancelled" } })}
-              onClose={() => setAsking(false)}
-            />
           </>
         )}
       </QueryState>
+      {asking && !order?.cancelReason && (
+        <ConfirmSheet
+          open
+          destructive
+          title={t("orders.cancel.title")}
+          message={t(`orders.cancel.${asking.paidAt ? "paid" : "unpaid"}`, {
+            amount: formatWon(asking.total),
+          })}
+          confirmLabel={t("orders.cancel.confirm")}
+          loading={cancel.isPending}
+          onConfirm={() =>
+            cancel.mutate(
+              { params, body: { state: "cancelled", saw: { state: asking.state } } },
+              { label: `${asking.storeName} ${t("orders.cancel.action")}` },
+            )
+          }
+          onClose={close}
+        />
+      )}
     </Screen>
   );
 }

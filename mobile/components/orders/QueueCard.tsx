@@ -2,6 +2,7 @@ import { type QueuedOrder, type StaffStep, stepsAfter } from "@store-stamp/contr
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { nameTable } from "@/components/kitchen/kitchenText";
 import Badge from "@/components/ui/Badge";
 import Button from "@/components/ui/Button";
 import Card from "@/components/ui/Card";
@@ -20,6 +21,7 @@ interface QueueCardProps {
 
 export default function QueueCard({ order, disabled, onMove, onReject }: QueueCardProps) {
   const { t } = useTranslation();
+  const { party } = order;
   const number = t("orders.number", { orderNo: order.orderNo });
   const [next, ...later] = stepsAfter(order.state);
   const action = (label: string) => ({ label, disabled, "aria-label": `${number} ${label}` });
@@ -40,6 +42,16 @@ export default function QueueCard({ order, disabled, onMove, onReject }: QueueCa
             tone={order.state === "paid" ? "warn" : "brand"}
           />
         </View>
+        {party && (
+          <Text variant="strong" color="brand">
+            {[
+              t("orders.queue.party", { number: party.queueNo }),
+              party.table && nameTable(party.table),
+            ]
+              .filter(Boolean)
+              .join(" · ")}
+          </Text>
+        )}
         <View className="flex-row flex-wrap gap-x-3">
           <Text variant="caption">{order.maskedPhone}</Text>
           <Text variant="caption">

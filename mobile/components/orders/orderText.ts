@@ -2,6 +2,7 @@ import type { Order } from "@store-stamp/contract/orders/order";
 
 import type { Tone } from "@/constants/tones";
 import { i18n } from "@/services/i18n";
+import { shownName } from "@/utils/menuNames";
 
 /** The state as a person sees it: an unpaid order waits on either the customer or the gateway. */
 export function phaseOf({ state, vaccountNumber }: Order) {
@@ -21,7 +22,7 @@ export function adviceFor(order: Order): string {
 }
 
 /** `라테 외 2건`. */
-export function spellItems([first, ...others]: { name: string }[]): string {
-  const name = first?.name ?? "";
+export function spellItems([first, ...others]: { name: string; nameEn?: string }[]): string {
+  const name = first ? shownName(first) : "";
   return others.length > 0 ? i18n.t("orders.andMore", { name, others: others.length }) : name;
 }

@@ -1,5 +1,5 @@
-import { FlashList } from "@shopify/flash-list";
-import { type ReactElement, type ReactNode, useState } from "react";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from "react";
 import { View } from "react-native";
 
 import type { PagesQuery } from "@/hooks/api/useApiPages";
@@ -31,6 +31,8 @@ export default function PagedList<Item extends { id: string }>({
   compact,
 }: PagedListProps<Item>) {
   const [pulled, setPulled] = useState(false);
+  const list = useRef<FlashListRef<Item>>(null);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query.inputHash]);
   const items = usableData(query) ?? [];
   const title = typeof inCard === "string" ? inCard : null;
 
@@ -43,6 +45,7 @@ export default function PagedList<Item extends { id: string }>({
 
   return (
     <FlashList
+      ref={list}
       data={items}
       keyExtractor={(item) => item.id}
       renderItem={({ item, index }) => (

@@ -1,5 +1,6 @@
 import type { Endpoint } from "@store-stamp/contract/http/endpoint";
 import {
+  hashKey,
   keepPreviousData,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
@@ -17,7 +18,10 @@ interface Page<Item> {
 type ItemOf<E extends Endpoint> = OutputOf<E> extends { items: (infer Item)[] } ? Item : never;
 
 /** Its `data` is the items of every page loaded so far. */
-export type PagesQuery<Item> = UseInfiniteQueryResult<Item[]>;
+export type PagesQuery<Item> = UseInfiniteQueryResult<Item[]> & {
+  /** Changes with the search, the filter or the order. */
+  inputHash: string;
+};
 
 function allItems<Item>({ pages }: { pages: Page<Item>[] }): Item[] {
   return pages.flatMap((page) => page.items);
@@ -32,7 +36,7 @@ export function useApiPages<E extends Endpoint>(
   const { linkToken, queryKey, settings } = useQueryBasics(endpoint, input, options);
   const part = endpoint.method === "GET" ? "query" : "body";
 
-  return useInfiniteQuery({
+  const query = useInfiniteQuery({
     ...settings,
     queryKey: [...queryKey, "pages"],
     queryFn: async ({ pageParam: cursor, signal }) => {
@@ -51,4 +55,5 @@ export function useApiPages<E extends Endpoint>(
     select: allItems<ItemOf<E>>,
     placeholderData: options.keepPrevious ? keepPreviousData : undefined,
   });
+  return { ...query, inputHash: hashKey([input]) };
 }

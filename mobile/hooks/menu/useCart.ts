@@ -1,11 +1,10 @@
 import { explainInput } from "@store-stamp/contract/http/inputProblems";
-import { cartWrite, type WaitCart } from "@store-stamp/contract/menu/cart";
-import { getCart, saveCart } from "@store-stamp/contract/menu/cartEndpoints";
+import { type CartLine, cartWrite, type WaitCart } from "@store-stamp/contract/menu/cart";
+import { getCart } from "@store-stamp/contract/menu/cartEndpoints";
 import { countOf, indexMenu, priceCart, totalOf } from "@store-stamp/contract/menu/pricing";
 import { use, useEffect, useEffectEvent, useMemo } from "react";
 
 import { useApiQuery, useSetApiData } from "@/hooks/api/useApiQuery";
-import { callApi } from "@/services/api/client";
 import { LinkTokenContext } from "@/services/api/linkToken";
 import {
   applyChanges,
@@ -38,6 +37,8 @@ export interface Cart extends CartContents {
   editable: boolean;
   /** Some of what it shows has yet to reach the server. */
   saving: boolean;
+  /** The lines that must be settled before checkout. None, once they can no longer be changed. */
+  flagged: CartLine[];
   /** Shows at once. False, with a reported problem, if it would pass a limit. */
   change: (...changes: CartChange[]) => boolean;
 }
@@ -50,6 +51,7 @@ function describe(
   return {
     ...contents,
     ...facts,
+    flagged: facts.editable ? contents.items.filter(({ flag }) => flag) : [],
     total: totalOf(contents.items),
     count: countOf(contents.items),
     change(...changes) {
@@ -71,24 +73,15 @@ function useWaitCart(waitId: string | undefined) {
   const pending = useCarts((carts) => carts.pending[params.id]);
   const hasDraft = useCarts((carts) => Boolean(saved && carts.drafts[saved.storeId]));
 
-  // A copy from before may show as open a wait that has since ended.
-  const storeToMoveFrom = hasDraft && query.isFetchedAfterMount && saved?.editable && saved.storeId;
+  // A copy from before may show as open a wait that has since ended. A companion is asked first.
+  const isOwn = query.isFetchedAfterMount && saved?.editable && saved.viewer === "party";
+  const storeToMoveFrom = hasDraft && isOwn && saved.storeId;
   useEffect(() => {
     if (waitId && storeToMoveFrom) moveDraftOnto(waitId, storeToMoveFrom);
   }, [waitId, storeToMoveFrom]);
 
   const send = useEffectEvent((known: WaitCart) => {
-    // The cart's own marks make a retry safe, so the server need store no reply.
-    const options = { linkToken, idempotencyKey: null };
-    void sendChanges(
-      {
-        waitId: params.id,
-        read: () => callApi(getCart, { params }, options),
-        write: (body) => callApi(saveCart, { params, body }, options),
-        show,
-      },
-      known,
-    );
+    void sendChanges({ waitId: params.id, linkToken, show }, known);
   });
   useEffect(() => {
     if (saved && pending?.length) send(saved);

@@ -50,7 +50,8 @@ export default {
     existingCategories: "Existing categories",
     name: "Name",
     nameEn: "In English (optional)",
-    nameEnHint: "A phone in any language but Korean shows this first.",
+    nameEnHint:
+      "A phone in any language but Korean shows this first. Its options then take English names too.",
     price: "Price",
     unit: "won",
     description: "Description (optional)",
@@ -67,6 +68,8 @@ export default {
     max: "Maximum",
     minHint: "With a minimum of 0, customers may skip it.",
     choice: "Choice {{number}}",
+    groupNameEn: "Option in English",
+    choiceEn: "Choice {{number}} in English",
     priceDelta: "Extra",
     addChoice: "Add a choice",
     removeChoice: "Delete choice {{number}}",

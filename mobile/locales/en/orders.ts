@@ -62,6 +62,7 @@ export default {
     seeMenu: "See the menu",
     seeOrder: "See the order",
     obstacles: {
+      unpaid: "These picks are waiting for their payment",
       off: "This store is not taking orders",
       empty: "Your cart is empty",
       ordered: "These picks have been ordered",
@@ -94,6 +95,7 @@ export default {
     findStores: "Find stores",
   },
   queue: {
+    party: "Waitlist No. {{number}}",
     empty: "No orders waiting",
     emptyHelp: "Orders appear here in turn once they are paid.",
     off: "Ordering is off",

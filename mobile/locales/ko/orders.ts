@@ -58,6 +58,7 @@ export default {
     seeMenu: "메뉴판 보기",
     seeOrder: "주문 보기",
     obstacles: {
+      unpaid: "결제를 기다리는 주문이 있어요",
       off: "이 매장은 지금 주문을 받지 않아요",
       empty: "담은 메뉴가 없어요",
       ordered: "이미 주문한 메뉴예요",
@@ -90,6 +91,7 @@ export default {
     findStores: "매장 찾기",
   },
   queue: {
+    party: "웨이팅 {{number}}번",
     empty: "들어온 주문이 없어요",
     emptyHelp: "결제가 끝난 주문이 여기에 차례로 나타나요.",
     off: "주문 받기가 꺼져 있어요",

@@ -7,7 +7,7 @@ import type {
 } from "@store-stamp/contract/menu/cart";
 import { isAvailable, lineKey, withQty } from "@store-stamp/contract/menu/pricing";
 
-export type CartContents = Pick<WaitCart, "items" | "note" | "content">;
+export type CartContents = Pick<WaitCart, "items" | "note" | "content"> & { done?: boolean };
 
 /** What a person did, said so that it still makes sense after someone else's changes. */
 export type CartChange =
@@ -17,6 +17,7 @@ export type CartChange =
   | { kind: "replace"; line: CartLine; next: CartLine }
   | { kind: "acceptPrice"; line: CartLine }
   | { kind: "note"; from: string; to: string }
+  | { kind: "done" }
   | { kind: "save" | "unsave"; article: SavedContent };
 
 /** A change that the server has yet to confirm. Each editor numbers its own from 1. */
@@ -33,10 +34,13 @@ function rewrite(items: CartLine[], line: CartLine, next: (current: CartLine) =>
   return items.flatMap((current) => (lineKey(current) === key ? (next(current) ?? []) : current));
 }
 
+function findLine(items: CartLine[], line: CartLine): CartLine | undefined {
+  return items.find((current) => lineKey(current) === lineKey(line));
+}
+
 function add(items: CartLine[], line: CartLine): CartLine[] {
   const atLeastMin = (qty: number) => withQty(line, Math.max(qty, line.minQty));
-  const key = lineKey(line);
-  if (!items.some((current) => lineKey(current) === key)) return [...items, atLeastMin(line.qty)];
+  if (!findLine(items, line)) return [...items, atLeastMin(line.qty)];
   return rewrite(items, line, ({ qty }) => atLeastMin(qty + line.qty));
 }
 
@@ -49,28 +53,50 @@ function remove(items: CartLine[], line: CartLine): CartLine[] {
   );
 }
 
-/** When two people write at once both texts stay, since either may name an allergy. */
+/** Moves only portions that are still there, so that two people changing one line make no second. */
+function replace(items: CartLine[], line: CartLine, next: CartLine): CartLine[] {
+  const current = findLine(items, line);
+  if (!current) return items;
+  const isSplit = isAvailable(current) && current.qty - line.qty >= current.minQty;
+  const moved = isSplit ? line.qty : current.qty;
+  const successor = withQty(next, Math.max(moved + next.qty - line.qty, next.minQty));
+  if (isSplit || findLine(items, next)) {
+    const rest = isSplit ? withQty(current, current.qty - moved) : null;
+    return add(
+      rewrite(items, line, () => rest),
+      successor,
+    );
+  }
+  return rewrite(items, line, () => successor);
+}
+
+/** When two people write at once, each one's lines stay whole, since either may name an allergy. */
 function mergeNote(current: string, from: string, to: string): string {
   if (current === from) return to;
-  const added = (to.startsWith(from) ? to.slice(from.length) : to).trim();
-  return current.includes(added) ? current : `${current}\n${added}`.trim();
+  const [now = [], before = [], after = []] = [current, from, to].map((text) => text.split("\n"));
+  const kept = now.filter((line) => after.includes(line) || !before.includes(line));
+  const written = after.filter((line) => !before.includes(line) && !kept.includes(line));
+  return [...kept, ...written].join("\n").trim();
 }
 
 function applyChange(cart: CartContents, change: CartChange): Partial<CartContents> {
   const { items, note, content } = cart;
   switch (change.kind) {
     case "add":
-      return { items: add(items, change.line) };
+      return { done: false, items: add(items, change.line) };
     case "lessen":
       return {
+        done: false,
         items: rewrite(items, change.line, (current) =>
           withQty(current, Math.max(current.qty - change.by, current.minQty)),
         ),
       };
     case "remove":
-      return { items: remove(items, change.line) };
+      return { done: false, items: remove(items, change.line) };
     case "replace":
-      return { items: add(remove(items, change.line), change.next) };
+      return { done: false, items: replace(items, change.line, change.next) };
+    case "done":
+      return { done: true };
     case "acceptPrice": {
       const seenPrice = change.line.price;
       return {
@@ -92,12 +118,16 @@ function applyChange(cart: CartContents, change: CartChange): Partial<CartConten
 }
 
 export function applyChanges(cart: CartContents, changes: CartChange[]): CartContents {
-  const { items, note, content } = cart;
-  return changes.reduce((now, change) => ({ ...now, ...applyChange(now, change) }), {
-    items,
-    note,
-    content,
-  });
+  const { items, note, content, done } = cart;
+  const first: CartContents = { items, note, content, done };
+  return changes.reduce((now, change) => ({ ...now, ...applyChange(now, change) }), first);
+}
+
+/** Whether a companion took the line away first, and not to the same options. */
+export function comesTooLate({ items }: CartContents, change: CartChange): boolean {
+  return (
+    change.kind === "replace" && ![change.line, change.next].some((one) => findLine(items, one))
+  );
 }
 
 /** The changes that put these contents into another cart. */
@@ -105,7 +135,11 @@ export function changesToCarry({ items, note, content }: CartContents): CartChan
   return [
     ...items.map((line): CartChange => ({ kind: "add", line })),
     ...content.map((article): CartChange => ({ kind: "save", article })),
-    ...(note ? [{ kind: "note", from: "", to: note } as const] : []),
+    // A line each, since notes that were joined may be too long for one write.
+    ...note
+      .split("\n")
+      .filter(Boolean)
+      .map((to): CartChange => ({ kind: "note", from: "", to })),
   ];
 }
 
@@ -124,17 +158,18 @@ export function withPending(cart: WaitCart, pending: PendingChange[]): CartConte
 
 /** Lines as a request names them. */
 function toLineInputs(items: CartLine[]): CartWrite["items"] {
-  return items.map(({ menuItemId, qty, options, seenPrice }) => ({
+  return items.map(({ menuItemId, qty, options, seenPrice, optionNames }) => ({
     menuItemId,
     qty,
     options,
     seenPrice,
+    seenNames: optionNames,
   }));
 }
 
 export function toWrite(
   version: number,
-  { items, note, content }: CartContents,
+  { items, note, content, done }: CartContents,
   changes: PendingChange[] = [],
 ): CartWrite {
   const lastChanges = new Map(changes.map(({ editor, number }) => [editor, number]));
@@ -142,13 +177,8 @@ export function toWrite(
     version,
     items: toLineInputs(items),
     note,
+    done,
     contentIds: content.map(({ id }) => id),
     marks: [...lastChanges].map(([editor, lastChange]) => ({ editor, lastChange })),
   };
-}
-
-/** What to call a change in a message. Null for the note. */
-export function subjectOf(change: CartChange): string | null {
-  if ("line" in change) return change.line.name;
-  return "article" in change ? change.article.title : null;
 }

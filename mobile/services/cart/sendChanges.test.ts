@@ -1,4 +1,5 @@
 import { cartWrite } from "@store-stamp/contract/menu/cart";
+import { getCart, saveCart } from "@store-stamp/contract/menu/cartEndpoints";
 import {
   acceptLines,
   indexMenu,
@@ -8,11 +9,12 @@ import {
 } from "@store-stamp/contract/menu/pricing";
 import { pollMs } from "@store-stamp/contract/notices/endpoints";
 
-import { ApiError } from "@/services/api/apiError";
 import { userStorage } from "@/services/userStorage";
+import { allWrites } from "@/services/writes/write";
 import { changeDraft, moveDraftOnto, pendingFor, queueChanges, useCarts } from "@/store/carts";
 import { endSession, startSession } from "@/store/session";
 import { customer, storeId } from "@/testing/samples";
+import { lostReply, refusal, reply, stubServer } from "@/testing/stubServer";
 
 import { applyChanges, emptyContents, toWrite, withPending } from "./changes";
 import { sendChanges } from "./sendChanges";
@@ -30,18 +32,22 @@ const add = (item, qty = 1) => ({ kind: "add", line: lineOf(item, qty) });
 const quantities = ({ items }) => Object.fromEntries(items.map(({ name, qty }) => [name, qty]));
 
 const waitId = "wait";
-const refuse = (status, code, message = code) => ApiError.refusal(status, { code, message });
+const cartFacts = {
+  ...{ storeId, queueNo: 1, partySize: 2, table: null, total: 0, state: "open", viewer: "party" },
+  ...{ done: false, orderId: null, unseen: false, changedAt: null },
+};
 
 /** The server's side of one cart. `network` says what becomes of each next write. */
 function fakeCart() {
   const fake = {
     menu: indexMenu([belly, neck, stew]),
-    cart: { ...emptyContents, version: 0, marks: [], editable: true },
+    cart: { ...emptyContents, ...cartFacts, version: 0, marks: [], editable: true },
     network: [],
+    readsToLose: 0,
     save(body) {
       const { version, items, note, marks } = cartWrite.parse(body);
-      if (!fake.cart.editable) throw refuse(409, "cart_closed");
-      if (version !== fake.cart.version) throw refuse(409, "cart_stale");
+      if (!fake.cart.editable) throw refusal(409, "cart_closed");
+      if (version !== fake.cart.version) throw refusal(409, "cart_stale");
       try {
         const priced = priceCart(acceptLines(items, fake.menu, fake.cart.items), fake.menu);
         fake.cart = {
@@ -52,25 +58,32 @@ function fakeCart() {
           marks: [...fake.cart.marks, ...marks],
         };
       } catch ({ status, code, text }) {
-        throw refuse(status, code, text.ko);
+        throw refusal(status, code, text.ko);
       }
     },
     companion: (...changes) =>
       fake.save(toWrite(fake.cart.version, applyChanges(fake.cart, changes))),
-    send: () => sendChanges(channel, fake.shown),
-  };
-  fake.shown = fake.cart;
-  const channel = {
-    waitId,
-    read: async () => fake.cart,
-    show: (cart) => (fake.shown = cart),
-    async write(body) {
-      const fate = fake.network.shift();
-      if (fate !== "requestLost") fake.save(body);
-      if (fate) throw ApiError.failure("unreachable");
-      return fake.cart;
+    async send() {
+      void sendChanges({ waitId, show: (cart) => (fake.shown = cart) }, fake.shown);
+      await jest.advanceTimersByTimeAsync(0);
     },
   };
+  fake.shown = fake.cart;
+  const http = stubServer();
+  const kept = new Map();
+  http.on(getCart, () => (fake.readsToLose-- > 0 ? lostReply() : reply(fake.cart)));
+  http.on(saveCart, ({ data, headers: { "Idempotency-Key": key } }) => {
+    const fate = fake.network.shift();
+    try {
+      if (fate !== "requestLost" && !kept.has(key)) {
+        fake.save(JSON.parse(data));
+        kept.set(key, fake.cart);
+      }
+    } catch (refused) {
+      return refused;
+    }
+    return fate ? lostReply() : reply(kept.get(key));
+  });
   return fake;
 }
 
@@ -78,8 +91,9 @@ function fakeCart() {
 async function restartApp() {
   await jest.advanceTimersByTimeAsync(0);
   const stored = await userStorage.getItem("carts");
-  jest.clearAllTimers();
-  useCarts.setState(useCarts.getInitialState());
+  startSession({ token: "token", user: customer });
+  endSession();
+  await jest.advanceTimersByTimeAsync(0);
   await userStorage.setItem("carts", stored);
   await useCarts.persist.rehydrate();
 }
@@ -92,7 +106,7 @@ beforeEach(() => {
   useCarts.setState(useCarts.getInitialState());
   server = fakeCart();
 });
-afterEach(() => jest.clearAllTimers());
+afterEach(() => expect(allWrites()).toEqual([]));
 
 test("changes are applied again to a cart that a companion changed first", async () => {
   queueChanges(waitId, [add(neck), add(belly), add(belly)]);
@@ -123,8 +137,10 @@ test("it keeps trying by itself while the server is out of reach", async () => {
   server.network = ["requestLost", "requestLost"];
   queueChanges(waitId, [add(neck)]);
   await server.send();
-  await jest.advanceTimersByTimeAsync(2 * pollMs);
-  expect(quantities(server.shown)).toEqual({ 목살: 1 });
+  server.companion(add(stew));
+  server.readsToLose = 2;
+  await jest.advanceTimersByTimeAsync(4 * pollMs);
+  expect(quantities(server.shown)).toEqual({ 찌개: 1, 목살: 1 });
 });
 
 test("any mix of lost requests, lost replies and companions adds each pick once", async () => {
@@ -162,7 +178,7 @@ test("once the wait has ended, only what never arrived is reported", async () =>
   await server.send();
   queueChanges(waitId, [add(stew)]);
   server.cart = { ...server.cart, editable: false };
-  await server.send();
+  await jest.advanceTimersByTimeAsync(pollMs);
   expect(problems()).toEqual([expect.stringMatching(/^찌개 /)]);
   expect(pendingFor(waitId)).toEqual([]);
 });
@@ -178,6 +194,36 @@ test("a cart begun before joining moves onto the wait once, even from two tabs",
   }
   expect([quantities(server.cart), server.cart.note]).toEqual([{ 삼겹살: 5 }, "새우\n땅콩"]);
   expect(useCarts.getState().drafts[storeId]).toBeUndefined();
+});
+
+test("a cart and changes that release 0.1.0 stored on the device still reach the wait", async () => {
+  const state = {
+    drafts: { [storeId]: { items: [lineOf(belly, 2)], note: "땅콩", content: [], id: "draft" } },
+    pending: { [waitId]: [{ editor: "run", number: 1, change: add(neck), madeAt: Date.now() }] },
+  };
+  await userStorage.setItem("carts", JSON.stringify({ state, version: 0 }));
+  await useCarts.persist.rehydrate();
+  moveDraftOnto(waitId, storeId);
+  await server.send();
+  expect([quantities(server.cart), server.cart.note]).toEqual([{ 목살: 1, 삼겹살: 2 }, "땅콩"]);
+});
+
+test("a long note written offline joins a companion's long one", async () => {
+  const [mine, theirs] = ["가", "나"].map((letter) => letter.repeat(200));
+  queueChanges(waitId, [{ kind: "note", from: "", to: mine }]);
+  server.companion({ kind: "note", from: "", to: theirs });
+  await server.send();
+  expect([server.cart.note, problems()]).toEqual([`${theirs}\n${mine}`, undefined]);
+});
+
+test("two phones change one line at once: one line, and the second is told", async () => {
+  server.companion(add(neck, 3));
+  const line = lineOf(neck, 3);
+  queueChanges(waitId, [{ kind: "replace", line, next: lineOf(belly, 3) }]);
+  server.companion({ kind: "replace", line, next: lineOf(stew, 3) });
+  await server.send();
+  expect(quantities(server.cart)).toEqual({ 찌개: 3 });
+  expect(problems()).toEqual([expect.stringMatching(/목살.*일행이 먼저/)]);
 });
 
 test("signing out leaves no cart on the device", async () => {
@@ -218,7 +264,10 @@ test.each([
 
 test.each([
   ["땅콩", "땅콩", "우유", "우유"],
-  ["땅콩, 새우", "땅콩", "땅콩 우유", "땅콩, 새우\n우유"],
+  ["땅콩, 새우", "땅콩", "땅콩 우유", "땅콩, 새우\n땅콩 우유"],
+  ["땅콩 알레르기", "", "콩 알레르기", "땅콩 알레르기\n콩 알레르기"],
+  ["콩 알레르기", "", "땅콩 알레르기", "콩 알레르기\n땅콩 알레르기"],
+  ["땅콩\n새우", "땅콩", "호두", "새우\n호두"],
   ["땅콩, 새우", "땅콩", "", "땅콩, 새우"],
 ])("the note %j, edited from %j to %j, becomes %j", (note, from, to, merged) => {
   expect(applyChanges({ ...emptyContents, note }, [{ kind: "note", from, to }]).note).toBe(merged);

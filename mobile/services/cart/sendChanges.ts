@@ -1,29 +1,70 @@
-import type { CartWrite, WaitCart } from "@store-stamp/contract/menu/cart";
-import { pollMs } from "@store-stamp/contract/notices/endpoints";
+import type { WaitCart } from "@store-stamp/contract/menu/cart";
+import { getCart, saveCart } from "@store-stamp/contract/menu/cartEndpoints";
 
 import { type ApiError, toApiError } from "@/services/api/apiError";
+import type { InputOf } from "@/services/api/client";
 import { i18n } from "@/services/i18n";
+import { enqueue } from "@/services/writes/queue";
+import { awaitsAnswer } from "@/services/writes/write";
 import { dropPending, pendingFor, reportProblem } from "@/store/carts";
+import { onSessionEnd } from "@/store/session";
+import { shownName } from "@/utils/menuNames";
 
-import { isHeldBy, type PendingChange, subjectOf, toWrite, withPending } from "./changes";
+import {
+  type CartChange,
+  comesTooLate,
+  isHeldBy,
+  type PendingChange,
+  toWrite,
+  withPending,
+} from "./changes";
 
 export interface CartChannel {
   waitId: string;
-  read: () => Promise<WaitCart>;
-  write: (body: CartWrite) => Promise<WaitCart>;
+  linkToken?: string | null;
   /** Puts a newer cart on the screen. */
   show: (cart: WaitCart) => void;
 }
 
+/** The queue asks until the server answers. It stores nothing, as the changes are stored already. */
+function ask<E extends typeof getCart | typeof saveCart>(
+  { linkToken }: CartChannel,
+  endpoint: E,
+  input: InputOf<E>,
+): Promise<WaitCart> {
+  return new Promise((resolve, reject) => {
+    enqueue(endpoint, input, {
+      ...{ linkToken, shownBy: "nobody", evenOffline: true },
+      onOutcome(write) {
+        if (write.state === "settled") resolve(write.reply as WaitCart);
+        else if (!awaitsAnswer(write)) reject(toApiError(write.error));
+      },
+    });
+  });
+}
+
+/** A note is quoted in full, so that it can still be said aloud. */
+function subjectOf(change: CartChange): string {
+  if ("line" in change) return shownName(change.line);
+  if ("article" in change) return change.article.title;
+  if (change.kind === "done") return i18n.t("cart.done");
+  return change.to ? i18n.t("cart.noteIs", { note: change.to }) : i18n.t("cart.note");
+}
+
+function report(waitId: string, changes: PendingChange[], reason: string): void {
+  const what = [...new Set(changes.map(({ change }) => subjectOf(change)))].join(", ");
+  if (what) reportProblem(waitId, i18n.t("cart.notSaved", { what, reason }));
+}
+
 function giveUp(waitId: string, changes: PendingChange[], { message }: ApiError): void {
-  const names = changes.map(({ change }) => subjectOf(change) ?? i18n.t("cart.note"));
-  const what = [...new Set(names)].join(", ");
-  reportProblem(waitId, i18n.t("cart.notSaved", { what, reason: message }));
+  report(waitId, changes, message);
   dropPending(waitId, (change) => changes.includes(change));
 }
 
-/** Ends when nothing is pending, and throws when the server cannot be asked. */
-async function sendAll({ waitId, read, write, show }: CartChannel, known: WaitCart) {
+/** Ends when nothing is pending, and throws when the server will not show the cart. */
+async function sendAll(channel: CartChannel, known: WaitCart) {
+  const { waitId, show } = channel;
+  const params = { id: waitId };
   let cart = known;
   let oneAtATime = false;
   for (;;) {
@@ -32,12 +73,18 @@ async function sendAll({ waitId, read, write, show }: CartChannel, known: WaitCa
     const batch = pendingFor(waitId).slice(0, oneAtATime ? 1 : undefined);
     if (batch.length === 0) return;
     try {
-      cart = await write(toWrite(version, withPending(cart, batch), batch));
+      const before = cart;
+      const body = toWrite(version, withPending(before, batch), batch);
+      cart = await ask(channel, saveCart, { params, body });
+      const late = batch.filter(({ change }, place) =>
+        comesTooLate(withPending(before, batch.slice(0, place)), change),
+      );
+      report(waitId, late, i18n.t("cart.companionWasFirst"));
     } catch (thrown) {
       const error = toApiError(thrown);
       if (!error.isFinal) throw error;
       // A refusal counts only against the latest cart, which may even hold these changes already.
-      cart = await read();
+      cart = await ask(channel, getCart, { params });
       if (cart.version === version) {
         if (batch.length === 1 || !cart.editable) giveUp(waitId, batch, error);
         else oneAtATime = true;
@@ -48,26 +95,18 @@ async function sendAll({ waitId, read, write, show }: CartChannel, known: WaitCa
 }
 
 const sending = new Set<string>();
-const retries = new Map<string, ReturnType<typeof setTimeout>>();
+// The queue then drops its writes, which never answer.
+onSessionEnd(() => sending.clear());
 
 /**
  * Saves a wait's pending changes, each exactly once. It applies them again to a cart that someone
- * else has changed, and keeps trying while the server is out of reach, whatever screen is open.
+ * else has changed, whatever screen is open.
  */
 export async function sendChanges(channel: CartChannel, known: WaitCart): Promise<void> {
   const { waitId } = channel;
   if (sending.has(waitId)) return;
   sending.add(waitId);
-  clearTimeout(retries.get(waitId));
-  try {
-    await sendAll(channel, known);
-  } catch (error) {
-    if (toApiError(error).isFinal) return;
-    retries.set(
-      waitId,
-      setTimeout(() => void sendChanges(channel, known), pollMs),
-    );
-  } finally {
-    sending.delete(waitId);
-  }
+  // The cart's own query shows a refusal, and its next reply sends what is still pending.
+  await sendAll(channel, known).catch(() => {});
+  sending.delete(waitId);
 }

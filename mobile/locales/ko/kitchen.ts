@@ -1,0 +1,17 @@
+export default {
+  title: "주방",
+  open: "주방 화면",
+  totals: "준비할 수량",
+  noTotals: "손님이 메뉴를 고르면 여기에 모여요.",
+  empty: "지금 준비할 메뉴가 없어요",
+  emptyHelp: "방금 앉은 팀, 호출한 팀, 다음 {{count}}팀이 고른 메뉴가 여기에 나와요.",
+  done: "다 고름",
+  picking: "고르는 중",
+  changed: "시작 후 변경",
+  paid: "결제를 마친 메뉴예요. 주문 {{orderNo}}번에서 확인해 주세요.",
+  start: "조리 시작",
+  started: "시작한 팀",
+  unstart: "시작 취소",
+  print: "전표 인쇄",
+  states: { seated: "착석", called: "호출됨", waiting: "대기 중" },
+};
