@@ -30,7 +30,7 @@ test("a tablet shows twelve rows, takes each double tap once, and stays where it
   const top = async (queueNo) => (await row(tablet, queueNo).boundingBox()).y;
 
   await doubleTap(button(tablet, "1번 호출"), 120);
-  await expect(row(tablet, 1)).toContainText("호출");
+  await expect(row(tablet, 1)).toContainText(/호출 0:\d\d 전/);
   await doubleTap(button(tablet, "5번 호출"), 650);
   await expect.poll(async () => (await top(5)) < (await top(2))).toBe(true);
   await doubleTap(button(tablet, "1번 착석"), 400);
@@ -38,6 +38,7 @@ test("a tablet shows twelve rows, takes each double tap once, and stays where it
   await expectAccessible(tablet);
   await tablet.getByRole("radio", { name: "7", exact: true }).tap();
   await expect(button(tablet, "테이블 7")).toBeVisible();
+  await expect(row(tablet, 13)).toBeInViewport({ ratio: 1 });
   await expectAccessible(tablet);
   const { active, ended } = await line.board();
   expect(ended).toMatchObject([{ queueNo: 1, table: "7" }]);

@@ -8,7 +8,15 @@ import type { Area, Rush } from "./shop";
 /** As many as a phone shows, beside the guests who are picking. */
 const partiesInPlay = 3;
 
-const standing = ({ state, calls, postponesLeft }) => ({ state, calls, postponesLeft });
+/** Only the guests whom a host adds by hand come in fives. */
+const walkInSize = 5;
+
+const standing = ({ state, calls, postponesLeft, table }) => ({
+  state,
+  calls,
+  postponesLeft,
+  table,
+});
 
 /** The hosts' board. Each party is called and seated, or postpones and then leaves. */
 export async function line({ shop, dice, staff, timesShown }: Rush): Promise<Area> {
@@ -16,18 +24,22 @@ export async function line({ shop, dice, staff, timesShown }: Rush): Promise<Are
   const parties = [];
   const collisions: string[] = [];
   const read = ({ id }) => api.call(waitlist.getWait, { params: { id } }, owner);
+  const board = () => api.call(waitlist.getBoard, { params: { storeId: shop.storeId } }, owner);
+  const isWalkIn = ({ partySize }) => partySize === walkInSize;
   const matches = async (party) =>
     JSON.stringify(standing(await read(party))) === JSON.stringify(party.meant);
 
   /** A party in this state, on which no earlier action is still on its way. */
-  async function take(state: "waiting" | "called") {
-    let party = parties.find((one) => !one.isTaken && !one.isDone && one.meant.state === state);
+  async function take(state: "waiting" | "called", ofSize?: number) {
+    const isFree = (one) => !one.isTaken && !one.isDone && one.meant.state === state;
+    let party = parties.find((one) => isFree(one) && one.partySize === (ofSize ?? one.partySize));
     if (party) party.isTaken = true;
     else {
-      const { id, queueNo } = await shop.addParty();
+      const partySize = ofSize ?? dice.shuffled([2, 4, 8])[0];
+      const { id, queueNo } = await shop.addParty(partySize, parties.length % 2 === 0);
       const params = { id };
       if (state === "called") await api.call(waitlist.callParty, { params }, owner);
-      party = { id, queueNo, meant: standing(await read(params)), isTaken: true };
+      party = { id, queueNo, partySize, meant: standing(await read(params)), isTaken: true };
       parties.push(party);
     }
     await expect.poll(() => matches(party), { timeout: 30_000 }).toBe(true);
@@ -39,11 +51,15 @@ export async function line({ shop, dice, staff, timesShown }: Rush): Promise<Are
     await person.tap(person.button(`${queueNo}번 ${action}`));
   }
 
-  async function postpone(person: Person, { queueNo }) {
+  async function pressInSheet(person: Person, { queueNo }, name: string) {
     await person.goTo("웨이팅");
     const opener = person === staff[0] ? person.button(`${queueNo}번 더 보기`) : undefined;
     await person.tap(opener ?? row(person.page, queueNo));
-    await person.tap(person.button(`${queueNo}번 맨 뒤로 미루기`, person.sheet));
+    await person.tap(person.button(name, person.sheet));
+  }
+
+  async function postpone(person: Person, party) {
+    await pressInSheet(person, party, `${party.queueNo}번 맨 뒤로 미루기`);
     await expect(person.sheet).toBeHidden();
   }
 
@@ -80,6 +96,30 @@ export async function line({ shop, dice, staff, timesShown }: Rush): Promise<Are
         await pressOnRow(person, party, "착석");
         Object.assign(party, { isDone: true, meant: { ...party.meant, state: "seated" } });
       },
+      async "seat a party at a table"(person) {
+        const party = await take("waiting");
+        await pressInSheet(person, party, "테이블 정해서 착석");
+        await person.tap(person.sheet.getByRole("radio", { name: "7", exact: true }));
+        await expect(person.sheet).toBeHidden();
+        Object.assign(party, {
+          isDone: true,
+          meant: { ...party.meant, state: "seated", table: "7" },
+        });
+      },
+      async "add a guest with no number"(person) {
+        await person.goTo("웨이팅");
+        await person.tap(person.button("대기 등록"));
+        await person.tap(person.sheet.getByRole("switch"));
+        await person.tap(person.sheet.getByRole("radio", { name: `${walkInSize}명` }));
+        await person.tap(person.button("등록하기"));
+        await expect(person.sheet.getByRole("img", { name: /QR/ })).toBeVisible({
+          timeout: 60_000,
+        });
+        await person.tap(person.button("확인", person.sheet));
+        const [added, ...twice] = (await board()).active.filter(isWalkIn);
+        expect([added.noPhone, twice]).toEqual([true, []]);
+        await api.call(waitlist.seatParty, { params: { id: added.id } }, owner);
+      },
     },
     jointActions: {
       async "both call one party"() {
@@ -89,14 +129,15 @@ export async function line({ shop, dice, staff, timesShown }: Rush): Promise<Are
       },
       async "both postpone one party"() {
         const party = await take("waiting");
-        // From last place it would be refused.
-        const behind = await take("waiting");
+        // From last place in its group it would be refused.
+        const behind = await take("waiting", party.partySize);
         party.meant = { ...party.meant, postponesLeft: party.meant.postponesLeft - 1 };
         await bothAtOnce(party, /\/postpone$/, "맨 뒤로", (host) => postpone(host, party));
         behind.isTaken = false;
       },
     },
     async check() {
+      expect((await board()).active.filter(isWalkIn), "guests added twice").toEqual([]);
       for (const party of parties)
         expect(standing(await read(party)), `No. ${party.queueNo}`).toEqual(party.meant);
       for (const label of collisions)

@@ -1,7 +1,7 @@
 import { addMenuItem } from "../../contract/menu/menuEndpoints";
 import { joinWaitlist } from "../../contract/waitlist/endpoints";
 import { type Api, newPhone } from "../support/api";
-import { everyDay } from "../support/line";
+import { everyDay, threeGroups } from "../support/line";
 import type { Dice } from "./dice";
 import type { Person } from "./person";
 
@@ -10,6 +10,7 @@ export async function openShop(api: Api) {
     name: "금요일 식당",
     hours: everyDay("00:00", "00:00"),
     services: { stamps: true, waitlist: true },
+    seatingGroups: threeGroups,
   });
   const { id: storeId, owner } = store;
   return {
@@ -20,8 +21,10 @@ export async function openShop(api: Api) {
         { params: { storeId }, body: { category: "식사", name, price: 9_000 } },
         owner,
       ),
-    addParty: () =>
-      api.call(joinWaitlist, { body: { storeId, partySize: 2, phone: newPhone() } }, owner),
+    addParty(partySize = 2, hasPhone = true) {
+      const who = hasPhone ? { phone: newPhone() } : { noPhone: true };
+      return api.call(joinWaitlist, { body: { storeId, partySize, ...who } }, owner);
+    },
   };
 }
 

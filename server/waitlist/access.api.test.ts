@@ -23,6 +23,8 @@ const table = {
   "GET /waitlist/:id/cart": [undefined, anyoneInvolved],
   "PUT /waitlist/:id/cart": [{ version: 0, items: [], note: "창가" }, anyoneInvolved.with(1, 403)],
   "POST /waitlist/:id/cart/seen": [{ version: 0 }, hostOnly],
+  "POST /waitlist/:id/cart/start": [{}, hostOnly],
+  "DELETE /waitlist/:id/cart/start": [undefined, hostOnly],
   "GET /waitlist/:id/companion-link": [undefined, partyOrHost.with(1, 403)],
   "POST /waitlist/:id/cancel": [undefined, partyOrHost],
   "POST /waitlist/:id/postpone": [undefined, partyOrHost],

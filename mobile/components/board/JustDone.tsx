@@ -19,7 +19,7 @@ function movedAt({ postponed, endedAt, state, cancelledBy }: BoardParty): number
 
 function Bar({ text, children }: { text: string; children: ReactNode }) {
   return (
-    <View className="mb-2 flex-row items-center gap-1 rounded-2xl bg-ink py-1 pl-4 pr-1">
+    <View className="mb-2 flex-row items-center gap-1 rounded-2xl bg-ink py-1 pl-4 pr-1 md:mt-2">
       <Text variant="label" color="surface" role="status" className="flex-1">
         {text}
       </Text>
@@ -33,7 +33,7 @@ interface JustDoneProps {
   onTable: (party: BoardParty) => void;
 }
 
-/** Under the list for a minute: the latest such move, with its undo, and a seated party's table. */
+/** For a minute: the latest such move, with its undo, and a seated party's table. */
 export default function JustDone({ board, onTable }: JustDoneProps) {
   const { t } = useTranslation();
   const now = useServerNow();

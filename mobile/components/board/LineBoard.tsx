@@ -54,6 +54,7 @@ export default function LineBoard({ board, controls }: LineBoardProps) {
       <PartyPicks key={id} waitId={id} />
     </Card>
   );
+  const justDone = <JustDone board={board} onTable={({ id }) => open("table", id)} />;
 
   return (
     <View className="flex-1 flex-row gap-4">
@@ -93,7 +94,7 @@ export default function LineBoard({ board, controls }: LineBoardProps) {
           showsVerticalScrollIndicator={false}
           tabIndex={0}
         />
-        <JustDone board={board} onTable={({ id }) => open("table", id)} />
+        {!isWide && justDone}
       </View>
       {isWide && (
         <View className="w-72 lg:w-80 xl:w-[360px]">
@@ -103,6 +104,7 @@ export default function LineBoard({ board, controls }: LineBoardProps) {
               <BoardOverview board={board} />
             </View>
           </ScrollView>
+          {justDone}
         </View>
       )}
       {sheet === "table" && chosen && (

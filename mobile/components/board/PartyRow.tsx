@@ -8,9 +8,9 @@ import Touchable from "@/components/ui/Touchable";
 import { useIsRoomy, useIsWide } from "@/hooks/ui/useIsWide";
 
 import ActionButton from "./ActionButton";
-import { useHost } from "./hostContext";
 import PartyBadges from "./PartyBadges";
-import { forParty, spellParty, spellStay } from "./partyText";
+import PartyProgress from "./PartyProgress";
+import { forParty, spellParty } from "./partyText";
 
 interface PartyRowProps {
   party: BoardParty;
@@ -26,7 +26,6 @@ interface PartyRowProps {
 export default function PartyRow(props: PartyRowProps) {
   const { party, selected, isFirst, isLast, onSelect, onMore } = props;
   const { t } = useTranslation();
-  const { now } = useHost();
   const isWide = useIsWide();
   const isRoomy = useIsRoomy();
   const isCalled = party.state === "called";
@@ -45,7 +44,7 @@ export default function PartyRow(props: PartyRowProps) {
         aria-current={selected}
         meaning={party.id}
         onPress={isWide ? onSelect : onMore}
-        className={`flex-1 flex-row items-center gap-3 pl-3 ${isRoomy ? "py-[3px]" : "py-2"}`}
+        className={`flex-1 flex-row items-center gap-3 pl-3 ${isWide ? "py-[3px]" : "py-2"}`}
       >
         <Text
           variant="title"
@@ -60,14 +59,12 @@ export default function PartyRow(props: PartyRowProps) {
             <PartyBadges party={party} />
           </View>
           <View className={isRoomy ? "flex-row gap-2" : ""}>
-            <Text variant="caption" className="shrink-0">
-              {spellStay(party, now)}
-            </Text>
+            <PartyProgress party={party} />
             {party.note !== "" && (
               <Text
                 variant="label"
                 color="danger"
-                numberOfLines={isRoomy ? 1 : 2}
+                numberOfLines={isWide ? 1 : 2}
                 className="shrink"
               >
                 {party.note.replace(/\s*\n\s*/g, " / ")}

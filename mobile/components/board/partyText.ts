@@ -17,16 +17,16 @@ export function spellParty({ partySize, maskedPhone, noPhone }: BoardParty): str
   return `${i18n.t("wait.people", { count: partySize })} · ${who}`;
 }
 
-/** `18분째 · 고른 메뉴 4개`. An ended wait gives the time at which it ended. */
-export function spellStay({ createdAt, endedAt, pickCount }: BoardParty, now: string): string {
+/** `18분째`. An ended wait gives the time at which it ended. */
+export function spellStay({ createdAt, endedAt }: BoardParty, now: string): string {
+  if (endedAt) return formatTime(endedAt);
   const minutes = Math.floor((Date.parse(now) - Date.parse(createdAt)) / minuteMs);
-  const waited =
-    minutes < 1
-      ? i18n.t("board.justJoined")
-      : i18n.t("board.waited", { time: spellMinutes(minutes) });
-  const picks =
-    pickCount > 0 ? i18n.t("board.picks", { count: pickCount }) : i18n.t("board.noPicks");
-  return `${endedAt ? formatTime(endedAt) : waited} · ${picks}`;
+  if (minutes < 1) return i18n.t("board.justJoined");
+  return i18n.t("board.waited", { time: spellMinutes(minutes) });
+}
+
+export function spellPicks({ pickCount: count }: BoardParty): string {
+  return count > 0 ? i18n.t("board.picks", { count }) : i18n.t("board.noPicks");
 }
 
 export function spellTable(table: string): string {

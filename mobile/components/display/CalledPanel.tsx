@@ -7,7 +7,7 @@ import { chime } from "@/services/chime";
 
 import DisplayText from "./DisplayText";
 
-const fitLarge = 3;
+const fitLarge = 2;
 
 interface CalledPanelProps {
   called: Display["called"];
@@ -55,8 +55,8 @@ export default function CalledPanel({ called, unit }: CalledPanelProps) {
             className="rounded-2xl bg-surface"
             style={{ paddingHorizontal: 2 * unit }}
           >
-            <DisplayText size={(isCrowded ? 7 : 10) * unit} color="brand">
-              {queueNo}
+            <DisplayText size={(isCrowded ? 5.5 : 8) * unit} color="brand">
+              {t("wait.number", { number: queueNo })}
             </DisplayText>
           </View>
         ))}

@@ -30,7 +30,8 @@ export default function DisplayBoard({ action }: DisplayBoardProps) {
   const isSideways = width > height;
   const unit = Math.min(Math.max(width, height) / 1.5, Math.min(width, height)) / 100;
   const query = useApiQuery(getDisplay, { params: { storeId: useOwnStoreId() } }, { poll: true });
-  const stale = useIsStale(query) && t("wait.staleHelp", { time: formatTime(query.dataUpdatedAt) });
+  const stale =
+    useIsStale(query) && t("board.display.stale", { time: formatTime(query.dataUpdatedAt) });
   const silent = useSoundNeedsTouch() && t("board.display.touchForSound");
   const gap = 2 * unit;
 

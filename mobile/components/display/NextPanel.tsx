@@ -36,7 +36,11 @@ export default function NextPanel({ display: { groups, state }, unit }: NextPane
             className={`flex-1 justify-center ${index > 0 ? "border-t border-line" : ""}`}
           >
             <View className="flex-row items-baseline justify-between gap-2">
-              {isSplit && <DisplayText size={3.6 * unit}>{spellSizes(sizes)}</DisplayText>}
+              {isSplit && (
+                <DisplayText size={3.6 * unit}>
+                  {t("board.display.group", { sizes: spellSizes(sizes) })}
+                </DisplayText>
+              )}
               <DisplayText size={3 * unit} color="muted">
                 {count > 0 ? length.join(" · ") : t("wait.line.empty")}
               </DisplayText>

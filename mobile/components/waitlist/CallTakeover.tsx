@@ -45,7 +45,11 @@ export default function CallTakeover({ wait }: CallTakeoverProps) {
         className="flex-1 bg-brand"
         style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
       >
-        <ScrollView tabIndex={0} contentContainerClassName="grow justify-center">
+        <ScrollView
+          tabIndex={0}
+          className="web:outline-none"
+          contentContainerClassName="grow justify-center"
+        >
           <View className="items-center gap-3 px-6">
             <IconDisc icon="notifications" large />
             <Text variant="title" color="surface" role="heading" className="pt-2 text-center">

@@ -40,7 +40,7 @@ export default {
   calledAgo: "Called {{time}} ago",
   overdue: "Called {{count}} min ago",
   onMyWay: "On the way",
-  donePicking: "Done picking",
+  donePicking: "Done picking ({{count}})",
   noPhone: "No phone",
   unheard: {
     failed: "Not delivered",
@@ -109,7 +109,9 @@ export default {
     calledAgain: "입장해 주세요",
     noCall: "We will call your number",
     noCallAgain: "차례가 되면 불러 드릴게요",
+    group: "Parties of {{sizes}}",
     next: "Next · 다음 순서",
+    stale: "No connection. These numbers are from {{time}}.",
     touchForSound: "Touch the screen once, and each call will chime.",
   },
   door: {

@@ -36,7 +36,7 @@ export default {
   calledAgo: "호출 {{time}} 전",
   overdue: "호출 {{count}}분 지남",
   onMyWay: "가는 중",
-  donePicking: "다 골랐어요",
+  donePicking: "{{count}}개 다 골랐어요",
   noPhone: "번호 없음",
   unheard: {
     failed: "알림 전달 안 됨",
@@ -105,7 +105,9 @@ export default {
     calledAgain: "Please come in",
     noCall: "차례가 되면 불러 드릴게요",
     noCallAgain: "We will call your number",
+    group: "{{sizes}}",
     next: "다음 순서 · Next",
+    stale: "연결이 끊겼어요. {{time}} 기준 번호예요.",
     touchForSound: "화면을 한 번 누르면 호출할 때 소리가 나요.",
   },
   door: {
