@@ -33,11 +33,11 @@ export default function PartyRow(props: PartyRowProps) {
   // A seated party leaves the list, and a phone has no panel that would keep its picks in view.
   const opensPicks = !isWide && isCalled && (party.pickCount > 0 || party.note !== "");
   const fill = selected ? "bg-brand-soft" : isCalled ? "bg-warn-soft" : "bg-surface";
-  const ends = `${isFirst ? "rounded-t-3xl border-t pt-1" : ""} ${isLast ? "rounded-b-3xl pb-1" : ""}`;
+  const ends = `${isFirst ? "rounded-t-2xl" : ""} ${isLast ? "rounded-b-2xl" : ""}`;
 
   return (
     <View
-      className={`flex-row items-center gap-2 overflow-hidden border-x border-b border-line pr-3 ${ends} ${fill}`}
+      className={`-mb-px flex-row items-center gap-2 overflow-hidden border border-line pr-3 ${ends} ${fill}`}
     >
       {selected && <View className="absolute inset-y-0 left-0 w-1.5 bg-brand-bright" />}
       <Touchable

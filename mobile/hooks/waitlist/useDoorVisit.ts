@@ -29,7 +29,9 @@ export function useDoorVisit(onOver: () => void) {
   const noPhone = step === "noPhone";
   const sent = join.variables?.body;
   const isSameGuest = noPhone ? sent?.noPhone === true : sent?.phone === phone;
-  const failure = isSameGuest ? join.error : null;
+  // Read at every render, so that a refusal shows here and goes with the visit, not to the tray.
+  const { error } = join;
+  const failure = isSameGuest ? error : null;
 
   useWalkAway({
     entry,
