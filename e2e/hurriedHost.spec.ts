@@ -78,7 +78,7 @@ test("a stale board is refused by name, and its stepper takes every tap", async 
   const phone = await openPhone({ as: line.owner, touch: true, live: false });
   await phone.goto("/staff/waitlist");
   await row(phone, 4).tap();
-  for (const _ of [1, 2, 3]) await button(phone, "인원 늘리기").tap();
+  for (let taps = 0; taps < 3; taps++) await button(phone, "인원 늘리기").tap();
   await phone.getByRole("dialog").getByRole("button", { name: "4번 호출" }).tap();
   await expect(row(phone, 4)).toContainText(/5명.*호출/);
 
@@ -101,12 +101,12 @@ test("a tourist joins at a phone by the door, and cannot miss the call that the 
 }) => {
   const line = await busyLine(api, 4, { seatingGroups: threeGroups });
   const viewport = { width: 360, height: 640 };
-  const door = await openPhone({ as: await api.signIn(line.owner.phone), touch: true, viewport });
-  await door.goto("/staff/waitlist");
-  await button(door, "오늘 현황").tap();
-  await button(door, /입구 태블릿으로 쓰기/).tap();
-  await expect(door.getByRole("group", { name: "숫자 키패드" })).toBeVisible();
-  await door.keyboard.type("24682468", { delay: 50 });
+  const door = await openPhone({
+    as: await api.pairDevice(line.owner, "door"),
+    touch: true,
+    viewport,
+  });
+  await door.goto("/locked/door");
   const expectNoScrolling = async () => {
     const overflowOf = (all) => Math.max(...all.map((one) => one.scrollHeight - one.clientHeight));
     const scrollers = door.getByRole("main").locator('> [tabindex="0"]');

@@ -58,14 +58,14 @@ export default function PartyRow(props: PartyRowProps) {
             <Text variant="strong">{spellParty(party)}</Text>
             <PartyBadges party={party} />
           </View>
-          <View className={isRoomy ? "flex-row gap-2" : ""}>
+          <View className={isRoomy ? "flex-row flex-wrap gap-x-2" : ""}>
             <PartyProgress party={party} />
             {party.note !== "" && (
               <Text
                 variant="label"
                 color="danger"
                 numberOfLines={isWide ? 1 : 2}
-                className="shrink"
+                className={isRoomy ? "shrink grow basis-32" : ""}
               >
                 {party.note.replace(/\s*\n\s*/g, " / ")}
               </Text>
