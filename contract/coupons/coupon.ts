@@ -8,6 +8,7 @@ export const discountTypes = ["amount", "percent"] as const;
 
 export const nearbyCouponMeters = 3_000;
 export const maxLiveCoupons = 50;
+export const couponUndoMinutes = 10;
 
 export const couponFields = z.object({
   title: text({ ko: "쿠폰 이름", en: "The coupon's title" }, 60),
@@ -57,11 +58,23 @@ const terms = z.object({
 });
 export type CouponTerms = z.infer<typeof terms>;
 
-export const coupon = terms.extend({ id, quota: z.int(), claimed: z.int(), expired: z.boolean() });
+export const coupon = terms.extend({
+  id,
+  quota: z.int(),
+  claimed: z.int(),
+  expired: z.boolean(),
+  /** The store has stopped offering it. */
+  stopped: z.boolean(),
+});
 export type Coupon = z.infer<typeof coupon>;
 
 /** A coupon as it is offered to the caller, who may already have claimed it. */
-export const offer = terms.extend({ id, held: z.boolean(), distanceMeters: z.int().nullable() });
+export const offer = terms.extend({
+  id,
+  held: z.boolean(),
+  used: z.boolean(),
+  distanceMeters: z.int().nullable(),
+});
 export type Offer = z.infer<typeof offer>;
 
 export const userCoupon = terms.extend({
@@ -71,6 +84,8 @@ export const userCoupon = terms.extend({
   usedAt: instant.nullable(),
   /** Won taken off, once it is used. */
   discount: z.int().nullable(),
+  /** It was used so lately that staff can still give it back. */
+  undoable: z.boolean(),
 });
 export type UserCoupon = z.infer<typeof userCoupon>;
 

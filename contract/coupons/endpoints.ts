@@ -35,7 +35,7 @@ export const listStoreOffers = endpoint({
   method: "GET",
   path: "/stores/:storeId/coupons",
   summary: "The coupons that a store offers now, by expiry",
-  access: ["customer"],
+  access: ["guest", "customer"],
   reads: ["coupons", "store"],
   params: storeParams,
   query: page,
@@ -129,6 +129,16 @@ export const withdrawCoupon = endpoint({
   params: idParams,
 });
 
+export const resumeCoupon = endpoint({
+  method: "POST",
+  path: "/coupons/:id/resume",
+  summary: "Offer a stopped coupon again",
+  access: ["staff"],
+  changes: ["coupons"],
+  params: idParams,
+  reply: coupon,
+});
+
 // A POST, so that the number stays out of URLs and proxies' logs.
 export const listCounterCoupons = endpoint({
   method: "POST",
@@ -149,4 +159,14 @@ export const spendCoupon = endpoint({
   params: idParams,
   body: z.object({ purchaseAmount: earnAmount.point }),
   reply: z.object({ discount: z.int(), payable: z.int() }),
+});
+
+export const unspendCoupon = endpoint({
+  method: "POST",
+  path: "/user-coupons/:id/undo",
+  summary: "Give back a coupon that was marked as used in the last ten minutes",
+  access: ["staff"],
+  changes: ["coupons"],
+  params: idParams,
+  reply: userCoupon,
 });

@@ -1,7 +1,7 @@
 import { defineRefusals } from "../http/refusal";
 import { groupDigits } from "../language";
 import { calendarDay, inSeoul } from "../time/seoul";
-import { maxLiveCoupons } from "./coupon";
+import { couponUndoMinutes, maxLiveCoupons } from "./coupon";
 
 export const couponRefusals = defineRefusals({
   coupons_off: {
@@ -30,6 +30,16 @@ export const couponRefusals = defineRefusals({
     ko: `${inSeoul(usedAt).format("M월 D일 HH:mm")}에 이미 사용한 쿠폰이에요.`,
     en: `This coupon was already used on ${inSeoul(usedAt).format("D MMM [at] HH:mm")}.`,
   }),
+  coupon_not_used: {
+    status: 409,
+    ko: "사용 처리되지 않은 쿠폰이에요.",
+    en: "This coupon is not marked as used.",
+  },
+  coupon_undo_too_late: {
+    status: 409,
+    ko: `사용 취소는 ${couponUndoMinutes}분 안에만 할 수 있어요.`,
+    en: `A coupon can be given back only within ${couponUndoMinutes} minutes.`,
+  },
   below_min_spend: (minSpend: number) => ({
     status: 409,
     ko: `${groupDigits(minSpend)}원 이상 결제할 때 쓸 수 있어요.`,

@@ -93,3 +93,12 @@ export const updateEditorPick = endpoint({
   body: editOf(editorPickFields),
   reply: editorPick,
 });
+
+export const deleteEditorPick = endpoint({
+  method: "DELETE",
+  path: "/editor-picks/:id",
+  summary: "Delete an editor pick",
+  access: ["editor"],
+  changes: ["editorPicks"],
+  params: idParams,
+});

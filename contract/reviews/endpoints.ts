@@ -16,6 +16,16 @@ export const listReviews = endpoint({
   reply: pageOf(review),
 });
 
+export const listOwnReviews = endpoint({
+  method: "GET",
+  path: "/me/reviews",
+  summary: "The caller's reviews, newest first",
+  access: ["customer"],
+  reads: ["reviews"],
+  query: pageQuery(serialId),
+  reply: pageOf(review.extend({ storeName: z.string() })),
+});
+
 export const getReviewChance = endpoint({
   method: "GET",
   path: "/stores/:storeId/review-chance",

@@ -28,5 +28,5 @@ export const review = z.object({
 });
 export type Review = z.infer<typeof review>;
 
-export const reviewChances = ["open", "no_visit", "already_reviewed"] as const;
+export const reviewChances = ["open", "no_visit", "already_reviewed", "own_store"] as const;
 export type ReviewChance = (typeof reviewChances)[number];

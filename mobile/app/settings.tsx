@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 
 import DemoCard from "@/components/demo/DemoCard";
-import OrderHistoryCard from "@/components/orders/OrderHistoryCard";
 import ChannelsCard from "@/components/settings/ChannelsCard";
+import HistoryCard from "@/components/settings/HistoryCard";
 import LanguageCard from "@/components/settings/LanguageCard";
 import PermissionsCard from "@/components/settings/PermissionsCard";
 import SessionCard from "@/components/settings/SessionCard";
@@ -19,7 +19,7 @@ export default function SettingsRoute() {
   return (
     <Screen header={<BackHeader title={t("settings.title")} />}>
       <Sections>
-        {user && <OrderHistoryCard />}
+        {user && <HistoryCard />}
         {user && <ChannelsCard user={user} />}
         <LanguageCard />
         <PermissionsCard />

@@ -32,6 +32,7 @@ export const visits = {
   "picks/index": (s) => ({ shows: s.pick.title }),
   "picks/[id]": (s) => ({ ids: [s.pick.id], shows: s.pick.title }),
   recover: () => ({ shows: "20자" }),
+  "reviews/index": (s) => ({ as: s.customer, shows: s.review.text }),
   "reviews/[id]": (s) => ({ as: s.customer, ids: [s.review.id], shows: s.review.text }),
   settings: (s) => ({ as: s.customer, shows: "010-0000-9001" }),
   setup: () => ({ at: "/setup#token", shows: "이미 사용한 링크" }),

@@ -29,6 +29,7 @@ const forAnyone = [
   "GET /stores/:storeId/review-chance",
   "POST /coupons/:id/claim",
   "PATCH /editor-picks/:id",
+  "DELETE /editor-picks/:id",
 ];
 
 test.each(everyRoute)("%s admits only those it names", async (name, definition) => {

@@ -256,3 +256,34 @@ test("a coupon is forgotten 90 days after its last day", async () => {
   expect(await mineOn("2027-04-08")).toHaveLength(1);
   expect(await mineOn("2027-04-09")).toEqual([]);
 });
+
+describe("second thoughts", () => {
+  test("a use can be undone once, for ten minutes", async () => {
+    const { store, customer, held, spend } = await heldCoupon();
+    const undo = () => store.owner.post(`/user-coupons/${held.id}/undo`);
+    await spend(5_000);
+    expect(await itemsAt(customer, `/stores/${store.id}/coupons`)).toMatchObject([{ used: true }]);
+    await server.advance(10 * minuteMs - 1);
+    expect((await undo()).body).toMatchObject({ state: "owned", discount: null, usedAt: null });
+    expect(await undo()).toMatchObject(refused(409, "coupon_not_used"));
+
+    expect((await spend(7_000)).body.discount).toBe(700);
+    await server.advance(10 * minuteMs);
+    expect(await undo()).toMatchObject(refused(409, "coupon_undo_too_late"));
+  });
+
+  test("stopping keeps the quota, and the coupon can be offered again", async () => {
+    const { store, coupon } = await heldCoupon({ quota: 100, validTo: "2027-12-31" });
+    const [path, other] = [`/coupons/${coupon.id}`, await server.signIn()];
+    await store.owner.ok.delete(path);
+    expect(await store.owner.ok.get(path)).toMatchObject({ claimed: 1, quota: 100, stopped: true });
+    expect(await claim(other, coupon)).toMatchObject(refused(409, "coupon_gone"));
+    expect(await itemsAt(server.guest, `/stores/${store.id}/coupons`)).toEqual([]);
+
+    await store.owner.ok.post(`${path}/resume`);
+    expect(await itemsAt(server.guest, `/stores/${store.id}/coupons`)).toMatchObject([
+      { id: coupon.id, held: false, used: false },
+    ]);
+    expect((await claim(other, coupon)).status).toBe(200);
+  });
+});

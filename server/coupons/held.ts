@@ -1,6 +1,11 @@
-import { type UserCoupon, discountOn } from "@store-stamp/contract/coupons/coupon";
+import {
+  type UserCoupon,
+  couponUndoMinutes,
+  discountOn,
+} from "@store-stamp/contract/coupons/coupon";
 import { couponRefusals } from "@store-stamp/contract/coupons/refusals";
-import { type SQL, and, desc, eq, sql } from "drizzle-orm";
+import { after, minuteMs } from "@store-stamp/contract/time/seoul";
+import { type SQL, and, desc, eq, gt, sql } from "drizzle-orm";
 
 import { type Staff, creditOf } from "../auth/caller";
 import type { Scope } from "../context";
@@ -17,8 +22,9 @@ export function selectHeld({ db, now }: Scope, where: SQL | undefined) {
   const state = sql<UserCoupon["state"]>`case when ${userCoupons.usedAt} is not null then 'used'
     when ${isExpired(now)} then 'expired' else 'owned' end`;
   const { id, userId, couponId, usedAt, discount } = userCoupons;
+  const undoable = sql<boolean>`coalesce(${gt(usedAt, after(now, -couponUndoMinutes * minuteMs))}, false)`;
   return db
-    .select({ ...couponColumns(now), id, userId, couponId, usedAt, discount, state })
+    .select({ ...couponColumns(now), id, userId, couponId, usedAt, discount, state, undoable })
     .from(userCoupons)
     .innerJoin(coupons, eq(coupons.id, couponId))
     .innerJoin(stores, eq(stores.id, coupons.storeId))
@@ -40,7 +46,7 @@ export async function claimCoupon(scope: Scope, userId: string, couponId: string
     .onConflictDoNothing()
     .returning({ id: userCoupons.id });
   if (!held) throw couponRefusals.already_claimed();
-  if (coupon.claimed >= coupon.quota) throw couponRefusals.coupon_gone();
+  if (coupon.stopped || coupon.claimed >= coupon.quota) throw couponRefusals.coupon_gone();
   await db
     .update(coupons)
     .set({ claimed: coupon.claimed + 1 })
@@ -48,13 +54,14 @@ export async function claimCoupon(scope: Scope, userId: string, couponId: string
   return only(await selectHeld(scope, eq(userCoupons.id, held.id)));
 }
 
+async function lockHeld(scope: Scope, staff: Staff, id: string) {
+  const where = and(eq(userCoupons.id, id), eq(coupons.storeId, staff.storeId));
+  const [row] = await selectHeld(scope, where).for("no key update", { of: userCoupons });
+  return found(row?.userId ? row : null);
+}
+
 export async function spendCoupon(scope: Scope, staff: Staff, id: string, purchaseAmount: number) {
-  const isIt = eq(userCoupons.id, id);
-  const [row] = await selectHeld(scope, and(isIt, eq(coupons.storeId, staff.storeId))).for(
-    "no key update",
-    { of: userCoupons },
-  );
-  const held = found(row?.userId ? row : null);
+  const held = await lockHeld(scope, staff, id);
   if (held.usedAt) throw couponRefusals.coupon_used(held.usedAt);
   if (held.expired) throw couponRefusals.coupon_expired();
   if (!held.started) throw couponRefusals.coupon_not_started(held.validFrom);
@@ -64,6 +71,18 @@ export async function spendCoupon(scope: Scope, staff: Staff, id: string, purcha
   await scope.db
     .update(userCoupons)
     .set({ usedAt: scope.now, usedBy: creditOf(staff), purchaseAmount, discount })
-    .where(isIt);
+    .where(eq(userCoupons.id, id));
   return { discount, payable: purchaseAmount - discount };
+}
+
+export async function unspendCoupon(scope: Scope, staff: Staff, id: string) {
+  const held = await lockHeld(scope, staff, id);
+  if (!held.usedAt) throw couponRefusals.coupon_not_used();
+  if (!held.undoable) throw couponRefusals.coupon_undo_too_late();
+  const isIt = eq(userCoupons.id, id);
+  await scope.db
+    .update(userCoupons)
+    .set({ usedAt: null, usedBy: null, purchaseAmount: null, discount: null })
+    .where(isIt);
+  return only(await selectHeld(scope, isIt));
 }

@@ -92,5 +92,12 @@ export async function withdrawCoupon(scope: Scope, storeId: string, couponId: st
   const { claimed } = await lockOwnCoupon(scope, storeId, couponId);
   const isIt = eq(coupons.id, couponId);
   if (claimed === 0) await scope.db.delete(coupons).where(isIt);
-  else await scope.db.update(coupons).set({ quota: claimed }).where(isIt);
+  else await scope.db.update(coupons).set({ stopped: true }).where(isIt);
+}
+
+export async function resumeCoupon(scope: Scope, storeId: string, couponId: string) {
+  await lockStore(scope, storeId);
+  await lockOwnCoupon(scope, storeId, couponId);
+  await scope.db.update(coupons).set({ stopped: false }).where(eq(coupons.id, couponId));
+  return readWithinLimit(scope, storeId, couponId);
 }

@@ -8,8 +8,8 @@ import { toPage } from "../http/paging";
 import { route } from "../http/route";
 import type { Module } from "../module";
 import { sweep } from "../work/chore";
-import { claimCoupon, selectHeld, spendCoupon } from "./held";
-import { addCoupon, changeCoupon, selectCoupons, withdrawCoupon } from "./issue";
+import { claimCoupon, selectHeld, spendCoupon, unspendCoupon } from "./held";
+import { addCoupon, changeCoupon, resumeCoupon, selectCoupons, withdrawCoupon } from "./issue";
 import { lastStoreOf } from "./lastStore";
 import { offersNear, offersOfStore } from "./offers";
 import { coupons, userCoupons } from "./tables";
@@ -30,9 +30,10 @@ const customerRoutes = [
     pageOf(selectHeld(call, eq(userCoupons.userId, call.caller.userId)), call.query),
   ),
   route(api.getLastStore, async (call) => ({ store: await lastStoreOf(call, call.caller.userId) })),
-  route(api.listStoreOffers, (call) =>
-    pageOf(offersOfStore(call, call.caller.userId, call.params.storeId), call.query),
-  ),
+  route(api.listStoreOffers, (call) => {
+    const userId = call.caller.kind === "member" ? call.caller.userId : null;
+    return pageOf(offersOfStore(call, userId, call.params.storeId), call.query);
+  }),
   route(api.listNearbyOffers, (call) =>
     pageOf(offersNear(call, call.caller.userId, call.query), call.query),
   ),
@@ -52,6 +53,8 @@ const staffRoutes = [
     route(endpoint, (call) => changeCoupon(call, call.caller.storeId, call.params.id, call.body)),
   ),
   route(api.withdrawCoupon, (call) => withdrawCoupon(call, call.caller.storeId, call.params.id)),
+  route(api.resumeCoupon, (call) => resumeCoupon(call, call.caller.storeId, call.params.id)),
+  route(api.unspendCoupon, (call) => unspendCoupon(call, call.caller, call.params.id)),
   route(api.listCounterCoupons, (call) => {
     const { phone, customerId } = call.body;
     const holder = customerId ?? sql`(select id from users where phone = ${phone})`;

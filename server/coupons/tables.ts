@@ -1,6 +1,16 @@
 import { discountTypes } from "@store-stamp/contract/coupons/coupon";
 import { sql } from "drizzle-orm";
-import { check, date, index, integer, pgTable, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
+import {
+  boolean,
+  check,
+  date,
+  index,
+  integer,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from "drizzle-orm/pg-core";
 
 import { users } from "../auth/tables";
 import { moment, randomId, serialRef } from "../db/columns";
@@ -22,6 +32,7 @@ export const coupons = pgTable(
     validTo: date().notNull(),
     quota: integer().notNull(),
     claimed: integer().notNull().default(0),
+    stopped: boolean().notNull().default(false),
   },
   (table) => [
     index().on(table.storeId, table.validTo),

@@ -17,5 +17,6 @@ export function couponColumns(now: Date) {
 }
 
 export function isOnOffer(now: Date) {
-  return sql`(${coupons.validTo} >= ${seoulDay(now)} and ${coupons.claimed} < ${coupons.quota})`;
+  return sql`(${coupons.validTo} >= ${seoulDay(now)} and ${coupons.claimed} < ${coupons.quota}
+    and not ${coupons.stopped})`;
 }

@@ -81,3 +81,13 @@ test("only editors write, and a refused change leaves the pick as it was", async
   expect(await editor.ok.get(path)).toEqual(pick);
   expect((await change({ storeIds: [] })).body.stores).toEqual([]);
 });
+
+test("a deleted pick is gone for everyone, with its links", async () => {
+  const [editor, store] = [await newEditor(), await server.openStore()];
+  const fields = { ...article, cover: await uploadPhoto(editor), storeIds: [store.id] };
+  const { id } = await editor.ok.post("/editor-picks", { ...fields, published: true });
+  await editor.ok.delete(`/editor-picks/${id}`);
+  expect(await idsIn(editor, "/editor/picks")).not.toContain(id);
+  expect(await idsIn(server.guest, `/stores/${store.id}/content`)).toEqual([]);
+  expect(await editor.delete(`/editor-picks/${id}`)).toMatchObject(refused(404, "not_found"));
+});

@@ -96,3 +96,11 @@ export async function addEditorPick(scope: Scope, editor: Author, pick: NewEdito
   );
   return changeEditorPick(scope, editor, id, pick);
 }
+
+export async function deleteEditorPick(scope: Scope, editor: Author, id: string): Promise<void> {
+  const isThis = eq(editorPicks.id, id);
+  found((await scope.db.select().from(editorPicks).where(isThis).for("update"))[0]);
+  await attachPhotos(scope, editor, { kind: "editorPick", id }, []);
+  await linkStores(scope, id, []);
+  await scope.db.delete(editorPicks).where(isThis);
+}

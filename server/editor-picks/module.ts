@@ -4,7 +4,13 @@ import { sql } from "drizzle-orm";
 import { maskQuotes } from "../db/quotes";
 import { route } from "../http/route";
 import type { Module } from "../module";
-import { addEditorPick, changeEditorPick, listEditorPicks, readEditorPick } from "./editorPicks";
+import {
+  addEditorPick,
+  changeEditorPick,
+  deleteEditorPick,
+  listEditorPicks,
+  readEditorPick,
+} from "./editorPicks";
 import { editorPicks } from "./tables";
 
 export const editorPicksModule: Module = {
@@ -18,6 +24,7 @@ export const editorPicksModule: Module = {
     route(api.updateEditorPick, (call) =>
       changeEditorPick(call, call.caller, call.params.id, call.body),
     ),
+    route(api.deleteEditorPick, (call) => deleteEditorPick(call, call.caller, call.params.id)),
   ],
   invariants: {
     "an editor pick's cover is a photo that is kept for it": sql`

@@ -12,6 +12,7 @@ import {
   editReview,
   latestReviews,
   readOwnReview,
+  reviewsBy,
   visitToReview,
   writeReview,
 } from "./reviews";
@@ -31,9 +32,14 @@ export const reviewsModule: Module = {
       return toPage(shown, limit, ({ serial }) => serial);
     }),
 
-    route(api.getReviewChance, (call) =>
-      visitToReview(call, call.caller.userId, call.params.storeId),
-    ),
+    route(api.listOwnReviews, async (call) => {
+      const { cursor, limit } = call.query;
+      const own = await reviewsBy(call, call.caller.userId, limit + 1, cursor);
+      const shown = own.map((review) => ({ ...review, mine: true }));
+      return toPage(shown, limit, ({ serial }) => serial);
+    }),
+
+    route(api.getReviewChance, (call) => visitToReview(call, call.caller, call.params.storeId)),
 
     route(api.writeReview, async (call) =>
       seenBy(call.caller, await writeReview(call, call.caller, call.body)),

@@ -1,6 +1,7 @@
 import { dayMs, minuteMs } from "@store-stamp/contract/time/seoul";
 import { describe, expect, test } from "vitest";
 
+import { describeStore } from "../stores/stores";
 import { refused, times } from "../testing/client";
 import { reviewOf, seat } from "../testing/couponsAndReviews";
 import { openCafe, useServerWithGateway } from "../testing/ordering";
@@ -113,7 +114,7 @@ test("the average follows every write, edit and deletion, which only the writer 
     paths.push(`/reviews/${(await writer.ok.post("/reviews", reviewOf(cafe, fields))).id}`);
   }
   const store = () => server.guest.ok.get(`/stores/${cafe.id}`);
-  expect(await store()).toMatchObject({ ratingAvg: 4.33, reviewCount: 3 });
+  expect(await store()).toMatchObject({ ratingAvg: 4.3, reviewCount: 3 });
 
   for (const other of [writers[1], cafe.owner]) {
     expect((await other.patch(paths[0], { rating: 1 })).status).toBe(404);
@@ -161,4 +162,30 @@ test("a guest reads them newest first, with nothing of who wrote them", async ()
     true,
   ]);
   expect((await server.guest.post("/reviews", reviewOf(cafe))).status).toBe(401);
+});
+
+test.each([
+  [129, 29, 4.4],
+  [87, 20, 4.4],
+  [89, 20, 4.5],
+  [0, 0, 0],
+])("%i over %i is an average of %d", (ratingSum, reviewCount, ratingAvg) => {
+  const store = { ratingSum, reviewCount, hours: {}, datesOff: [] };
+  expect(describeStore(store, new Date(0)).ratingAvg).toBe(ratingAvg);
+});
+
+test("a store's team cannot review it, and a customer finds their own reviews", async () => {
+  const cafe = await reviewer();
+  await cafe.earn(cafe.owner.phone);
+  expect(await cafe.owner.post("/reviews", reviewOf(cafe))).toMatchObject(
+    refused(409, "own_store"),
+  );
+
+  await cafe.earn(cafe.customer.phone);
+  const { id } = (await cafe.write()).body;
+  const { name } = await server.guest.ok.get(`/stores/${cafe.id}`);
+  expect((await cafe.customer.ok.get("/me/reviews")).items).toMatchObject([
+    { id, storeName: name },
+  ]);
+  expect((await cafe.owner.ok.get("/me/reviews")).items).toEqual([]);
 });

@@ -2,7 +2,7 @@ import { acceptEdit, type Edit } from "@store-stamp/contract/http/edits";
 import { reviewRefusals } from "@store-stamp/contract/reviews/refusals";
 import { type ReviewInput, reviewWithinDays } from "@store-stamp/contract/reviews/review";
 import { after, dayMs } from "@store-stamp/contract/time/seoul";
-import { and, desc, eq, lt, sql } from "drizzle-orm";
+import { and, desc, eq, getTableColumns, lt, sql } from "drizzle-orm";
 
 import type { Scope } from "../context";
 import { firstRow, only } from "../db/query";
@@ -23,8 +23,21 @@ export function latestReviews({ db }: Scope, storeId: string, limit: number, bef
     .limit(limit);
 }
 
+export function reviewsBy({ db }: Scope, userId: string, limit: number, before?: string) {
+  const isOlder = before ? lt(reviews.serial, Number(before)) : undefined;
+  return db
+    .select({ ...getTableColumns(reviews), storeName: stores.name })
+    .from(reviews)
+    .innerJoin(stores, eq(stores.id, reviews.storeId))
+    .where(and(eq(reviews.userId, userId), isOlder))
+    .orderBy(desc(reviews.serial))
+    .limit(limit);
+}
+
 /** The latest recent visit that has no review, or why there is none. */
-export async function visitToReview({ db, now }: Scope, userId: string, storeId: string) {
+export async function visitToReview({ db, now }: Scope, writer: Author, storeId: string) {
+  if (writer.storeId === storeId) return { chance: "own_store" } as const;
+  const { userId } = writer;
   const visit = await firstRow<{ day: string; reviewed: boolean }>(
     db,
     sql`select day, exists (select from reviews r where r.user_id = any (former_holders || ${userId}::uuid)
@@ -55,7 +68,7 @@ export async function writeReview(
 ): Promise<ReviewRow> {
   const { userId } = author;
   await lockStore(scope, storeId);
-  const visit = await visitToReview(scope, userId, storeId);
+  const visit = await visitToReview(scope, author, storeId);
   if (visit.chance !== "open") throw reviewRefusals[visit.chance]();
   await shiftRating(scope, storeId, input.rating, 1);
   const review = only(

@@ -20,7 +20,8 @@ export function describeStore(store: StoreRow, now: Date): Store {
   const { ratingSum, reviewCount } = store;
   return {
     ...store,
-    ratingAvg: reviewCount === 0 ? 0 : Math.round((ratingSum / reviewCount) * 100) / 100,
+    // Rounded here alone, half up and in integers.
+    ratingAvg: reviewCount && Math.floor((20 * ratingSum + reviewCount) / (2 * reviewCount)) / 10,
     openState: openStateAt(store, now),
   };
 }

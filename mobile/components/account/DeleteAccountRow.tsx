@@ -1,5 +1,5 @@
 import { deleteMe } from "@store-stamp/contract/account/endpoints";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import ConfirmSheet from "@/components/ui/ConfirmSheet";
@@ -7,7 +7,7 @@ import OfflineBanner from "@/components/ui/OfflineBanner";
 import Row from "@/components/ui/Row";
 import { useApiMutation } from "@/hooks/api/useApiMutation";
 import { useOnline } from "@/hooks/api/useOnline";
-import { endSession } from "@/store/session";
+import { endSession, useSession } from "@/store/session";
 
 import DeletionEffects from "./DeletionEffects";
 import { leaveAfterDeletion } from "./leaveAfterDeletion";
@@ -22,6 +22,13 @@ export default function DeleteAccountRow() {
       endSession();
     },
   });
+
+  // Even if the reply is lost, the end of its sign-in shows that the account is gone.
+  const mayBeGone = asking && !deletion.isIdle && !deletion.error?.isFinal;
+  useEffect(() => {
+    if (!mayBeGone) return;
+    return useSession.subscribe(({ token }) => token === null && leaveAfterDeletion());
+  }, [mayBeGone]);
 
   return (
     <>

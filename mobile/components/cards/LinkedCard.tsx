@@ -1,17 +1,16 @@
-import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import DeleteByLinkButton from "@/components/account/DeleteByLinkButton";
-import Button from "@/components/ui/Button";
 import QueryState from "@/components/ui/QueryState";
 import Screen from "@/components/ui/Screen";
 import TitleHeader from "@/components/ui/TitleHeader";
 import { useCard } from "@/hooks/cards/useCard";
-import { useUser } from "@/store/session";
+import { LinkTokenContext } from "@/services/api/linkToken";
 
 import BalanceCard from "./BalanceCard";
 import BrokenCardLink from "./BrokenCardLink";
 import LedgerList from "./LedgerList";
+import OpenCardButton from "./OpenCardButton";
 
 interface LinkedCardProps {
   id: string;
@@ -20,7 +19,6 @@ interface LinkedCardProps {
 /** A card as its link shows it: to read, with no sign-in. */
 export default function LinkedCard({ id }: LinkedCardProps) {
   const { t } = useTranslation();
-  const user = useUser();
   const { card, ledger } = useCard(id);
   if (card.error?.isFinal) return <BrokenCardLink />;
 
@@ -37,10 +35,9 @@ export default function LinkedCard({ id }: LinkedCardProps) {
       }
       footer={
         <>
-          <Button
-            label={t(user ? "cards.link.open" : "cards.link.signIn")}
-            onPress={() => router.push(`/cards/${id}`)}
-          />
+          <LinkTokenContext value={null}>
+            <OpenCardButton id={id} />
+          </LinkTokenContext>
           {card.data && <DeleteByLinkButton cardId={id} maskedPhone={card.data.maskedPhone} />}
         </>
       }

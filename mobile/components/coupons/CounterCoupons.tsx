@@ -13,13 +13,14 @@ import { formatWon } from "@/utils/format";
 
 import HeldCouponRow from "./HeldCouponRow";
 import SpendCouponSheet from "./SpendCouponSheet";
+import UndoCouponButton from "./UndoCouponButton";
 
 interface CounterCouponsProps {
   /** Give it a `key` that changes with the customer. */
   of: { phone: string } | { customerId: string };
   empty?: ReactNode;
   /** Takes the confirmation, in place of showing it here. */
-  onSpent?: (message: string) => void;
+  onSpent?: (message: string, coupon: UserCoupon) => void;
 }
 
 /** A customer's coupons of this store, for staff to mark as used. */
@@ -31,7 +32,14 @@ export default function CounterCoupons({ of: body, empty, onSpent }: CounterCoup
   const [outcome, setOutcome] = useState<string | null>(null);
 
   const rowOf = (coupon: UserCoupon) => (
-    <HeldCouponRow key={coupon.id} coupon={coupon} hideStore>
+    <HeldCouponRow
+      key={coupon.id}
+      coupon={coupon}
+      hideStore
+      undo={
+        coupon.undoable && <UndoCouponButton coupon={coupon} onUndone={() => setOutcome(null)} />
+      }
+    >
       <Button
         size="medium"
         label={t("coupons.counter.use")}
@@ -60,7 +68,9 @@ export default function CounterCoupons({ of: body, empty, onSpent }: CounterCoup
           onSpent={({ discount, payable }) => {
             setChosen(null);
             const amounts = { discount: formatWon(discount), payable: formatWon(payable) };
-            (onSpent ?? setOutcome)(t("coupons.counter.done", amounts));
+            const message = t("coupons.counter.done", amounts);
+            if (onSpent) onSpent(message, chosen);
+            else setOutcome(message);
           }}
         />
       )}

@@ -1,6 +1,7 @@
 import { type Coupon, couponInput, discountTypes } from "@store-stamp/contract/coupons/coupon";
 import { addCoupon, changeCoupon } from "@store-stamp/contract/coupons/endpoints";
-import { addDays, seoulDay } from "@store-stamp/contract/time/seoul";
+import { day } from "@store-stamp/contract/http/fields";
+import { addDays, minuteMs, seoulDay } from "@store-stamp/contract/time/seoul";
 import { useTranslation } from "react-i18next";
 
 import EditScreen from "@/components/form/EditScreen";
@@ -12,6 +13,7 @@ import Card from "@/components/ui/Card";
 import PillSelector from "@/components/ui/PillSelector";
 import { useEditForm } from "@/hooks/form/useEditForm";
 import { useFormField } from "@/hooks/form/useFormField";
+import { useNow } from "@/hooks/ui/useNow";
 import { useOwnStoreId } from "@/store/session";
 import { goBack } from "@/utils/goBack";
 
@@ -62,6 +64,8 @@ export default function CouponForm({ coupon }: CouponFormProps) {
   const { control } = edit;
   const type = useFormField({ control, name: "discountType" });
   const isFixed = coupon !== undefined && coupon.claimed > 0;
+  const lastDay = day.safeParse(useFormField({ control, name: "validTo" }).value).data;
+  const today = seoulDay(useNow(minuteMs));
   const isPercent = type.value === "percent";
 
   return (
@@ -108,6 +112,7 @@ export default function CouponForm({ coupon }: CouponFormProps) {
           label={t("validTo")}
           hint={t("validToHint")}
         />
+        {lastDay && lastDay < today && <Banner tone="warn" message={t("inThePast")} />}
         <FormNumberField control={control} name="quota" label={t("quota")} hint={t("quotaHint")} />
       </Card>
       {coupon && !edit.isDirty && (

@@ -12,9 +12,11 @@ interface HeldCouponRowProps {
   hideStore?: boolean;
   /** Shown while it can be used. At other times a badge says why not. */
   children?: ReactNode;
+  /** In place of the badge, for one that has just been used. */
+  undo?: ReactNode;
 }
 
-export default function HeldCouponRow({ coupon, hideStore, children }: HeldCouponRowProps) {
+export default function HeldCouponRow({ coupon, hideStore, children, undo }: HeldCouponRowProps) {
   const { t } = useTranslation();
   const { state, started, usedAt, discount } = coupon;
   const hindrance = state !== "owned" ? state : started ? null : "upcoming";
@@ -22,6 +24,7 @@ export default function HeldCouponRow({ coupon, hideStore, children }: HeldCoupo
     <CouponRow
       coupon={coupon}
       caption={hideStore ? undefined : coupon.storeName}
+      opensStore={!hideStore}
       ended={state !== "owned"}
       detail={
         usedAt
@@ -29,7 +32,7 @@ export default function HeldCouponRow({ coupon, hideStore, children }: HeldCoupo
           : undefined
       }
     >
-      {hindrance ? <Badge tone="neutral" label={t(`coupons.${hindrance}`)} /> : children}
+      {undo || (hindrance ? <Badge tone="neutral" label={t(`coupons.${hindrance}`)} /> : children)}
     </CouponRow>
   );
 }

@@ -15,14 +15,19 @@ interface IssuedCouponRowProps {
 
 export default function IssuedCouponRow({ coupon }: IssuedCouponRowProps) {
   const { t } = useTranslation();
-  const { id, claimed, quota, expired } = coupon;
-  const ended = expired || claimed >= quota;
+  const { id, claimed, quota, expired, stopped } = coupon;
+  const ended = expired || stopped || claimed >= quota;
   const counts = { claimed: groupDigits(claimed), quota: groupDigits(quota) };
   return (
     <Touchable onPress={() => router.push(`/staff/coupons/${id}`)}>
       <CouponRow coupon={coupon} ended={ended} caption={t("coupons.editor.claimedOf", counts)}>
         {ended && (
-          <Badge tone="neutral" label={t(expired ? "coupons.expired" : "coupons.editor.gone")} />
+          <Badge
+            tone="neutral"
+            label={t(
+              expired ? "coupons.expired" : `coupons.editor.${stopped ? "stopped" : "gone"}`,
+            )}
+          />
         )}
         <Icon name="chevron-forward" size={18} color="faint" />
       </CouponRow>

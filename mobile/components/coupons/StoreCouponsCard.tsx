@@ -8,7 +8,6 @@ import QueryState from "@/components/ui/QueryState";
 import RowsCard from "@/components/ui/RowsCard";
 import { useApiQuery } from "@/hooks/api/useApiQuery";
 import { useClaim } from "@/hooks/coupons/useCoupons";
-import { useUser } from "@/store/session";
 
 import OfferRow from "./OfferRow";
 
@@ -16,10 +15,10 @@ interface StoreCouponsCardProps {
   store: Store;
 }
 
-/** Store detail's section, for those who are signed in. */
+/** Store detail's section. A guest sees the coupons too, and signs in to claim one. */
 export default function StoreCouponsCard({ store }: StoreCouponsCardProps) {
   const { t } = useTranslation();
-  const isShown = useUser() !== null && store.services.coupons;
+  const isShown = store.services.coupons;
   const offers = useApiQuery(
     listStoreOffers,
     isShown ? { params: { storeId: store.id }, query: { limit: maxLiveCoupons } } : null,

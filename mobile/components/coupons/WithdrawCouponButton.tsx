@@ -1,5 +1,5 @@
 import type { Coupon } from "@store-stamp/contract/coupons/coupon";
-import { withdrawCoupon } from "@store-stamp/contract/coupons/endpoints";
+import { resumeCoupon, withdrawCoupon } from "@store-stamp/contract/coupons/endpoints";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -16,8 +16,20 @@ export default function WithdrawCouponButton({ coupon, onDone }: WithdrawCouponB
   const { t } = useTranslation();
   const [asking, setAsking] = useState(false);
   const withdrawal = useApiMutation(withdrawCoupon, { onSuccess: onDone });
-  const { id, claimed, quota, expired } = coupon;
+  const resumption = useApiMutation(resumeCoupon, { label: coupon.title });
+  const { id, claimed, quota, expired, stopped } = coupon;
   if (claimed > 0 && (expired || claimed >= quota)) return null;
+  if (stopped) {
+    return (
+      <Button
+        variant="secondary"
+        size="medium"
+        label={t("coupons.editor.resume")}
+        loading={resumption.isPending}
+        onPress={() => resumption.mutate({ params: { id } })}
+      />
+    );
+  }
 
   const action = claimed === 0 ? "delete" : "stop";
   const label = t(`coupons.editor.${action}`);

@@ -15,7 +15,7 @@ import { useApiPages } from "@/hooks/api/useApiPages";
 import { noFilters, type StoreFilters } from "@/hooks/store/useStoreSearch";
 import { useLanguage } from "@/hooks/ui/useLanguage";
 
-const serviceChips = ["stamps", "waitlist", "order"] as const;
+const serviceChips = ["stamps", "waitlist", "order", "coupons"] as const;
 
 interface FilterSheetProps {
   open: boolean;

@@ -1,20 +1,23 @@
 import {
   createEditorPick,
+  deleteEditorPick,
   type EditorPick,
   updateEditorPick,
 } from "@store-stamp/contract/editor-picks/endpoints";
 import type { Store } from "@store-stamp/contract/stores/store";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import EditNotices from "@/components/form/EditNotices";
 import FormTextField from "@/components/form/FormTextField";
+import RemovalButton from "@/components/form/RemovalButton";
 import PhotoField from "@/components/photos/PhotoField";
 import BackHeader from "@/components/ui/BackHeader";
 import Button from "@/components/ui/Button";
 import Card from "@/components/ui/Card";
 import Screen from "@/components/ui/Screen";
+import { useApiMutation } from "@/hooks/api/useApiMutation";
 import { useEditForm } from "@/hooks/form/useEditForm";
 import { useFormField } from "@/hooks/form/useFormField";
 import { goBack } from "@/utils/goBack";
@@ -61,6 +64,11 @@ export default function EditorPickForm({ pick }: EditorPickFormProps) {
   const storeIds = useFormField({ control, name: "storeIds" });
   const publishing = useFormField({ control, name: "published" });
   const [uploading, setUploading] = useState(false);
+  const deletion = useApiMutation(deleteEditorPick, { label: pick?.title });
+  const isGone = deletion.isSuccess;
+  useEffect(() => {
+    if (isGone) goBack("/editor");
+  }, [isGone]);
 
   // The button for the state that the screen shows leaves `published` unedited, and so unsent.
   const saveButton = (published: boolean) => {
@@ -76,7 +84,7 @@ export default function EditorPickForm({ pick }: EditorPickFormProps) {
   };
   const footer = (
     <>
-      <EditNotices edit={edit} />
+      <EditNotices {...{ edit, isGone, uploading }} />
       <View className="flex-row gap-2">
         <Button
           variant="secondary"
@@ -126,6 +134,14 @@ export default function EditorPickForm({ pick }: EditorPickFormProps) {
           storeIds.onChange(linked.map((store) => store.id));
         }}
       />
+      {pick && (
+        <RemovalButton
+          label={t("editorPicks.delete")}
+          help={t("editorPicks.deleteHelp")}
+          write={deletion}
+          onConfirm={() => deletion.mutate({ params: { id: pick.id } })}
+        />
+      )}
     </Screen>
   );
 }

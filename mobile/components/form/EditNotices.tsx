@@ -10,10 +10,12 @@ interface EditNoticesProps {
   edit: EditState;
   /** The thing has been deleted, so there is nothing left to lose. */
   isGone?: boolean;
+  /** A photo is on its way, and is not yet among the form's values. */
+  uploading?: boolean;
 }
 
 /** All that a `useEditForm` has to say or ask. It goes above the Save button. */
-export default function EditNotices({ edit, isGone }: EditNoticesProps) {
+export default function EditNotices({ edit, isGone, uploading = false }: EditNoticesProps) {
   const { t } = useTranslation();
   const problem = edit.hasErrors ? t("forms.checkFields") : edit.error?.message;
   return (
@@ -21,7 +23,7 @@ export default function EditNotices({ edit, isGone }: EditNoticesProps) {
       <Banner tone="danger" message={problem} />
       {edit.isSaved && <Banner message={t("common.saved")} />}
       <ClashSheet clashes={edit.clashes} onChoose={edit.choose} />
-      <DiscardGuard when={edit.isDirty && !isGone} />
+      <DiscardGuard when={(edit.isDirty || uploading) && !isGone} />
     </>
   );
 }

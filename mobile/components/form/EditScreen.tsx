@@ -1,26 +1,15 @@
 import type { Href } from "expo-router";
-import { type ReactNode, useEffect, useState } from "react";
+import { type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
 import BackHeader from "@/components/ui/BackHeader";
 import Button from "@/components/ui/Button";
-import ConfirmSheet from "@/components/ui/ConfirmSheet";
 import Screen from "@/components/ui/Screen";
 import type { EditState } from "@/hooks/form/useEditForm";
 import { goBack } from "@/utils/goBack";
 
 import EditNotices from "./EditNotices";
-
-interface Removal {
-  label: string;
-  /** The sheet's title, if not the label. */
-  question?: string;
-  help: string;
-  /** The sheet's button, if not "Delete". */
-  confirmLabel?: string;
-  write: { isPending: boolean; isSuccess: boolean; error: Error | null };
-  onConfirm: () => void;
-}
+import RemovalButton, { type Removal } from "./RemovalButton";
 
 interface EditScreenProps {
   title: string;
@@ -47,7 +36,6 @@ export default function EditScreen({
   children,
 }: EditScreenProps) {
   const { t } = useTranslation();
-  const [confirming, setConfirming] = useState(false);
   const isGone = Boolean(removal?.write.isSuccess);
   const leaves = isGone || (edit.isSaved && !stays && !uploading);
   useEffect(() => {
@@ -56,7 +44,7 @@ export default function EditScreen({
 
   const footer = (
     <>
-      <EditNotices edit={edit} isGone={isGone} />
+      <EditNotices {...{ edit, isGone, uploading }} />
       <Button
         label={saveLabel ?? t("common.save")}
         loading={edit.isPending}
@@ -68,27 +56,7 @@ export default function EditScreen({
   return (
     <Screen header={<BackHeader title={title} fallback={list} />} footer={footer}>
       {children}
-      {removal && (
-        <>
-          <Button
-            variant="danger"
-            size="medium"
-            label={removal.label}
-            onPress={() => setConfirming(true)}
-          />
-          <ConfirmSheet
-            destructive
-            open={confirming && !isGone}
-            title={removal.question ?? removal.label}
-            message={removal.help}
-            confirmLabel={removal.confirmLabel ?? t("common.delete")}
-            loading={removal.write.isPending}
-            error={removal.write.error?.message}
-            onConfirm={removal.onConfirm}
-            onClose={() => setConfirming(false)}
-          />
-        </>
-      )}
+      {removal && <RemovalButton {...removal} />}
     </Screen>
   );
 }

@@ -16,6 +16,8 @@ interface PhotoProps {
   label?: string;
   /** Shows while it loads, and where there is no photo. */
   icon?: IconName;
+  /** Uncropped. */
+  whole?: boolean;
 }
 
 export default function Photo({
@@ -23,6 +25,7 @@ export default function Photo({
   className,
   size = "thumbnail",
   label,
+  whole,
   icon = "image-outline",
 }: PhotoProps) {
   return (
@@ -33,7 +36,7 @@ export default function Photo({
       className={`items-center justify-center overflow-hidden bg-fill ${className}`}
     >
       <Icon name={icon} size={24} color="faint" />
-      {id ? <PhotoImage uri={serverAddress + photoPath(id, size)} /> : null}
+      {id ? <PhotoImage uri={serverAddress + photoPath(id, size)} whole={whole} /> : null}
     </View>
   );
 }

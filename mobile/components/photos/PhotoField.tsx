@@ -39,6 +39,11 @@ export default function PhotoField({
   const kept = max === 1 ? [] : value;
   const room = max - kept.length;
 
+  function moveForward(id: string, index: number) {
+    const others = value.filter((other) => other !== id);
+    onChange([...others.slice(0, index - 1), id, ...others.slice(index - 1)]);
+  }
+
   async function add(source: PhotoSource) {
     setProblem(undefined);
     const explain = (failure: Error) => setProblem(failure.message);
@@ -85,6 +90,18 @@ export default function PhotoField({
                   <Icon name="close" size={16} color="surface" />
                 </View>
               </Touchable>
+              {index > 0 && (
+                <Touchable
+                  aria-label={t("photos.moveForward", { number: index + 1 })}
+                  disabled={uploadingFrom !== null}
+                  onPress={() => moveForward(id, index)}
+                  className="absolute bottom-0 left-0 items-start justify-end p-1"
+                >
+                  <View className="rounded-full bg-ink p-1">
+                    <Icon name="arrow-back" size={16} color="surface" />
+                  </View>
+                </Touchable>
+              )}
             </View>
           ))}
         </View>

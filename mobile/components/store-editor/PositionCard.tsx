@@ -1,6 +1,6 @@
 import type { StoreProfile } from "@store-stamp/contract/stores/store";
 import { useMutation } from "@tanstack/react-query";
-import type { UseFormReturn } from "react-hook-form";
+import { type UseFormReturn, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -11,6 +11,9 @@ import Card from "@/components/ui/Card";
 import Text from "@/components/ui/Text";
 import { locate } from "@/services/location";
 
+/** From Marado to the border, and from Baengnyeongdo to Dokdo. */
+const isInKorea = (lat: number, lng: number) => lat > 33 && lat < 38.7 && lng > 124.5 && lng < 132;
+
 const examples = { lat: "37.5663", lng: "126.9779" };
 
 interface PositionCardProps {
@@ -19,6 +22,8 @@ interface PositionCardProps {
 
 export default function PositionCard({ form }: PositionCardProps) {
   const { t } = useTranslation();
+  const [lat, lng] = useWatch({ control: form.control, name: ["lat", "lng"] });
+  const isAbroad = Number.isFinite(lat) && Number.isFinite(lng) && !isInKorea(lat ?? 0, lng ?? 0);
   const fix = useMutation({
     mutationFn: () => locate({ ask: true, precise: true }),
     onSuccess({ position }) {
@@ -55,6 +60,7 @@ export default function PositionCard({ form }: PositionCardProps) {
           />
         ))}
       </View>
+      {isAbroad && <Banner tone="warn" message={t("store.editor.abroad")} />}
     </Card>
   );
 }

@@ -1,3 +1,4 @@
+import { openStateAt } from "@store-stamp/contract/stores/hours";
 import type { Store } from "@store-stamp/contract/stores/store";
 import {
   describeWeek,
@@ -17,6 +18,9 @@ import { useNow } from "@/hooks/ui/useNow";
 
 import RatingLabel from "./RatingLabel";
 
+/** The header may cut a longer name. */
+const longestInHeader = 16;
+
 const openStateColors = { open: "brand", break: "warn", closed: "muted" } as const;
 
 interface StoreSummaryCardProps {
@@ -28,13 +32,16 @@ export default function StoreSummaryCard({ store }: StoreSummaryCardProps) {
   const language = useLanguage();
   const now = new Date(useNow(minuteMs));
   const today = describeWeek(store, now, language).find(({ isToday }) => isToday);
+  // From the same moment as today's hours, so that a screen left open never contradicts itself.
+  const openState = openStateAt(store, now);
   const about = [store.category, store.region].filter(Boolean).join(" · ");
   return (
     <Card>
+      {store.name.length > longestInHeader && <Text variant="large">{store.name}</Text>}
       <View className="flex-row flex-wrap items-center gap-x-2">
         {hasHours(store) && (
-          <Text variant="strong" color={openStateColors[store.openState]}>
-            {openStateWords[store.openState][language]}
+          <Text variant="strong" color={openStateColors[openState]}>
+            {openStateWords[openState][language]}
           </Text>
         )}
         <Text color="muted" className="shrink grow">

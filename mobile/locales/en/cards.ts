@@ -89,6 +89,8 @@ export default {
     subtitle: "Card of {{phone}}",
     signIn: "Sign in to redeem",
     open: "Open in My cards",
+    someoneElses:
+      "This card belongs to another number than yours, so you can only look at it here.",
     invalid: "This link doesn't open",
     invalidHelp: "It has expired or was cut short. Sign in to see all your cards.",
   },

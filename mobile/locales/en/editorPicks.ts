@@ -17,6 +17,8 @@ export default {
   cover: "Cover photo",
   link: "Link a store",
   unlink: "Unlink {{name}}",
+  delete: "Delete pick",
+  deleteHelp: "It goes with its cover, and cannot be brought back.",
   draft: "Draft",
   published: "Published",
   saveDraft: "Save draft",

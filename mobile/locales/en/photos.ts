@@ -6,6 +6,7 @@ export default {
   gallery: "Gallery",
   numbered: "Photo {{number}}",
   remove: "Remove photo {{number}}",
+  moveForward: "Move photo {{number}} forward",
   tooMany: "At most {{count}} photos can be added. The rest were left out.",
   cameraDenied: "The camera is not allowed. Allow it in Settings, or choose from the gallery.",
 } satisfies Translation<typeof ko>;

@@ -24,6 +24,7 @@ export default {
     positionHelp:
       "The map and “Near me” need it. Press the button while you are in the store, or type it.",
     useDevice: "Use this device's position",
+    abroad: "That is outside Korea. Check that latitude and longitude are not swapped.",
     noFix: "The position could not be read. Allow location, or type it.",
     lat: "Latitude",
     lng: "Longitude",

@@ -14,6 +14,8 @@ export default {
   cover: "표지 사진",
   link: "매장 연결",
   unlink: "{{name}} 연결 해제",
+  delete: "글 삭제",
+  deleteHelp: "표지 사진과 함께 지워지고, 되돌릴 수 없어요.",
   draft: "초안",
   published: "발행됨",
   saveDraft: "초안 저장",

@@ -1,8 +1,10 @@
+import type { UserCoupon } from "@store-stamp/contract/coupons/coupon";
 import { maskPhone, notAMobileNumber, toE164 } from "@store-stamp/contract/phone";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import CounterCoupons from "@/components/coupons/CounterCoupons";
+import UndoCouponButton from "@/components/coupons/UndoCouponButton";
 import BackHeader from "@/components/ui/BackHeader";
 import Banner from "@/components/ui/Banner";
 import Card from "@/components/ui/Card";
@@ -18,7 +20,7 @@ export default function SpendCouponRoute() {
   const { t } = useTranslation();
   const language = useLanguage();
   const [typed, setTyped] = useState("");
-  const [outcome, setOutcome] = useState<string | null>(null);
+  const [outcome, setOutcome] = useState<{ message: string; coupon: UserCoupon } | null>(null);
   const phone = toE164(typed);
   const isWrong = !phone && typed.replace(/\D/g, "").length >= digitsInANumber;
 
@@ -34,13 +36,19 @@ export default function SpendCouponRoute() {
           onChangeText={setTyped}
         />
       </Card>
-      {!typed && <Banner icon="checkmark-circle" message={outcome} />}
+      {!typed && outcome && (
+        <Banner
+          icon="checkmark-circle"
+          message={outcome.message}
+          action={<UndoCouponButton coupon={outcome.coupon} onUndone={() => setOutcome(null)} />}
+        />
+      )}
       {phone && (
         <CounterCoupons
           key={phone}
           of={{ phone }}
-          onSpent={(message) => {
-            setOutcome(`${maskPhone(phone)}: ${message}`);
+          onSpent={(message, coupon) => {
+            setOutcome({ message: `${maskPhone(phone)}: ${message}`, coupon });
             setTyped("");
           }}
           empty={

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import Row from "@/components/ui/Row";
 import RowsCard from "@/components/ui/RowsCard";
 
-export default function OrderHistoryCard() {
+export default function HistoryCard() {
   const { t } = useTranslation();
   return (
     <RowsCard>
@@ -13,6 +13,7 @@ export default function OrderHistoryCard() {
         title={t("orders.list.title")}
         onPress={() => router.push("/orders")}
       />
+      <Row icon="star-outline" title={t("reviews.own")} onPress={() => router.push("/reviews")} />
     </RowsCard>
   );
 }

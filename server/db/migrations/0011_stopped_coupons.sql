@@ -1,0 +1,1 @@
+ALTER TABLE "coupons" ADD COLUMN "stopped" boolean DEFAULT false NOT NULL;
