@@ -7,7 +7,8 @@ import { brotliCompress, gzip } from "node:zlib";
 
 import { glob } from "tinyglobby";
 
-const sourcesStamp = "dist/web-sources.sha256";
+/** Outside `dist/`, so that it never ships. */
+export const phoneFilesFolder = "node_modules/.cache/store-stamp/phone-files";
 
 async function hashSources(): Promise<string> {
   const paths = await glob(["mobile/**", "contract/**", "package-lock.json"], {
@@ -32,16 +33,28 @@ async function precompress(path: string): Promise<void> {
   await writeFile(`${path}.gz`, await promisify(gzip)(bytes, { level: 9 }));
 }
 
-/** Exports the browser build into `dist/web`, unless it was made from the same sources. */
-export async function buildWebApp(): Promise<void> {
+/** Exports the app for the browser and then runs `finish`, unless that was done from these sources. */
+async function exportOnce(folder: string, env: object, finish?: () => Promise<unknown>) {
+  const stamp = `${folder}-sources.sha256`;
   const sources = await hashSources();
-  if (existsSync(sourcesStamp) && (await readFile(sourcesStamp, "utf8")) === sources) return;
+  if (existsSync(stamp) && (await readFile(stamp, "utf8")) === sources) return;
 
-  execSync("npx expo export --platform web --output-dir ../dist/web", {
+  execSync(`npx expo export --platform web --output-dir ../${folder}`, {
     cwd: "mobile",
     stdio: "inherit",
-    env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
+    env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", ...env },
   });
-  await Promise.all((await glob("dist/web/**/*.{js,css,ttf}")).map(precompress));
-  await writeFile(sourcesStamp, sources);
+  await finish?.();
+  await writeFile(stamp, sources);
+}
+
+export function buildWebApp(): Promise<void> {
+  return exportOnce("dist/web", { PHONE_FILES: "" }, async () =>
+    Promise.all((await glob("dist/web/**/*.{js,css,ttf}")).map(precompress)),
+  );
+}
+
+/** For tests: the browser build with the phone's own sheet, touchable and animations. */
+export function buildWithPhoneFiles(): Promise<void> {
+  return exportOnce(phoneFilesFolder, { PHONE_FILES: "1" });
 }

@@ -1,0 +1,3 @@
+import { buildWithPhoneFiles } from "./buildWebApp";
+
+await buildWithPhoneFiles();
