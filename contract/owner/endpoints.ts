@@ -41,10 +41,11 @@ export const getFirstSteps = endpoint({
   path: "/stores/:storeId/first-steps",
   summary: "Which of a new store's first steps are done",
   access: ["owner"],
-  reads: ["account", "store", "team", "cards", "menu"],
+  reads: ["account", "devices", "store", "team", "cards", "menu"],
   params: storeParams,
   reply: z.object({
     recoveryKey: z.boolean(),
+    device: z.boolean(),
     staff: z.boolean(),
     hours: z.boolean(),
     customers: z.boolean(),

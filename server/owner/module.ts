@@ -21,6 +21,7 @@ export const ownerModule: Module = {
         await rows<ReplyOf<typeof api.getFirstSteps>>(
           db,
           sql`select exists (select from recovery_keys where user_id = ${userId}) as "recoveryKey",
+                     exists (select from sign_ins where store_id = s.id) as device,
                      exists (select from users where store_id = s.id and id <> ${userId}) as staff,
                      s.hours <> '{}' as hours,
                      exists (select from cards where store_id = s.id) as customers,

@@ -4,6 +4,7 @@ import { sql } from "drizzle-orm";
 import { expect, test } from "vitest";
 
 import { refused } from "../testing/client";
+import { pairDevice } from "../testing/devices";
 import { openCafe } from "../testing/ordering";
 import { everyDay, newPhone } from "../testing/people";
 import { useServer } from "../testing/useServer";
@@ -26,6 +27,7 @@ test("a waitlist is set up with no rule, and its first steps are ticked as they 
 
   const ways = {
     recoveryKey: () => owner.ok.post("/me/recovery-key"),
+    device: () => pairDevice(server, { id: user.storeId, owner }, "staff"),
     staff: () => server.hire({ id: user.storeId }),
     hours: () =>
       owner.ok.patch(at, { hours: everyDay("10:00", "22:00"), services: { stamps: true } }),

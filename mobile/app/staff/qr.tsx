@@ -14,9 +14,9 @@ export default function StoreQrRoute() {
   return (
     <Screen header={<BackHeader title={t("store.editor.qr")} fallback="/staff/store" />}>
       <QueryState query={server}>
-        {({ publicUrl }) =>
+        {({ publicUrl, linksNeedWifi }) =>
           publicUrl ? (
-            <StoreLinkCards publicUrl={publicUrl} />
+            <StoreLinkCards publicUrl={publicUrl} isPublic={!linksNeedWifi} />
           ) : (
             <EmptyState
               tone="warn"

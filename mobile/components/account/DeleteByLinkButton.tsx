@@ -6,6 +6,7 @@ import FormTextField from "@/components/form/FormTextField";
 import Button from "@/components/ui/Button";
 import ConfirmSheet from "@/components/ui/ConfirmSheet";
 import { useApiMutation } from "@/hooks/api/useApiMutation";
+import { useServerInfo } from "@/hooks/api/useServerInfo";
 import { useSchemaForm } from "@/hooks/form/useSchemaForm";
 
 import DeletionEffects from "./DeletionEffects";
@@ -20,6 +21,7 @@ interface DeleteByLinkButtonProps {
 export default function DeleteByLinkButton({ cardId, maskedPhone }: DeleteByLinkButtonProps) {
   const { t } = useTranslation();
   const [asking, setAsking] = useState(false);
+  const hasNoTexts = useServerInfo()?.canSendMessages === false;
   const [hasCode, setHasCode] = useState(false);
   const form = useSchemaForm(deleteCardHolder.body, { code: "" });
   const params = { id: cardId };
@@ -34,10 +36,12 @@ export default function DeleteByLinkButton({ cardId, maskedPhone }: DeleteByLink
   });
 
   function sendCode() {
+    if (hasNoTexts) return setHasCode(true);
     deletion.reset();
     request.mutate({ params });
   }
   const submit = form.handleSubmit((body) => deletion.mutate({ params, body }));
+  const help = hasNoTexts ? "account.fromLinkNoTexts" : "account.fromLinkHelp";
 
   return (
     <>
@@ -52,10 +56,12 @@ export default function DeleteByLinkButton({ cardId, maskedPhone }: DeleteByLink
         open={asking}
         destructive={hasCode}
         title={t("account.fromLinkTitle")}
-        message={t(request.isSuccess ? "auth.codeSentTo" : "account.fromLinkHelp", {
+        message={t(request.isSuccess ? "auth.codeSentTo" : help, {
           phone: maskedPhone,
         })}
-        confirmLabel={t(hasCode ? "account.confirm" : "auth.sendCode")}
+        confirmLabel={t(
+          hasCode ? "account.confirm" : hasNoTexts ? "auth.haveCode" : "auth.sendCode",
+        )}
         loading={hasCode ? deletion.isPending : request.isPending}
         error={(deletion.error ?? request.error)?.message}
         onConfirm={hasCode ? submit : sendCode}
@@ -70,13 +76,15 @@ export default function DeleteByLinkButton({ cardId, maskedPhone }: DeleteByLink
               inputMode="numeric"
               autoComplete="one-time-code"
             />
-            <Button
-              variant="ghost"
-              size="small"
-              label={t("auth.resend")}
-              loading={request.isPending}
-              onPress={sendCode}
-            />
+            {!hasNoTexts && (
+              <Button
+                variant="ghost"
+                size="small"
+                label={t("auth.resend")}
+                loading={request.isPending}
+                onPress={sendCode}
+              />
+            )}
           </>
         ) : (
           <DeletionEffects />

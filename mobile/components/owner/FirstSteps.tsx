@@ -49,7 +49,7 @@ export default function FirstSteps() {
                   icon={isDone ? "checkmark" : icon}
                   tone={isDone ? "brand" : "neutral"}
                   title={t(`owner.steps.${name}`)}
-                  subtitle={t(`owner.steps.${name}Help`)}
+                  subtitle={isDone ? undefined : t(`owner.steps.${name}Help`)}
                   trailing={isDone && <Badge label={t("owner.steps.done")} />}
                   onPress={() => router.push(href)}
                 />

@@ -4,13 +4,16 @@ import { useTranslation } from "react-i18next";
 import Button from "@/components/ui/Button";
 import IconButton from "@/components/ui/IconButton";
 import { useGravestTrouble } from "@/hooks/store/useStatus";
-import { useIsWide } from "@/hooks/ui/useIsWide";
+
+interface TroubleButtonProps {
+  /** For its words as well as its icon. */
+  hasRoom: boolean;
+}
 
 /** For the header of staff mode, where its coming and going moves no key. */
-export default function TroubleButton() {
+export default function TroubleButton({ hasRoom }: TroubleButtonProps) {
   const { t } = useTranslation();
   const trouble = useGravestTrouble();
-  const isWide = useIsWide();
   if (!trouble) return null;
   const button = {
     variant: "destructive",
@@ -18,5 +21,5 @@ export default function TroubleButton() {
     label: t(`owner.trouble.${trouble}`),
     onPress: () => router.push("/staff/status"),
   } as const;
-  return isWide ? <Button {...button} size="small" /> : <IconButton {...button} />;
+  return hasRoom ? <Button {...button} size="small" /> : <IconButton {...button} />;
 }

@@ -105,7 +105,7 @@ export default function SetupForm({ setupToken }: SetupFormProps) {
               key={service}
               role="checkbox"
               label={serviceWords[service][language]}
-              subtitle={t(`running.services.${service}Help`)}
+              subtitle={t(`setup.offers.${service}`)}
               selected={services.value[service]}
               onPress={() =>
                 services.onChange({ ...services.value, [service]: !services.value[service] })

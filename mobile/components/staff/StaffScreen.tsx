@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import SoundOffButton from "@/components/duty/SoundOffButton";
 import TroubleButton from "@/components/owner/TroubleButton";
@@ -16,6 +16,7 @@ import { useIsWide } from "@/hooks/ui/useIsWide";
 import { useDevice } from "@/store/session";
 
 const sections = ["earn", "waitlist", "orders", "customers", "store"] as const;
+const roomyRowWidth = 1_150;
 
 interface StaffScreenProps extends Omit<ScreenProps, "header" | "wide"> {
   section: (typeof sections)[number];
@@ -27,6 +28,7 @@ interface StaffScreenProps extends Omit<ScreenProps, "header" | "wide"> {
 export default function StaffScreen({ section, action, ...screen }: StaffScreenProps) {
   const { t } = useTranslation();
   const isWide = useIsWide();
+  const { width } = useWindowDimensions();
   // An upright tablet has no room for both a store's name and the sections.
   const inOneRow = useCounterLayout() !== "upright" && isWide;
   const device = useDevice();
@@ -68,7 +70,7 @@ export default function StaffScreen({ section, action, ...screen }: StaffScreenP
         >
           {store?.name ?? t("staff.mode")}
         </Text>
-        <TroubleButton />
+        <TroubleButton hasRoom={inOneRow ? width >= roomyRowWidth : isWide} />
         {isWide && (store?.services.waitlist || store?.services.order) && <SoundOffButton />}
         {action}
         {inOneRow && pills}

@@ -16,9 +16,11 @@ import { useOwnStoreId } from "@/store/session";
 
 interface StoreLinkCardsProps {
   publicUrl: string;
+  /** An address on the shop's Wi-Fi would be a dead link wherever it was posted. */
+  isPublic: boolean;
 }
 
-export default function StoreLinkCards({ publicUrl }: StoreLinkCardsProps) {
+export default function StoreLinkCards({ publicUrl, isPublic }: StoreLinkCardsProps) {
   const { t } = useTranslation();
   const storeId = useOwnStoreId();
   const open = (path: string) => void Linking.openURL(serverAddress + path);
@@ -42,17 +44,19 @@ export default function StoreLinkCards({ publicUrl }: StoreLinkCardsProps) {
           }}
         />
       </Card>
-      <Card title={t("store.editor.page")}>
-        <Text variant="caption">{t("store.editor.pageHelp")}</Text>
-        <Text selectable>{publicUrl + storePagePath(storeId)}</Text>
-        <Button
-          variant="secondary"
-          size="medium"
-          icon="open-outline"
-          label={t("store.editor.openPage")}
-          onPress={() => open(storePagePath(storeId))}
-        />
-      </Card>
+      {isPublic && (
+        <Card title={t("store.editor.page")}>
+          <Text variant="caption">{t("store.editor.pageHelp")}</Text>
+          <Text selectable>{publicUrl + storePagePath(storeId)}</Text>
+          <Button
+            variant="secondary"
+            size="medium"
+            icon="open-outline"
+            label={t("store.editor.openPage")}
+            onPress={() => open(storePagePath(storeId))}
+          />
+        </Card>
+      )}
     </>
   );
 }

@@ -6,17 +6,17 @@ import { chime } from "@/services/chime";
 import { useOwnStoreId } from "@/store/session";
 
 /** The parties in line and the orders that wait to be accepted. */
-export function useArrivals({ poll = false } = {}) {
+export function useArrivals() {
   const storeId = useOwnStoreId();
   return useApiQuery(getArrivals, storeId ? { params: { storeId } } : null, {
-    poll,
+    poll: true,
     staleMs: 1_000,
   }).data;
 }
 
-/** Keeps the arrivals fresh, and chimes for any that the reply before did not hold. */
+/** Chimes for any arrival that the reply before did not hold. */
 export function useArrivalChime(): void {
-  const arrivals = useArrivals({ poll: true });
+  const arrivals = useArrivals();
   const known = useRef<string[] | undefined>(undefined);
   useEffect(() => {
     const before = known.current;

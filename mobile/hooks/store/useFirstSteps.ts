@@ -9,6 +9,7 @@ import { useOwnStore } from "./useOwnStore";
 
 const allSteps = [
   { name: "recoveryKey", icon: "key-outline", href: "/staff/recovery" },
+  { name: "device", icon: "tablet-landscape-outline", href: "/staff/devices" },
   { name: "staff", icon: "people-outline", href: "/staff/team" },
   { name: "hours", icon: "time-outline", href: "/staff/hours" },
   { name: "customers", icon: "cloud-upload-outline", href: "/staff/import" },

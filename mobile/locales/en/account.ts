@@ -16,5 +16,6 @@ export default {
   deletedHelp: "If you earn or sign in with this number again, you start afresh.",
   fromLink: "Delete my data",
   fromLinkTitle: "Delete your data?",
+  fromLinkNoTexts: "This store sends no codes by text. Ask it for a code for {{phone}}.",
   fromLinkHelp: "To check that it's you, we'll text a code to {{phone}}. This can't be undone.",
 } satisfies Translation<typeof ko>;

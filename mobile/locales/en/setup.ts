@@ -12,6 +12,10 @@ export default {
   ownerHelp: "This number is your account.",
   phoneAgain: "Mobile number again",
   wants: "What will you use?",
+  offers: {
+    stamps: "Stamps or points, by phone number",
+    waitlist: "Guests join a line, and pick from the menu meanwhile",
+  },
   wantsOne: "Choose at least one.",
   rule: "Loyalty rule",
   ruleHelp: "You can change it at any time.",

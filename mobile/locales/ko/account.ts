@@ -13,5 +13,7 @@ export default {
   deletedHelp: "같은 번호로 다시 적립하거나 로그인하면 처음부터 시작해요.",
   fromLink: "내 정보 삭제",
   fromLinkTitle: "내 정보를 삭제할까요?",
+  fromLinkNoTexts:
+    "이 매장은 인증 문자를 보내지 않아요. 매장에 {{phone}} 번호의 인증번호를 요청해 주세요.",
   fromLinkHelp: "본인 확인을 위해 {{phone}} 번호로 인증번호를 보내요. 삭제하면 되돌릴 수 없어요.",
 };

@@ -9,6 +9,10 @@ export default {
   ownerHelp: "사장님 계정이 되는 번호예요.",
   phoneAgain: "휴대폰 번호 확인",
   wants: "무엇을 쓰실 건가요?",
+  offers: {
+    stamps: "휴대폰 번호로 스탬프나 포인트를 모아요",
+    waitlist: "번호로 줄을 서고, 기다리면서 메뉴를 골라요",
+  },
   wantsOne: "하나 이상 골라 주세요.",
   rule: "적립 규칙",
   ruleHelp: "나중에 언제든 바꿀 수 있어요.",
