@@ -25,3 +25,12 @@ export function linkSubjectId(token: string): string | null {
 export function linkKindOf(token: string): LinkKind | undefined {
   return linkKinds[Number(token[token.lastIndexOf(".") + 1])];
 }
+
+/** A text's link has no room for all that. It is a notice's number in base 36, and then a proof. */
+export const shortLinkProofLength = 14;
+
+const shortLinkPattern = new RegExp(`^[0-9a-z]{1,10}[0-9A-Za-z]{${shortLinkProofLength}}$`);
+
+export function isShortLink(token: string): boolean {
+  return shortLinkPattern.test(token);
+}

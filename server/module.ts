@@ -2,6 +2,7 @@ import type { NewStore } from "@store-stamp/contract/stores/endpoints";
 import type { BackupStatus } from "@store-stamp/contract/owner/status";
 import type { SQL } from "drizzle-orm";
 
+import type { LinkHolder } from "./auth/caller";
 import type { Scope } from "./context";
 import type { Page } from "./http/page";
 import type { Route } from "./http/route";
@@ -38,4 +39,6 @@ export interface Module {
   seatingGroupsChanged?(scope: Scope, store: StoreRow): Promise<void>;
   /** They are losing their numbers, by age or by a deletion. Whatever else tells of them must go. */
   waitsForgotten?(scope: Scope, waitIds: string[]): Promise<void>;
+  /** Whom the short link in a text admits. It only reads, outside any transaction. */
+  openShortLink?(scope: Scope, token: string): Promise<LinkHolder | null>;
 }

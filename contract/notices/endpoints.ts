@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import { endpoint } from "../http/endpoint";
-import { pageOf, pageQuery, serialId } from "../http/fields";
+import { id, pageOf, pageQuery, serialId } from "../http/fields";
 import { phone } from "../phone";
 import { notice } from "./notice";
 
@@ -48,6 +48,15 @@ export const collectPushes = endpoint({
   changes: [],
   body: z.object({ token: pushToken.startsWith(localPushTokenPrefix) }),
   reply: z.object({ items: z.array(notice) }),
+});
+
+export const getLink = endpoint({
+  method: "GET",
+  path: "/link",
+  summary: "The card or wait that the caller's link opens, and the link's full token",
+  access: ["cardLink", "waitLink", "companionLink"],
+  reads: [],
+  reply: z.object({ subjectId: id, token: z.string() }),
 });
 
 export const reportDelivery = endpoint({

@@ -1,19 +1,19 @@
-import { linkSubjectId } from "@store-stamp/contract/links";
 import { router } from "expo-router";
 import { useEffect } from "react";
 
+import OpenedLink from "@/components/navigation/OpenedLink";
 import BrokenWaitLink from "@/components/waitlist/BrokenWaitLink";
-import { useFragmentToken } from "@/hooks/auth/useFragmentToken";
 import { keepWaitLink } from "@/store/waitLinks";
 
 /** Keeps the link's token on the device and opens the wait's own screens. */
-export default function WaitLinkRoute() {
-  const token = useFragmentToken();
-  const id = token && linkSubjectId(token);
+function EnterWait({ token, id }: { token: string; id: string }) {
   useEffect(() => {
-    if (!token || !id) return;
     keepWaitLink(token);
     router.replace(`/wait/${id}`);
   }, [token, id]);
-  return id ? null : <BrokenWaitLink />;
+  return null;
+}
+
+export default function WaitLinkRoute() {
+  return <OpenedLink broken={<BrokenWaitLink />}>{(link) => <EnterWait {...link} />}</OpenedLink>;
 }

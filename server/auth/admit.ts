@@ -1,6 +1,6 @@
 import type { Audience, Endpoint } from "@store-stamp/contract/http/endpoint";
 import { commonRefusals } from "@store-stamp/contract/http/refusal";
-import { linkTokenPrefix } from "@store-stamp/contract/links";
+import { isShortLink, linkTokenPrefix } from "@store-stamp/contract/links";
 import type { FastifyRequest } from "fastify";
 
 import type { Context } from "../context";
@@ -21,12 +21,18 @@ const storeAudiences: Audience[] = [
   "operator",
 ];
 
+const isLink = (token: string) => token.startsWith(linkTokenPrefix) || isShortLink(token);
+
+/** The link's holder or the sign-in that a token stands for, if it is still good. */
+export function holderOf(context: Context, token: string): Promise<Caller | null | undefined> {
+  return (isLink(token) ? openLink : findSignIn)(context, token);
+}
+
 async function identify(context: Context, token: string): Promise<Caller> {
-  const isLink = token.startsWith(linkTokenPrefix);
-  const caller = isLink ? openLink(context, token) : await findSignIn(context, token);
+  const caller = await holderOf(context, token);
   if (caller) return caller;
   if (sameSecret(token, context.adminToken)) return { kind: "operator" };
-  throw isLink ? commonRefusals.link_expired() : commonRefusals.not_signed_in();
+  throw isLink(token) ? commonRefusals.link_expired() : commonRefusals.not_signed_in();
 }
 
 export function bearerOf(request: FastifyRequest): string | undefined {

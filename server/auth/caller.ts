@@ -40,6 +40,7 @@ export interface LinkHolder<Kind extends LinkKind = LinkKind> {
   kind: Kind;
   /** The card or wait that the link opens. A handler must compare it with what is asked for. */
   subjectId: string;
+  expiresAt: Date;
 }
 
 interface Callers {

@@ -1,5 +1,6 @@
 import {
   type LinkKind,
+  isShortLink,
   linkKindOf,
   linkKinds,
   linkSubjectId,
@@ -7,8 +8,8 @@ import {
   linkUrl,
 } from "@store-stamp/contract/links";
 
-import type { Context } from "../context";
-import type { Caller } from "./caller";
+import { type Context, openScope } from "../context";
+import type { LinkHolder } from "./caller";
 import { sameSecret } from "./keyring";
 
 /** 132 bits of the keyed hash. */
@@ -29,7 +30,9 @@ export function linkToken(
     .toString(36)
     .padStart(expiryLength, "0");
   const claim = `${linkTokenPrefix}${subjectId.replaceAll("-", "")}.${linkKinds.indexOf(kind)}${expiry}`;
-  return claim + keyring.digest("link", claim).slice(0, signatureLength);
+  const signature = keyring.digest("link", claim).slice(0, signatureLength);
+  // A message app may leave a last - or _ out of a link.
+  return claim + signature.replace(/[-_]$/, "0");
 }
 
 /** Null without a public address: a dead link is worse than none. */
@@ -43,13 +46,17 @@ export function linkTo(
   return publicUrl && linkUrl(publicUrl, kind, linkToken(context, kind, subjectId, expiresAt));
 }
 
-export function openLink(context: Context, token: string): Caller | null {
+export async function openLink(context: Context, token: string): Promise<LinkHolder | null> {
+  if (isShortLink(token)) {
+    const issuer = context.modules.find((module) => module.openShortLink);
+    return issuer?.openShortLink?.(openScope(context), token) ?? null;
+  }
   const subjectId = linkSubjectId(token);
   const proof = token.slice(token.lastIndexOf(".") + 1);
   const kind = linkKindOf(token);
   const expiresAt = new Date(parseInt(proof.slice(1, 1 + expiryLength), 36) * 1000);
   if (!subjectId || !kind || !(expiresAt > context.clock.now())) return null;
   return sameSecret(token, linkToken(context, kind, subjectId, expiresAt))
-    ? { kind, subjectId }
+    ? { kind, subjectId, expiresAt }
     : null;
 }

@@ -1,11 +1,11 @@
+import { linkUrl } from "@store-stamp/contract/links";
 import { type Channel, channels } from "@store-stamp/contract/notices/notice";
-import { after } from "@store-stamp/contract/time/seoul";
 
-import { linkTo } from "../auth/links";
 import type { Context } from "../context";
 import type { Due } from "./due";
 import type { RelayMessage } from "./relay";
 import { renderNotice, templateOf, withLink } from "./render";
+import { shortLinkToken } from "./shortLinks";
 import { toSmsText } from "./smsText";
 
 /** The time keeps it unique after a restore, which can hand out a notice's number again. */
@@ -27,9 +27,8 @@ const isPlain = ([, value]: [string, unknown]) => value !== undefined && typeof 
 export function messageFor(context: Context, notice: Due, storeName: string): RelayMessage {
   const { channel, language } = notice;
   const { link } = templateOf(context, notice.template);
-  const url =
-    link &&
-    linkTo(context, link.kind, notice.subjectId, after(new Date(notice.createdAtMs), link.lastsMs));
+  const { publicUrl } = context;
+  const url = link && publicUrl && linkUrl(publicUrl, link.kind, shortLinkToken(context, notice));
   const { kind, template, variables, body } = renderNotice(context, notice, storeName, language);
   const text = url ? withLink(body, url) : body;
   return {

@@ -3,6 +3,7 @@ import * as api from "@store-stamp/contract/notices/endpoints";
 import { after, dayMs } from "@store-stamp/contract/time/seoul";
 import { and, eq, lt, lte, sql } from "drizzle-orm";
 
+import { linkToken } from "../auth/links";
 import { toPage } from "../http/paging";
 import { route } from "../http/route";
 import type { Module } from "../module";
@@ -10,6 +11,7 @@ import { sweep } from "../work/chore";
 import { collectPushes, readNotices, savePushToken } from "./inbox";
 import { sendDueNotices } from "./outbox";
 import { recordReport } from "./reports";
+import { openShortLink } from "./shortLinks";
 import { notices } from "./tables";
 import { sendTestMessage } from "./testMessage";
 
@@ -49,6 +51,11 @@ export const noticesModule: Module = {
       items: await collectPushes(call, call.caller.userId, call.body.token, call.language),
     })),
 
+    route(api.getLink, async (call) => {
+      const { kind, subjectId, expiresAt } = call.caller;
+      return { subjectId, token: linkToken(call, kind, subjectId, expiresAt) };
+    }),
+
     route(api.reportDelivery, async (call) => {
       const { bodyText, headers } = call.request;
       if (!call.relay?.hasSigned?.(bodyText, headers)) throw commonRefusals.bad_signature();
@@ -69,6 +76,7 @@ export const noticesModule: Module = {
         (select max(id) + 1 from notices)) and state <> 'queued'`,
     ),
   ],
+  openShortLink,
   async erase({ db }, userId) {
     await db.delete(notices).where(eq(notices.userId, userId));
   },

@@ -172,7 +172,10 @@ describe("texts and links", () => {
     ]).toEqual([403, 403]);
 
     const altered = server.clientFor(
-      link.token.replace(cardId.replaceAll("-", ""), otherCard.replaceAll("-", "")),
+      (await link.ok.get("/link")).token.replace(
+        cardId.replaceAll("-", ""),
+        otherCard.replaceAll("-", ""),
+      ),
     );
     expect(await altered.get(`/cards/${otherCard}`)).toMatchObject(refused(401, "link_expired"));
     server.advance(30 * dayMs);

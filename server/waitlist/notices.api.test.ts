@@ -16,7 +16,7 @@ test("the joined notice gives the place and a link to that wait, which lasts a d
   const [message] = await server.messagesTo(wait.phone);
   expect(message.kind).toBe("wait");
   expect(message.body).toMatch(
-    /^\[연탄마당\] 대기 2번, 앞에 1팀 있어요\nhttps:\/\/shop\.example\/w#l\./,
+    /^\[연탄마당\] 대기 2번, 앞에 1팀 있어요\nhttps:\/\/shop\.example\/w#\w+$/,
   );
   expect((await server.messagesTo(first.phone))[0].body).toContain("다음 차례예요");
 

@@ -1,10 +1,8 @@
 import { commonRefusals } from "@store-stamp/contract/http/refusal";
-import { linkTokenPrefix } from "@store-stamp/contract/links";
 import type { Interests } from "@store-stamp/contract/live/messages";
 
+import { holderOf } from "../../auth/admit";
 import type { Caller } from "../../auth/caller";
-import { openLink } from "../../auth/links";
-import { findSignIn } from "../../auth/signIns";
 import { type Context, openScope } from "../../context";
 import { cardSeenBy } from "../../loyalty/cards";
 import { waitSeenBy } from "../../waitlist/access";
@@ -34,8 +32,7 @@ export async function hearingOf(
 ): Promise<Hearing> {
   const hearing: Hearing = new Map(stores.map(({ id, topics }) => [id.toLowerCase(), topics]));
   for (const token of tokens) {
-    const isLink = token.startsWith(linkTokenPrefix);
-    const caller = isLink ? openLink(context, token) : await findSignIn(context, token);
+    const caller = await holderOf(context, token);
     if (!caller) throw commonRefusals.not_signed_in();
     if (thorough) await openSubject(context, caller);
     for (const id of ownIdsOf(caller)) if (id) hearing.set(id, "own");
