@@ -43,6 +43,10 @@ const causes = {
     ko: "수식의 계산 결과가 파일에 없어요. 엑셀에서 열어 다시 저장해 주세요.",
     en: "The formula was saved without its result. Open the file in a spreadsheet and save it again.",
   }),
+  formula_failed: () => ({
+    ko: "수식이 오류를 낸 칸이에요. 값을 고치거나 비워 주세요.",
+    en: "The cell holds a formula's error. Fix it or clear it.",
+  }),
   not_accepted: () => ({ ko: "쓸 수 없는 값이에요.", en: "This value cannot be used." }),
   phone_missing: () => ({ ko: "휴대폰 번호가 비어 있어요.", en: "The mobile number is missing." }),
   phone_not_mobile: () => notAMobileNumber,

@@ -1,7 +1,10 @@
+import { readFileSync } from "node:fs";
+
 import { displayPhone, maskPhone } from "@store-stamp/contract/phone";
 import { sql } from "drizzle-orm";
 import { describe, expect, test } from "vitest";
 
+import { rows } from "../db/query";
 import { refused } from "../testing/client";
 import { listOf, listsOf } from "../testing/lists";
 import { newPhone, pointRule } from "../testing/people";
@@ -93,11 +96,11 @@ describe("the list", () => {
     "by %s, its pages hold everyone once",
     async (sort) => {
       const store = await openStore();
-      const rows = Array.from({ length: 70 }, (_, index) => [
+      const listed = Array.from({ length: 70 }, (_, index) => [
         `010-0000-${6000 + index}`,
         index % 4,
       ]);
-      await listsOf(store).commit(listOf(...rows));
+      await listsOf(store).commit(listOf(...listed));
       const ids = [];
       for (let cursor; cursor !== null;) {
         const page = await store.owner.ok.post(`/stores/${store.id}/customers/search`, {
@@ -228,4 +231,41 @@ describe("a change of number", () => {
     await move({ cardId: target.cardId, entryId: arrival.id }, third);
     expect(await review(third)).toMatchObject(refused(409, "already_reviewed"));
   });
+});
+
+test("the migration works out visits and the origins of moved earns from an older ledger", async () => {
+  const [store, regular] = [await openStore(), newPhone()];
+  const earns = [await store.earn(regular, 1), await store.earn(regular, 2)];
+  const move = async (cardId, entryIds) =>
+    (await store.owner.ok.post(`/cards/${cardId}/move`, { phone: newPhone(), entryIds })).target
+      .cardId;
+  const movedTo = await move(
+    earns[0].cardId,
+    earns.map(({ entryId }) => entryId),
+  );
+  await move(movedTo, [(await store.owner.ok.get(`/cards/${movedTo}/ledger`)).items[0].id]);
+  await listsOf(store).commit(listOf([newPhone(), 0]));
+
+  const migration = readFileSync(
+    new URL("../db/migrations/0006_regulars.sql", import.meta.url),
+    "utf8",
+  );
+  const read = async (db) =>
+    rows(
+      db,
+      sql`select to_jsonb(c) as card, array(select origin_id from ledger_entries where card_id = c.id order by id)::text
+                 from cards c where store_id = ${store.id} order by id`,
+    );
+  const rolledBack = server.scope().db.transaction(async (db) => {
+    const before = await read(db);
+    await db.execute(sql`update ledger_entries set origin_id = null`);
+    await db.execute(
+      sql`update cards set visits = 0, first_visit_day = null, last_visit_day = null, is_imported = false, is_void = false`,
+    );
+    for (const statement of migration.split("--> statement-breakpoint").slice(-2))
+      await db.execute(sql.raw(statement));
+    expect(await read(db)).toEqual(before);
+    db.rollback();
+  });
+  await expect(rolledBack).rejects.toThrow("Rollback");
 });

@@ -3,6 +3,7 @@ import { seoulDay } from "@store-stamp/contract/time/seoul";
 import { router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { cardProgress } from "@/components/keypad/keypadText";
 import EmptyState from "@/components/ui/EmptyState";
@@ -51,22 +52,27 @@ export default function CustomerList() {
 
   return (
     <>
-      <TextField
-        hideLabel
-        icon="search"
-        label={t("customers.search")}
-        placeholder={t("customers.searchHelp")}
-        hint={typed && !isSearch ? t("customers.incomplete") : undefined}
-        autoComplete="off"
-        maxLength={40}
-        value={typed}
-        onChangeText={setTyped}
-      />
-      {!typed && <CustomerFilters value={filters} onChange={setFilters} />}
+      <View className="flex-row items-start gap-2">
+        <TextField
+          className="flex-1"
+          hideLabel
+          icon="search"
+          label={t("customers.search")}
+          placeholder={t("customers.searchHelp")}
+          hint={typed && !isSearch ? t("customers.incomplete") : undefined}
+          autoComplete="off"
+          maxLength={40}
+          value={typed}
+          onChangeText={setTyped}
+        />
+        {!typed && <CustomerFilters value={filters} onChange={setFilters} />}
+      </View>
       <PagedList
-        // A new search or order starts at the top.
-        key={JSON.stringify(body)}
-        inCard={isSearch ? t("customers.matches") : title}
+        // A new search or order starts at the top, with its rows in the order that they are read out.
+        key={JSON.stringify([body, customers.isPlaceholderData])}
+        inCard={
+          isSearch ? t("customers.matches") : `${title} · ${t(`customers.orders.${filters.sort}`)}`
+        }
         query={customers}
         header={isOwner && !typed && <OwnerShortcuts />}
         renderItem={(customer) => (

@@ -39,7 +39,6 @@ export default function MenuSourceCard({ drafting, pasted, onPaste }: MenuSource
       {!fileName && (
         <TextField
           multiline
-          numberOfLines={6}
           label={t("imports.menu.paste")}
           placeholder={t("imports.menu.pasteExample")}
           hint={t("imports.menu.pasteHelp")}

@@ -3,14 +3,14 @@ import type { Translation } from "../translation";
 
 export default {
   search: "Find a customer",
-  searchHelp: "Last four digits, number or name",
+  searchHelp: "Last 4 digits or name",
   incomplete: "Type the last four digits or the whole number to search.",
   all: "All customers",
-  order: "Order",
+  order: "Sort",
   orders: { newest: "Newest", lastVisit: "Last visit", visits: "Visits", balance: "Balance" },
   absence: "Those who stopped coming",
   everyone: "All",
-  awayFor: "Away {{count}} d",
+  awayFor: "Away {{count}} days",
   away: "Not seen for {{count}} days",
   noneAway: "Nobody has stopped coming",
   noneAwayHelp: "Every customer has been in since then.",

@@ -82,7 +82,7 @@ export default {
       "Choose a spreadsheet or paste your dishes. One with the same category and name is changed, and the others are added.",
     limits: "Excel (.xlsx) or CSV, up to {{amount}} dishes",
     paste: "Paste the menu",
-    pasteExample: "Coffee\nAmericano 4,000\nLatte 4,500\n\nDessert\nCheesecake 6,500",
+    pasteExample: "Coffee\nAmericano 4,000\nLatte 4,500",
     pasteHelp: "Cells copied from a spreadsheet, or a dish and its price on each line.",
     pasted: "Pasted menu",
     added: "{{amount}} new",

@@ -1,6 +1,6 @@
 export default {
   search: "고객 찾기",
-  searchHelp: "뒷자리 4개, 번호 전체 또는 이름",
+  searchHelp: "뒷자리 4개, 번호, 이름",
   incomplete: "뒷자리 4개나 번호 전체를 입력해 주세요.",
   all: "전체 고객",
   order: "정렬",
@@ -8,7 +8,7 @@ export default {
   absence: "발길이 뜸한 고객",
   everyone: "전체",
   awayFor: "{{count}}일 미방문",
-  away: "{{count}}일 넘게 오지 않은 고객",
+  away: "{{count}}일 미방문 고객",
   noneAway: "발길이 뜸한 고객이 없어요",
   noneAwayHelp: "모든 고객이 그 사이에 다녀갔어요.",
   regular: {

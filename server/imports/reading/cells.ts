@@ -21,9 +21,16 @@ export function tidy(cell: string): string {
     .trim();
 }
 
+const failedFormula = /^#(?:N\/A|REF!|NAME\?|VALUE!|DIV\/0!|NULL!|NUM!)$/;
+
 /** Words without the `'` that an export puts before what would run as a formula. */
 export function asTyped(cell: string): string {
+  if (failedFormula.test(cell)) throw new BadCell("formula_failed");
   return cell.replace(/^'(?=[=+\-@＝＋－＠])/, "").replace(/\r\n?/g, "\n");
+}
+
+export function asName(cell: string): string {
+  return asTyped(cell).replace(/\s*\p{Cc}+\s*/gu, " ");
 }
 
 /** Holds a value to the rules of the form that it would otherwise be typed into. */

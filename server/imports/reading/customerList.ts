@@ -74,18 +74,17 @@ function readRows(table: Table, columns: Columns, terms: ListTerms) {
     const phone = readPhone(line.tidy(phoneColumn));
     refuseSpill(table, line.cells, balanceColumn ?? 0);
     const amount = readAmount(line.tidy(balanceColumn), terms.type);
-    const detail = (field: "name" | "memo") => {
-      const typed = line.text(columns[`${field}Column`]);
-      return (typed && checked(regularDetails.shape[field], typed)) || undefined;
-    };
+    const detail = (field: "name" | "memo", typed: string) =>
+      // Some services put the number where they have no name, and staff see numbers masked.
+      (typed && !phoneIn(typed) && checked(regularDetails.shape[field], typed)) || undefined;
     return {
       row: line.row,
       phone,
       amount,
       // Nothing expires of nothing, and other services leave an old date beside a 0.
       validThrough: amount === 0 ? null : readExpiry(line.tidy(expiryColumn)),
-      name: detail("name"),
-      memo: detail("memo"),
+      name: detail("name", line.name(columns.nameColumn)),
+      memo: detail("memo", line.text(columns.memoColumn)),
       visits: readCount(line.tidy(columns.visitsColumn)) || undefined,
     };
   }

@@ -4,7 +4,7 @@ import { menuRefusals } from "@store-stamp/contract/menu/refusals";
 
 import { readOptions } from "../optionText";
 import { BadCell } from "../problems";
-import { asTyped, checked, priceIn, tidy } from "./cells";
+import { checked, priceIn, tidy } from "./cells";
 import { type MenuColumns, findMenuColumns, menuList } from "./menuLayout";
 import { readSheets } from "./sheets";
 import {
@@ -39,14 +39,14 @@ function readRows(table: Table, columns: MenuColumns) {
   const { categoryColumn, nameColumn, priceColumn } = columns;
   const cellOf = (cells: string[], column: number | null) => cells[(column ?? 0) - 1] ?? "";
   /** A category is often written once, beside its first dish or on a row above it. */
-  let latestCategory = "";
+  let heading: string[] = [];
 
   function passesOver(cells: string[]): boolean {
     const name = tidy(cellOf(cells, nameColumn));
     // `합계 세트` is a dish, but `합계 (12개)` is not.
     const labels = name ? [name.replaceAll(" ", "")] : cells;
     if (isAboutTheList(table, cells, labels)) return true;
-    latestCategory = asTyped(cellOf(cells, categoryColumn)) || latestCategory;
+    if (cellOf(cells, categoryColumn)) heading = cells;
     return !name && !tidy(cellOf(cells, priceColumn));
   }
 
@@ -56,10 +56,10 @@ function readRows(table: Table, columns: MenuColumns) {
       return column ? readCell(column) : undefined;
     };
     refuseSpill(table, line.cells, priceColumn ?? 0);
-    const category = line.text(categoryColumn) || latestCategory;
+    const category = line.name(categoryColumn, heading);
     const fields = {
       category: category || "?",
-      categoryEn: field("categoryEn", line.text),
+      categoryEn: field("categoryEn", line.name),
       price: readPrice(line.tidy(priceColumn)),
       minQty: field("minQty", (column) =>
         Number(line.tidy(column).replace(/ ?(?:개|인분)$/, "") || 1),
@@ -67,8 +67,8 @@ function readRows(table: Table, columns: MenuColumns) {
       soldOut: field("soldOut", (column) => readSoldOut(line.tidy(column))),
       options: field("options", (column) => readOptions(line.text(column))),
       description: field("description", line.text),
-      nameEn: field("nameEn", line.text),
-      name: line.text(nameColumn),
+      nameEn: field("nameEn", line.name),
+      name: line.name(nameColumn),
     };
     const dish = checked(newItem, fields);
     return { ...dish, row: line.row, category: category ? dish.category : undefined };

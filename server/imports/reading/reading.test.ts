@@ -172,6 +172,14 @@ describe("columns", () => {
     ]);
   });
 
+  test("a name is one line, and neither the number again nor a formula's error", async () => {
+    const names = ['"김\r\n가온"', "01000001001", "#N/A"];
+    const rows = names.map((name, index) => `${name},010-0000-100${index},5`);
+    const { customers, codes } = await read(["이름,휴대폰,포인트", ...rows].join("\n"));
+    expect(customers.map(({ name }) => name)).toEqual(["김 가온", undefined]);
+    expect(codes).toEqual(["formula_failed"]);
+  });
+
   test("a column that the file lacks, or one picked twice, is refused", async () => {
     for (const choice of [{ balanceColumn: 9 }, { phoneColumn: 1, balanceColumn: 1 }, { sheet: 2 }])
       await expect(read(listOf([phone, 5]), choice)).rejects.toMatchObject({

@@ -1,7 +1,7 @@
 import { importRefusals } from "@store-stamp/contract/imports/refusals";
 
 import { BadCell, type Problem, type ProblemCode } from "../problems";
-import { asTyped, tidy } from "./cells";
+import { asName, asTyped, tidy } from "./cells";
 import { type Rows, type Sheet, isFilled, topRows, uncomputed } from "./sheet";
 
 /** How well a header names a role: not at all, plainly, or beyond doubt. */
@@ -160,6 +160,8 @@ export interface Line {
   tidy(column: number | null): string;
   /** The same for words, which stay as they were typed. */
   text(column: number | null): string;
+  /** Words on one line, though a narrow cell may have broken them. They may be another row's. */
+  name(column: number | null, cells?: string[]): string;
 }
 
 const totalLabel =
@@ -196,8 +198,8 @@ export function readLines<Read>({ sheet, headerIndex }: Table, reader: LineReade
   for (const [index, cells] of sheet.rows.entries()) {
     if (index <= headerIndex || reader.passesOver(cells)) continue;
     let taken = cells.find(Boolean) ?? "";
-    function take(column: number | null): string {
-      taken = cells[(column ?? 0) - 1] ?? "";
+    function take(column: number | null, from = cells): string {
+      taken = from[(column ?? 0) - 1] ?? "";
       if (taken.startsWith(uncomputed)) throw new BadCell("formula_without_result");
       return taken;
     }
@@ -209,6 +211,7 @@ export function readLines<Read>({ sheet, headerIndex }: Table, reader: LineReade
           cells,
           tidy: (column) => tidy(take(column)),
           text: (column) => asTyped(take(column)),
+          name: (column, from) => asName(take(column, from)),
         }),
       );
     } catch (error) {
