@@ -33,7 +33,7 @@ test("the commands import, export and undo, and an import outlives a SIGKILL", a
 
   const file = join(folder, "customers.csv");
   await run("export", "customers", file);
-  expect(readFileSync(file, "utf8")).toContain("010-0000-1002,3200,2031-04-30\r\n");
+  expect(readFileSync(file, "utf8")).toContain("010-0000-1002,3200,2031-04-30,,,0,\r\n");
   writeFileSync(file, "kept");
   expect((await run("export", "ledger", file)).stderr).toContain("already exists");
   expect(readFileSync(file, "utf8")).toBe("kept");
