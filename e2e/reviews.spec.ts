@@ -36,7 +36,7 @@ test("acceptance 10: Write review is disabled until a seated wait, then takes 2 
   const text = page.getByRole("textbox", { name: "어떠셨나요?" });
   await text.fill("좋아요");
   await page.getByRole("button", { name: "리뷰 올리기" }).click();
-  await expect(page.getByRole("alert")).toHaveText([/별점을 골라/, /10~1,000자/]);
+  await expect(page.getByRole("alert")).toHaveText([/별점을 골라/, /10~1,000자/, /칸을 확인/]);
   await expectAccessible(page);
 
   const words = "<img src=x onerror=alert(1)> 국물이 정말 진해요";
