@@ -173,20 +173,28 @@ test("a tourist joins at a phone by the door, and cannot miss the call that the 
 test("a signed-in customer's call stays on any screen, and names no time that has passed", async ({
   startServer,
   openPhone,
+  openTablet,
 }) => {
   const server = await startServer();
   const { api } = server;
+  const start = Date.now() + 60_000;
+  await api.setClock(new Date(start));
   const [line, customer] = [await busyLine(api, 0), await api.signIn()];
   const wait = await line.add(2, customer.phone);
   const page = await openPhone({ server, as: customer });
-  await page.goto("/cards");
-  const { calledAt } = await line.act(waitlist.callParty, wait);
+  const tablet = await openTablet({ server, as: line.owner });
+  await Promise.all([page.waitForResponse("**/notices/collect"), page.goto("/cards")]);
+  await tablet.goto("/staff/waitlist");
+  await button(tablet, "1번 호출").click();
+  await expect(row(tablet, 1)).toContainText(/호출 .* 전/);
+  await api.setClock(new Date(start + 7_000));
+  await expect(row(tablet, 1)).toContainText("아직 전달 안 됨");
   const call = page.getByRole("dialog", { name: "입장할 차례예요" });
   await expect(call).toContainText("까지 와 주세요");
   await button(page, "지금 갈게요").click();
-  await expect.poll(async () => (await line.board()).active[0].onMyWay).toBe(true);
+  await expect(row(tablet, 1)).toContainText(/\d가는 중호출/);
 
-  await api.setClock(new Date(Date.parse(calledAt) + 11 * 60_000));
+  await api.setClock(new Date(start + 11 * 60_000));
   await line.act(waitlist.callParty, wait);
   await expect(call).toBeVisible();
   await expect(call).not.toContainText("까지");
