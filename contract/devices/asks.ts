@@ -19,7 +19,7 @@ const counterTablet = z.object({
   /** Its latest, for a few minutes. A number typed before one lapsed may still arrive. */
   ask: ask
     .extend({
-      state: z.enum(["open", "earned", "declined", "cancelled", "lapsed"]),
+      state: z.enum(["open", "earned", "declined", "cancelled", "refused", "lapsed"]),
       earned: z.object({ maskedPhone: z.string(), delta: z.int(), balance: z.int() }).nullable(),
     })
     .nullable(),

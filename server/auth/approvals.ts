@@ -45,7 +45,7 @@ export async function closeApproval(
   { db }: Scope,
   signInId: string,
   id: string | undefined,
-  state: "declined" | "cancelled",
+  state: "declined" | "cancelled" | "refused",
 ): Promise<void> {
   await db
     .update(approvals)

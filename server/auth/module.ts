@@ -1,11 +1,12 @@
 import { after, dayMs } from "@store-stamp/contract/time/seoul";
 import { eq, lte, sql } from "drizzle-orm";
 
+import { maskQuotes } from "../db/quotes";
 import type { Module } from "../module";
 import { sweep } from "../work/chore";
 import { authRoutes } from "./routes";
 import { unusedSince } from "./signIns";
-import { approvals, counters, signInCodes, signIns } from "./tables";
+import { approvals, counters, signInCodes, signIns, users } from "./tables";
 
 export const authModule: Module = {
   routes: authRoutes,
@@ -22,7 +23,8 @@ export const authModule: Module = {
       select u.id from sign_ins s join users u on u.id = s.user_id
       where u.phone is null and s.device_kind is null`,
   },
-  async erase({ db }, userId) {
+  async erase({ db }, userId, phone) {
     await db.delete(signIns).where(eq(signIns.userId, userId));
+    await maskQuotes(db, users.name, phone);
   },
 };

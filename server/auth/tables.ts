@@ -15,6 +15,7 @@ import {
 } from "drizzle-orm/pg-core";
 
 import { moment, randomId, serialRef } from "../db/columns";
+import { hasEightDigits } from "../db/quotes";
 import { stores } from "../stores/tables";
 
 /** The only table that holds a phone number. Everything else points here. */
@@ -43,6 +44,7 @@ export const users = pgTable(
   (table) => [
     index().on(table.storeId).where(isNotNull(table.storeId)),
     index().on(table.pushToken).where(isNotNull(table.pushToken)),
+    index("users_name_quotes").on(table.id).where(hasEightDigits(table.name)),
     check("staff_have_a_store", sql`(${table.role} = 'staff') = (${table.storeId} is not null)`),
     check("owners_are_staff", sql`not ${table.isOwner} or ${table.role} = 'staff'`),
   ],
@@ -92,7 +94,7 @@ export const approvals = pgTable(
     type: text({ enum: cardTypes }).notNull(),
     /** Stamps, or won paid. */
     amount: integer().notNull(),
-    state: text({ enum: ["open", "earned", "declined", "cancelled"] }).notNull(),
+    state: text({ enum: ["open", "earned", "declined", "cancelled", "refused"] }).notNull(),
     entryId: serialRef(),
     createdAt: moment().notNull(),
     expiresAt: moment().notNull(),

@@ -104,12 +104,12 @@ test("an ask is for its own tablet, which must be a counter's", async () => {
 });
 
 test("staff hear at once of an amount that could not earn, and stamps never become won", async () => {
-  const { id, owner, asks, ask, type } = await twoScreens();
+  const { id, owner, asks, ask, type, seen } = await twoScreens();
   const stamps = await ask(2);
   await owner.ok.put(`/stores/${id}/rule`, { ...pointRule, pointRatePct: 50 });
   expect(await type(stamps)).toMatchObject(refused(409, "rule_changed"));
+  expect(await seen()).toMatchObject({ state: "refused" });
 
-  server.advance(2 * minuteMs);
   expect(await owner.post(asks, { amount: 2, type: "stamp" })).toMatchObject(
     refused(409, "rule_changed"),
   );

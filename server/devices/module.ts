@@ -11,6 +11,7 @@ import { lte } from "drizzle-orm";
 import { closeApproval, grantApproval } from "../auth/approvals";
 import { creditOf } from "../auth/caller";
 import { checkPin, replacePin } from "../auth/lockedTablet";
+import { maskQuotes } from "../db/quotes";
 import { route } from "../http/route";
 import { cardSeenBy } from "../loyalty/cards";
 import { currentRule } from "../loyalty/rules";
@@ -101,6 +102,7 @@ const cardLinkRoutes = [
 
 export const devicesModule: Module = {
   routes: [...pairingRoutes, ...signInRoutes, ...approvalRoutes, ...cardLinkRoutes],
+  erase: ({ db }, _, phone) => maskQuotes(db, pairingCodes.name, phone),
   chores: [
     // Kept a while longer, so that the screen that shows one can say what became of it.
     sweep("lapsed pairing codes", pairingCodes, (now) =>

@@ -1,4 +1,5 @@
 import { minuteMs } from "@store-stamp/contract/time/seoul";
+import { sql } from "drizzle-orm";
 import { expect, test } from "vitest";
 
 import { refused, withKey } from "../testing/client";
@@ -96,6 +97,19 @@ test("an employee added by name is told apart, and cannot be an owner", async ()
   expect((await owner.ok.get(team)).items).toContainEqual(
     expect.objectContaining({ name: "민지", maskedPhone: null }),
   );
+});
+
+test("a number in a device's or an employee's name goes with its account", async () => {
+  const store = await shop();
+  const person = await server.signIn("010-0000-1357");
+  await store.add("민지 010-0000-1357");
+  await pairDevice(server, store, "door", "01000001357의 폰");
+  await person.ok.delete("/me");
+  const names = await server.query(
+    sql`select name from users union select name from pairing_codes`,
+  );
+  expect(names).toContainEqual({ name: "민지 010-****-****" });
+  expect(JSON.stringify(names)).not.toContain("1357");
 });
 
 test("an employee can leave, but not the last owner", async () => {

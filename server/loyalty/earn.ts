@@ -1,6 +1,6 @@
 import type { ValidRequestOf } from "@store-stamp/contract/http/endpoint";
 import { explainInput } from "@store-stamp/contract/http/inputProblems";
-import { commonRefusals } from "@store-stamp/contract/http/refusal";
+import { Refusal, commonRefusals } from "@store-stamp/contract/http/refusal";
 import type { earn as earnEndpoint } from "@store-stamp/contract/loyalty/counterEndpoints";
 import { loyaltyRefusals } from "@store-stamp/contract/loyalty/refusals";
 import { type CardType, earnAmount } from "@store-stamp/contract/loyalty/rule";
@@ -8,7 +8,7 @@ import { earnedBy } from "@store-stamp/contract/loyalty/terms";
 import { businessDayAt } from "@store-stamp/contract/stores/hours";
 import { seoulDay } from "@store-stamp/contract/time/seoul";
 
-import { spendApproval } from "../auth/approvals";
+import { closeApproval, spendApproval } from "../auth/approvals";
 import { type Staff, type Tablet, creditOf } from "../auth/caller";
 import type { Scope } from "../context";
 import { inTransaction } from "../db/query";
@@ -23,9 +23,10 @@ import { toRule, validThrough } from "./rules";
 
 type EarnInput = ValidRequestOf<typeof earnEndpoint>["body"];
 
+type EarningTablet = Tablet<"lockedTablet" | "counterDevice">;
+
 type Counter =
-  | (Pick<Staff, "storeId" | "userId" | "servingId"> & { kind?: "member" })
-  | Tablet<"lockedTablet" | "counterDevice">;
+  (Pick<Staff, "storeId" | "userId" | "servingId"> & { kind?: "member" }) | EarningTablet;
 
 function checkAmount({ type, earning }: { type: CardType; earning: boolean }, amount: number) {
   if (!earnAmount[type].safeParse(amount).success)
@@ -85,6 +86,32 @@ async function priceEarn(
   };
 }
 
+async function earnUnderApproval(
+  scope: Scope,
+  tablet: EarningTablet,
+  input: EarnInput,
+  key: RequestKey | null,
+) {
+  try {
+    const priced = await priceEarn(scope, tablet, input, key);
+    return await inTransaction(scope, async (within) => {
+      const stored = key && (await recallReply<CardChange>(within, key));
+      if (stored) return stored.reply;
+      const approved = { id: input.approvalId, type: priced.type, amount: input.amount };
+      return spendApproval(within, tablet, approved, async (staffId) =>
+        found(await postEarn(within.db, { ...priced, staffId })),
+      );
+    });
+  } catch (error) {
+    // The staff who asked are at another screen, and would go on waiting.
+    const isFinal =
+      error instanceof Refusal && error.status === 409 && error.code !== "not_approved";
+    if (isFinal && tablet.kind === "counterDevice")
+      await closeApproval(scope, tablet.signInId, input.approvalId, "refused");
+    throw error;
+  }
+}
+
 /** Call it outside any transaction: it commits by itself. */
 export function earn(
   scope: Scope,
@@ -94,16 +121,8 @@ export function earn(
 ): Promise<CardChange> {
   // A retry gets its first reply even if today's rule would refuse it.
   return orFirstReply(scope, key, async () => {
-    const priced = await priceEarn(scope, counter, input, key);
-    if (counter.kind !== "lockedTablet" && counter.kind !== "counterDevice")
-      return found(await postEarnWithOthers(scope, priced));
-    return inTransaction(scope, async (within) => {
-      const stored = key && (await recallReply<CardChange>(within, key));
-      if (stored) return stored.reply;
-      const approved = { id: input.approvalId, type: priced.type, amount: input.amount };
-      return spendApproval(within, counter, approved, async (staffId) =>
-        found(await postEarn(within.db, { ...priced, staffId })),
-      );
-    });
+    if (counter.kind === "lockedTablet" || counter.kind === "counterDevice")
+      return earnUnderApproval(scope, counter, input, key);
+    return found(await postEarnWithOthers(scope, await priceEarn(scope, counter, input, key)));
   });
 }
