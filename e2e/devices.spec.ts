@@ -13,7 +13,7 @@ const sheet = (page) => page.getByRole("dialog");
 const row = (page, name) => page.getByRole("button", { name });
 
 async function shownCode(page) {
-  return /(\d{4} ){2}\d{4}/.exec(await sheet(page).getByRole("status").innerText())[0];
+  return /(\d{4} ){2}\d{4}/.exec(await sheet(page).innerText())[0];
 }
 
 test("a staff tablet is paired by a code, credits who is serving, has its PIN reset and is ended", async ({
@@ -61,7 +61,7 @@ test("a staff tablet is paired by a code, credits who is serving, has its PIN re
   await tablet.getByRole("radio", { name: "민지" }).click();
   await tapDigits(tablet, newPhone().replace(/^010|-/g, ""));
   await button(tablet, "스탬프 1개 적립").click();
-  await confirm(tablet, "동의하고 적립");
+  await confirm(tablet, "동의받고 스탬프 1개 적립");
   await expect(customerCard(tablet)).toContainText("적립했어요");
   const { staff } = await api.call(getReport, { params: { storeId } }, owner);
   expect(staff).toContainEqual(

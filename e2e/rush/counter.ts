@@ -7,6 +7,7 @@ import { newPhone } from "../support/api";
 import { customerCard, masked } from "../support/keypad";
 import type { Person } from "./person";
 import type { Area, Rush } from "./shop";
+import { tabletCustomers } from "./twoScreens";
 
 const earnButton = /^스탬프 \d+개 적립$/;
 
@@ -112,7 +113,7 @@ export async function counter({ shop, dice, staff, timesShown }: Rush): Promise<
     async check() {
       const { items } = await api.call(searchCustomers, { params: { storeId } }, owner);
       expect(items.map(({ maskedPhone }) => maskedPhone).sort(), "who has a card").toEqual(
-        regulars.map(({ phone }) => masked(phone)).sort(),
+        [...regulars.map(({ phone }) => phone), ...tabletCustomers].map(masked).sort(),
       );
       for (const regular of regulars) {
         const [entries, name] = [await entriesOf(regular), masked(regular.phone)];

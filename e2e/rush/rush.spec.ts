@@ -6,9 +6,10 @@ import { createDice } from "./dice";
 import { line } from "./line";
 import { Person } from "./person";
 import { openShop, type Rush } from "./shop";
+import { twoScreens } from "./twoScreens";
 
 /** A new part of the shop joins the rush here. */
-const areas = [counter, line, carts];
+const areas = [counter, twoScreens, line, carts];
 
 const seed = process.env.RUSH_SEED ?? "1";
 /** In each, every action happens once, in a new order. */

@@ -44,7 +44,7 @@ export const users = pgTable(
   (table) => [
     index().on(table.storeId).where(isNotNull(table.storeId)),
     index().on(table.pushToken).where(isNotNull(table.pushToken)),
-    index("users_name_quotes").on(table.id).where(hasEightDigits(table.name)),
+    index("user_names_with_digits").on(table.id).where(hasEightDigits(table.name)),
     check("staff_have_a_store", sql`(${table.role} = 'staff') = (${table.storeId} is not null)`),
     check("owners_are_staff", sql`not ${table.isOwner} or ${table.role} = 'staff'`),
   ],

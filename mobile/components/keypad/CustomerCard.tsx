@@ -100,7 +100,7 @@ function Content({ lookup, ...view }: CustomerCardProps) {
       message={rule.promotion ? offerName(rule.promotion) : ruleSummary(rule)}
     />
   );
-  return waitingFor ? hint : <AskStatus compact={compact}>{hint}</AskStatus>;
+  return waitingFor ? hint : <AskStatus {...{ till, compact }}>{hint}</AskStatus>;
 }
 
 /** Whoever the digits name, or else the last confirmation. Its least height keeps the rest still. */

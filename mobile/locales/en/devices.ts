@@ -69,6 +69,7 @@ export default {
     sendTo: "Counter tablet to use",
     open: "Waiting for their number",
     declined: "The customer declined",
+    refused: "It did not earn. Send it again",
     lapsed: "No number has come yet",
     cancelling: "Cancel {{about}}",
   },

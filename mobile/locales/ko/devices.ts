@@ -67,6 +67,7 @@ export default {
     sendTo: "보낼 손님 태블릿",
     open: "손님이 번호를 입력하고 있어요",
     declined: "손님이 적립하지 않았어요",
+    refused: "적립되지 않았어요. 다시 보내 주세요",
     lapsed: "번호가 아직 들어오지 않았어요",
     cancelling: "{{about}} 취소",
   },
