@@ -1,0 +1,1 @@
+CREATE INDEX "user_names_with_digits" ON "users" USING btree ("id") WHERE "users"."name"::text ~ '([0-9\uff10-\uff19][\s.()/_~\u00a0\u00ad\u00b7\u1173\u200b-\u2015\u202a-\u202e\u2066-\u2069\u2212\u3000\u3161\uff08-\uff0e-]{0,3}){7}[0-9\uff10-\uff19]';
