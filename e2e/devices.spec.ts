@@ -12,8 +12,10 @@ import { button, confirm, customerCard, masked, openKeypad, tapDigits } from "./
 const sheet = (page) => page.getByRole("dialog");
 const row = (page, name) => page.getByRole("button", { name });
 
-async function shownCode(page) {
-  return /(\d{4} ){2}\d{4}/.exec(await sheet(page).innerText())[0];
+function shownCode(page) {
+  return sheet(page)
+    .getByText(/^(\d{4} ){2}\d{4}$/)
+    .innerText();
 }
 
 test("a staff tablet is paired by a code, credits who is serving, has its PIN reset and is ended", async ({

@@ -14,19 +14,23 @@ async function openBoth(api, open, fields = {}, options = {}) {
   await counter.goto("/");
   await expect(welcome(counter)).toBeVisible();
   await openKeypad(staff);
-  return { staff, counter };
+  return { owner, staff, counter };
 }
 
 test("one touch asks for the number, and only a first earn shows the card's QR code", async ({
   api,
   openTablet,
 }) => {
-  const { staff, counter } = await openBoth(api, openTablet, {}, { touch: true });
+  const { owner, staff, counter } = await openBoth(api, openTablet, {}, { touch: true });
+  const colleague = await openTablet({ as: owner });
+  await openKeypad(colleague);
   const phone = newPhone();
   await expect(counter.getByRole("button")).toHaveCount(0);
 
   await doubleTap(button(staff, oneStamp));
   await expect(customerCard(staff)).toContainText("손님이 번호를 입력하고 있어요");
+  await expect(button(colleague, oneStamp)).toBeDisabled();
+  await colleague.close();
   await tapPhone(counter, phone);
   await doubleTap(button(counter, "동의하고 적립"));
   await expect(counter.getByText(`${masked(phone)} · 1 / 10`)).toBeVisible();

@@ -23,9 +23,9 @@ interface AskButtonProps {
 /** Sends the amount to the counter tablet, where the customer types their number. */
 export default function AskButton({ till, rule, disabled, children }: AskButtonProps) {
   const { t } = useTranslation();
-  const { tablet } = useCounterTablet(true);
+  const { tablet } = useCounterTablet();
   const isBusy = tablet?.ask?.state === "open";
-  useCounterTablet(isBusy && askPollMs);
+  useCounterTablet(isBusy ? askPollMs : true);
   const amount = useSale(till, (sale) => (!tablet || hasBegun(sale) ? null : amountOf(sale)));
   const ask = useApiMutation(askForNumber);
   const isSending = useWritesUnderWay(askForNumber).length > 0;

@@ -63,13 +63,20 @@ export default function AskStatus({ till, compact, children }: AskStatusProps) {
   if (state === "cancelled" || state === "earned") return children;
   const about = `${type === "point" ? formatWon(amount) : namedAmount(type, amount)} · ${tablet.name}`;
   const label = t("devices.ask.cancelling", { about });
+  // With both a message and a button, a tablet's card would grow and move what is below it.
+  const isOnButton = state === "open" && !compact;
   return (
-    <PadHint {...looks[state]} compact={compact} title={t(`devices.ask.${state}`)} message={about}>
+    <PadHint
+      {...looks[state]}
+      compact={compact}
+      title={t(`devices.ask.${state}`)}
+      message={isOnButton ? undefined : about}
+    >
       {state === "open" ? (
         <Button
           variant="secondary"
           size="small"
-          label={t("common.cancel")}
+          label={isOnButton ? label : t("common.cancel")}
           aria-label={label}
           loading={cancel.isPending}
           onPress={() => cancel.mutate({ params: { id: tablet.id, askId: id } }, { label })}

@@ -64,8 +64,8 @@ export default {
     endOthersHelp: "That includes tablets locked with your account. A store's paired devices stay.",
   },
   ask: {
-    send: "Send {{amount}} to the tablet",
-    amountFirst: "Enter an amount to send",
+    send: "Send {{amount}}",
+    amountFirst: "Enter an amount",
     sendTo: "Counter tablet to use",
     open: "Waiting for their number",
     declined: "The customer declined",
