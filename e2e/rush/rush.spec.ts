@@ -5,11 +5,12 @@ import { counter } from "./counter";
 import { createDice } from "./dice";
 import { line } from "./line";
 import { Person } from "./person";
+import { rewards } from "./rewards";
 import { openShop, type Rush } from "./shop";
 import { twoScreens } from "./twoScreens";
 
 /** A new part of the shop joins the rush here. */
-const areas = [counter, twoScreens, line, carts];
+const areas = [counter, twoScreens, line, carts, rewards];
 
 const seed = process.env.RUSH_SEED ?? "1";
 /** In each, every action happens once, in a new order. */
