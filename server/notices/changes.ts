@@ -12,7 +12,9 @@ const retryAfterMs = 30_000;
 export const leaseMs = 30_000;
 const daytime = { from: "08:00", until: "21:00" };
 
-export type Queued = Pick<NoticeRow, "id" | "priority" | "failures"> & { channel: Channel };
+export type Queued = Pick<NoticeRow, "id" | "priority" | "failures" | "restarts"> & {
+  channel: Channel;
+};
 
 /** What becomes of a queued notice, if it is still on the channel `from`. */
 export type Change = Pick<
@@ -21,6 +23,7 @@ export type Change = Pick<
 > & {
   from: Channel;
   sentDay?: string;
+  restarts?: number;
 };
 
 function change({ id, channel, failures }: Queued, to: Partial<Change>): Change {
@@ -61,7 +64,7 @@ export const leased = (notice: Queued, sentDay: string, now: Date) =>
 /** A reminder starts again the next morning, for as long as it is true. */
 export function givenUp(notice: Queued, now: Date): Change {
   return notice.priority === priorities.reminder
-    ? movedTo(notice, channels[0], morning(now, 1))
+    ? { ...movedTo(notice, channels[0], morning(now, 1)), restarts: notice.restarts + 1 }
     : change(notice, { state: "failed" });
 }
 

@@ -85,7 +85,7 @@ export type Due = Queued &
 const selectDueOf = perServer((context) =>
   prepared<{ ids: number[]; channels: Channel[]; now: Date; today: string; since: string }, Due>(
     "due notices",
-    sql`select notices.id, priority, channel, failures, sending, template, variables,
+    sql`select notices.id, priority, channel, failures, restarts, sending, template, variables,
                user_id as "userId", store_id as "storeId", subject_id as "subjectId",
                (extract(epoch from created_at) * 1000)::int8 as "createdAtMs", addressee.*,
                ${isStillTrue(context, sql`${given("today")}::date`)} as "isTrue",

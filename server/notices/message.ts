@@ -8,17 +8,23 @@ import { renderNotice, templateOf, withLink } from "./render";
 import { shortLinkToken } from "./shortLinks";
 import { toSmsText } from "./smsText";
 
-/** The time keeps it unique after a restore, which can hand out a notice's number again. */
-function messageId({ id, createdAtMs, channel }: Due): string {
-  return `notice_${createdAtMs}_${id}_${channel}`;
+/**
+ * The time keeps it unique after a restore, which can hand out a notice's number again. A reminder
+ * that starts again needs new ids, or a relay would ignore it as one that it has already taken.
+ */
+function messageId({ id, createdAtMs, channel, restarts }: Due): string {
+  return `notice_${createdAtMs}_${id}_${channel}${restarts > 0 ? `_${restarts}` : ""}`;
 }
 
-const idPattern = new RegExp(`^notice_(\\d{1,15})_(\\d{1,15})_(${channels.join("|")})$`);
+const idPattern = new RegExp(
+  `^notice_(\\d{1,13})_(\\d{1,15})_(${channels.join("|")})(?:_(\\d{1,3}))?$`,
+);
 
 export function readMessageId(text: string) {
-  const [, createdAtMs, id, channel] = idPattern.exec(text) ?? [];
+  const [, createdAtMs, id, channel, restarts = 0] = idPattern.exec(text) ?? [];
   if (!channel) return null;
-  return { id: Number(id), createdAt: new Date(Number(createdAtMs)), channel: channel as Channel };
+  const createdAt = new Date(Number(createdAtMs));
+  return { id: Number(id), createdAt, channel: channel as Channel, restarts: Number(restarts) };
 }
 
 /** A provider's template takes only text and numbers. */

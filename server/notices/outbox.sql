@@ -47,7 +47,7 @@ end $$;
 -- As Change in changes.ts.
 create type app.notice_change as (
   id bigint, "from" text, state text, channel text, failures smallint, "dueAt" timestamptz,
-  sending boolean, "sentDay" date
+  sending boolean, "sentDay" date, restarts smallint
 );
 
 -- A notice that the app has collected meanwhile, or that a report has moved on, is left as it is.
@@ -58,7 +58,8 @@ begin
   for change in select * from json_populate_recordset(null::app.notice_change, p_changes) order by id loop
     update notices set
       state = change.state, channel = change.channel, failures = change.failures, due_at = change."dueAt",
-      sending = change.sending, sent_day = coalesce(change."sentDay", sent_day)
+      sending = change.sending, sent_day = coalesce(change."sentDay", sent_day),
+      restarts = coalesce(change.restarts, restarts)
     where id = change.id and channel = change."from" and state = 'queued';
   end loop;
 end $$;

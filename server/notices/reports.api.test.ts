@@ -2,11 +2,11 @@ import { Webhook } from "standardwebhooks";
 import { beforeEach, expect, test } from "vitest";
 
 import { hasSigned } from "../http/signedPost";
+import { useSendingServer } from "../testing/backlog";
 import { refused } from "../testing/client";
 import { newPhone } from "../testing/people";
-import { useServer } from "../testing/useServer";
 
-const server = useServer();
+const server = useSendingServer();
 const secret = `whsec_${"A".repeat(32)}`;
 
 beforeEach(() => {
@@ -80,4 +80,23 @@ test("a report that is unsigned, or about no notice, changes nothing", async () 
     expect((await report({ id }, false)).status).toBe(204);
   expect((await report(first, true)).status).toBe(204);
   expect(await messages()).toHaveLength(1);
+});
+
+test("a reminder reported as lost on every channel goes again the next morning, under a new id", async () => {
+  const { sent } = server.relay;
+  await server.backlog(await server.openStore(), "reminder", 1);
+  for (const place of [0, 1]) {
+    await server.pass(0);
+    await report(sent[place], false);
+  }
+  server.setTime("2027-01-09 08:00");
+  await server.pass(0);
+  await report(sent[0], false);
+  await server.pass(0);
+  expect(sent.map(({ channel }) => channel)).toEqual(["messenger", "sms", "messenger"]);
+  expect(sent[2].id).not.toBe(sent[0].id);
+
+  await report(sent[2], false);
+  await server.pass(0);
+  expect(sent).toHaveLength(4);
 });

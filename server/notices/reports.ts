@@ -17,10 +17,10 @@ export async function recordReport(
   const { db, now } = scope;
   const message = readMessageId(report.id);
   if (!message) return;
-  const { id, createdAt, channel } = message;
+  const { id, createdAt, channel, restarts } = message;
   const isThatMessage = and(
     and(eq(notices.id, id), eq(notices.createdAt, createdAt), eq(notices.channel, channel)),
-    inArray(notices.state, ["queued", "sent"]),
+    and(eq(notices.restarts, restarts), inArray(notices.state, ["queued", "sent"])),
   );
   const [row] = await db.select().from(notices).where(isThatMessage).for("no key update");
   if (!row) return;
@@ -32,7 +32,7 @@ export async function recordReport(
   const { state, failures, dueAt, sending } = next;
   await db
     .update(notices)
-    .set({ state, channel: next.channel, failures, dueAt, sending })
+    .set({ state, channel: next.channel, failures, dueAt, sending, restarts: next.restarts })
     .where(eq(notices.id, id));
   noteDeliveries(scope, [row]);
 }

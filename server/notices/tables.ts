@@ -41,6 +41,8 @@ export const notices = pgTable(
     channel: text({ enum: channels }),
     /** Failed sends on this channel. */
     failures: smallint().notNull().default(0),
+    /** How often a reminder has started again on a later day. */
+    restarts: smallint().notNull().default(0),
     dueAt: moment(),
     /** A server has begun a send and recorded no answer, so the provider may have it. */
     sending: boolean().notNull().default(false),

@@ -9,7 +9,7 @@ import StaffScreen from "@/components/staff/StaffScreen";
 import QueryState, { usableData } from "@/components/ui/QueryState";
 import { useApiQuery } from "@/hooks/api/useApiQuery";
 import { useIsRoomy } from "@/hooks/ui/useIsWide";
-import { useCallWatch } from "@/hooks/waitlist/useCallWatch";
+import { useDeliveryWatch } from "@/hooks/waitlist/useDeliveryWatch";
 import { useHostActions } from "@/hooks/waitlist/useHostActions";
 import { useOwnStoreId } from "@/store/session";
 
@@ -18,7 +18,7 @@ export default function StaffWaitlistRoute() {
   const actions = useHostActions();
   const isRoomy = useIsRoomy();
   const loaded = usableData(query);
-  useCallWatch(loaded, query.refetch);
+  useDeliveryWatch(loaded, query.refetch);
   // Held here, since the controls move when a tablet is turned.
   const [isAdding, setAdding] = useState(false);
   const controls = loaded && (

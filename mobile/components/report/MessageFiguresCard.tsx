@@ -7,7 +7,7 @@ import Text from "@/components/ui/Text";
 
 import FigureTiles from "./FigureTiles";
 
-const kinds = ["messenger", "shortSms", "longSms", "push"] as const;
+const kinds = ["shortSms", "longSms", "messenger", "push"] as const;
 
 interface MessageFiguresCardProps {
   report: Report;

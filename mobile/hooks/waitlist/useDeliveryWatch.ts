@@ -4,7 +4,7 @@ import { useEffect } from "react";
 const askEveryMs = 1_500;
 
 /** A call becomes late by time alone, which no change announces. So ask while one is on its way. */
-export function useCallWatch(board: Board | undefined, refetch: () => unknown): void {
+export function useDeliveryWatch(board: Board | undefined, refetch: () => unknown): void {
   const isOnItsWay = board?.active.some(
     ({ callDelivery }) => callDelivery?.state === "queued" && !callDelivery.late,
   );

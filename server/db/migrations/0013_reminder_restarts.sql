@@ -1,0 +1,1 @@
+ALTER TABLE "notices" ADD COLUMN "restarts" smallint DEFAULT 0 NOT NULL;
