@@ -58,6 +58,7 @@ export const listEditorPicks = endpoint({
 export const listAllEditorPicks = endpoint({
   ...list,
   path: "/editor/picks",
+  operationId: "getEditorPicksWithDrafts",
   summary: "Every editor pick, drafts included",
   access: ["editor"],
 });

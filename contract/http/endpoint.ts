@@ -28,6 +28,8 @@ interface Common {
   /** Under `/api`. On a route for a store's own people, `:storeId` must be the caller's store. */
   path: string;
   summary: string;
+  /** For the API document, where the method and path would give two endpoints one name. */
+  operationId?: string;
   access: readonly [Audience, ...Audience[]];
   params?: z.ZodObject;
   query?: z.ZodObject;
@@ -54,6 +56,8 @@ export interface WriteEndpoint extends Common {
   keyLastsForGood?: true;
   /** It begins or ends a sign-in, or carries a code, a PIN or a token. No device stores it. */
   credentials?: true;
+  /** Its caller is the operator's own service, which signs it as Standard Webhooks specifies. */
+  signed?: true;
 }
 
 export type Endpoint = ReadEndpoint | WriteEndpoint;

@@ -65,6 +65,7 @@ export const reportDelivery = endpoint({
   summary: "For the relay, signed as Standard Webhooks: whether a message that it took has arrived",
   access: ["guest"],
   changes: [],
+  signed: true,
   body: z.object({ id: z.string().max(200), delivered: z.boolean() }),
 });
 

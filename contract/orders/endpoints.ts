@@ -111,6 +111,7 @@ export const reportDeposit = endpoint({
   summary: "For the gateway, signed as Standard Webhooks: money reached a virtual account",
   access: ["guest"],
   changes: ["orders"],
+  signed: true,
   body: deposit,
 });
 

@@ -28,32 +28,28 @@ declare module "fastify" {
     mayOnlyReplay: boolean;
   }
   interface FastifyContextConfig {
-    access?: Endpoint["access"];
+    endpoint?: Endpoint;
   }
 }
 
 /** Routes are closed by default: the server does not start with one that has no access rule. */
 export function requireAccessRule({ url, config }: Pick<RouteOptions, "url" | "config">): void {
-  if (url.startsWith("/api") && !config?.access?.length)
+  if (url.startsWith("/api") && !config?.endpoint?.access.length)
     throw new Error(`${url} declares no access rule`);
 }
 
 function schemaOf(endpoint: Endpoint): FastifySchema {
-  const { access, params, query, body, reply, download, upload, path } = endpoint;
+  const { params, query, body, reply, download } = endpoint;
   const success = download
     ? { 200: { content: { [download]: { schema: z.file() } } } }
     : reply
       ? { 200: reply }
       : { 204: z.null() };
   return {
-    summary: endpoint.summary,
-    description: `Who may call it: ${access.join(", ")}.${upload ? " The upload goes in the multipart field `file`." : ""}`,
-    tags: [path.split("/")[1] ?? ""],
-    security: access.includes("guest") ? [] : [{ bearer: [] }],
     ...(params && { params }),
     ...(query && { querystring: query }),
     ...(body && { body }),
-    response: { ...success, "4xx": refusalReply },
+    response: { ...success, default: refusalReply },
   };
 }
 
@@ -139,7 +135,7 @@ export function mount(app: FastifyInstance, context: Context, route: Route): voi
     method: endpoint.method,
     url: `/api${endpoint.path}`,
     schema: schemaOf(endpoint),
-    config: { json: !download, access: endpoint.access },
+    config: { json: !download, endpoint },
     async onRequest(request) {
       await withinCapacity(() => admitOrReplay(context, endpoint, request));
     },

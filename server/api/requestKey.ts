@@ -12,7 +12,7 @@ import type { RequestKey } from "../http/idempotency";
 import type { Upload } from "../http/route";
 import { idempotencyKeys } from "../http/tables";
 
-const maxKeyLength = 255;
+export const maxKeyLength = 255;
 /** A shorter one could be guessed by whoever reads the database. */
 const minSealingLength = 20;
 /** 128 bits, which fit a uuid column. */

@@ -41,6 +41,8 @@ export const chargeOutcome = z.discriminatedUnion("status", [
 ]);
 export type ChargeOutcome = z.output<typeof chargeOutcome>;
 
+export const refundOutcome = z.object({ status: z.literal("refunded") });
+
 /** The only way in which money moves. No call rejects, and none is made inside a transaction. */
 export interface PaymentGateway {
   /** Null when the outcome is not known, so the customer may or may not have been charged. */

@@ -1,10 +1,8 @@
-import { z } from "zod";
+import type { z } from "zod";
 
 import { type SignedService, hasSigned, signedPost } from "../http/signedPost";
 import type { Log } from "../log";
-import { type PaymentGateway, chargeOutcome } from "./gateway";
-
-const refundOutcome = z.object({ status: z.literal("refunded") });
+import { type PaymentGateway, chargeOutcome, refundOutcome } from "./gateway";
 
 /** Speaks the protocol in docs/orders.md to the operator's own gateway. */
 export function httpGateway(service: SignedService, log: Log): PaymentGateway {
