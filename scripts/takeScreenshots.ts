@@ -87,8 +87,9 @@ try {
   await customer.page.goto(`/wait/${wait.id}/menu`);
   await customer.page.getByRole("button", { name: /^숙성 목살.* 담기$/ }).click();
   await host.page.goto("/staff/waitlist");
+  await host.page.getByRole("button", { name: /땅콩/ }).click();
   await save("door", [
-    [await shoot(host.page, /준비 수량/), tablet],
+    [await shoot(host.page, "합계"), tablet],
     [await shoot(customer.page, "생삼겹살"), phone],
   ]);
 } finally {

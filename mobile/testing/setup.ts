@@ -14,6 +14,7 @@ for (const name of [
 
 // No socket gets through, so screens poll. services/live has tests of its own.
 globalThis.WebSocket = class {
+  static OPEN = 1;
   close() {}
 };
 

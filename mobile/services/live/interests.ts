@@ -10,11 +10,17 @@ import type { Query } from "@tanstack/react-query";
 import { queryClient } from "@/services/api/queryClient";
 import { useSession } from "@/store/session";
 
+/** A query's own `meta` is that of whichever screen part drew last, which may not be one that polls. */
+function liveOf({ observers }: Query) {
+  return observers.find(({ options }) => options.enabled !== false && options.meta?.live)?.options
+    .meta?.live;
+}
+
 /** The queries with `poll` whose screens are in view, and that the server has not refused. */
 export function liveQueries(): Query[] {
   return queryClient.getQueryCache().findAll({
     type: "active",
-    predicate: ({ meta, state }) => meta?.live !== undefined && !state.error?.isFinal,
+    predicate: (query) => liveOf(query) !== undefined && !query.state.error?.isFinal,
   });
 }
 
@@ -35,7 +41,7 @@ function storesIn(value: unknown): string[] {
 /** What the server should tell this device of. With nothing, it needs no socket. */
 export function currentInterests(): Interests | null {
   const queries = liveQueries();
-  const tokens = [useSession.getState().token, ...queries.map(({ meta }) => meta?.live?.linkToken)];
+  const tokens = [useSession.getState().token, ...queries.map((query) => liveOf(query)?.linkToken)];
 
   const stores = new Map<string, PublicTopic[]>();
   for (const { meta, queryKey, state } of queries) {

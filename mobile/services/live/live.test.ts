@@ -32,10 +32,10 @@ class StandInSocket {
 }
 
 /** A query in view, whose load takes `ms`. */
-function show(reads, { live = { linkToken: null }, data = {}, ms = 0 } = {}) {
+function show(reads, { live = { linkToken: null }, data = {}, ms = 0, key = Math.random() } = {}) {
   const queryFn = jest.fn(() => new Promise((resolve) => setTimeout(resolve, ms, data)));
   const meta = { reads, live: live || undefined };
-  const observer = new QueryObserver(queryClient, { queryKey: [Math.random()], queryFn, meta });
+  const observer = new QueryObserver(queryClient, { queryKey: [key], queryFn, meta });
   return { loads: () => queryFn.mock.calls.length, hide: observer.subscribe(() => {}) };
 }
 
@@ -120,4 +120,14 @@ test("an app out of view, or a guest with nothing to watch, keeps no socket", as
   focusManager.setFocused(true);
   await pass(100);
   expect(sockets).toHaveLength(1);
+});
+
+test("a query stays live beside a reader of it that does not poll", async () => {
+  const [polled, plain] = [show(["line"], { key: 1 }), show(["line"], { key: 1, live: null })];
+  const socket = await connected();
+  await pass(1_000);
+  const before = polled.loads() + plain.loads();
+  socket.tell(["line"]);
+  await pass(1_000);
+  expect(polled.loads() + plain.loads()).toBe(before + 1);
 });
