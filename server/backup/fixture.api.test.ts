@@ -10,10 +10,9 @@ import { adminToken, people } from "../testing/people";
 import { checkBackup } from "./format";
 import { restoreBackup } from "./restore";
 
-// A backup of the demo. It is never made again: every later release has to open it as it is.
-const file = "server/backup/fixtures/format-1.backup";
-
-test("a backup in the first format restores whole", async () => {
+/** Fixtures are never made again: every later release has to open them as they are. */
+async function restoreFixture(name) {
+  const file = `server/backup/fixtures/${name}.backup`;
   const [log, clock, header] = [createLog(), new SettableClock(), await checkBackup(file)];
   const database = await emptyDatabase(log);
   await restoreBackup(database, file, header);
@@ -32,7 +31,11 @@ test("a backup in the first format restores whole", async () => {
   });
   onTestFinished(() => server.close());
 
-  const clientFor = (token) => injectingClient(server.app, token);
+  return (token?) => injectingClient(server.app, token);
+}
+
+test("a backup of the demo in the first format restores whole", async () => {
+  const clientFor = await restoreFixture("format-1");
   const { signIn } = people(clientFor);
   const [customer, owner] = [await signIn("+821000009001"), await signIn("+821000009011")];
   const { items: cards } = await customer.ok.get("/cards");
@@ -47,4 +50,17 @@ test("a backup in the first format restores whole", async () => {
   expect((await customer.get(`/photos/${menu[0].photo}/full`)).status).toBe(200);
   expect((await owner.ok.post("/earn", { phone: customer.phone, amount: 1 })).balance).toBe(10);
   expect(await clientFor(adminToken).ok.get("/admin/audit")).toEqual({ problems: [] });
+});
+
+test("a sign-in, a locked tablet and its open approval from 0.1.0 keep working", async () => {
+  const clientFor = await restoreFixture("locked-tablet");
+  const owner = clientFor("nXlw9F0mOietW-l9cHFIB3NvAN002jwk_6gUiVN35vk");
+  const tablet = clientFor("NoNPSmxn_Xjkbi6eQFc19lw8RB9bn3ih6q4yfNTpB-A");
+  expect((await owner.ok.get("/me/sign-ins")).items).toMatchObject([
+    { isCurrent: true, isLocked: false },
+    { isCurrent: false, isLocked: true },
+  ]);
+  expect((await tablet.get("/counter")).status).toBe(403);
+  expect((await tablet.ok.post("/earn", { phone: "010-0000-5678", amount: 2 })).balance).toBe(2);
+  expect((await tablet.ok.post("/tablet/unlock", { pin: "2580" })).user.isOwner).toBe(true);
 });
