@@ -23,19 +23,24 @@ returns int language sql stable as $$
   where card_id = p_card_id and remaining > 0 and valid_through < p_today
 $$;
 
+-- Random ids that begin alike land side by side in the eight indexes that hold them.
+create function app.id_near(p_start text)
+returns uuid language sql as $$ select (p_start || substr(gen_random_uuid()::text, 9))::uuid $$;
+
 -- Opens cards for the numbers that have none, in one statement. A new card has nothing to settle
 -- or to merge with, so this writes what app.post_entry would, at a fraction of the cost.
 create function app.open_imported_cards(p_step app.import_step, p_listed app.listed_customer[])
 returns void language plpgsql as $$
 declare
   stamp_version int := (select version from app.rule_in_force(p_step.store_id, 'stamp') where p_step.type = 'stamp');
+  id_start text := left(gen_random_uuid()::text, 8);
   entry_ids regclass := pg_get_serial_sequence('ledger_entries', 'id');
 begin
-  insert into users (phone, created_at)
-  select phone, p_step.now from unnest(p_listed) where phone is not null on conflict (phone) do nothing;
+  insert into users (id, phone, created_at)
+  select app.id_near(id_start), phone, p_step.now from unnest(p_listed) where phone is not null on conflict (phone) do nothing;
 
   with listed as materialized (
-    select l.*, u.id as user_id, gen_random_uuid() as card_id
+    select l.*, u.id as user_id, app.id_near(id_start) as card_id
     from unnest(p_listed) l, lateral (select id from users where phone = l.phone for key share) u),
   new_cards as (
     insert into cards (id, user_id, store_id, type, last_four, balance, held_terms, visits, is_imported, created_at, updated_at)

@@ -6,6 +6,10 @@ export const loyaltyInvariants = {
     left join (select card_id, sum(delta) as total from ledger_entries group by card_id) e on e.card_id = c.id
     where c.balance <> coalesce(e.total, 0)`,
 
+  "an entry has its card, and a card its store": sql`
+    select e.id from ledger_entries e left join cards c on c.id = e.card_id left join stores s on s.id = c.store_id
+    where s.id is distinct from e.store_id`,
+
   "an entry carries the balance after it": sql`
     select id from (
       select id, balance_after, sum(delta) over (partition by card_id order by id) as running from ledger_entries

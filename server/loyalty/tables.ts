@@ -96,9 +96,7 @@ export const cards = pgTable(
     userId: uuid()
       .notNull()
       .references(() => users.id),
-    storeId: uuid()
-      .notNull()
-      .references(() => stores.id),
+    storeId: uuid().notNull(),
     type: text({ enum: cardTypes }).notNull(),
     /** Of the holder's number, so that a search reads one store's cards only. Null once erased. */
     lastFour: text(),
@@ -125,15 +123,16 @@ export const cards = pgTable(
   ],
 );
 
-/** Only grows. Store and staff have no foreign key: every earn would queue for those rows' locks. */
+/**
+ * Only grows. Store and staff have no foreign key: every earn would queue for those rows' locks.
+ * Nor has its card, or a card's store: neither is ever deleted, and the audit checks both.
+ */
 export const ledgerEntries = pgTable(
   "ledger_entries",
   {
     /** Drawn under the card's lock, so a card's entries are numbered in the order they happened. */
     id: serialKey(),
-    cardId: uuid()
-      .notNull()
-      .references(() => cards.id),
+    cardId: uuid().notNull(),
     storeId: uuid().notNull(),
     kind: text({ enum: entryKinds }).notNull(),
     delta: integer().notNull(),
