@@ -1,12 +1,12 @@
 import { mkdirSync } from "node:fs";
 
-import { weekdays } from "../contract/stores/hours";
 import { joinWaitlist } from "../contract/waitlist/endpoints";
 import { movableClock } from "../server/testing/movableClock";
+import { everyDay } from "../server/testing/people";
 import { expect, expectAccessible, newPhone, test } from "./support/fixtures";
 import { button, confirm, openKeypad, tapDigits } from "./support/keypad";
 
-const hours = Object.fromEntries(weekdays.map((day) => [day, { open: "00:00", close: "00:00" }]));
+const hours = everyDay("00:00", "00:00");
 
 /** Counts the notes that the page plays and the wake locks that it holds. */
 const listen = (page) =>

@@ -1,3 +1,6 @@
+import { updateStore } from "../contract/stores/endpoints";
+import { joinWaitlist } from "../contract/waitlist/endpoints";
+import { everyDay } from "../server/testing/people";
 import { scan } from "./support/camera";
 import { expect, expectAccessible, newPhone, test } from "./support/fixtures";
 import { button, confirm, customerCard, masked, tapPhone } from "./support/keypad";
@@ -108,7 +111,7 @@ test("a shop opens on its own Wi-Fi from one command, with no texts", async ({
   await expect(customer.getByRole("heading", { name: "첫날 커피" })).toBeVisible();
 });
 
-test("a waitlist is set up with no stamp rule, and its tablet stays lit over plain HTTP", async ({
+test("a waitlist is set up with no stamp rule, and plain HTTP still keeps a tablet lit and shares a link", async ({
   startServer,
   openTablet,
 }) => {
@@ -142,4 +145,27 @@ test("a waitlist is set up with no stamp rule, and its tablet stays lit over pla
     return page.evaluate(() => window.video?.paused === false && window.video.currentTime > 0);
   };
   await expect.poll(isPlaying).toBe(true);
+
+  const owner = await server.api.signIn(phone);
+  const { storeId } = owner.user;
+  await server.api.call(
+    updateStore,
+    { params: { storeId }, body: { hours: everyDay("00:00", "00:00") } },
+    owner,
+  );
+  const wait = await server.api.call(
+    joinWaitlist,
+    { body: { storeId, partySize: 2, phone } },
+    owner,
+  );
+  await page.goto(`/wait/${wait.id}`);
+  await row(page, "일행과 함께 고르기").click();
+  await button(page, "링크 보내기").click();
+  await expect(page.getByText("링크를 복사했어요.")).toBeVisible();
+  const link = await scan(page.getByRole("img", { name: "일행 링크 QR 코드" }));
+  await page.goto("/stores");
+  await expect(page.getByText("현재 위치를 쓸 수 없어요")).toBeVisible();
+  await page.goto("/recover");
+  await field(page, "복구 키").press("ControlOrMeta+V");
+  await expect(field(page, "복구 키")).toHaveValue(link);
 });

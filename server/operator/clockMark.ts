@@ -1,4 +1,4 @@
-import { after, inSeoul, minuteMs } from "@store-stamp/contract/time/seoul";
+import { inSeoul, minuteMs } from "@store-stamp/contract/time/seoul";
 import { lt } from "drizzle-orm";
 
 import { type ClockJump, GuardedClock, jumpOf } from "../clock";
@@ -31,7 +31,7 @@ export function describeJump({ seen, shown }: ClockJump): string {
   );
 }
 
-const jumpLog = perServer(() => ({ isLogged: false }));
+const memory = perServer(() => ({ hasLoggedJump: false, markedAtMs: 0 }));
 
 export const markTheTime: Chore = {
   name: "mark the time",
@@ -40,17 +40,22 @@ export const markTheTime: Chore = {
   async run(scope) {
     const { db, now, clock, database, log } = scope;
     const jump = jumpOf(clock);
-    if (jump && !jumpLog(scope).isLogged) log.error(describeJump(jump));
-    jumpLog(scope).isLogged = jump !== null;
+    const kept = memory(scope);
+    if (jump && !kept.hasLoggedJump) log.error(describeJump(jump));
+    kept.hasLoggedJump = jump !== null;
 
     // Another server may have accepted the date.
     if (jump) await recallClockMark(scope);
-    else if (database.hasRoom()) {
-      const isStale = lt(clockMark.seenAt, after(now, -minuteMs));
+    else if (database.hasRoom() && Math.abs(now.getTime() - kept.markedAtMs) > minuteMs) {
       await db
         .insert(clockMark)
         .values({ seenAt: now })
-        .onConflictDoUpdate({ target: clockMark.id, set: { seenAt: now }, setWhere: isStale });
+        .onConflictDoUpdate({
+          target: clockMark.id,
+          set: { seenAt: now },
+          setWhere: lt(clockMark.seenAt, now),
+        });
+      kept.markedAtMs = now.getTime();
     }
     return "done";
   },

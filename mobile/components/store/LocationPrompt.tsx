@@ -16,6 +16,9 @@ export default function LocationPrompt({ device, message }: LocationPromptProps)
   const { t } = useTranslation();
   const { position, state, asked, ask } = device;
   if (position || (state === "locating" && !asked)) return null;
+  // No setting of the browser's would help: it gives no position to a page on plain HTTP.
+  if (globalThis.isSecureContext === false)
+    return <Banner tone="neutral" icon="location-outline" message={t("location.notHere")} />;
 
   const refused = asked && state === "denied";
   const failed = asked && state === "unavailable";
