@@ -96,7 +96,7 @@ test("a wait link needs no sign-in, survives reloads, and gives way to a call", 
 
   await page.reload();
   await button(page, "메뉴판 보기").click();
-  await expect(page).toHaveURL(`/wait/${wait.id}/menu`);
+  await expect(page).toHaveURL(`/wait/${wait.id}/menu${new URL(wait.link).hash}`);
   await page.reload();
   await expect(status(page, "3번 · 내 앞 1팀")).toBeVisible();
   await page.context().setOffline(true);

@@ -7,6 +7,8 @@ import { brotliCompress, gzip } from "node:zlib";
 
 import { glob } from "tinyglobby";
 
+import { buildBoot } from "./buildBoot";
+
 /** Outside `dist/`, so that it never ships. */
 export const phoneFilesFolder = "node_modules/.cache/store-stamp/phone-files";
 
@@ -49,9 +51,10 @@ async function exportOnce(folder: string, env: object, finish?: () => Promise<un
 }
 
 export function buildWebApp(): Promise<void> {
-  return exportOnce("dist/web", { PHONE_FILES: "" }, async () =>
-    Promise.all((await glob("dist/web/**/*.{js,css,ttf}")).map(precompress)),
-  );
+  return exportOnce("dist/web", { PHONE_FILES: "" }, async () => {
+    await buildBoot("dist/web");
+    await Promise.all((await glob("dist/web/**/*.{js,css,ttf}")).map(precompress));
+  });
 }
 
 /** For tests: the browser build with the phone's own sheet, touchable and animations. */

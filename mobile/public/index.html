@@ -17,6 +17,10 @@
       }
       body {
         overflow: hidden;
+        /* The splash, until a screen covers it. */
+        background: #f6f7f9 url("/icon-192.png") center / 96px no-repeat;
+        font-family:
+          -apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif;
         /* Korean breaks between words. Only a word longer than its line is split. */
         word-break: keep-all;
       }
@@ -24,15 +28,29 @@
         display: flex;
       }
       /* Every Text, sized as on a phone: a long name with no spaces never widens its row. */
-      :where([dir="auto"]) {
+      [dir="auto"] {
         min-width: 0;
         max-width: 100%;
         flex-shrink: 0;
+      }
+      #too-old {
+        margin: 24px;
+      }
+      /* Chrome has `inset` from 87, the oldest that the app supports, and Safari from 14.1. */
+      @supports (inset: 0) {
+        .if-too-old {
+          display: none;
+        }
       }
     </style>
   </head>
   <body>
     <noscript>JavaScript를 켜 주세요. Please turn on JavaScript.</noscript>
-    <div id="root"></div>
+    <div id="root">
+      <p id="too-old" class="if-too-old">
+        이 브라우저에서는 열 수 없어요. 브라우저를 업데이트하거나 직원에게 말씀해 주세요.<br />
+        This browser is too old to open this page. Please update it, or ask the staff.
+      </p>
+    </div>
   </body>
 </html>

@@ -2,7 +2,7 @@ import type { BoardParty } from "@store-stamp/contract/waitlist/line";
 import { useTranslation } from "react-i18next";
 
 import Badge from "@/components/ui/Badge";
-import { stateTones } from "@/components/waitlist/waitText";
+import { stateTones } from "@/components/waitlist/stateTones";
 
 import { whyCallIsUnheard } from "./boardViews";
 import { spellTable } from "./partyText";

@@ -11,7 +11,8 @@ import { tones } from "@/constants/tones";
 import { useIsStale } from "@/hooks/api/useIsStale";
 import { formatTime } from "@/utils/format";
 
-import { spellEstimate, spellPlace, stateTones } from "./waitText";
+import { stateTones } from "./stateTones";
+import { spellEstimate, spellPlace } from "./waitText";
 
 interface ActiveWaitCardProps {
   wait: Wait;

@@ -6,7 +6,8 @@ import Row from "@/components/ui/Row";
 import RowsCard from "@/components/ui/RowsCard";
 import { useLine, useMyWaitAt } from "@/hooks/waitlist/useWait";
 
-import { spellEstimate, spellPlace, spellSizes, stateTones } from "./waitText";
+import { stateTones } from "./stateTones";
+import { spellEstimate, spellPlace, spellSizes } from "./waitText";
 
 interface LineCardProps {
   storeId: string;

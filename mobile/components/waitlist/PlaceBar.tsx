@@ -9,7 +9,8 @@ import { useIsStale } from "@/hooks/api/useIsStale";
 import { useWait } from "@/hooks/waitlist/useWait";
 import { formatTime } from "@/utils/format";
 
-import { spellEstimate, spellPlace, stateTones } from "./waitText";
+import { stateTones } from "./stateTones";
+import { spellEstimate, spellPlace } from "./waitText";
 
 interface PlaceBarProps {
   waitId: string;

@@ -8,7 +8,8 @@ import Text from "@/components/ui/Text";
 import { formatTime } from "@/utils/format";
 
 import Figures from "./Figures";
-import { spellEstimate, spellSizes, stateTones } from "./waitText";
+import { stateTones } from "./stateTones";
+import { spellEstimate, spellSizes } from "./waitText";
 
 interface TicketCardProps {
   wait: Wait;

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import DeadEnd from "@/components/navigation/DeadEnd";
 import { useApiQuery } from "@/hooks/api/useApiQuery";
+import { useLinkInAddress } from "@/hooks/waitlist/useLinkInAddress";
 import { useMyWaits } from "@/hooks/waitlist/useWait";
 import { LinkTokenContext } from "@/services/api/linkToken";
 import { useUser } from "@/store/session";
@@ -34,13 +35,14 @@ interface WaitAccessProps {
 export default function WaitAccess({ waitId, children }: WaitAccessProps) {
   const { t } = useTranslation();
   const isGuest = useUser() === null;
-  const token = useWaitLink(waitId);
   const isOwn = useMyWaits().data?.items.some(({ id }) => id === waitId);
   const [linkExpired, setLinkExpired] = useState(false);
+  const kept = useWaitLink(waitId);
+  const token = useLinkInAddress(waitId, !isOwn && !linkExpired);
 
   useEffect(() => {
-    if (isOwn && token) dropWaitLink(token);
-  }, [isOwn, token]);
+    if (isOwn && kept) dropWaitLink(kept);
+  }, [isOwn, kept]);
 
   if (!token && isGuest) {
     if (linkExpired) return <BrokenWaitLink />;

@@ -4,7 +4,8 @@ import { useTranslation } from "react-i18next";
 import Banner from "@/components/ui/Banner";
 import { formatTime } from "@/utils/format";
 
-import { spellDeadline, stateTones } from "./waitText";
+import { stateTones } from "./stateTones";
+import { spellDeadline } from "./waitText";
 
 function adviceFor({ state, partiesAhead, partiesCalled, onMyWay, cancelledBy }: Wait) {
   if (state === "cancelled") return cancelledBy ?? "party";

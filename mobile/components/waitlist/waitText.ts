@@ -6,17 +6,8 @@ import {
   noShowFrom,
 } from "@store-stamp/contract/waitlist/wait";
 
-import type { Tone } from "@/constants/tones";
 import { i18n } from "@/services/i18n";
 import { formatTime } from "@/utils/format";
-
-export const stateTones: Record<Wait["state"], Tone> = {
-  waiting: "brand",
-  called: "warn",
-  seated: "brand",
-  cancelled: "neutral",
-  noshow: "neutral",
-};
 
 /** `12분` or `2시간 5분`. */
 export function spellMinutes(total: number): string {

@@ -1,0 +1,117 @@
+import { readFile } from "node:fs/promises";
+
+import { transform } from "esbuild";
+import { glob } from "tinyglobby";
+
+import { getCart } from "../contract/menu/cartEndpoints";
+import { oldestBrowsers } from "../scripts/buildBoot";
+import { expect, test } from "./support/fixtures";
+import { openGrill } from "./support/grill";
+import { button } from "./support/keypad";
+
+/** What Chrome 87 or Safari 15 lacks, and the bundle may therefore call only behind a check. */
+const newerThanOldest = [
+  ...["at", "findLast", "findLastIndex", "toSorted", "toReversed", "toSpliced", "with"].map(
+    (name) => `Array.prototype.${name}`,
+  ),
+  ...["String.prototype.at", "Object.hasOwn", "Object.groupBy", "Promise.withResolvers"],
+  ...["AbortSignal.timeout", "AbortSignal.any", "URL.canParse", "Crypto.prototype.randomUUID"],
+  ...["window.structuredClone", "window.reportError", "window.requestIdleCallback"],
+  ...["window.BroadcastChannel", "Navigator.prototype.permissions", "Navigator.prototype.wakeLock"],
+];
+
+test("the bundle holds no syntax, pattern or method that the oldest browsers lack", async () => {
+  const paths = await glob("dist/web/**/*.js");
+  expect(paths.length).toBeGreaterThan(10);
+  for (const path of paths) {
+    const code = await readFile(path, "utf8");
+    const [asItIs, lowered] = await Promise.all(
+      ["esnext", oldestBrowsers].map((target) =>
+        // Both are there. esbuild would lower them for the sake of rare bugs.
+        transform(code, { target, supported: { destructuring: true, "optional-chain": true } }),
+      ),
+    );
+    expect(lowered.code === asItIs.code, `newer syntax in ${path}`).toBe(true);
+    const missing =
+      /\(\?<[!=]|\.(at|toSorted|toReversed|toSpliced)\(|Object\.(hasOwn|groupBy)\(|\bstructuredClone\(|withResolvers\(|AbortSignal\.(any|timeout)\(/g;
+    expect(code.match(missing), path).toBeNull();
+  }
+});
+
+test("an old browser with no storage picks from a link, which opens in another from any screen", async ({
+  api,
+  openPhone,
+}) => {
+  const grill = await openGrill(api);
+  const wait = await grill.addParty();
+  const page = await openPhone();
+  await page.addInitScript(`
+    ${newerThanOldest.map((name) => `delete ${name};`).join("")}
+    Object.defineProperty(window, "localStorage", {
+      configurable: true,
+      get() { throw new DOMException("Blocked", "SecurityError"); },
+    });`);
+  await page.goto(wait.link);
+  await button(page, "메뉴판 보기").click();
+  await button(page, "목살 담기").click();
+  const total = async () =>
+    (await api.call(getCart, { params: { id: wait.id } }, grill.owner)).total;
+  await expect.poll(total).toBe(18_000);
+  await page.getByRole("button", { name: /^고른 메뉴 1개/ }).click();
+  await expect(page).toHaveURL(/\/cart#/);
+  await page.reload();
+  await expect(button(page, "목살 빼기")).toBeVisible();
+
+  const another = await openPhone();
+  await another.goto(page.url());
+  await expect(button(another, "목살 빼기")).toBeVisible();
+
+  await page.context().grantPermissions(["geolocation"]);
+  await page.context().setGeolocation({ latitude: 37.5663, longitude: 126.9779 });
+  await page.goto("/stores");
+  const searched = page.waitForRequest(/\/api\/stores\?.*lat=37\.5663/);
+  await page.getByRole("radio", { name: "내 주변" }).click();
+  await searched;
+});
+
+test("a link shows its number or balance before the app has loaded, and hands over in place", async ({
+  api,
+  openPhone,
+}) => {
+  const grill = await openGrill(api, { name: "<b>숯불</b> $& 마당" });
+  const wait = await grill.addParty();
+  const customer = await api.signIn();
+  await api.earn(grill.owner, customer.phone, 3);
+  await expect.poll(() => api.messagesTo(customer.phone)).toHaveLength(1);
+  const [{ body }] = await api.messagesTo(customer.phone);
+
+  for (const [link, figure] of [
+    [wait.link, "1"],
+    [/http\S+/.exec(body)[0], "3 / 10"],
+  ]) {
+    const page = await openPhone();
+    const app = new Promise((resolve) => page.route("**/web/index-*.js", resolve, { times: 1 }));
+    await page.goto(link, { waitUntil: "commit" });
+    const preview = page.locator("#preview");
+    await expect(preview).toContainText("<b>숯불</b> $& 마당");
+    const early = await preview.getByText(figure, { exact: true }).boundingBox();
+
+    await (await app).continue();
+    await expect(preview).toHaveCount(0);
+    const shown = page.getByRole("main").getByText(figure, { exact: true }).first();
+    await expect.poll(async () => (await shown.boundingBox()).y).toBeCloseTo(early.y, -1);
+  }
+});
+
+test("a browser that cannot run the app says so, in place of a blank page", async ({
+  devices,
+  openPhone,
+}) => {
+  const page = await openPhone();
+  await page.route("**/web/index-*.js", (route) =>
+    route.fulfill({ contentType: "text/javascript", body: "not JavaScript at all" }),
+  );
+  await page.goto("/");
+  await expect(page.getByText("이 브라우저에서는 열 수 없어요")).toBeVisible();
+  expect(devices.problems.splice(0)).toEqual([expect.stringContaining("Page error")]);
+});

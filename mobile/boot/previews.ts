@@ -1,0 +1,82 @@
+import { groupDigits } from "@store-stamp/contract/language";
+import type { Card } from "@store-stamp/contract/loyalty/card";
+import type { Wait } from "@store-stamp/contract/waitlist/wait";
+
+import { cardPalette } from "@/components/cards/cardStyle";
+import { stateTones } from "@/components/waitlist/stateTones";
+import { type ColorName, colors } from "@/constants/colors";
+import { tones } from "@/constants/tones";
+import enCards from "@/locales/en/cards";
+import enCommon from "@/locales/en/common";
+import enWait from "@/locales/en/wait";
+import koCards from "@/locales/ko/cards";
+import koCommon from "@/locales/ko/common";
+import koWait from "@/locales/ko/wait";
+
+const speaksKorean = navigator.languages.find((tag) => /^(ko|en)\b/.test(tag))?.startsWith("ko");
+const texts = speaksKorean
+  ? { wait: koWait, cards: koCards, common: koCommon }
+  : { wait: enWait, cards: enCards, common: enCommon };
+
+const fill = (text: string, value: string | number) => text.replace(/{{\w+}}/, () => String(value));
+
+function box(className: string, ...children: (Node | string)[]): HTMLElement {
+  const element = Object.assign(document.createElement("div"), { className });
+  element.append(...children);
+  return element;
+}
+
+function line(className: string, color: ColorName, text: string): HTMLElement {
+  const element = box(className, text);
+  element.style.color = colors[color];
+  return element;
+}
+
+/** Laid out as `Screen` and `Card` are, so that nothing moves when the app takes over. */
+function screen(header: HTMLElement, ...inCard: HTMLElement[]): HTMLElement {
+  const card = box("rounded-3xl border border-line bg-surface p-4", ...inCard);
+  const loading = line("py-10 text-center text-sm", "muted", texts.common.loading);
+  const column = box("mx-auto flex max-w-xl flex-col gap-3 px-5 pt-5", header, card, loading);
+  return Object.assign(box("fixed inset-0 z-50 bg-ground", column), { id: "preview" });
+}
+
+export function waitPreview({ storeName, state, queueNo, viewer, partiesAhead }: Wait) {
+  const { wait } = texts;
+  const tone = stateTones[state];
+  const badge = `rounded-full px-2.5 py-1 text-xs font-bold ${tones[tone].tint}`;
+  const ahead = partiesAhead > 0 ? fill(wait.ahead, partiesAhead) : "";
+  return screen(
+    box(
+      "flex min-h-11 items-center pl-14 pr-28",
+      line("line-clamp-2 text-xl font-bold", "ink", fill(wait.title, storeName)),
+    ),
+    box(
+      "flex flex-col items-center pt-1",
+      line(badge, tones[tone].text, wait.states[state]),
+      line("pt-3 text-sm", "muted", viewer === "companion" ? wait.ourNumber : wait.myNumber),
+      line(
+        "text-7xl font-bold leading-tight",
+        tone === "neutral" ? "faint" : "brand",
+        `${queueNo}`,
+      ),
+      line("flex h-20 items-center text-xl font-bold", "ink", state === "waiting" ? ahead : ""),
+    ),
+  );
+}
+
+export function cardPreview(card: Card & { maskedPhone: string }) {
+  const { type, balance, threshold } = card;
+  const figure =
+    type === "stamp"
+      ? `${balance} / ${threshold}`
+      : fill(texts.common.points, groupDigits(balance));
+  return screen(
+    box(
+      "",
+      line("line-clamp-2 text-3xl font-bold", "ink", card.storeName),
+      line("text-sm", "muted", fill(texts.cards.link.subtitle, card.maskedPhone)),
+    ),
+    line("text-sm", "muted", texts.cards.collected[type]),
+    line("text-4xl font-bold leading-tight", cardPalette(card.look.color).color, figure),
+  );
+}

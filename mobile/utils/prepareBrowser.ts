@@ -1,0 +1,2 @@
+// A phone's engine has all that the app needs.
+export {};
