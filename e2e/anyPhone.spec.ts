@@ -20,16 +20,21 @@ const newerThanOldest = [
   ...["window.BroadcastChannel", "Navigator.prototype.permissions", "Navigator.prototype.wakeLock"],
 ];
 
+/** The oldest have these. esbuild would rewrite them for rare bugs, or for a later Unicode. */
+const supported = {
+  destructuring: true,
+  "optional-chain": true,
+  "regexp-unicode-property-escapes": true,
+  "function-or-class-property-access": true,
+};
+
 test("the bundle holds no syntax, pattern or method that the oldest browsers lack", async () => {
   const paths = await glob("dist/web/**/*.js");
   expect(paths.length).toBeGreaterThan(10);
   for (const path of paths) {
     const code = await readFile(path, "utf8");
     const [asItIs, lowered] = await Promise.all(
-      ["esnext", oldestBrowsers].map((target) =>
-        // Both are there. esbuild would lower them for the sake of rare bugs.
-        transform(code, { target, supported: { destructuring: true, "optional-chain": true } }),
-      ),
+      ["esnext", oldestBrowsers].map((target) => transform(code, { target, supported })),
     );
     expect(lowered.code === asItIs.code, `newer syntax in ${path}`).toBe(true);
     const missing =

@@ -59,13 +59,21 @@ export async function counter({ shop, dice, staff, timesShown }: Rush): Promise<
     await give(person, regular, stamps, confirms);
   }
 
-  async function redeem(person: Person, regular) {
+  async function redeem(person: Person, regular, byLastFour: boolean) {
     regular.ownEntries.push(idOf(await api.earn(owner, regular.phone, 10)));
-    await find(person, regular);
+    await find(person, regular, byLastFour);
     await person.tap(person.button(/^혜택 사용/, customerCard(person.page)).first());
     regular.redeems += 1;
     await person.tap(person.button("사용 처리", person.sheet));
     await person.awaitSheet(`${masked(regular.phone)} 혜택 사용`);
+  }
+
+  async function redeemAndGoOn(person: Person, byLastFour: boolean) {
+    const regular = regularFor(person);
+    await redeem(person, regular, byLastFour);
+    const next = regulars[(regulars.indexOf(regular) + 2) % regulars.length];
+    await find(person, next);
+    await give(person, next, 1, true);
   }
 
   async function entriesOf({ cardId, ownEntries }) {
@@ -89,13 +97,8 @@ export async function counter({ shop, dice, staff, timesShown }: Rush): Promise<
         await person.button("지우기").tap();
         await earn(person);
       },
-      async "redeem, and serve the next"(person) {
-        const regular = regularFor(person);
-        await redeem(person, regular);
-        const next = regulars[(regulars.indexOf(regular) + 2) % regulars.length];
-        await find(person, next);
-        await give(person, next, 1, true);
-      },
+      "redeem by the last four, and serve the next": (person) => redeemAndGoOn(person, true),
+      "redeem by the whole number, and serve the next": (person) => redeemAndGoOn(person, false),
     },
     jointActions: {
       async "earn as the owner switches earning off, and change tab"() {
