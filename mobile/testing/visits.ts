@@ -51,6 +51,7 @@ export const visits = {
   "staff/export": (s) => ({ as: s.owner, shows: "브라우저" }),
   "staff/hours": (s) => ({ as: s.owner, shows: "05:00" }),
   "staff/import": (s) => ({ as: s.owner, shows: "브라우저" }),
+  "staff/menu/import": (s) => ({ as: s.owner, shows: "메뉴 붙여넣기" }),
   "staff/menu/index": (s) => ({ as: s.owner, shows: dish }),
   "staff/menu/[id]": (s) => ({ as: s.owner, ids: [s.item.id], shows: dish }),
   "staff/kitchen": (s) => ({ as: s.owner, shows: "준비할 수량" }),
