@@ -8,7 +8,7 @@ import { queueing } from "../notices/template";
 import type { Chore } from "../work/chore";
 import { expiryReminder } from "./notices";
 
-const lotsPerStep = 100;
+const lotsPerStep = 50;
 const daysOfNotice = 7;
 
 /** Locks some of the cards that have such a lot, passing over any that someone else holds. */

@@ -7,8 +7,16 @@ import { found } from "../http/found";
 import * as changes from "./changes";
 import { noteDeliveries } from "./deliveries";
 import { type Due, type Lane, readDue, takeProbeCandidates, takeTurns } from "./due";
-import { type Health, type Healths, isAhead, isFailing, isHeld } from "./health";
-import { lockHealths, nextWait, saveHealths } from "./health";
+import {
+  type Health,
+  type Healths,
+  isAhead,
+  isFailing,
+  isHeld,
+  lockHealths,
+  nextWait,
+  saveHealths,
+} from "./health";
 import { type Sender, readSenders, withinLimits } from "./limits";
 import type { Pace } from "./pace";
 import { priorities } from "./tables";
@@ -47,6 +55,8 @@ async function takeDue(
   healths: Healths,
   paces: Record<Channel, Pace>,
 ) {
+  // The embedded database does one thing at a time, so an earn waits for a whole claim.
+  const mostAtOnce = scope.database.kind === "postgres" ? Infinity : 64;
   const ids = [];
   let hasMore = false;
   for (const channel of channels) {
@@ -60,12 +70,13 @@ async function takeDue(
     const isOpen = !isHeld(health) && !isAhead(health.pausedUntil, scope.now);
     let taken = 0;
     for (const lane of own.filter(({ priority }) => isOpen || priority === priorities.call)) {
-      const room = paces[channel].roomFor(lane.priority) - taken;
+      const room = Math.min(mostAtOnce, paces[channel].roomFor(lane.priority) - taken);
       if (room <= 0) break;
       const turn = await takeTurns(scope, lane, room);
       ids.push(...turn.ids);
       taken += turn.ids.length;
       hasMore ||= turn.hasMore;
+      if (turn.ids.length === mostAtOnce) break;
     }
   }
   return { ids: [...new Set(ids)], hasMore };

@@ -10,7 +10,7 @@ import { type SQL, sql } from "drizzle-orm";
 import type { Scope } from "../context";
 import { averageMinutes } from "../db/durations";
 import { only, rows } from "../db/query";
-import { lastDelivery } from "../notices/delivery";
+import { lastDelivery } from "../notices/deliveries";
 import type { StoreRow } from "../stores/tables";
 import { restorableSince } from "./actions";
 import { readLine } from "./line";
