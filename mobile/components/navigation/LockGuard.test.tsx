@@ -3,7 +3,14 @@ import { act, screen } from "expo-router/testing-library";
 import { BackHandler, DeviceEventEmitter, Text } from "react-native";
 
 import RootLayout from "@/app/_layout";
-import { startLockedSession, startSession } from "@/store/session";
+import { secureStorage } from "@/services/secureStorage";
+import {
+  endSession,
+  startLockedSession,
+  startPairedSession,
+  startSession,
+  useSession,
+} from "@/store/session";
 import { openApp, passTime } from "@/testing/openApp";
 import { owner, storeId } from "@/testing/samples";
 import { stubServer } from "@/testing/stubServer";
@@ -15,6 +22,9 @@ const routes = {
   index: drawStaffScreen,
   "staff/index": drawStaffScreen,
   "locked/index": () => <Text>keypad</Text>,
+  "locked/counter": () => <Text>counter</Text>,
+  "locked/door": () => <Text>door</Text>,
+  pair: () => <Text>pair</Text>,
 };
 const lock = () => startLockedSession({ token: "locked", storeId });
 
@@ -29,6 +39,28 @@ test.each(["/", "/staff", "/lockedness"])("a locked tablet never draws %s", asyn
   expect(screen.getByText("keypad")).toBeOnTheScreen();
   expect(drawStaffScreen).not.toHaveBeenCalled();
 });
+
+test("a lock that 0.1.0 stored still holds", async () => {
+  const state = { token: "locked", user: null, lockedStoreId: storeId, lockedHome: "/locked/door" };
+  await secureStorage.setItem("session", JSON.stringify({ state, version: 0 }));
+  await useSession.persist.rehydrate();
+  expect((await openApp("/staff", undefined, routes)).getPathname()).toBe("/locked/door");
+});
+
+test.each(["/staff", "/locked", "/locked/door", "/pair"])(
+  "a counter tablet never draws %s, and asks for a code once it is ended",
+  async (address) => {
+    const device = { id: storeId, storeId, name: "계산대", kind: "counter" } as const;
+    startPairedSession({ token: "paired", user: null, device });
+    const app = await openApp(address, undefined, routes);
+    expect(app.getPathname()).toBe("/locked/counter");
+
+    act(endSession);
+    await passTime();
+    expect(app.getPathname()).toBe("/pair");
+    expect(drawStaffScreen).not.toHaveBeenCalled();
+  },
+);
 
 test("locking and unlocking move the tablet by themselves", async () => {
   const app = await openApp("/staff", owner, routes);
