@@ -187,7 +187,7 @@ test("acceptance 11: in airplane mode My cards shows the stored cards, labelled 
 
 test("a slow call shows a spinner, then a retry prompt after 15 s", async ({ api, openPhone }) => {
   const { customer } = await customerWith(api, 3);
-  const page = await openPhone({ as: customer });
+  const page = await openPhone({ as: customer, live: false });
   await page.clock.install();
   await page.route("**/api/cards", () => {});
   const asked = page.waitForRequest("**/api/cards");

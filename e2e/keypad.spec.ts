@@ -47,7 +47,8 @@ test("the main job: set up, earn, restart, sign in, see the card, redeem", async
   await field("혜택 내용").fill("라테 1잔");
   await button(counter, "매장 만들고 시작하기").click();
 
-  await expect(counter.getByText(/RELAY_URL[^]*PUBLIC_URL/)).toBeVisible();
+  await expect(counter).not.toHaveURL(/setup/);
+  await openKeypad(counter);
   await tapPhone(counter, phone);
   await button(counter, "적립할 스탬프 늘리기").click();
   await button(counter, "스탬프 2개 적립").click();
@@ -292,7 +293,7 @@ test("a rule is edited with a live example, and a stale preview is never written
   openPhone,
 }) => {
   const { id: storeId, owner } = await api.createStore();
-  const page = await openPhone({ as: owner });
+  const page = await openPhone({ as: owner, live: false });
   await page.goto("/staff/store");
   await page.getByRole("button", { name: /적립 규칙/ }).click();
   await page.getByRole("textbox", { name: "혜택까지 필요한 스탬프" }).fill("12");

@@ -4,6 +4,7 @@ import { seoulDay } from "@store-stamp/contract/time/seoul";
 import { and, eq, sql } from "drizzle-orm";
 
 import type { Scope } from "../context";
+import { noteChange } from "../db/changes";
 import { inTransaction, rows } from "../db/query";
 import { readStore } from "../stores/stores";
 import type { Chore } from "../work/chore";
@@ -63,6 +64,7 @@ export const convertStamps: Chore = {
         .for("no key update", { skipLocked: true });
       if (!rule) return "done";
       await advanceConversion(within, rule);
+      noteChange(within, { topics: ["cards", "rule"], owners: [rule.storeId], things: [] });
       return "more";
     }),
 };

@@ -42,6 +42,7 @@ test("My cards says what each card is earning toward", async () => {
     type: "point",
     balance: 640,
     threshold: 1000,
+    goals: [],
     pointRatePct: 3,
   };
   server.on(listCards, () => reply(pageWith(card, points)));
@@ -50,6 +51,13 @@ test("My cards says what each card is earning toward", async () => {
   expect(screen.getByText("3개 더 모으면 아메리카노 1잔")).toBeOnTheScreen();
   expect(screen.getByLabelText("스탬프 10개 중 7개")).toBeOnTheScreen();
   expect(screen.getByText("360P 더 모으면 쓸 수 있어요")).toBeOnTheScreen();
+});
+
+test("a points card does not count what was spent as rewards", async () => {
+  card = { ...card, type: "point", goals: [], pointRatePct: 3, rewardsEarned: 4 };
+  await openApp(`/cards/${sampleId}`, customer);
+  expect(screen.getByText("모은 포인트")).toBeOnTheScreen();
+  expect(screen.queryByText(/받은 혜택/)).toBeNull();
 });
 
 test("a new stamp lands on the open card, is announced, and brings Redeem", async () => {

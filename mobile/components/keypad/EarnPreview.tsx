@@ -125,10 +125,10 @@ export default function EarnPreview({
       {!compact && (
         <View className="grow justify-center gap-3">
           {isFirstEarn(customer) && isEarning && <PrivacyText />}
+          {actions}
           {!isNew && type === "stamp" && (
             <StampGrid size="small" {...{ look, adding }} card={terms} />
           )}
-          {actions}
           {!isNew && type === "point" && (
             <View className="gap-1 rounded-2xl bg-ground p-4">
               <Text>{ruleSummary(rule)}</Text>

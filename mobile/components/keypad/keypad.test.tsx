@@ -197,6 +197,11 @@ test("only a notice that was sent is called sent, and Undo ends by the server's 
     entry("1", "sent", "2027-01-08T03:00:01.000Z"),
     entry("2", "failed", now),
     entry("3", "queued", now),
+    {
+      ...entry("4", "sent", "2027-01-08T03:00:01.000Z"),
+      erased: true,
+      delivery: { state: "sent", channel: "push" },
+    },
   ];
   server.on(getCounter, () => reply({ now, recent, waitingVouchers: [] }));
   await openApp("/staff", owner);
