@@ -52,7 +52,7 @@ test("a number that arrives ten minutes late earns, and leaves the next ask alon
   expect(await seen()).toMatchObject({ state: "lapsed" });
   const next = await ask(1);
   const phone = newPhone();
-  for (const _try of [1, 2])
+  for (let tries = 0; tries < 2; tries += 1)
     expect((await type(first, phone, withKey("late"))).body).toMatchObject({ balance: 1 });
   expect(await type(first)).toMatchObject(notApproved);
   expect(await shown()).toEqual(next);
