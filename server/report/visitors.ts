@@ -26,7 +26,7 @@ const countedBy = (key: SQL) => sql`(
 
 /**
  * A visit is an earn that stands, under the employee who gave it and the number that has it now.
- * `offset 0` keeps to look-ups by key, even while statistics take the store for an empty one.
+ * A full join is never a nested loop, even while statistics take the store for an empty one.
  */
 export async function readVisitors({ db }: Scope, { storeId, from, to }: Period, type: CardType) {
   const since = sql`ledger_entries where store_id = ${storeId} and business_day >= ${addDays(from, -1)}`;
@@ -48,24 +48,27 @@ export async function readVisitors({ db }: Scope, { storeId, from, to }: Period,
           from entries e
           where visit_day is not null and id not in (select undoes_id from entries where undoes_id is not null)),
         judged as materialized (
-          select v.*, c.user_id, c.last_four,
-                 (c.is_imported or c.first_visit_day < v.day or other.is_imported or other.first_visit_day < v.day) is true as is_back
-          from (select * from visits offset 0) v
-          cross join lateral (select * from cards where id = v.card_id offset 0) c
+          select card_id, day, staff_id, earned, c.last_four is null as is_erased,
+                 (c.is_imported or c.first_visit_day < day or other.is_imported or other.first_visit_day < day) is true as is_back
+          from (select * from visits full join (
+                  select id, user_id, last_four, is_imported, first_visit_day from cards
+                  where store_id = ${storeId} and type = ${type} and last_visit_day >= ${from}) recent on id = card_id
+                offset 0) c
           left join lateral (
-            select * from cards where user_id = c.user_id and store_id = c.store_id and type <> ${type}
+            select * from cards where user_id = c.user_id and store_id = ${storeId} and type <> ${type}
               and exists (select from loyalty_rules where store_id = ${storeId} and type <> ${type}) offset 0) other on true
-          where c.type = ${type}),
+          where c.card_id = c.id),
         top as (
-          select user_id, count(*) as visits, sum(earned) as earned
-          from (select user_id, sum(earned) as earned from judged where last_four is not null group by user_id, day) days
-          group by user_id order by visits desc, earned desc, user_id limit ${topCount})
+          select (select user_id from cards where id = card_id), * from (
+            select card_id, count(*) as visits, sum(earned) as earned
+            from (select card_id, day, sum(earned) as earned from judged where not is_erased group by card_id, day) days
+            group by card_id order by visits desc, earned desc, card_id limit ${topCount}) ranked)
         select ${countedBy(sql`day`)} as days, ${countedBy(sql`staff_id`)} as staff, ${countedBy(sql`null::text`)} as period,
                (select coalesce(json_agg(json_build_object(
                   'customerId', user_id, 'visits', visits, 'earned', earned,
                   'phone', (select phone from users where id = top.user_id),
                   'name', coalesce((select name from regulars where user_id = top.user_id and store_id = ${storeId}), '')
-                ) order by visits desc, earned desc, user_id), '[]') from top) as top`,
+                ) order by visits desc, earned desc, card_id), '[]') from top) as top`,
   );
   const { top, ...counted } = only(found);
   const topCustomers = top.map((one) => ({ ...one, maskedPhone: maskPhone(one.phone) }));
