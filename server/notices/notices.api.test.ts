@@ -154,6 +154,25 @@ describe("texts and links", () => {
     );
   });
 
+  test("a message keeps every field that the first release's manual gave a relay", async () => {
+    const [store, phone] = [await server.openStore(), newPhone()];
+    await store.earn(phone, 10);
+    const [message] = await server.messagesTo(phone);
+    expect(message).toMatchObject({
+      id: expect.stringMatching(/^notice_\d+_\d+_messenger$/),
+      ...{ channel: "messenger", to: phone, kind: "earn", template: "reward_ready" },
+      variables: {
+        store: "느린오후 커피",
+        delta: 10,
+        balance: 10,
+        link: message.body.split("\n")[1],
+      },
+    });
+    expect(Object.values(message.variables).filter((value) => typeof value === "object")).toEqual(
+      [],
+    );
+  });
+
   test("the card link reads that one card, shows no full number, and expires", async () => {
     const [store, phone] = [await server.openStore(), newPhone()];
     const { cardId } = await store.earn(phone, 10);
