@@ -64,3 +64,24 @@ test("a sign-in, a locked tablet and its open approval from 0.1.0 keep working",
   expect((await tablet.ok.post("/earn", { phone: "010-0000-5678", amount: 2 })).balance).toBe(2);
   expect((await tablet.ok.post("/tablet/unlock", { pin: "2580" })).user.isOwner).toBe(true);
 });
+
+test("a backup with a paired device and a recovery key restores whole", async () => {
+  const clientFor = await restoreFixture("format-1-migration-0014");
+  const { token, user } = await clientFor().ok.post("/auth/recover", {
+    key: "NVRH-MNF9-8V5R-XXWR-NCQB",
+  });
+  const devices = await clientFor(token).ok.get(`/stores/${user.storeId}/devices`);
+  expect(devices.items).toMatchObject([{ name: "계산대", kind: "staff" }]);
+
+  const customer = await people(clientFor).signIn("+821000009001");
+  const { items: cards } = await customer.ok.get("/cards");
+  expect(Object.fromEntries(cards.map(({ storeName, balance }) => [storeName, balance]))).toEqual({
+    "느린오후 커피": 9,
+    연탄마당: 3_200,
+    "골목 국수": 640,
+    "돌담 제과": 5,
+  });
+  const tablet = clientFor("eq_laevo0kdCXjM7BlVj-62tLP9NcUwmkM_oiUKdAn0");
+  expect((await tablet.ok.post("/earn", { phone: customer.phone, amount: 1 })).balance).toBe(10);
+  expect(await clientFor(adminToken).ok.get("/admin/audit")).toEqual({ problems: [] });
+});

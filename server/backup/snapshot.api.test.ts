@@ -38,7 +38,8 @@ const write = fc.oneof(
     "insert into parents select n, 7, '' from generate_series(1, 2000) n on conflict do nothing",
   ),
   fc.constant("delete from parents"),
-  fc.constant("vacuum (freeze) parents, children"),
+  // Freezing would wait for the page that an open cursor holds.
+  fc.constant(`vacuum (freeze ${takeSnapshot === triggerSnapshot}) parents, children`),
 );
 
 test("a snapshot gives each row once, as it stood, whatever is written between its reads", () =>

@@ -1,6 +1,6 @@
 import { randomBytes } from "node:crypto";
-import { setTimeout as pause } from "node:timers/promises";
 
+import { breathe } from "../db/breathe";
 import type { Connection } from "../db/database";
 import { only } from "../db/query";
 import { transientPrefix } from "../db/transient";
@@ -8,8 +8,6 @@ import type { Batch, Snapshot } from "./snapshot";
 
 /** The most of a table that one statement looks at, so that a waiting earn soon has its turn. */
 const pagesPerRead = 16;
-/** Long enough for the few queries of a waiting earn to follow one another. */
-const breatherMs = 4;
 
 function keepChangedRows(schema: string, tables: string[], isOld: (row: string) => string): string {
   const triggers = tables.map(
@@ -47,7 +45,7 @@ export async function triggerSnapshot(connection: Connection, tables: string[]):
     async read(table, most) {
       const at = progress.get(table);
       if (!at || at.page >= at.pages) return null;
-      await pause(breatherMs);
+      await breathe();
       const endPage = at.page + pagesPerRead;
       const isNext = (place: string) =>
         `${place} > '(${at.page},${at.slot})' and ${place} < '(${endPage},0)'`;

@@ -1,10 +1,9 @@
-import { setTimeout as pause } from "node:timers/promises";
-
 import { businessDayAt } from "@store-stamp/contract/stores/hours";
 import { after, minuteMs, seoulDay } from "@store-stamp/contract/time/seoul";
 import { and, eq, inArray, lte, notInArray, sql } from "drizzle-orm";
 
 import { type Context, type Scope, openScope, perServer } from "../context";
+import { breathe } from "../db/breathe";
 import { inTransaction, only, rows } from "../db/query";
 import { hasRoomFor } from "../db/room";
 import { readStore } from "../stores/stores";
@@ -19,8 +18,6 @@ export const lotsPerStep = (context: Context) => (hasOneConnection(context) ? 40
 /** A card that has a history is worked on alone, which takes about this many times as long. */
 export const usedCardCost = 5;
 
-/** Long enough for the few queries of a waiting earn to follow one another. */
-const breatherMs = 4;
 const longestStagingMs = 10 * minuteMs;
 
 /** Applies or undoes the next few customers, and says whether any remain. */
@@ -37,7 +34,7 @@ async function step(scope: Scope, importId: number, storeId: string): Promise<bo
       ),
     ),
   );
-  if (more && hasOneConnection(scope)) await pause(breatherMs);
+  if (more && hasOneConnection(scope)) await breathe();
   return more;
 }
 

@@ -1,0 +1,21 @@
+import { setTimeout as pause } from "node:timers/promises";
+
+const quietMs = 4;
+const longestMs = 50;
+let statements = 0;
+
+export function countStatement(): void {
+  statements += 1;
+}
+
+/**
+ * For long work on the embedded database, between its steps. It waits until the engine falls
+ * quiet, so that an earn's few statements follow one another and do not each wait out a step.
+ */
+export async function breathe(): Promise<void> {
+  const until = performance.now() + longestMs;
+  for (let seen; seen !== statements && performance.now() < until;) {
+    seen = statements;
+    await pause(quietMs);
+  }
+}
