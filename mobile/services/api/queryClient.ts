@@ -6,8 +6,8 @@ import type {
   PersistedClient,
   PersistQueryClientOptions,
 } from "@tanstack/react-query-persist-client";
-import Constants from "expo-constants";
 
+import { version } from "@/package.json";
 import { userStorage } from "@/services/userStorage";
 import { callerOf, onSessionEnd } from "@/store/session";
 
@@ -70,7 +70,7 @@ export const offlineCopyOptions: Omit<PersistQueryClientOptions, "queryClient"> 
     throttleTime: 200,
   }),
   // Another release may expect replies of another shape.
-  buster: Constants.expoConfig?.version,
+  buster: version,
   maxAge: Infinity,
   hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
   dehydrateOptions: {
