@@ -200,3 +200,18 @@ test("an editor writes a draft, publishes it and takes it down", async ({ api, o
   await guest.reload();
   await expect(guest.getByText("찾을 수 없어요.")).toBeVisible();
 });
+
+test("a new search starts at the top of the list", async ({ api, openPhone }) => {
+  for (let n = 10; n < 30; n++) await api.createStore({ name: `첫머리 국숫집 ${n}` });
+  const page = await openPhone({ viewport: { width: 360, height: 640 } });
+  await page.goto("/stores");
+  await field(page, "매장 이름 검색").fill("첫머리");
+  const top = button(page, /첫머리 국숫집 10/);
+  await top.hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 600);
+    await expect(top).not.toBeInViewport({ timeout: 500 });
+  }).toPass();
+  await field(page, "매장 이름 검색").fill("첫머리 국숫집");
+  await expect(top).toBeInViewport();
+});

@@ -40,12 +40,15 @@ test("a stale form keeps a colleague's changes, and asks about the same field", 
   await page.goto(`/staff/menu/${grill.stew.id}`);
   await field(page, "선택지 2").fill("아주 맵게");
   await field(page, "가격").fill("7500");
+  await field(page, "영어 이름 (선택)").fill("Stew");
+  await field(page, "선택지 1의 영어 이름").first().fill("Mild");
   await grill.editItem(grill.stew, { options: grill.stew.options.slice(1) });
   await button(page, "저장").click();
   await button(page, "저장된 내용 그대로 두기").click();
   await expect(page).toHaveURL("/staff/menu");
   expect((await api.call(getMenu, { params, query: {} })).items[2]).toMatchObject({
     price: 7_500,
+    nameEn: "Stew",
     options: [{ name: "추가" }],
   });
 });

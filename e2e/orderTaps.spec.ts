@@ -87,5 +87,8 @@ test("two quick taps in Reorder move two places", async ({ api, openPhone }) => 
   await button(page, "순서 바꾸기").tap();
   if (!(await doubleTap(button(page, "갈비 위로"), 120))) await button(page, "갈비 위로").tap();
   await expect.poll(names).toEqual(["갈비", "생삼겹살", "목살", "된장찌개"]);
-  await expect(button(page, /원$/).first()).toContainText("갈비");
+  const topOf = async (name) => (await button(page, `${name} 아래로`).boundingBox()).y;
+  await expect(async () =>
+    expect(await topOf("갈비")).toBeLessThan(await topOf("생삼겹살")),
+  ).toPass();
 });

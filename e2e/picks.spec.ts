@@ -116,7 +116,7 @@ test("a party and a companion pick at once, and the host has the right total at 
   await expect(host.getByRole("list", { name: "준비할 수량" })).toContainText("생삼겹살4");
   await expect(total(host)).toContainText("78,000원");
   await expect(host.getByRole("listitem").filter({ hasText: "목살" })).toContainText("품절");
-  await expect(host.getByRole("listitem").filter({ hasText: "된장찌개" })).toContainText(
+  await expect(host.getByRole("listitem").filter({ hasText: /된장찌개.*원/ })).toContainText(
     "맵게 · 차돌",
   );
 });
@@ -205,6 +205,28 @@ test("a regular starts from last time, edits the cart and takes it onto a new wa
   await expect
     .poll(async () => (await api.call(getCart, { params: { id } }, grill.owner)).total)
     .toBe(43_000);
+});
+
+test("a companion is asked before an old cart joins the party's", async ({ api, openPhone }) => {
+  const grill = await openGrill(api);
+  const page = await openPhone({ viewport: { width: 360, height: 640 } });
+  await page.goto(`/store/${grill.id}/menu`);
+  await button(page, "목살 담기").click();
+  async function openAsCompanion() {
+    const { id, link } = await grill.addParty();
+    const params = { id };
+    const holder = { token: link.split("#")[1] };
+    await page.goto((await api.call(getCompanionLink, { params }, holder)).link);
+    return async () => (await api.call(getCart, { params }, grill.owner)).total;
+  }
+
+  const firstTotal = await openAsCompanion();
+  await button(page, "담지 않기").click();
+  await expect(button(page, "함께 담기")).toBeHidden();
+  const secondTotal = await openAsCompanion();
+  await button(page, "함께 담기").click();
+  await expect.poll(secondTotal).toBe(18_000);
+  expect(await firstTotal()).toBe(0);
 });
 
 test("a long menu keeps its tabs in step, is searched by initials, and has things to read", async ({

@@ -3,6 +3,7 @@ import { expect, test } from "../support/fixtures";
 import { carts } from "./carts";
 import { counter } from "./counter";
 import { createDice } from "./dice";
+import { kitchen } from "./kitchen";
 import { line } from "./line";
 import { Person } from "./person";
 import { rewards } from "./rewards";
@@ -10,7 +11,7 @@ import { openShop, type Rush } from "./shop";
 import { twoScreens } from "./twoScreens";
 
 /** A new part of the shop joins the rush here. */
-const areas = [counter, twoScreens, line, carts, rewards];
+const areas = [counter, twoScreens, line, carts, kitchen, rewards];
 
 const seed = process.env.RUSH_SEED ?? "1";
 /** In each, every action happens once, in a new order. */

@@ -13,5 +13,5 @@ export function isLockedRoute(routeName: string): boolean {
 
 /** Whether a store's tablet is left on this screen for hours. None of them holds a form. */
 export function isDutyPath(path: string): boolean {
-  return /^\/(staff(\/(waitlist|display|orders))?|locked(\/.*)?)$/.test(path);
+  return /^\/(staff(\/(waitlist|display|orders|kitchen))?|locked(\/.*)?)$/.test(path);
 }

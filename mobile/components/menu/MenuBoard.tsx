@@ -1,7 +1,7 @@
 import { listContent } from "@store-stamp/contract/menu/menuEndpoints";
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import CartButton from "@/components/cart/CartButton";
 import CartNotices from "@/components/cart/CartNotices";
@@ -10,6 +10,7 @@ import BackHeader from "@/components/ui/BackHeader";
 import IconButton from "@/components/ui/IconButton";
 import QueryState, { usableData } from "@/components/ui/QueryState";
 import Screen from "@/components/ui/Screen";
+import LanguageButton from "@/components/waitlist/LanguageButton";
 import PlaceBar from "@/components/waitlist/PlaceBar";
 import { useApiQuery } from "@/hooks/api/useApiQuery";
 import { type CartSource, useCart } from "@/hooks/menu/useCart";
@@ -70,7 +71,12 @@ export default function MenuBoard(source: CartSource) {
       <BackHeader
         title={t("menu.title")}
         fallback={placeOf(source)}
-        action={items?.length ? searchButton : null}
+        action={
+          <View className="flex-row gap-2">
+            {source.waitId && <LanguageButton />}
+            {items?.length ? searchButton : null}
+          </View>
+        }
       />
       {source.waitId && showsBars && <PlaceBar waitId={source.waitId} />}
       {typed !== null && <MenuSearchField autoFocus value={typed} onChange={search} />}

@@ -28,7 +28,7 @@ export interface CartChannel {
 
 /** The queue asks until the server answers. It stores nothing, as the changes are stored already. */
 function ask<E extends typeof getCart | typeof saveCart>(
-  { linkToken }: CartChannel,
+  { linkToken, show }: CartChannel,
   endpoint: E,
   input: InputOf<E>,
 ): Promise<WaitCart> {
@@ -36,8 +36,11 @@ function ask<E extends typeof getCart | typeof saveCart>(
     enqueue(endpoint, input, {
       ...{ linkToken, shownBy: "nobody", evenOffline: true },
       onOutcome(write) {
-        if (write.state === "settled") resolve(write.reply as WaitCart);
-        else if (!awaitsAnswer(write)) reject(toApiError(write.error));
+        if (awaitsAnswer(write)) return;
+        if (write.state !== "settled") return reject(toApiError(write.error));
+        // At once: later, it would cancel the queue's reload, which may hold a companion's change.
+        show(write.reply as WaitCart);
+        resolve(write.reply as WaitCart);
       },
     });
   });
@@ -63,7 +66,7 @@ function giveUp(waitId: string, changes: PendingChange[], { message }: ApiError)
 
 /** Ends when nothing is pending, and throws when the server will not show the cart. */
 async function sendAll(channel: CartChannel, known: WaitCart) {
-  const { waitId, show } = channel;
+  const { waitId } = channel;
   const params = { id: waitId };
   let cart = known;
   let oneAtATime = false;
@@ -90,7 +93,6 @@ async function sendAll(channel: CartChannel, known: WaitCart) {
         else oneAtATime = true;
       }
     }
-    show(cart);
   }
 }
 
