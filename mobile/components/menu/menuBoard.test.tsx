@@ -10,7 +10,16 @@ import { reply, stubServer } from "@/testing/stubServer";
 
 const dish = (digit, name, price, more) => ({
   ...{ id: `00000000-0000-4000-8000-00000000000${digit}`, name, price, category: "고기" },
-  ...{ description: "", photo: null, soldOut: false, minQty: 1, options: [], ...more },
+  ...{
+    nameEn: "",
+    categoryEn: "",
+    description: "",
+    photo: null,
+    soldOut: false,
+    minQty: 1,
+    options: [],
+    ...more,
+  },
 });
 const belly = dish(1, "삼겹살", 17_000, { minQty: 2 });
 const choices = ["소금", "쌈장", "멜젓"].map((name, n) => ({ id: `c${n}`, name, priceDelta: 500 }));
@@ -75,7 +84,13 @@ test.each([
 ])("with ordering on and a gateway %s, the cart ends in %s", async (canTakePayments, name) => {
   server.on(getStore, () => reply({ ...store, services: { ...store.services, order: true } }));
   server.on(getServerInfo, () =>
-    reply({ demo: false, publicUrl: null, canSendMessages: false, canTakePayments }),
+    reply({
+      demo: false,
+      publicUrl: null,
+      linksNeedWifi: false,
+      canSendMessages: false,
+      canTakePayments,
+    }),
   );
   await tap("삼겹살 담기");
   await tap("고른 메뉴 2개");
