@@ -53,6 +53,7 @@ async function quoteEverywhere(cafe, text) {
   await owner.ok.post(`/stores/${cafe.id}/posts`, { title: text, body: text }, withKey("post"));
   await cafe.addItem({ name: "단체 주문", price: 1_000, description: text });
   await owner.ok.patch(`/stores/${cafe.id}`, { address: text });
+  await cafe.earn(friend.phone);
   await friend.ok.post("/reviews", reviewOf(cafe, { text }), withKey("review"));
   const wait = await friend.ok.post("/waitlist", { storeId: cafe.id, partySize: 2 });
   await friend.ok.put(

@@ -13,7 +13,7 @@ import { imports } from "./tables";
 const hasOneConnection = ({ database }: Context) => database.kind !== "postgres";
 
 /** On the embedded database every request waits for the step that is running. */
-export const lotsPerStep = (context: Context) => (hasOneConnection(context) ? 400 : 1_000);
+export const lotsPerStep = (context: Context) => (hasOneConnection(context) ? 300 : 1_000);
 
 /** A card that has a history is worked on alone, which takes about this many times as long. */
 export const usedCardCost = 5;
