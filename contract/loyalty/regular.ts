@@ -24,7 +24,7 @@ export const changeRegular = endpoint({
   changes: ["cards"],
   params: storeParams.extend({ id }),
   body: editOf(regularDetails),
-  reply: notedDetails,
+  reply: notedDetails.extend({ customerId: id }),
 });
 
 export const customerOrders = ["newest", "lastVisit", "visits", "balance"] as const;

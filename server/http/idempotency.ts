@@ -70,3 +70,11 @@ export async function forgetRepliesTo({ db }: Scope, actorIds: string[]): Promis
     .delete(idempotencyKeys)
     .where(and(inArray(idempotencyKeys.actorId, actorIds), isNotNull(idempotencyKeys.expiresAt)));
 }
+
+/** Deletes the replies kept for a day, whoever asked, that have this field and hold this text. */
+export async function forgetRepliesWith({ db }: Scope, field: string, text: string): Promise<void> {
+  const holds = (part: string) => sql`strpos(${idempotencyKeys.reply}::text, ${part}) > 0`;
+  await db
+    .delete(idempotencyKeys)
+    .where(and(isNotNull(idempotencyKeys.expiresAt), holds(`"${field}":`), holds(text)));
+}

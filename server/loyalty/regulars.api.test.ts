@@ -5,7 +5,7 @@ import { sql } from "drizzle-orm";
 import { describe, expect, test } from "vitest";
 
 import { rows } from "../db/query";
-import { refused } from "../testing/client";
+import { refused, withKey } from "../testing/client";
 import { listOf, listsOf } from "../testing/lists";
 import { newPhone, pointRule } from "../testing/people";
 import { counterOf } from "../testing/regulars";
@@ -21,7 +21,11 @@ describe("a name and a memo", () => {
     for (const { earn } of [store, other]) await earn(customer.phone);
     const path = `/stores/${store.id}/customers/${customer.id}`;
     const noted = { name: "김가온", memo: "오트밀크" };
-    expect(await employee.ok.patch(path, { name: " 김가온 " })).toEqual({ ...noted, memo: "" });
+    expect(await employee.ok.patch(path, { name: " 김가온 " })).toEqual({
+      ...noted,
+      memo: "",
+      customerId: customer.id,
+    });
     await store.owner.ok.patch(path, { memo: noted.memo });
 
     expect(await store.lookUp(customer.phone)).toMatchObject(noted);
@@ -36,7 +40,11 @@ describe("a name and a memo", () => {
     expect((await store.owner.patch(path.replace(customer.id, employee.id), noted)).status).toBe(
       404,
     );
-    expect(await store.owner.ok.patch(path, { memo: "" })).toEqual({ ...noted, memo: "" });
+    expect(await store.owner.ok.patch(path, { memo: "" })).toEqual({
+      ...noted,
+      memo: "",
+      customerId: customer.id,
+    });
   });
 
   test("an edit does not overwrite a colleague's newer one", async () => {
@@ -48,6 +56,24 @@ describe("a name and a memo", () => {
     );
     await store.note(phone, { name: "박누리", saw: { name: "" } });
     expect(await store.lookUp(phone)).toMatchObject({ name: "박누리", memo: "땅콩 알레르기" });
+  });
+
+  test("an erasure takes them out of the replies kept for retries", async () => {
+    const store = await openStore();
+    const leaver = await server.signIn();
+    await store.earn(leaver.phone);
+    const note = () =>
+      store.owner.patch(
+        `/stores/${store.id}/customers/${leaver.id}`,
+        { name: "한새봄" },
+        withKey("k"),
+      );
+    expect((await note()).body.name).toBe("한새봄");
+    await leaver.ok.delete("/me");
+    expect((await note()).status).toBe(404);
+    expect(
+      await server.query(sql`select reply from idempotency_keys where reply::text like '%한새봄%'`),
+    ).toEqual([]);
   });
 
   test("they go with an erasure, as does the number from another's memo", async () => {

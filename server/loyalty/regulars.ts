@@ -7,6 +7,7 @@ import type { Scope } from "../context";
 import { only } from "../db/query";
 import { maskQuotes } from "../db/quotes";
 import { found } from "../http/found";
+import { forgetRepliesWith } from "../http/idempotency";
 import { cards, regulars } from "./tables";
 
 const regularAt = (storeId: string, userId: string) =>
@@ -28,7 +29,7 @@ export async function changeRegular(
   storeId: string,
   userId: string,
   edit: Edit<RegularDetails>,
-): Promise<RegularDetails> {
+) {
   // Held, so that a deletion cannot slip in and leave the name behind.
   const [customer] = await db.select().from(users).where(eq(users.id, userId)).for("key share");
   found(customer?.phone);
@@ -48,7 +49,7 @@ export async function changeRegular(
       .where(regularAt(storeId, userId));
     current[field] = typed;
   }
-  return current;
+  return { ...current, customerId: userId };
 }
 
 /** For a change of number. A name that the new number has stays, and two memos are joined. */
@@ -65,10 +66,12 @@ export async function passRegularOn({ db }: Scope, storeId: string, fromId: stri
   );
 }
 
-export async function eraseRegular({ db }: Scope, userId: string, phone: string): Promise<void> {
+export async function eraseRegular(scope: Scope, userId: string, phone: string): Promise<void> {
+  const { db } = scope;
   const theirStores = db.select({ id: cards.storeId }).from(cards).where(eq(cards.userId, userId));
   await db
     .delete(regulars)
     .where(and(inArray(regulars.storeId, theirStores), eq(regulars.userId, userId)));
+  await forgetRepliesWith(scope, "memo", userId);
   for (const column of [regulars.name, regulars.memo]) await maskQuotes(db, column, phone);
 }
