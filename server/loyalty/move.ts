@@ -8,7 +8,8 @@ import type { Scope } from "../context";
 import { only } from "../db/query";
 import { found } from "../http/found";
 import { cardOfStore } from "./cards";
-import { importedPartsOf, passCardOn } from "./numberChange";
+import { beforeConversion } from "./conversion";
+import { convertedPartsOf, importedPartsOf, passCardOn } from "./numberChange";
 import { type Posting, announceEntry, cardIdFor, postEntry, settleCard } from "./posting";
 import { passRegularOn } from "./regulars";
 import { type CardRow, cards } from "./tables";
@@ -17,7 +18,7 @@ import { entryOfStore, refuseIfUndone, standingPartOf } from "./undo";
 /** One pair of entries. `arrival` is what the receiving entry takes over from an earn. */
 interface Transfer {
   amount: number;
-  /** The earn or the import's credit that it takes away, and the entry that first gave that. */
+  /** The earn or the credit that it takes away, and the entry that first gave that. */
   of?: { id: number; originId: number | null };
   arrival?: Pick<Posting, "validThrough" | "visitDay" | "purchaseAmount">;
 }
@@ -46,8 +47,11 @@ async function transfersOfEarns(
 }
 
 async function transfersOfBalance(scope: Scope, source: CardRow): Promise<Transfer[]> {
-  const imported = await importedPartsOf(scope, source.id);
-  const parts = imported.map((credit) => ({ amount: credit.remaining, of: credit }));
+  const credits = [
+    ...(await importedPartsOf(scope, source.id)),
+    ...(await convertedPartsOf(scope, source)),
+  ];
+  const parts = credits.map((credit) => ({ amount: credit.remaining, of: credit }));
   const rest = source.balance - totalOf(parts);
   return rest > 0 ? [...parts, { amount: rest }] : parts;
 }
@@ -55,6 +59,7 @@ async function transfersOfBalance(scope: Scope, source: CardRow): Promise<Transf
 /** Posts the pairs, tells both numbers, and gives how much moved. */
 async function transfer(
   scope: Scope,
+  storeId: string,
   [sourceId, targetId]: Pair,
   transfers: Transfer[],
   by: Author,
@@ -63,12 +68,11 @@ async function transfer(
   if (moved === 0) return 0;
   let [outId, inId] = [0, 0];
   for (const { amount, of, arrival } of transfers) {
-    outId = await postEntry(scope, sourceId, {
-      ...by,
-      kind: "move_out",
-      delta: -amount,
-      undoesId: of?.id,
-    });
+    const takeOut = () =>
+      postEntry(scope, sourceId, { ...by, kind: "move_out", delta: -amount, undoesId: of?.id });
+    outId = await (of && arrival
+      ? beforeConversion(scope, { storeId, cardId: sourceId, id: of.id }, takeOut)
+      : takeOut());
     inId = await postEntry(scope, targetId, {
       ...by,
       kind: "move_in",
@@ -120,7 +124,7 @@ export async function moveCard(
     const transfers = await (entryIds
       ? transfersOfEarns(scope, source, entryIds)
       : transfersOfBalance(scope, source));
-    const moved = await transfer(scope, pair, transfers, by);
+    const moved = await transfer(scope, storeId, pair, transfers, by);
     const vouchers = entryIds ? 0 : await passCardOn(scope, ...pair);
     moves.push({ source, target: await settleCard(scope, pair[1]), moved, vouchers });
   }
@@ -130,7 +134,7 @@ export async function moveCard(
   if (!entryIds) await passRegularOn(scope, storeId, userId, target.userId);
   return {
     moved,
-    balance: source.balance - moved,
+    balance: (await settleCard(scope, source.id)).balance,
     target: { customerId: target.userId, cardId: target.id, balance: target.balance },
     alsoMoved: {
       cards: moves.slice(1).map((move) => ({ type: move.source.type, moved: move.moved })),

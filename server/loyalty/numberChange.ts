@@ -3,15 +3,35 @@ import { and, eq, sql } from "drizzle-orm";
 
 import type { Scope } from "../context";
 import { rows } from "../db/query";
-import { numberChanges, vouchers } from "./tables";
+import { type CardRow, numberChanges, vouchers } from "./tables";
+
+interface CreditLeft {
+  id: number;
+  originId: number;
+  remaining: number;
+}
 
 /** What is left on a settled card of each import's credit. It moves apart, so that an undo finds it. */
 export function importedPartsOf({ db, now }: Scope, cardId: string) {
-  return rows<{ id: number; originId: number; remaining: number }>(
+  return rows<CreditLeft>(
     db,
     sql`select credit.id, credit.origin_id as "originId", credit.remaining
         from app.imports_of(${cardId}) r, app.imported_credits(r, ${seoulDay(now)}) credit
         where credit.remaining > 0 order by credit.id`,
+  );
+}
+
+/** The same for the points that stamps were converted to, for the undo of that change of rule. */
+export function convertedPartsOf({ db }: Scope, { id, storeId }: CardRow) {
+  return rows<CreditLeft>(
+    db,
+    sql`select e.id, origin.id as "originId", lots.remaining
+        from lots join ledger_entries e on e.id = lots.entry_id
+        join ledger_entries origin on origin.id = coalesce(e.origin_id, e.id)
+        where lots.card_id = ${id} and lots.remaining > 0 and origin.kind = 'convert_in'
+          and not exists (select from ledger_entries where undoes_id = e.id offset 0)
+          and exists (select from loyalty_rules where store_id = ${storeId} and points_per_stamp is not null)
+        order by e.id`,
   );
 }
 

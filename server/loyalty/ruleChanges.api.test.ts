@@ -230,13 +230,47 @@ describe("switching between stamps and points", () => {
   });
 
   test("its undo gives back the stamps whose points were not spent", async () => {
-    const { customer, card, balances, changeRule, undoRule } = await holding([9]);
+    const { owner, customer, card, balances, changeRule, undoRule } = await holding([9]);
     await changeRule({ ...at300, minRedeemPoints: 0 });
     const points = (await customer.ok.get("/cards")).items.find(({ type }) => type === "point");
     await customer.ok.post(`/cards/${points.id}/redeem`, { points: 500 });
     await undoRule();
     expect(await balances()).toEqual({ stamp: 7, point: 100 });
     expect(await card()).toMatchObject({ threshold: 10, stillEarning: true });
+    const moved = await owner.ok.post(`/cards/${points.id}/move`, { phone: newPhone() });
+    expect(moved.target.balance).toBe(100);
+  });
+
+  test("its undo follows a change of number", async () => {
+    const { owner, cardId, changeRule, undoRule } = await holding([10, 9]);
+    const heir = await server.signIn();
+    await changeRule(at300);
+    await owner.ok.post(`/cards/${cardId}/move`, { phone: heir.phone });
+    await undoRule();
+    const { items } = await heir.ok.get("/cards");
+    expect(items.filter(({ balance }) => balance > 0)).toMatchObject([
+      { type: "stamp", balance: 19, threshold: 10 },
+    ]);
+  });
+
+  test.each([
+    { amounts: [10, 8, 1], left: { stamp: 10, point: 2_400 } },
+    { amounts: [9, 10], left: { stamp: 0, point: 2_700 } },
+    { amounts: [9, 3], left: { stamp: 0, point: 2_700 } },
+    { amounts: [10, 3], left: { stamp: 10, point: 0 } },
+  ])("the last of $amounts, undone or moved after it, leaves $left", async ({ amounts, left }) => {
+    for (const isMoved of [false, true]) {
+      const { owner, cardId, earns, balances, changeRule, undoRule } = await holding(amounts);
+      const { entryId, balance, delta } = earns.at(-1);
+      await changeRule(at300);
+      const reply = await (isMoved
+        ? owner.ok.post(`/cards/${cardId}/move`, { phone: newPhone(), entryIds: [entryId] })
+        : owner.ok.post(`/ledger/${entryId}/undo`));
+      expect(reply.balance).toBe(left.stamp);
+      expect({ stamp: 0, point: 0, ...(await balances()) }).toEqual(left);
+      await undoRule();
+      expect({ point: 0, ...(await balances()) }).toEqual({ stamp: balance - delta, point: 0 });
+    }
   });
 
   test("a large store is converted in steps, which an undo may interrupt", async () => {

@@ -12,6 +12,7 @@ import { type Staff, creditOf } from "../auth/caller";
 import type { Scope } from "../context";
 import { found } from "../http/found";
 import { cardOfStore } from "./cards";
+import { beforeConversion } from "./conversion";
 import { type Posting, announceEntry, postEntry, settleCard } from "./posting";
 import { purchaseOf, returnedFrom } from "./returns";
 import { isUndoneOrMoved } from "./standing";
@@ -119,6 +120,6 @@ export async function undoEntry(
     return undoRedemption(scope, staff, entry, by);
   }
   const posting = { ...by, ...(await takeBack(scope, entry, returnedWon)) };
-  const undoId = await postEntry(scope, cardId, posting);
+  const undoId = await beforeConversion(scope, entry, () => postEntry(scope, cardId, posting));
   return announceEntry(scope, cardId, undoId, posting, { returnedWon });
 }

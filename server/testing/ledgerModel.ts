@@ -35,30 +35,42 @@ export class LedgerModel {
 
     const change = { version: this.changes.length, day: this.today, rule, pointsPerStamp };
     this.changes.push(change);
-    change.conversions = converted.map(({ card, stamps }) => {
-      const taken = this.take(card, stamps);
-      if (card.units.length > 0) card.keeps.add(this.inForce("stamp").version);
-      return {
-        card,
-        taken,
-        points: this.give(this.cardOf(card.phone, "point"), stamps * pointsPerStamp),
-      };
-    });
+    change.conversions = new Map();
+    for (const { card, stamps } of converted) this.convert(change, card, stamps);
     return change;
+  }
+
+  convert(change, card, stamps) {
+    const { pointsPerStamp, day, rule } = change;
+    const taken = this.take(card, stamps);
+    if (card.units.length > 0) card.keeps.add(this.inForce("stamp").version);
+    const points = this.give(this.cardOf(card.phone, "point"), stamps * pointsPerStamp);
+    const conversion = { change, taken, points, order: points.lot.order };
+    const lastDay = rule.pointExpiryDays ? day + rule.pointExpiryDays : Infinity;
+    Object.assign(points.lot, { lastDay, conversion });
+    change.conversions.set(card, conversion);
+  }
+
+  stampsLeftOf({ change, points }) {
+    const left = points.card.units.filter(({ lot }) => lot === points.lot && lot.conversion);
+    return Math.floor(left.length / change.pointsPerStamp);
+  }
+
+  unconvert(conversion) {
+    const { change, taken, points } = conversion;
+    const stamps = this.stampsLeftOf(conversion);
+    if (stamps === 0) return;
+    this.take(points.card, stamps * change.pointsPerStamp, points);
+    points.lot.conversion = null;
+    const units = taken.units.toSorted((a, b) => a.version - b.version).slice(0, stamps);
+    this.putBack(this.cardOf(points.card.phone, "stamp"), { ...taken, units });
   }
 
   undoRule() {
     const last = this.changes.at(-1);
     if (last.version === 0 || last.undone || last.day < this.today) return null;
     last.undone = true;
-    for (const { card, taken, points } of last.conversions) {
-      const left = points.card.units.filter(({ lot }) => lot === points.lot).length;
-      const stamps = Math.floor(left / last.pointsPerStamp);
-      if (stamps === 0) continue;
-      this.take(points.card, stamps * last.pointsPerStamp, points);
-      const oldestFirst = taken.units.toSorted((a, b) => a.version - b.version);
-      this.putBack(card, { ...taken, units: oldestFirst.slice(0, stamps) });
-    }
+    for (const conversion of last.conversions.values()) this.unconvert(conversion);
     return last;
   }
 
@@ -174,6 +186,21 @@ export class LedgerModel {
     return Math.max(earn.count - earn.lot.expired, 0);
   }
 
+  /** A card that was converted since is converted again, without the earn. */
+  takeBack(earn) {
+    const { card } = earn;
+    const conversion = this.changes
+      .flatMap(({ undone, conversions }) => (!undone && conversions.get(card)) || [])
+      .findLast(({ order }) => order > earn.lot.order && this.rule.type === "point");
+    const returning = conversion ? this.stampsLeftOf(conversion) : 0;
+    if (this.standingOf(earn) > card.units.length + returning) return null;
+    if (returning > 0) this.unconvert(conversion);
+    const taken = this.take(card, this.standingOf(earn), earn);
+    const loose = returning > 0 ? this.looseStampsOf(card) : 0;
+    if (loose > 0) this.convert(conversion.change, card, loose);
+    return taken;
+  }
+
   undo(entry) {
     const { card } = entry;
     if (entry.undone) return null;
@@ -181,7 +208,7 @@ export class LedgerModel {
       this.putBack(card, entry);
       card.rewards -= 1;
       this.passDays(0);
-    } else if (!(entry.taken = this.take(card, this.standingOf(entry), entry))) return null;
+    } else if (!(entry.taken = this.takeBack(entry))) return null;
     return Object.assign(entry, { undone: true });
   }
 
@@ -223,14 +250,18 @@ export class LedgerModel {
     for (const entry of entries) if (entry.card.phone === before) entry.undone = true;
     return [...this.cards.values()]
       .filter((card) => card.phone === before && card.units.length > 0)
-      .map((card) =>
-        this.receive(
-          phone,
-          card.type,
-          this.take(card, card.units.length),
-          ({ lot }) => lot.lastDay,
-        ),
-      );
+      .map((card) => {
+        const move = (count, from) =>
+          this.receive(phone, card.type, this.take(card, count, from), ({ lot }) => lot.lastDay);
+        // Converted points travel as their own lot, for the undo of that change.
+        const lots = [...new Set(card.units.map(({ lot }) => lot))];
+        for (const lot of lots.filter((one) => one.conversion).sort((a, b) => a.order - b.order)) {
+          const target = move(card.units.filter((unit) => unit.lot === lot).length, { lot });
+          const arrived = Object.assign(target.units.at(-1).lot, { conversion: lot.conversion });
+          lot.conversion.points = { card: target, lot: arrived };
+        }
+        return card.units.length === 0 || move(card.units.length);
+      });
   }
 
   nextExpiryOf(card) {
