@@ -35,7 +35,7 @@ export async function counter({ shop, dice, staff, timesShown }: Rush): Promise<
   async function find(person: Person, { phone }, byLastFour = person.dice.chance(0.5)) {
     await person.goTo("적립");
     await person.type(byLastFour ? phone.slice(-4) : phone.replace(/^010|-/g, ""));
-    if (byLastFour) await person.tap(customerCard(person.page).getByRole("button"));
+    if (byLastFour) await person.tap(person.button(/선택/, customerCard(person.page)));
   }
 
   async function setCount(person: Person, stamps: number) {

@@ -12,7 +12,7 @@ import { useApiQuery } from "@/hooks/api/useApiQuery";
 import { useWritesUnderWay } from "@/hooks/api/useWritesUnderWay";
 import type { Lookup } from "@/hooks/keypad/useCustomerLookup";
 import { type Till, useSale } from "@/hooks/keypad/useSale";
-import type { FoundCustomer } from "@/store/sale";
+import { type FoundCustomer, hasBegun } from "@/store/sale";
 
 import type { Redeemable } from "./CounterRedeemSheet";
 import EarnPreview from "./EarnPreview";
@@ -40,6 +40,7 @@ function Content({ lookup, ...view }: CustomerCardProps) {
   const { t } = useTranslation();
   const { till, rule, compact } = view;
   const receipt = useSale(till, (sale) => sale.receipt);
+  const hasNext = useSale(till, (sale) => sale.receipt !== null && hasBegun(sale));
   const isSending = useWritesUnderWay(earn).some(({ state }) => state === "sending");
   const vouchers = useApiQuery(getCounter, compact ? {} : null).data?.waitingVouchers ?? [];
   switch (lookup.state) {
@@ -87,7 +88,7 @@ function Content({ lookup, ...view }: CustomerCardProps) {
   if (receipt) {
     const onRedeem = (card: Redeemable) =>
       till.dispatch({ type: "goTo", step: { name: "redeeming", card } });
-    return <ReceiptView {...view} {...{ receipt, onRedeem }} />;
+    return <ReceiptView {...view} {...{ receipt, onRedeem }} isPast={hasNext} />;
   }
   const waitingFor = lookup.state === "loading" ? "looking" : isSending ? "sending" : null;
   if (compact && !waitingFor && vouchers[0])

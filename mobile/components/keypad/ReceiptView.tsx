@@ -25,9 +25,17 @@ interface ReceiptViewProps {
   compact: boolean;
   /** Left out on a locked tablet, which cannot redeem. */
   onRedeem?: (card: Redeemable) => void;
+  /** The next customer has begun, and is about to be offered where Redeem is. */
+  isPast?: boolean;
 }
 
-export default function ReceiptView({ receipt, look, compact, onRedeem }: ReceiptViewProps) {
+export default function ReceiptView({
+  receipt,
+  look,
+  compact,
+  onRedeem,
+  isPast,
+}: ReceiptViewProps) {
   const { t } = useTranslation();
   const { earned, maskedPhone } = receipt;
   const { type, balance, delta, promotion } = earned;
@@ -35,7 +43,7 @@ export default function ReceiptView({ receipt, look, compact, onRedeem }: Receip
   const message = [maskedPhone, cardProgress(earned), promotion && offerName(promotion)]
     .filter(Boolean)
     .join(" · ");
-  const redeemButton = onRedeem && canRedeem(earned) && (
+  const redeemButton = onRedeem && !isPast && canRedeem(earned) && (
     <RedeemButton card={{ ...earned, id: earned.cardId, maskedPhone }} {...{ compact, onRedeem }} />
   );
   if (compact || type === "point") {

@@ -65,6 +65,16 @@ test("a regular is offered and never chosen, and takes six touches", async () =>
   expect(screen.queryByText(/5678/)).toBeNull();
 });
 
+test("the last customer's Redeem goes with the next one's first digit", async () => {
+  server.on(earn, () => reply({ ...earned, balance: 10, redeemable: true }));
+  await openApp("/staff", owner);
+  await tap(..."00005678");
+  await tap("스탬프 1개 적립");
+  expect(button(/혜택 사용/)).toBeOnTheScreen();
+  await tap("7");
+  expect(screen.queryByRole("button", { name: /혜택 사용/ })).toBeNull();
+});
+
 test("a digit that completes nothing redraws only the number", async () => {
   await openApp("/staff", owner);
   const drawn = jest.spyOn(surface, "default");
