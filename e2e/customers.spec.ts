@@ -78,6 +78,7 @@ test("an employee is offered only what they may undo, and none of the owner's to
     "적립과 혜택",
     "매장 운영",
     "매장 페이지",
+    "점검과 보안",
   ]);
   await expect(page.getByRole("button", { name: /리포트|직원 관리/ })).toHaveCount(0);
   await page.getByRole("tab", { name: "고객" }).click();

@@ -38,7 +38,9 @@ describe("DELETE /me", () => {
     const [{ id: oldCardId }] = await server.query(
       sql`select id from cards where user_id = ${customer.id}`,
     );
-    expect((await linkIn(server, notice).get(`/cards/${oldCardId}`)).status).toBe(404);
+    expect(await linkIn(server, notice).get(`/cards/${oldCardId}`)).toMatchObject(
+      refused(401, "link_expired"),
+    );
   });
 
   test("a poll or a join that was admitted before it brings nothing back", async () => {
@@ -172,9 +174,10 @@ describe("from the card link", () => {
     await link.ok.post(`${path}/deletion`, { code });
 
     expect(await tracesOf(server, phone)).toEqual([]);
-    expect((await link.get(path)).status).toBe(404);
-    expect((await link.get(`${path}/ledger`)).status).toBe(404);
-    expect((await link.post(`${path}/deletion-code`)).status).toBe(404);
+    const ended = refused(401, "link_expired");
+    expect(await link.get(path)).toMatchObject(ended);
+    expect(await link.get(`${path}/ledger`)).toMatchObject(ended);
+    expect(await link.post(`${path}/deletion-code`)).toMatchObject(ended);
   });
 
   test("a link reaches no other card's holder, and none once it has expired", async () => {
