@@ -79,7 +79,7 @@ export const visits = {
     at: `/store/${s.storeId}/checkout?waitId=${s.wait.id}`,
     shows: dish,
   }),
-  "store/[id]/join": (s) => ({ as: s.editor, ids: [s.storeId], shows: "현재 대기" }),
+  "store/[id]/join": (s) => ({ as: s.editor, ids: [s.storeId], shows: "자리 대기" }),
   "store/[id]/review": (s) => ({ as: s.customer, ids: [s.cafeOwner.user.storeId], shows: "별점" }),
   "store/[id]/reviews": (s) => ({ ids: [s.storeId], shows: s.review.text }),
   "test-phone": () => ({ shows: grill }),

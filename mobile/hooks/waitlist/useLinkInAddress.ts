@@ -17,7 +17,10 @@ export function useLinkInAddress(waitId: string, isWanted: boolean): string | nu
   useEffect(() => {
     if (!isOnWait || !isWanted) return;
     if (inAddress && !kept) keepWaitLink(inAddress);
-    else if (kept && kept !== inAddress) router.setParams({ "#": kept });
+    if (!kept || kept === inAddress) return;
+    // On a cold start the router cannot change the address during the first render.
+    const timer = setTimeout(() => router.setParams({ "#": kept }));
+    return () => clearTimeout(timer);
   }, [isOnWait, isWanted, inAddress, kept]);
   return isWanted ? (kept ?? inAddress) : null;
 }
