@@ -35,7 +35,9 @@ export default function AddPartySheet({ onClose }: AddPartySheetProps) {
   const noPhone = useFormField({ control, name: "noPhone" });
   const join = useApiMutation(joinWaitlist, { label: spellJoining });
   const submit = handleSubmit((body) => {
-    if (!join.isPending) join.mutate({ body }, { isAnother: body.noPhone && join.isIdle });
+    // Another guest must not be handed the ticket of a join that had no answer.
+    const isAnother = join.isIdle ? body.noPhone : body.phone !== join.variables?.body.phone;
+    if (!join.isPending) join.mutate({ body }, { isAnother });
   });
 
   if (join.data) {

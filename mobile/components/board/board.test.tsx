@@ -1,9 +1,14 @@
-import { callParty, getBoard, seatParty } from "@store-stamp/contract/waitlist/endpoints";
+import {
+  callParty,
+  getBoard,
+  joinWaitlist,
+  seatParty,
+} from "@store-stamp/contract/waitlist/endpoints";
 import { fireEvent, screen } from "expo-router/testing-library";
 
 import { openApp, passTime } from "@/testing/openApp";
 import { owner, sampleId, storeId } from "@/testing/samples";
-import { reply, stubServer } from "@/testing/stubServer";
+import { lostReply, reply, stubServer } from "@/testing/stubServer";
 
 const now = "2027-01-08T10:00:00.000Z";
 const waiting = {
@@ -41,4 +46,24 @@ test("a double tap on Call does not seat the party", async () => {
   expect(server.requestsTo(callParty)).toHaveLength(1);
   expect(server.requestsTo(seatParty)).toHaveLength(0);
   expect(rowButton()).toHaveTextContent("착석");
+});
+
+test("the next party is added as its own while the last one's join has no answer", async () => {
+  const server = stubServer();
+  server.on(getBoard, () =>
+    reply({ state: "open", paused: false, groups: [], active: [waiting], ended: [], today, now }),
+  );
+  server.on(joinWaitlist, lostReply);
+  await openApp("/staff/waitlist", owner);
+  fireEvent.press(screen.getByRole("button", { name: "대기 등록" }));
+  await passTime(1_000);
+  for (const phone of ["01000001111", "01000001111", "01000002222"]) {
+    fireEvent.changeText(screen.getByLabelText("휴대폰 번호"), phone);
+    fireEvent.press(screen.getByRole("button", { name: "등록하기" }));
+    await passTime(1_000);
+  }
+  const sent = server
+    .requestsTo(joinWaitlist)
+    .map(({ data, headers }) => [headers["Idempotency-Key"], JSON.parse(data).phone.slice(-4)]);
+  expect([...new Map(sent).values()]).toEqual(["1111", "2222"]);
 });

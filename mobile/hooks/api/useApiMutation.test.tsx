@@ -83,3 +83,21 @@ test("a correction after a lost reply cannot make a second thing", async () => {
   const [first, ...others] = server.keysSentTo(addPost);
   expect(others).toEqual([first]);
 });
+
+test("a correction that could not be sent stays in the tray, and a plain retry leaves nothing", async () => {
+  const corrections = () => screen.queryAllByText(/^Typo에서 고친 내용: 처리되지 않았어요/);
+  server.on(addPost, lostReply);
+  setView({ form: true, showsError: true });
+  for (const [title, shown] of [
+    ["Typo", 0],
+    ["Typo", 0],
+    ["Corrected", 1],
+    ["Corrected", 1],
+  ]) {
+    save(title);
+    await passTime();
+    expect(corrections()).toHaveLength(shown);
+  }
+  setView({});
+  expect(corrections()).toHaveLength(1);
+});

@@ -95,6 +95,7 @@ export function useEditForm<
 
   const outcomes = {
     label,
+    sendsCorrections: true,
     onSuccess: (reply: unknown) => editor.onSuccess(reply as Fields),
     onError: (error: ApiError) => editor.onError(isStale(error), loaded),
   };

@@ -39,6 +39,7 @@ export default {
     unexpected: "Something went wrong. Please try again.",
     unsettled: "No answer yet. It will go through once, when you reconnect.",
     tooLate: "After a day it is not sent again. Please check it.",
+    sentAsBefore: "What you first entered had already been sent. Please check the result.",
   },
   discard: { title: "Leave without saving?", help: "Your changes will be lost.", confirm: "Leave" },
   crashed: "Couldn't open this screen",

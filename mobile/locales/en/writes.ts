@@ -8,6 +8,7 @@ export default {
   unknown: "{{label}}: it may not have gone through. {{reason}}",
   settled: "{{label}}: done.",
   refused: "{{label}}: not done. {{reason}}",
+  correction: "Your correction to {{label}}",
   topics: {
     account: "Your account",
     asks: "Counter tablet",

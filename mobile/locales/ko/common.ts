@@ -35,6 +35,7 @@ export default {
     unexpected: "문제가 생겼어요. 잠시 후 다시 시도해 주세요.",
     unsettled: "결과를 아직 확인하지 못했어요. 연결되면 한 번만 처리돼요.",
     tooLate: "하루가 지나 더 보내지 않아요. 직접 확인해 주세요.",
+    sentAsBefore: "처음 입력한 내용을 이미 보냈어요. 결과를 확인해 주세요.",
   },
   discard: { title: "저장하지 않고 나갈까요?", help: "작성한 내용이 사라져요.", confirm: "나가기" },
   crashed: "화면을 열지 못했어요",

@@ -4,6 +4,7 @@ export default {
   unknown: "{{label}}: 처리됐는지 알 수 없어요. {{reason}}",
   settled: "{{label}}: 처리됐어요.",
   refused: "{{label}}: 처리되지 않았어요. {{reason}}",
+  correction: "{{label}}에서 고친 내용",
   topics: {
     account: "내 정보",
     asks: "손님 태블릿",

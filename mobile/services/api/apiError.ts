@@ -1,6 +1,6 @@
 import { i18n } from "@/services/i18n";
 
-type Failure = "unreachable" | "slow" | "unexpected" | "unsettled" | "tooLate";
+type Failure = "unreachable" | "slow" | "unexpected" | "unsettled" | "tooLate" | "sentAsBefore";
 
 /** Why a call failed. `message` is always fit to show, in the app's language. */
 export class ApiError extends Error {

@@ -207,6 +207,18 @@ export function enqueue<E extends Endpoint>(
   return key;
 }
 
+/** A correction of an open write could not be sent. The tray says so, once for that write. */
+export function turnDownCorrection(open: Write): void {
+  const correction: Write = {
+    ...{ ...open, key: `${open.key}-correction`, madeAt: Date.now() },
+    ...{ state: "refused", shownBy: "tray", error: ApiError.failure("sentAsBefore") },
+    label: i18n.t("writes.correction", { label: open.label }),
+  };
+  const others = allWrites().filter(({ key }) => key !== correction.key);
+  useWrites.setState({ writes: [...others, correction] });
+  void storeWrite(correction);
+}
+
 async function retryAll(): Promise<void> {
   await Promise.all(allWrites().map(({ key }) => attempt(key)));
 }

@@ -5,7 +5,7 @@ import { createStore } from "zustand";
 import { ApiError } from "@/services/api/apiError";
 import type { InputOf, OutputOf, RawInput } from "@/services/api/client";
 
-import { enqueue, forgetWrite, handToTray, type WriteOptions } from "./queue";
+import { enqueue, forgetWrite, handToTray, turnDownCorrection, type WriteOptions } from "./queue";
 import { awaitsAnswer, findWrite, type Write } from "./write";
 
 export interface MutationOptions<E extends Endpoint> extends Pick<
@@ -16,6 +16,8 @@ export interface MutationOptions<E extends Endpoint> extends Pick<
   label?: string | ((input: InputOf<E>) => string);
   /** Nobody asked for it, so it is retried while the app runs, and never stored or shown. */
   background?: boolean;
+  /** The screen itself sends what was corrected while a `POST` had no answer, once it has one. */
+  sendsCorrections?: boolean;
   /** It may come late, after an `unsettled` error. */
   onSuccess?: (reply: OutputOf<E>, input: InputOf<E>) => void;
   onError?: (error: ApiError, input: InputOf<E>) => void;
@@ -69,6 +71,8 @@ export function createWatcher<E extends Endpoint>() {
     const mustRepeat =
       isSameThing && last.state === "unsettled" && endpoint.method === "POST" && !call.isAnother;
     const variables = mustRepeat ? (last.input as InputOf<E>) : typed;
+    if (mustRepeat && !options.sendsCorrections && hashKey([typed]) !== hashKey([variables]))
+      turnDownCorrection(last);
 
     const key = enqueue(endpoint, variables, {
       ...{ linkToken, timeoutMs, evenOffline, isAnother: call.isAnother },
