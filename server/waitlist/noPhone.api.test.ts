@@ -3,6 +3,7 @@ import { sql } from "drizzle-orm";
 import { expect, test } from "vitest";
 
 import { refused } from "../testing/client";
+import { pairDevice } from "../testing/devices";
 import { holderOf, openLine } from "../testing/lines";
 import { newPhone } from "../testing/people";
 import { useServer } from "../testing/useServer";
@@ -64,4 +65,11 @@ test("a guest with no account is written to in the language that they chose at t
   const english = { "accept-language": "en" };
   await door.ok.post("/waitlist", { storeId: line.id, partySize: 2, phone }, english);
   expect((await server.messagesTo(phone))[0].body).toContain("You're No. 1");
+});
+
+test("a staff device, which has no number either, is not taken for the guest", async () => {
+  const line = await openLine(server);
+  const tablet = await pairDevice(server, line, "staff");
+  const joining = { storeId: line.id, partySize: 2, noPhone: true };
+  expect(await tablet.ok.post("/waitlist", joining)).toMatchObject({ viewer: "staff" });
 });

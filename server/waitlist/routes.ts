@@ -58,7 +58,7 @@ const partyRoutes = [
     async commit(call) {
       const { caller, body } = call;
       const phone = numberToJoin(caller, body);
-      const viewer = caller.kind === "member" && caller.phone === phone ? "party" : "staff";
+      const viewer = phone && "phone" in caller && caller.phone === phone ? "party" : "staff";
       const status = await joinLine(call, body, phone);
       if (caller.kind !== "member" && status.userId)
         await noteGuestsLanguage(call, status.userId, call.language);
