@@ -38,8 +38,10 @@ const write = fc.oneof(
     "insert into parents select n, 7, '' from generate_series(1, 2000) n on conflict do nothing",
   ),
   fc.constant("delete from parents"),
-  // Freezing would wait for the page that an open cursor holds.
-  fc.constant(`vacuum (freeze ${takeSnapshot === triggerSnapshot}) parents, children`),
+  // Freezing would wait for the page that an open cursor holds, and truncating for its table.
+  fc.constant(
+    `vacuum (${takeSnapshot === triggerSnapshot ? "freeze" : "truncate false"}) parents, children`,
+  ),
 );
 
 test("a snapshot gives each row once, as it stood, whatever is written between its reads", () =>
