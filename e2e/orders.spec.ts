@@ -1,8 +1,10 @@
 import { getCart, saveCart } from "../contract/menu/cartEndpoints";
 import { addMenuItem, changeMenuItem } from "../contract/menu/menuEndpoints";
 import { getOrder, listMyOrders, placeOrder } from "../contract/orders/endpoints";
+import { updateStore } from "../contract/stores/endpoints";
 import { weekdays } from "../contract/stores/hours";
 import { joinWaitlist } from "../contract/waitlist/endpoints";
+import { StandInGateway } from "../server/testing/standInGateway";
 import { expect, expectAccessible, test } from "./support/fixtures";
 
 const hours = Object.fromEntries(weekdays.map((day) => [day, { open: "00:00", close: "00:00" }]));
@@ -118,6 +120,86 @@ test("acceptance 9: a virtual account order is cancelled once its deadline passe
   await expect(heading(page, "입금 계좌")).toBeHidden();
 });
 
+test("a payment window, a late decline that gives the cart back, and a refund's account", async ({
+  startServer,
+  openPhone,
+}) => {
+  const gateway = await new StandInGateway().start();
+  try {
+    const server = await startServer({
+      mode: "serve",
+      env: { ...gateway.settings, PAYMENT_METHODS: "card,vaccount" },
+    });
+    const cafe = await openCafe(server.api);
+    const page = await openPhone({ as: cafe.customer, server });
+    async function callBack(kind, { body, headers }) {
+      const sent = { data: body, headers: { ...headers, "content-type": "application/json" } };
+      await expect(await page.request.post(`${server.url}/api/payments/${kind}`, sent)).toBeOK();
+    }
+    const url = `${server.url}/window`;
+    await page.context().route(url, (route) => route.fulfill({ body: "window" }));
+    gateway.behave = () => ({ status: "awaiting_payer", url });
+
+    await page.goto(`/store/${cafe.id}/menu`);
+    await button(page, "라테 담기").click();
+    await button(page, /고른 메뉴 1개/).click();
+    await button(page, /메모/).click();
+    await page.getByRole("textbox").fill("땅콩 알레르기");
+    await button(page, "저장").click();
+    await button(page, /주문하기 4,500원/).click();
+    await expect(page.getByRole("radio")).toHaveCount(2);
+    await pay(page, "4,500원 결제");
+    const opened = page.context().waitForEvent("page");
+    await button(page, "결제창 열기").click();
+    await expect(await opened).toHaveURL(url);
+    await (await opened).close();
+    await expectAccessible(page);
+
+    await page.goto("about:blank");
+    gateway.behave = () => "decline";
+    const [{ orderId }] = gateway.calls;
+    await callBack("changes", gateway.sign({ orderId }));
+    await page.goto(`/orders/${orderId}`);
+    await button(page, "담은 메뉴로 돌아가기").click();
+    await expect(button(page, /땅콩 알레르기/)).toBeVisible();
+
+    gateway.behave = (call) =>
+      call.type === "refund" && call.refundAccount?.holder !== "김하나"
+        ? { status: "needs_account" }
+        : "answer";
+    await button(page, /주문하기 4,500원/).click();
+    await page.getByRole("radio", { name: /가상계좌/ }).click();
+    await pay(page, "입금 계좌 받기");
+    await expect(heading(page, "입금 대기")).toBeVisible();
+    await callBack("deposits", gateway.deposit(gateway.calls.at(-1).orderId, 4_500));
+    await expect(heading(page, "결제 완료")).toBeVisible();
+    await button(page, "주문 취소").click();
+    await button(page, "취소하기").click();
+    await page.getByRole("textbox", { name: "은행" }).fill("국민은행");
+    await page.getByRole("textbox", { name: "계좌번호" }).fill("123-45-6789");
+    await page.getByRole("textbox", { name: "예금주" }).fill("김두나");
+    await button(page, "이 계좌로 환불받기").click();
+    await expect(page.getByText("이 계좌로는 환불하지 못했어요")).toBeVisible();
+    await expectAccessible(page);
+    await page.getByRole("textbox", { name: "예금주" }).fill("김하나");
+    await button(page, "이 계좌로 환불받기").click();
+    await expect(heading(page, "환불 완료")).toBeVisible();
+    await page.goto(`/store/${cafe.id}/checkout`);
+    await expect(heading(page, "담은 메뉴가 없어요")).toBeVisible();
+  } finally {
+    await gateway.stop();
+  }
+});
+
+test("a closed store's checkout says so, and cannot be paid", async ({ api, openPhone }) => {
+  const cafe = await openCafe(api);
+  await api.call(updateStore, { params: { storeId: cafe.id }, body: { hours: {} } }, cafe.owner);
+  const page = await openPhone({ as: cafe.customer });
+  await checkOutALatte(page, cafe);
+  await expect(page.getByText("영업시간이 아니어서 주문할 수 없어요")).toBeVisible();
+  await expect(button(page, /결제하기/)).toBeDisabled();
+});
+
 test("a customer cancels a deposited order, and staff reject another", async ({
   api,
   openPhone,
@@ -157,7 +239,7 @@ test("a link holder signs in and turns the wait's picks into an order", async ({
   await api.call(saveCart, { params: { id }, body: { version: 0, items: cafe.items } }, customer);
   const page = await openPhone();
   await page.goto(link);
-  await page.waitForURL(`**/wait/${id}`);
+  await page.waitForURL(`**/wait/${id}#*`);
   await page.goto(`/wait/${id}/cart`);
   await button(page, /주문하기 9,000원/).click();
 
@@ -180,6 +262,21 @@ test("a link holder signs in and turns the wait's picks into an order", async ({
   await expectAccessible(page);
   await page.goto(`/store/${cafe.id}/checkout?waitId=${id}`);
   await expect(heading(page, "이미 주문한 메뉴예요")).toBeVisible();
+});
+
+test("with ordering switched off, a party keeps the way to its order", async ({
+  api,
+  openPhone,
+}) => {
+  const { id: storeId, owner, customer, items } = await openCafe(api);
+  const { id } = await api.call(joinWaitlist, { body: { storeId, partySize: 2 } }, customer);
+  await api.call(placeOrder, { body: { storeId, waitId: id, items, method: "card" } }, customer);
+  const services = { order: false, waitlist: true };
+  await api.call(updateStore, { params: { storeId }, body: { services } }, owner);
+  const page = await openPhone({ as: customer });
+  await page.goto(`/wait/${id}/cart`);
+  await button(page, "주문 보기").click();
+  await expect(heading(page, "결제 완료")).toBeVisible();
 });
 
 test("nothing is charged offline, or at a price that changed under the sheet", async ({

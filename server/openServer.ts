@@ -20,7 +20,7 @@ export function openDatabase({ DATABASE_URL, DATA_DIR }: Settings, log: Log): Pr
 
 /** The real server that these settings describe. */
 export async function openServer(settings: Settings): Promise<Server> {
-  const { PAYMENT_URL, PAYMENT_SECRET } = settings;
+  const { PAYMENT_URL, PAYMENT_SECRET, PAYMENT_METHODS } = settings;
   const log = createLog();
   const relay = openRelay(settings, log);
   const server = await assembleServer({
@@ -31,7 +31,7 @@ export async function openServer(settings: Settings): Promise<Server> {
     relay,
     gateway:
       PAYMENT_URL && PAYMENT_SECRET
-        ? httpGateway({ url: PAYMENT_URL, secret: PAYMENT_SECRET }, log)
+        ? httpGateway({ url: PAYMENT_URL, secret: PAYMENT_SECRET }, PAYMENT_METHODS, log)
         : null,
     adminToken: readOrCreateAdminToken(settings),
     publicUrl: settings.PUBLIC_URL ?? null,

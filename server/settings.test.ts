@@ -11,6 +11,7 @@ const relay = {
 test("with nothing set, the server is private to its machine and trusts no proxy", () => {
   expect(readSettings({ PORT: "" })).toEqual({
     PORT: 4000,
+    PAYMENT_METHODS: ["card", "vaccount", "mobile"],
     HOST: "127.0.0.1",
     DATA_DIR: "./data",
     DAILY_MESSAGES: 5_000,
@@ -44,6 +45,7 @@ test.each([
   ["DAILY_MESSAGES", "0"],
   ["DAILY_MESSAGES", "5,000"],
   ["PAYMENT_URL", "ftp://pay.example"],
+  ["PAYMENT_METHODS", "card,cash"],
 ])("%s=%j is refused by name", (name, value) => {
   expect(() => readSettings({ ...relay, [name]: value })).toThrow(new RegExp(`^${name} must`));
 });

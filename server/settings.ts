@@ -1,4 +1,5 @@
 import { channels } from "@store-stamp/contract/notices/notice";
+import { paymentMethods } from "@store-stamp/contract/orders/order";
 import { z } from "zod";
 
 import { OperatorError } from "./operatorError";
@@ -61,6 +62,10 @@ const variables = z.object({
     .default(defaultDailyMessages),
   PAYMENT_URL: webAddress.optional(),
   PAYMENT_SECRET: signingSecret.optional(),
+  PAYMENT_METHODS: commaList
+    .pipe(z.array(z.enum(paymentMethods, `must list some of ${paymentMethods.join(", ")}`)))
+    .transform((listed) => [...new Set(listed)])
+    .default([...paymentMethods]),
 });
 
 export type Settings = z.output<typeof variables>;

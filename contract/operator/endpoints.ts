@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { endpoint } from "../http/endpoint";
 import { instant } from "../http/fields";
+import { paymentMethods } from "../orders/order";
 
 export const audit = endpoint({
   method: "GET",
@@ -26,6 +27,7 @@ export const getServerInfo = endpoint({
     linksNeedWifi: z.boolean(),
     canSendMessages: z.boolean(),
     canTakePayments: z.boolean(),
+    paymentMethods: z.array(z.enum(paymentMethods)),
   }),
 });
 

@@ -14,7 +14,7 @@ import {
 } from "../http/fields";
 import { problem } from "../http/inputProblems";
 import { cartNote, lineInputs } from "../menu/cart";
-import { order, orderStates, paymentMethods, queuedOrder } from "./order";
+import { order, orderStates, paymentMethods, queuedOrder, refundAccount } from "./order";
 
 const newOrder = z
   .object({
@@ -76,6 +76,17 @@ export const setOrderState = endpoint({
   reply: order,
 });
 
+export const giveRefundAccount = endpoint({
+  method: "POST",
+  path: "/orders/:id/refund-account",
+  summary: "The customer says where a refund goes, once the order has `needsRefundAccount`",
+  access: ["customer"],
+  changes: ["orders"],
+  params: idParams,
+  body: refundAccount,
+  reply: order,
+});
+
 export const listMyOrders = endpoint({
   method: "GET",
   path: "/orders",
@@ -113,6 +124,26 @@ export const reportDeposit = endpoint({
   changes: ["orders"],
   signed: true,
   body: deposit,
+});
+
+export const reportReversal = endpoint({
+  method: "POST",
+  path: "/payments/reversals",
+  summary: "For the gateway, signed as Standard Webhooks: the bank has taken a deposit back",
+  access: ["guest"],
+  changes: ["orders"],
+  signed: true,
+  body: deposit,
+});
+
+export const reportPaymentChange = endpoint({
+  method: "POST",
+  path: "/payments/changes",
+  summary: "For the gateway, signed as Standard Webhooks: repeat an order's open calls now",
+  access: ["guest"],
+  changes: ["orders"],
+  signed: true,
+  body: z.object({ orderId: id }),
 });
 
 export const makeDemoDeposit = endpoint({

@@ -1,6 +1,7 @@
 import { z } from "zod";
 
-import { id, instant } from "../http/fields";
+import { id, instant, text } from "../http/fields";
+import { problem } from "../http/inputProblems";
 import { englishNames } from "../menu/cart";
 
 export const maxOrderWon = 10_000_000;
@@ -19,7 +20,14 @@ export type OrderStep = (typeof orderSteps)[number];
 export const orderStates = ["pending_payment", ...orderSteps, "cancelled", "refunded"] as const;
 export type OrderState = (typeof orderStates)[number];
 
-export const cancelReasons = ["customer", "store", "declined", "unpaid"] as const;
+export const cancelReasons = [
+  "customer",
+  "store",
+  "declined",
+  "unpaid",
+  "unaccepted",
+  "reversed",
+] as const;
 export type CancelReason = (typeof cancelReasons)[number];
 
 /** What the store has been paid for and has yet to hand over. */
@@ -41,6 +49,22 @@ export function stepsAfter(state: OrderState): StaffStep[] {
   return place < 0 ? [] : staffSteps.slice(place);
 }
 
+const accountProblem = problem({
+  ko: "계좌번호는 숫자 6~20자리로 적어 주세요.",
+  en: "An account number has 6 to 20 digits.",
+});
+
+/** Where a refund goes when it cannot go back the way that the money came. */
+export const refundAccount = z.object({
+  bank: text({ ko: "은행", en: "The bank" }, 30),
+  accountNumber: z
+    .string(accountProblem)
+    .overwrite((typed) => typed.normalize("NFKC").replace(/[\s\p{Pd}\p{Cf}.]/gu, ""))
+    .regex(/^\d{6,20}$/, accountProblem),
+  holder: text({ ko: "예금주", en: "The holder's name" }, 60),
+});
+export type RefundAccount = z.output<typeof refundAccount>;
+
 export const orderLine = z.object({
   menuItemId: id,
   name: z.string(),
@@ -57,6 +81,8 @@ export const order = z.object({
   id,
   storeId: id,
   storeName: z.string(),
+  /** The wait whose picks it was made from. */
+  waitId: id.nullable(),
   /** Restarts each business day. */
   orderNo: z.int(),
   state: z.enum(orderStates),
@@ -68,6 +94,8 @@ export const order = z.object({
   method: z.enum(paymentMethods),
   /** Null until the gateway has answered. */
   paymentRef: z.string().nullable(),
+  /** The page on which the payer has yet to approve the payment. */
+  payUrl: z.string().nullable(),
   /** These three are there once a virtual account has been issued. */
   vaccountBank: z.string().optional(),
   vaccountNumber: z.string().optional(),
@@ -75,8 +103,12 @@ export const order = z.object({
   /** Won on their way back to the customer, and won that the gateway has given back. */
   refundPending: z.number(),
   refunded: z.number(),
+  /** The refund waits for the customer to say which account it goes to. */
+  needsRefundAccount: z.boolean(),
   createdAt: instant,
   paidAt: instant.nullable(),
+  /** When it is cancelled and refunded if it is still `paid`. */
+  acceptBy: instant.nullable(),
   serverTime: instant,
 });
 export type Order = z.infer<typeof order>;

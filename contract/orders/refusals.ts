@@ -19,6 +19,26 @@ export const orderRefusals = defineRefusals({
     ko: "이 매장은 지금 주문을 받지 않아요.",
     en: "This store is not taking orders.",
   },
+  store_not_open: {
+    status: 409,
+    ko: "지금은 영업시간이 아니어서 주문할 수 없어요.",
+    en: "The store is not open now, so it takes no orders.",
+  },
+  method_unavailable: {
+    status: 409,
+    ko: "쓸 수 없는 결제 수단이에요. 다른 수단을 골라 주세요.",
+    en: "That payment method is not offered. Choose another.",
+  },
+  picks_differ: {
+    status: 409,
+    ko: "방금 일행이 메뉴를 바꿔서 결제하지 않았어요. 바뀐 메뉴를 확인하고 다시 결제해 주세요.",
+    en: "Someone in your party has just changed the picks, so nothing was charged. Check them and pay again.",
+  },
+  no_account_needed: {
+    status: 409,
+    ko: "지금은 환불 계좌가 필요하지 않아요.",
+    en: "This order needs no account for a refund now.",
+  },
   sold_out: (item: string) => ({
     status: 409,
     ko: `${item}: 품절이에요. 빼고 주문해 주세요.`,

@@ -1,4 +1,5 @@
 import { type MenuIndex, priceCart } from "@store-stamp/contract/menu/pricing";
+import type { Order } from "@store-stamp/contract/orders/order";
 import { dayMs } from "@store-stamp/contract/time/seoul";
 import { create } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
@@ -26,13 +27,15 @@ type Draft = CartContents & {
 interface Carts {
   /** By store. */
   drafts: Record<string, Draft | undefined>;
+  /** By order: the cart that it was made from, until it is paid for. */
+  unpaid: Record<string, CartContents>;
   /** By wait, oldest first. */
   pending: Record<string, (PendingChange & { madeAt: number })[] | undefined>;
   /** By wait or store: why changes were not made, until the customer dismisses it. */
   problems: Record<string, string[] | undefined>;
 }
 
-const noCarts: Carts = { drafts: {}, pending: {}, problems: {} };
+const noCarts: Carts = { drafts: {}, unpaid: {}, pending: {}, problems: {} };
 
 /** No wait lasts this long. A link that has expired can never send its changes. */
 const keepPendingMs = 3 * dayMs;
@@ -41,11 +44,11 @@ export const useCarts = create<Carts>()(
   persist(() => noCarts, {
     name: "carts",
     storage: createJSONStorage(() => userStorage),
-    partialize: ({ drafts, pending }) => {
+    partialize: ({ drafts, unpaid, pending }) => {
       const recent = Object.entries(pending).filter(([, changes]) =>
         changes?.some(({ madeAt }) => Date.now() - madeAt < keepPendingMs),
       );
-      return { drafts, pending: Object.fromEntries(recent) };
+      return { drafts, unpaid, pending: Object.fromEntries(recent) };
     },
   }),
 );
@@ -63,6 +66,27 @@ export function changeDraft(storeId: string, menu: MenuIndex, changes: CartChang
 /** Empties a store's cart once it has become an order. */
 export function clearDraft(storeId: string): void {
   useCarts.setState(({ drafts }) => ({ drafts: { ...drafts, [storeId]: undefined } }));
+}
+
+/** Empties the cart that an order was made from, and keeps it in case the payment fails. */
+export function setDraftAside({ id, storeId, waitId, paidAt }: Order): void {
+  if (waitId) return;
+  const { drafts, unpaid } = useCarts.getState();
+  const draft = drafts[storeId];
+  if (draft && !paidAt) useCarts.setState({ unpaid: { ...unpaid, [id]: draft } });
+  clearDraft(storeId);
+}
+
+/** An order that ended unpaid gives its cart back, beside whatever has been picked since. */
+export function settleUnpaidCart({ id, storeId, paidAt, cancelReason }: Order): void {
+  const { drafts, unpaid } = useCarts.getState();
+  const { [id]: kept, ...others } = unpaid;
+  if (!kept || !(paidAt || cancelReason)) return;
+  const since = drafts[storeId] ?? emptyContents;
+  const draft = paidAt
+    ? drafts[storeId]
+    : { ...applyChanges(kept, changesToCarry(since)), id: randomId() };
+  useCarts.setState({ unpaid: others, drafts: { ...drafts, [storeId]: draft } });
 }
 
 export function keepDraftFrom(waitId: string, storeId: string): void {

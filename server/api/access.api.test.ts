@@ -59,7 +59,7 @@ test.each(everyRoute)("%s admits only those it names", async (name, definition) 
   });
 });
 
-test("a guest can write only to sign in, to set up and to report a signed deposit", () => {
+test("a guest can write only to sign in, to set up and to make a signed report", () => {
   const open = everyRoute.filter(
     ([, { method, access }]) => method !== "GET" && access.includes("guest"),
   );
@@ -69,7 +69,9 @@ test("a guest can write only to sign in, to set up and to report a signed deposi
     "POST /auth/recover",
     "POST /auth/verify",
     "POST /messages/reports",
+    "POST /payments/changes",
     "POST /payments/deposits",
+    "POST /payments/reversals",
     "POST /setup",
   ]);
 });

@@ -1,6 +1,6 @@
 import { languages } from "@store-stamp/contract/language";
 import { channels, noticeKinds } from "@store-stamp/contract/notices/notice";
-import { paymentMethods } from "@store-stamp/contract/orders/order";
+import { paymentMethods, refundAccount } from "@store-stamp/contract/orders/order";
 import { z } from "zod";
 
 import type { RelayMessage } from "../notices/relay";
@@ -24,6 +24,8 @@ const charge = z.object({
   id: callId,
   orderId: z.string(),
   storeId: z.string(),
+  orderName: z.string(),
+  returnUrl: z.string().nullable().describe("Where to send the payer afterwards"),
   method: z.enum(paymentMethods),
   amount: z.int(),
   phone: z.string().nullable(),
@@ -36,6 +38,8 @@ const refund = z.object({
   orderId: z.string(),
   paymentRef: z.string(),
   amount: z.int(),
+  phone: z.string().nullable(),
+  refundAccount: refundAccount.nullable().describe("Given after a reply of `needs_account`"),
 }) satisfies z.ZodType<Refund>;
 
 /** What the server posts to the operator's own services, for the API document. */

@@ -38,6 +38,7 @@ export const operatorModule: Module = {
       linksNeedWifi: linksToLan,
       canSendMessages: relay !== null,
       canTakePayments: gateway !== null,
+      paymentMethods: [...(gateway?.methods ?? [])],
     })),
 
     route(api.acceptClock, async (call) => {

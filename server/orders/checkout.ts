@@ -3,7 +3,7 @@ import { acceptLines, priceCart, totalOf } from "@store-stamp/contract/menu/pric
 import type { NewOrder } from "@store-stamp/contract/orders/endpoints";
 import { maxOrderWon, orderLine } from "@store-stamp/contract/orders/order";
 import { orderRefusals } from "@store-stamp/contract/orders/refusals";
-import { businessDayAt } from "@store-stamp/contract/stores/hours";
+import { businessDayAt, openStateAt } from "@store-stamp/contract/stores/hours";
 import { after, minuteMs } from "@store-stamp/contract/time/seoul";
 import { sql } from "drizzle-orm";
 
@@ -41,6 +41,8 @@ export async function createOrder(scope: Scope, caller: Member, request: NewOrde
   const { userId } = caller;
   const store = await lockStore(scope, storeId);
   if (!store.services.order || !scope.gateway) throw orderRefusals.ordering_off();
+  if (openStateAt(store, now) !== "open") throw orderRefusals.store_not_open();
+  if (!scope.gateway.methods.includes(method)) throw orderRefusals.method_unavailable();
 
   const picks = waitId ? await picksToOrder(scope, caller, waitId, request) : null;
   const { lines, total } = await priceOrder(scope, request, picks?.lines);

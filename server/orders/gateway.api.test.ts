@@ -20,6 +20,7 @@ describe("a charge", () => {
       {
         ...{ type: "pay", id: `pay_${order.id}`, orderId: order.id, storeId: cafe.id },
         ...{ method: "mobile", amount: 9_000, phone: cafe.customer.phone, abandoned: false },
+        ...{ orderName: "라테", returnUrl: `https://shop.example/orders/${order.id}` },
       },
     ]);
     expect(order.paymentRef).toBe(standIn.charges.get(`pay_${order.id}`).outcome.paymentRef);
@@ -142,7 +143,7 @@ describe("a deposit", () => {
     server.advance(30 * minuteMs - 1);
     expect((await deposit(order, 9_000, "once")).status).toBe(204);
     expect((await deposit(order, 9_000, "once")).status).toBe(204);
-    await workAfter(hourMs);
+    await workAfter(29 * minuteMs);
     expect(await cafe.read(order)).toMatchObject({ state: "paid", refunded: 0 });
 
     await cafe.move(order, "cancelled");

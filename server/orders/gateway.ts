@@ -1,7 +1,7 @@
 import type { IncomingHttpHeaders } from "node:http";
 
 import { text } from "@store-stamp/contract/http/fields";
-import type { PayMethod } from "@store-stamp/contract/orders/order";
+import type { PayMethod, RefundAccount } from "@store-stamp/contract/orders/order";
 import { z } from "zod";
 
 export interface Charge {
@@ -9,6 +9,10 @@ export interface Charge {
   id: string;
   orderId: string;
   storeId: string;
+  /** For the payer's statement: `라테 외 2건`. */
+  orderName: string;
+  /** Order status. Null on a server with no address for links. */
+  returnUrl: string | null;
   method: PayMethod;
   amount: number;
   /** Whom to bill. Null once the customer has deleted their account. */
@@ -24,6 +28,10 @@ export interface Refund {
   /** The charge's `paymentRef`, or the deposit's `depositRef`. */
   paymentRef: string;
   amount: number;
+  /** Null once the customer has deleted their account, and can give no account for it. */
+  phone: string | null;
+  /** Null until the gateway has asked for one and the customer has given it. */
+  refundAccount: RefundAccount | null;
 }
 
 const label = text({ ko: "결제 정보", en: "A payment detail" }, 200);
@@ -38,17 +46,22 @@ export const chargeOutcome = z.discriminatedUnion("status", [
     deadline: z.iso.datetime({ offset: true }),
   }),
   z.object({ status: z.literal("declined") }),
+  z.object({
+    status: z.literal("awaiting_payer"),
+    url: z.url({ protocol: /^https?$/, normalize: true }).max(2_000),
+  }),
 ]);
 export type ChargeOutcome = z.output<typeof chargeOutcome>;
 
-export const refundOutcome = z.object({ status: z.literal("refunded") });
+export const refundOutcome = z.object({ status: z.enum(["refunded", "needs_account"]) });
+export type RefundOutcome = z.output<typeof refundOutcome>;
 
 /** The only way in which money moves. No call rejects, and none is made inside a transaction. */
 export interface PaymentGateway {
+  methods: readonly PayMethod[];
   /** Null when the outcome is not known, so the customer may or may not have been charged. */
   pay(charge: Charge): Promise<ChargeOutcome | null>;
-  /** Whether the gateway confirmed it. */
-  refund(refund: Refund): Promise<boolean>;
+  refund(refund: Refund): Promise<RefundOutcome | null>;
   /** Whether a callback is the gateway's own. */
   hasSigned(bodyText: string, headers: IncomingHttpHeaders): boolean;
 }

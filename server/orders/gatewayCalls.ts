@@ -1,4 +1,5 @@
-import { type SQL, and, eq, lte, sql } from "drizzle-orm";
+import type { OrderLine } from "@store-stamp/contract/orders/order";
+import { type SQL, and, eq, isNotNull, lte, sql } from "drizzle-orm";
 import type { PgColumn } from "drizzle-orm/pg-core";
 
 import { users } from "../auth/tables";
@@ -6,8 +7,9 @@ import { type Scope, openScope, perServer } from "../context";
 import type { Committing } from "../db/commit";
 import { inTransaction } from "../db/query";
 import { backgroundChore } from "../work/backgroundChore";
-import { hasLapsed } from "./lifecycle";
+import { lapseOf, lockOrder } from "./lifecycle";
 import { recordCharge, recordRefund } from "./money";
+import { askForRefundAccount } from "./refundAccounts";
 import { orders, payments } from "./tables";
 
 /** A call that this server has claimed. Until the claim runs out, no other makes the same call. */
@@ -19,8 +21,12 @@ function nextTry(now: Date, firstTry: PgColumn): SQL {
     + least(greatest((${now}::timestamptz - ${firstTry}) / 4, interval '15 seconds'), interval '1 hour')`;
 }
 
+function nameOf([first, ...others]: OrderLine[]): string {
+  return `${first?.name}${others.length > 0 ? ` 외 ${others.length}건` : ""}`;
+}
+
 async function claimCharges(scope: Scope, limit: number, only?: SQL): Promise<Call[]> {
-  const { db, now, gateway } = scope;
+  const { db, now, gateway, publicUrl } = scope;
   if (!gateway) return [];
   const due = db
     .select({ id: orders.id })
@@ -39,9 +45,12 @@ async function claimCharges(scope: Scope, limit: number, only?: SQL): Promise<Ca
     });
   return claimed.map(({ order, phone }) => async () => {
     const { id: orderId, storeId, method, total: amount } = order;
-    const abandoned = order.state !== "pending_payment" || hasLapsed(order, now);
-    const charge = { id: `pay_${orderId}`, orderId, storeId, method, amount, phone, abandoned };
-    const outcome = await gateway.pay(charge);
+    const abandoned = order.state !== "pending_payment" || lapseOf(order, now) !== null;
+    const outcome = await gateway.pay({
+      ...{ id: `pay_${orderId}`, orderId, storeId, method, amount, phone, abandoned },
+      orderName: nameOf(order.items),
+      returnUrl: publicUrl && `${publicUrl}/orders/${orderId}`,
+    });
     if (!outcome) return;
     await inTransaction(openScope(scope), (later) => recordCharge(later, orderId, outcome));
   });
@@ -61,11 +70,30 @@ async function claimRefunds(scope: Scope, limit: number, only?: SQL): Promise<Ca
     .update(payments)
     .set({ refundDueAt: nextTry(now, payments.refundOwedAt) })
     .where(sql`${payments.id} = any (array(${due}))`)
-    .returning();
-  return claimed.map((payment) => async () => {
+    .returning({
+      payment: payments,
+      phone: sql<string | null>`(select u.phone from ${orders} o join ${users} u on u.id = o.user_id
+                                 where o.id = payments.order_id)`,
+      refundAccount:
+        sql`(select o.refund_account from ${orders} o where o.id = payments.order_id)`.mapWith(
+          orders.refundAccount,
+        ),
+    });
+  return claimed.map(({ payment, ...payee }) => async () => {
     const { id, orderId, ref: paymentRef, amount } = payment;
-    if (!(await gateway.refund({ id: `refund_${id}`, orderId, paymentRef, amount }))) return;
-    await inTransaction(openScope(scope), (later) => recordRefund(later, payment));
+    const outcome = await gateway.refund({
+      id: `refund_${id}`,
+      orderId,
+      paymentRef,
+      amount,
+      ...payee,
+    });
+    if (!outcome) return;
+    await inTransaction(openScope(scope), (later) =>
+      outcome.status === "refunded"
+        ? recordRefund(later, payment)
+        : askForRefundAccount(later, payment, payee.refundAccount),
+    );
   });
 }
 
@@ -103,6 +131,19 @@ const refundsAtOnce = 10;
 export async function refundAfterCommit(scope: Committing, orderId: string): Promise<void> {
   const refunds = await claimRefunds(scope, refundsAtOnce, eq(payments.orderId, orderId));
   for (const refund of refunds) scope.afterCommit(refund);
+}
+
+/** Repeats an order's unanswered calls once the write has committed, ahead of their turn. */
+export async function askAgainAfterCommit(scope: Committing, orderId: string): Promise<void> {
+  const { db, now } = scope;
+  const { chargeDueAt } = await lockOrder(scope, orderId);
+  if (chargeDueAt) await db.update(orders).set({ chargeDueAt: now }).where(eq(orders.id, orderId));
+  await db
+    .update(payments)
+    .set({ refundDueAt: now })
+    .where(and(eq(payments.orderId, orderId), isNotNull(payments.refundDueAt)));
+  await chargeAfterCommit(scope, orderId);
+  await refundAfterCommit(scope, orderId);
 }
 
 /** Finishes whatever a failure, a timeout or a crash left. It never gives up. */

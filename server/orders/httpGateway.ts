@@ -1,3 +1,4 @@
+import type { PayMethod } from "@store-stamp/contract/orders/order";
 import type { z } from "zod";
 
 import { type SignedService, hasSigned, signedPost } from "../http/signedPost";
@@ -5,7 +6,11 @@ import type { Log } from "../log";
 import { type PaymentGateway, chargeOutcome, refundOutcome } from "./gateway";
 
 /** Speaks the protocol in docs/orders.md to the operator's own gateway. */
-export function httpGateway(service: SignedService, log: Log): PaymentGateway {
+export function httpGateway(
+  service: SignedService,
+  methods: readonly PayMethod[],
+  log: Log,
+): PaymentGateway {
   /** Only a 200 that states the outcome counts: anything else is asked again later. */
   async function ask<Outcome>(
     type: "pay" | "refund",
@@ -24,8 +29,9 @@ export function httpGateway(service: SignedService, log: Log): PaymentGateway {
   }
 
   return {
+    methods,
     pay: (charge) => ask("pay", charge, chargeOutcome),
-    refund: async (refund) => (await ask("refund", refund, refundOutcome)) !== null,
+    refund: (refund) => ask("refund", refund, refundOutcome),
     hasSigned: (bodyText, headers) => hasSigned(service, bodyText, headers),
   };
 }

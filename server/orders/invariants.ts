@@ -7,10 +7,17 @@ export const orderInvariants = {
 
   "a store keeps the total of a paid order, and nothing of any other": sql`
     select o.id from orders o
-    left join (select order_id, sum(amount) as kept from payments where refund_owed_at is null group by order_id) p
+    left join (select order_id, sum(amount) as kept from payments
+               where refund_owed_at is null and reversed_at is null group by order_id) p
       on p.order_id = o.id
     where coalesce(p.kept, 0)
-      <> case when o.state in ('pending_payment', 'cancelled', 'refunded') then 0 else o.total end`,
+      <> case when o.state in ('pending_payment', 'cancelled', 'refunded') then 0 else o.total end
+      and not (o.state = 'picked_up'
+               and exists (select from payments r where r.order_id = o.id and r.reversed_at is not null))`,
+
+  "an account for a refund is kept only while one is owed": sql`
+    select o.id from orders o where (o.refund_account is not null or o.needs_refund_account) and not exists (
+      select from payments p where p.order_id = o.id and p.refund_due_at is not null)`,
 
   "a refunded order's total has been given back": sql`
     select o.id from orders o where o.state = 'refunded' and not exists (

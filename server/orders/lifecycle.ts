@@ -9,7 +9,7 @@ import {
 } from "@store-stamp/contract/orders/order";
 import { orderRefusals } from "@store-stamp/contract/orders/refusals";
 import { businessDayAt } from "@store-stamp/contract/stores/hours";
-import { and, eq, isNull, sql } from "drizzle-orm";
+import { type SQL, and, eq, isNull, sql } from "drizzle-orm";
 
 import { type Member, worksAt } from "../auth/caller";
 import type { Scope } from "../context";
@@ -22,9 +22,16 @@ import type { Chore } from "../work/chore";
 import { calledOff, stepReached, tellCustomer } from "./notices";
 import { type OrderRow, orders, payments } from "./tables";
 
-/** Past its deadline an unpaid order is cancelled, whether or not its row says so yet. */
-export function hasLapsed({ state, payBy }: OrderRow, now: Date): boolean {
-  return state === "pending_payment" && payBy <= now;
+/** Past its deadline an order is cancelled, whether or not its row says so yet. This says why. */
+export function lapseOf({ state, payBy, acceptBy }: OrderRow, now: Date): CancelReason | null {
+  if (state === "pending_payment" && payBy <= now) return "unpaid";
+  return state === "paid" && acceptBy && acceptBy <= now ? "unaccepted" : null;
+}
+
+/** The same in SQL. It is null, not false, for a paid order with no deadline. */
+export function hasLapsed(now: Date): SQL {
+  return sql`(${orders.state} = 'pending_payment' and ${orders.payBy} <= ${now}
+           or ${orders.state} = 'paid' and ${orders.acceptBy} <= ${now})`;
 }
 
 export function requireOwnOrder(
@@ -45,10 +52,24 @@ export async function cancelOrder(scope: Scope, order: OrderRow, reason: CancelR
   await db
     .update(payments)
     .set({ refundOwedAt: now, refundDueAt: now })
-    .where(and(eq(payments.orderId, order.id), isNull(payments.refundOwedAt)));
-  if (order.waitId) await reopenPicks(scope, order.waitId, order.id);
+    .where(
+      and(
+        eq(payments.orderId, order.id),
+        isNull(payments.refundOwedAt),
+        isNull(payments.reversedAt),
+      ),
+    );
+  if (order.waitId) {
+    await reopenPicks(scope, order.waitId, order.id);
+    noteChange(scope, { topics: ["cart"], owners: [], things: [order.waitId] });
+  }
   await tellCustomer(scope, order, calledOff, { reason });
-  return updateOrder(scope, order.id, { state: "cancelled", cancelReason: reason, note: "" });
+  return updateOrder(scope, order.id, {
+    state: "cancelled",
+    cancelReason: reason,
+    note: "",
+    payUrl: null,
+  });
 }
 
 /** Every change to an order or its payments starts here, so none acts on a lapsed order. */
@@ -56,7 +77,8 @@ export async function lockOrder(scope: Scope, orderId: string): Promise<OrderRow
   const order = found(
     (await scope.db.select().from(orders).where(eq(orders.id, orderId)).for("no key update"))[0],
   );
-  return hasLapsed(order, scope.now) ? cancelOrder(scope, order, "unpaid") : order;
+  const lapse = lapseOf(order, scope.now);
+  return lapse ? cancelOrder(scope, order, lapse) : order;
 }
 
 async function moveForward(scope: Scope, order: OrderRow, wanted: OrderState): Promise<void> {
@@ -97,18 +119,18 @@ export async function changeState(
 
 const lapsesPerStep = 50;
 
-export const cancelUnpaidOrders: Chore = {
-  name: "cancel unpaid orders",
+export const cancelLapsedOrders: Chore = {
+  name: "cancel lapsed orders",
   everyMs: 1_000,
   run: (outside) =>
     inTransaction(outside, async (scope) => {
       const lapsed = await scope.db
-        .select()
+        .select({ id: orders.id })
         .from(orders)
-        .where(sql`${orders.state} = 'pending_payment' and ${orders.payBy} <= ${scope.now}`)
+        .where(hasLapsed(scope.now))
         .limit(lapsesPerStep)
         .for("no key update", { skipLocked: true });
-      for (const order of lapsed) await cancelOrder(scope, order, "unpaid");
+      for (const { id } of lapsed) await lockOrder(scope, id);
       return lapsed.length === lapsesPerStep ? "more" : "done";
     }),
 };

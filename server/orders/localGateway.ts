@@ -1,3 +1,4 @@
+import { paymentMethods } from "@store-stamp/contract/orders/order";
 import { after, minuteMs } from "@store-stamp/contract/time/seoul";
 
 import type { Clock } from "../clock";
@@ -8,6 +9,7 @@ const depositWithinMs = 30 * minuteMs;
 /** Approves at once, or gives a test account. It moves no money: for the demo and tests only. */
 export function localGateway(clock: Clock): PaymentGateway {
   return {
+    methods: paymentMethods,
     async pay({ orderId, method }) {
       const paymentRef = `test_${orderId.slice(-12)}`;
       if (method !== "vaccount") return { status: "paid", paymentRef };
@@ -19,7 +21,7 @@ export function localGateway(clock: Clock): PaymentGateway {
         deadline: after(clock.now(), depositWithinMs).toISOString(),
       };
     },
-    refund: async () => true,
+    refund: async () => ({ status: "refunded" }),
     hasSigned: () => false,
   };
 }

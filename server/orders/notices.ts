@@ -95,6 +95,14 @@ const cancellations: Record<CancelReason, Wording> = {
     ko: "기한까지 결제가 확인되지 않아 취소됐어요.",
     en: "No payment was confirmed in time, so it was cancelled.",
   },
+  unaccepted: {
+    ko: "매장에서 접수하지 않아 취소됐어요.",
+    en: "Not accepted in time, so it was cancelled.",
+  },
+  reversed: {
+    ko: "은행의 입금 취소로 취소됐어요.",
+    en: "Cancelled: the bank reversed your deposit.",
+  },
 };
 
 export const calledOff: NoticeTemplate<Numbered & { reason: CancelReason }> = {
@@ -115,11 +123,22 @@ export const moneyReturned = orderNotice<{ amount: number }>(
   { word: ({ amount }) => ({ values: { won: groupDigits(amount) } }) },
 );
 
+export const accountWanted = orderNotice<{ amount: number }>(
+  "order_refund_account",
+  {
+    ko: "#{won}원을 환불받을 계좌를 주문 내역에서 입력해 주세요.",
+    en: "To get #{won} won back, give your bank account under My orders.",
+    long: true,
+  },
+  { word: ({ amount }) => ({ values: { won: groupDigits(amount) } }) },
+);
+
 export const orderNotices = [
   accountIssued,
   ...Object.values(stepReached),
   calledOff,
   moneyReturned,
+  accountWanted,
 ];
 
 /** An order whose customer has deleted their account has nobody to tell. */

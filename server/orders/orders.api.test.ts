@@ -65,6 +65,20 @@ describe("checkout", () => {
     );
   });
 
+  test("a store takes no order while closed, on its break, on a day off or with no hours", async () => {
+    const fri = { open: "11:00", close: "22:00", break: { start: "15:00", end: "17:00" } };
+    const cafe = await openCafe(server, { hours: { fri }, datesOff: ["2027-01-15"] });
+    const notOpen = refused(409, "store_not_open");
+    const orderAt = (time) => (server.setTime(time), cafe.customer.post("/orders", cafe.request()));
+    expect(await orderAt("2027-01-08 15:00")).toMatchObject(notOpen);
+    expect((await orderAt("2027-01-08 21:59")).body.state).toBe("paid");
+    expect(await orderAt("2027-01-08 22:00")).toMatchObject(notOpen);
+    expect(await orderAt("2027-01-15 12:00")).toMatchObject(notOpen);
+    expect(await ordersOf(cafe.customer)).toHaveLength(1);
+    const unset = await openCafe(server, { hours: {} });
+    expect(await unset.customer.post("/orders", unset.request())).toMatchObject(notOpen);
+  });
+
   test("a key is kept for good", async () => {
     const cafe = await openCafe(server);
     const place = (more) => cafe.customer.post("/orders", cafe.request(more), withKey("k"));
@@ -213,6 +227,31 @@ test("an unpaid account is cancelled at its deadline, even if the chore is late"
   ]);
 });
 
+test("an order not accepted within 30 minutes of payment is refunded, even if the chore is late", async () => {
+  const cafe = await openCafe(server);
+  const [ignored, accepted, older] = [await cafe.order(), await cafe.order(), await cafe.order()];
+  // As 0.1.0 stored it.
+  await server.query(sql`update orders set accept_by = null where id = ${older.id}`);
+  server.advance(30 * minuteMs - 1);
+  await server.work();
+  expect((await cafe.read(ignored)).state).toBe("paid");
+  await cafe.move(accepted, "accepted");
+
+  server.advance(1);
+  expect(await cafe.move(ignored, "accepted")).toMatchObject(refused(409, "order_cancelled"));
+  const queue = await cafe.owner.ok.get(`/stores/${cafe.id}/orders`);
+  expect(queue.items).toMatchObject([{ id: accepted.id }, { id: older.id }]);
+  expect(await ordersOf(cafe.customer, "?active=true")).toHaveLength(2);
+  const messages = await server.messagesTo(cafe.customer.phone);
+  expect(messages.map(({ template }) => template)).toContain("order_cancelled_unaccepted");
+  expect(await cafe.read(ignored)).toMatchObject({
+    state: "refunded",
+    cancelReason: "unaccepted",
+    refunded: 9_000,
+  });
+  expect((await cafe.read(older)).state).toBe("paid");
+});
+
 test("the queue holds paid orders oldest first, and a customer's list all, newest first", async () => {
   const cafe = await openCafe(server);
   const placed = [];
@@ -307,7 +346,7 @@ describe("a wait's picks", () => {
     const { cafe, pick, checkOut } = await waitWithPicks();
     const change = (fields) => cafe.owner.ok.patch(`/menu/${cafe.latte.id}`, fields);
     await pick(3);
-    expect(await checkOut()).toMatchObject(refused(409, "cart_stale"));
+    expect(await checkOut()).toMatchObject(refused(409, "picks_differ"));
     await pick(2);
     await change({ soldOut: true });
     expect(await checkOut()).toMatchObject(refused(409, "sold_out"));

@@ -7,7 +7,7 @@ import { found } from "../http/found";
 import { toPage } from "../http/paging";
 import { stores } from "../stores/tables";
 import { waits } from "../waitlist/tables";
-import { hasLapsed } from "./lifecycle";
+import { hasLapsed, lapseOf } from "./lifecycle";
 import { isQueued, orders, payments } from "./tables";
 
 interface PageRequest {
@@ -40,7 +40,11 @@ async function findOrders({ db, now }: Scope, where: SQL | undefined, sort: SQL,
   return matches.map(({ row, phone, ...details }) => ({
     ...row,
     ...details,
-    ...(hasLapsed(row, now) && ({ state: "cancelled", cancelReason: "unpaid" } as const)),
+    ...(lapseOf(row, now) && {
+      state: "cancelled" as const,
+      cancelReason: lapseOf(row, now),
+      payUrl: null,
+    }),
     vaccountBank: row.vaccountBank ?? undefined,
     vaccountNumber: row.vaccountNumber ?? undefined,
     vaccountDeadline: row.vaccountNumber ? row.payBy : undefined,
@@ -62,7 +66,8 @@ export async function ordersOf(
     eq(orders.userId, userId),
     cursor ? lt(orders.serial, Number(cursor)) : undefined,
     active
-      ? sql`(${isQueued(orders.state)} or ${orders.state} = 'pending_payment' and ${orders.payBy} > ${scope.now})`
+      ? sql`(${isQueued(orders.state)} or ${orders.state} = 'pending_payment')
+            and ${hasLapsed(scope.now)} is not true`
       : undefined,
   );
   const matches = await findOrders(scope, where, desc(orders.serial), limit + 1);
@@ -73,6 +78,7 @@ export async function queueOf(scope: Scope, storeId: string, { cursor, limit }: 
   const where = and(
     eq(orders.storeId, storeId),
     isQueued(orders.state),
+    sql`${hasLapsed(scope.now)} is not true`,
     cursor ? gt(orders.serial, Number(cursor)) : undefined,
   );
   const matches = await findOrders(scope, where, asc(orders.serial), limit + 1);

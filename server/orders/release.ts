@@ -19,6 +19,9 @@ export async function releaseOrders(scope: Scope, userId: string, phone: string)
     .where(and(isTheirs, inArray(orders.state, unacceptedStates)))
     .for("no key update");
   for (const order of unaccepted) await cancelOrder(scope, { ...order, userId: null }, "customer");
-  await db.update(orders).set({ userId: null, waitId: null, note: "" }).where(isTheirs);
+  await db
+    .update(orders)
+    .set({ userId: null, waitId: null, note: "", refundAccount: null })
+    .where(isTheirs);
   await maskQuotes(db, orders.note, phone);
 }

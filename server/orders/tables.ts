@@ -1,5 +1,6 @@
 import {
   type OrderLine,
+  type RefundAccount,
   cancelReasons,
   orderStates,
   paymentMethods,
@@ -7,6 +8,7 @@ import {
 import { isNotNull, sql } from "drizzle-orm";
 import {
   type PgColumn,
+  boolean,
   check,
   date,
   index,
@@ -52,6 +54,8 @@ export const orders = pgTable(
     state: text({ enum: orderStates }).notNull(),
     cancelReason: text({ enum: cancelReasons }),
     paymentRef: text(),
+    /** The gateway's page for the payer, until the charge has an outcome. */
+    payUrl: text(),
     vaccountBank: text(),
     vaccountNumber: text(),
     /** When it is cancelled if still unpaid. Once an account is issued, that account's deadline. */
@@ -60,6 +64,11 @@ export const orders = pgTable(
     chargeDueAt: moment(),
     createdAt: moment().notNull(),
     paidAt: moment(),
+    /** Null on an order paid under 0.1.0, which staff may have handed over without accepting. */
+    acceptBy: moment(),
+    needsRefundAccount: boolean().notNull().default(false),
+    /** Kept only while a refund is under way. */
+    refundAccount: jsonb().$type<RefundAccount>(),
     pickedUpAt: moment(),
     /** The business day of the pickup, which is the day of the visit. */
     pickupDay: date(),
@@ -77,6 +86,9 @@ export const orders = pgTable(
     index()
       .on(table.payBy)
       .where(sql`${table.state} = 'pending_payment'`),
+    index()
+      .on(table.acceptBy)
+      .where(sql`${table.state} = 'paid'`),
     index().on(table.chargeDueAt).where(isNotNull(table.chargeDueAt)),
     index("order_notes_with_digits").on(table.id).where(hasEightDigits(table.note)),
     check(
@@ -109,6 +121,8 @@ export const payments = pgTable(
     /** When to ask the gateway again. */
     refundDueAt: moment(),
     refundedAt: moment(),
+    /** The bank took the deposit back, so there is nothing to keep or to refund. */
+    reversedAt: moment(),
   },
   (table) => [
     uniqueIndex().on(table.orderId, table.ref),

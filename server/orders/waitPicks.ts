@@ -3,6 +3,7 @@ import type { CartLine, LineInput } from "@store-stamp/contract/menu/cart";
 import { isAvailable, lineKey } from "@store-stamp/contract/menu/pricing";
 import { menuRefusals } from "@store-stamp/contract/menu/refusals";
 import type { NewOrder } from "@store-stamp/contract/orders/endpoints";
+import { orderRefusals } from "@store-stamp/contract/orders/refusals";
 import { isActive } from "@store-stamp/contract/waitlist/wait";
 import { and, eq, isNull } from "drizzle-orm";
 
@@ -46,7 +47,7 @@ export async function picksToOrder(
   }
   const all = linesOf(wait, cart, await itemsNamedBy(scope, storeId, cart.lines));
   // A companion may have changed the picks after the customer last saw them.
-  if (items.length > 0 && !samePicks(items, all)) throw menuRefusals.cart_stale();
+  if (items.length > 0 && !samePicks(items, all)) throw orderRefusals.picks_differ();
   // Once seated, a party can no longer take out a line that was sold out by then.
   return { lines: wait.state === "seated" ? all.filter(isAvailable) : all, note: cart.note };
 }

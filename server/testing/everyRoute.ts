@@ -121,6 +121,9 @@ export async function storeWithEverything(server) {
     ...{
       orderId: ids.orders,
       depositRef: "1",
+      bank: "국민은행",
+      accountNumber: "1234567890",
+      holder: "김하나",
       id: "notice_1_1_sms",
       delivered: true,
       purchaseAmount: 1_000,

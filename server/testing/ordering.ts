@@ -1,3 +1,4 @@
+import { paymentMethods } from "@store-stamp/contract/orders/order";
 import { afterAll, afterEach, beforeAll } from "vitest";
 
 import { createLog } from "../log";
@@ -27,10 +28,10 @@ export async function openCafe({ openStore, signIn }, fields = {}) {
 }
 
 /** `useServer` with the real HTTP gateway, talking to the stand-in. */
-export function useServerWithGateway() {
+export function useServerWithGateway(methods = paymentMethods) {
   const standIn = new StandInGateway(() => server.clock.now());
   const service = { url: "", secret: standIn.secret };
-  const server = useServer({ gateway: httpGateway(service, createLog({ write() {} })) });
+  const server = useServer({ gateway: httpGateway(service, methods, createLog({ write() {} })) });
   beforeAll(async () => {
     service.url = (await standIn.start()).url;
   });

@@ -6,12 +6,16 @@ import { text } from "node:stream/consumers";
 
 import { Webhook } from "standardwebhooks";
 
-import type { Charge, ChargeOutcome, Refund } from "../orders/gateway";
+import type { Charge, ChargeOutcome, Refund, RefundOutcome } from "../orders/gateway";
 
 export type GatewayCall = (Charge & { type: "pay" }) | (Refund & { type: "refund" });
 
 /** `fail` is a 500 before any money moves. After it has moved, `drop` and `hang` lose the reply. */
-export type Behaviour = "answer" | "decline" | "fail" | "drop" | "hang";
+export type Behaviour = "answer" | "decline" | "fail" | "drop" | "hang" | Unfinished;
+
+/** Replies that move no money, and leave the call open. */
+type Unfinished =
+  Extract<ChargeOutcome, { status: "awaiting_payer" }> | { status: "needs_account" };
 
 const accountLastsMs = 30 * 60_000;
 
@@ -39,6 +43,7 @@ export class StandInGateway {
       this.calls.push(call);
       const behaviour = this.behave(call);
       if (behaviour === "fail") return response.writeHead(500).end();
+      if (typeof behaviour === "object") return response.end(JSON.stringify(behaviour));
       const outcome = call.type === "pay" ? this.pay(call, behaviour) : this.refund(call);
       if (behaviour === "drop") return response.destroy();
       if (behaviour === "hang") await new Promise<void>((resume) => this.hanging.push(resume));
@@ -75,12 +80,18 @@ export class StandInGateway {
   /** Takes a deposit, and gives the signed callback to post to `/api/payments/deposits`. */
   deposit(orderId: string, amount: number, depositRef: string = randomUUID()) {
     this.deposits.set(depositRef, { orderId, amount });
-    const body = JSON.stringify({ orderId, depositRef, amount });
+    return this.sign({ orderId, depositRef, amount });
+  }
+
+  /** Any callback, ready to post. */
+  sign(callback: object) {
+    const id = randomUUID();
+    const body = JSON.stringify(callback);
     const sentAt = new Date();
     const headers = {
-      "webhook-id": depositRef,
+      "webhook-id": id,
       "webhook-timestamp": String(Math.floor(sentAt.getTime() / 1000)),
-      "webhook-signature": new Webhook(this.secret).sign(depositRef, sentAt, body),
+      "webhook-signature": new Webhook(this.secret).sign(id, sentAt, body),
     };
     return { body, headers };
   }
@@ -116,7 +127,7 @@ export class StandInGateway {
     };
   }
 
-  private refund(refund: Refund) {
+  private refund(refund: Refund): RefundOutcome {
     this.refunds.set(refund.id, refund);
     return { status: "refunded" };
   }

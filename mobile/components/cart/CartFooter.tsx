@@ -22,7 +22,7 @@ export default function CartFooter({ source, cart, next }: CartFooterProps) {
   const { storeId, saved, items } = cart;
   const total = formatWon(cart.total);
 
-  if (saved?.orderId && next.order) {
+  if (saved?.orderId && saved.viewer === "party") {
     return (
       <Button label={t("cart.viewOrder")} onPress={() => router.push(`/orders/${saved.orderId}`)} />
     );

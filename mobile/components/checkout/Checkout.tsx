@@ -1,5 +1,5 @@
 import { isAvailable } from "@store-stamp/contract/menu/pricing";
-import type { PayMethod } from "@store-stamp/contract/orders/order";
+import { type PayMethod, paymentMethods } from "@store-stamp/contract/orders/order";
 import { getStore } from "@store-stamp/contract/stores/endpoints";
 import { type Href, router } from "expo-router";
 import { useState } from "react";
@@ -15,6 +15,7 @@ import QueryState, { usableData } from "@/components/ui/QueryState";
 import Screen from "@/components/ui/Screen";
 import Sections from "@/components/ui/Sections";
 import { useApiQuery } from "@/hooks/api/useApiQuery";
+import { useServerInfo } from "@/hooks/api/useServerInfo";
 import { type Cart, useCart } from "@/hooks/menu/useCart";
 import { useTakesOrders } from "@/hooks/orders/useTakesOrders";
 import { goBack } from "@/utils/goBack";
@@ -36,10 +37,16 @@ function obstacleTo(cart: Cart, takesOrders: boolean) {
 
 export default function Checkout({ storeId, waitId }: CheckoutProps) {
   const { t } = useTranslation();
-  const [method, setMethod] = useState<PayMethod>("card");
+  const methods = useServerInfo()?.paymentMethods ?? paymentMethods;
+  const [chosen, setChosen] = useState<PayMethod>();
+  const method = methods.find((one) => one === chosen) ?? methods[0] ?? "card";
   const cartQuery = useCart({ storeId, waitId });
   const cart = usableData(cartQuery);
-  const storeQuery = useApiQuery(getStore, { params: { storeId: cart?.storeId ?? storeId } });
+  const storeQuery = useApiQuery(
+    getStore,
+    { params: { storeId: cart?.storeId ?? storeId } },
+    { poll: true },
+  );
   const store = usableData(storeQuery);
   const takesOrders = useTakesOrders(store);
   const menuHref: Href = waitId ? `/wait/${waitId}/menu` : `/store/${storeId}/menu`;
@@ -97,7 +104,7 @@ export default function Checkout({ storeId, waitId }: CheckoutProps) {
         <Card title={store.name}>
           <OrderLines items={cart.items.filter(isAvailable)} note={cart.note} total={cart.total} />
         </Card>
-        <MethodSelector value={method} onChange={setMethod} />
+        <MethodSelector methods={methods} value={method} onChange={setChosen} />
       </Sections>
     </Screen>
   );

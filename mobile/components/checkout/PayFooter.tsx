@@ -16,7 +16,7 @@ import { useApiMutation } from "@/hooks/api/useApiMutation";
 import { useOnline } from "@/hooks/api/useOnline";
 import { useWritesUnderWay } from "@/hooks/api/useWritesUnderWay";
 import type { Cart } from "@/hooks/menu/useCart";
-import { clearDraft } from "@/store/carts";
+import { setDraftAside } from "@/store/carts";
 import { formatWon } from "@/utils/format";
 
 interface PayFooterProps {
@@ -45,17 +45,17 @@ export default function PayFooter({ store, cart, method }: PayFooterProps) {
     ({ input }) => input.body.storeId === store.id,
   );
 
-  function showOrder({ id }: Order) {
+  function showOrder(order: Order) {
     setConfirming(undefined);
-    if (!cart.saved) clearDraft(store.id);
-    router.replace(`/orders/${id}`);
+    setDraftAside(order);
+    router.replace(`/orders/${order.id}`);
   }
   const pay = useApiMutation(placeOrder, {
     onSuccess: showOrder,
     onError: () => setConfirming(undefined),
     label: t("orders.checkout.write", { store: store.name }),
   });
-  const isSettled = !cart.saving && cart.flagged.length === 0;
+  const canPay = store.openState === "open" && !cart.saving && cart.flagged.length === 0;
 
   return (
     <>
@@ -64,7 +64,7 @@ export default function PayFooter({ store, cart, method }: PayFooterProps) {
       <Button
         label={t("orders.checkout.pay")}
         total={formatWon(cart.total)}
-        disabled={!pay.isPending && (!online || awaitsAnswer || !isSettled)}
+        disabled={!pay.isPending && (!online || awaitsAnswer || !canPay)}
         loading={pay.isPending}
         onPress={() => {
           pay.reset();

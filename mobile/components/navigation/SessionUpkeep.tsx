@@ -1,3 +1,4 @@
+import UnpaidCarts from "@/components/orders/UnpaidCarts";
 import { useSessionUpkeep } from "@/hooks/auth/useSessionUpkeep";
 import { useDuty } from "@/hooks/duty/useDuty";
 import { useLateOrders } from "@/hooks/orders/useLateOrders";
@@ -7,5 +8,5 @@ export default function SessionUpkeep() {
   useSessionUpkeep();
   useLateOrders();
   useDuty();
-  return null;
+  return <UnpaidCarts />;
 }

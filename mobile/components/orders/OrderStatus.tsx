@@ -15,6 +15,7 @@ import { formatWon } from "@/utils/format";
 
 import DepositCard from "./DepositCard";
 import ReceiptCard from "./ReceiptCard";
+import RefundAccountCard from "./RefundAccountCard";
 import StatusCard from "./StatusCard";
 
 interface OrderStatusProps {
@@ -61,6 +62,7 @@ export default function OrderStatus({ id }: OrderStatusProps) {
         {(loaded) => (
           <>
             <StatusCard order={loaded} />
+            {loaded.needsRefundAccount && <RefundAccountCard orderId={id} onAnswer={show} />}
             <DepositCard order={loaded} />
             <ReceiptCard order={loaded} />
           </>

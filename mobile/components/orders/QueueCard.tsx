@@ -58,6 +58,11 @@ export default function QueueCard({ order, disabled, onMove, onReject }: QueueCa
             {formatMoment(order.paidAt ?? order.createdAt, order.serverTime)}
           </Text>
         </View>
+        {order.state === "paid" && order.acceptBy && (
+          <Text variant="caption">
+            {t("orders.queue.acceptBy", { time: formatMoment(order.acceptBy, order.serverTime) })}
+          </Text>
+        )}
       </View>
       <View className="lg:flex-1">
         <OrderLines items={order.items} note={order.note} total={order.total} />

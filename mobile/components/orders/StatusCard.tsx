@@ -8,6 +8,7 @@ import Text from "@/components/ui/Text";
 import { tones } from "@/constants/tones";
 import { formatWon } from "@/utils/format";
 
+import NextStep from "./NextStep";
 import { adviceFor, phaseOf, toneOf } from "./orderText";
 import StepsBar from "./StepsBar";
 
@@ -34,8 +35,9 @@ export default function StatusCard({ order }: StatusCardProps) {
           {adviceFor(order)}
         </Text>
       </View>
+      <NextStep order={order} />
       {step && <StepsBar reached={step} />}
-      {order.refundPending > 0 && (
+      {order.refundPending > 0 && !order.needsRefundAccount && (
         <Banner
           tone="warn"
           icon="sync-outline"

@@ -5,8 +5,9 @@ import { i18n } from "@/services/i18n";
 import { shownName } from "@/utils/menuNames";
 
 /** The state as a person sees it: an unpaid order waits on either the customer or the gateway. */
-export function phaseOf({ state, vaccountNumber }: Order) {
+export function phaseOf({ state, vaccountNumber, payUrl }: Order) {
   if (state !== "pending_payment") return state;
+  if (payUrl) return "awaitingPayer";
   return vaccountNumber ? "awaitingDeposit" : "confirming";
 }
 
