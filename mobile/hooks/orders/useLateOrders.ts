@@ -1,12 +1,12 @@
-import { type NewOrder, placeOrder } from "@store-stamp/contract/orders/endpoints";
+import { placeOrder } from "@store-stamp/contract/orders/endpoints";
 import { useEffect } from "react";
 
 import { endpointName } from "@/services/api/client";
 import { acknowledgeWrites } from "@/services/writes/queue";
 import { useWrites } from "@/services/writes/write";
-import { clearDraft } from "@/store/carts";
+import { setDraftAside } from "@/store/carts";
 
-/** Empties the cart of an order that went through unseen, so that it is not paid for again. */
+/** Sets aside the cart of an order that went through unseen, so that it is not paid for again. */
 export function useLateOrders(): void {
   const unseen = useWrites(({ writes }) =>
     writes.find(
@@ -19,8 +19,8 @@ export function useLateOrders(): void {
   );
   useEffect(() => {
     if (!unseen) return;
-    const { storeId, waitId } = unseen.input.body as NewOrder;
-    if (!waitId) clearDraft(storeId);
+    const order = placeOrder.reply.safeParse(unseen.reply).data;
+    if (order) setDraftAside(order);
     acknowledgeWrites();
   }, [unseen]);
 }

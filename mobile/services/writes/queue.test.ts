@@ -109,7 +109,7 @@ test("a lost reply is settled after a restart, once, with the same key and body"
 
   expect(after.server.keysSentTo(earn)).toEqual(before.server.keysSentTo(earn));
   expect(JSON.parse(after.server.requestsTo(earn)[0].data)).toEqual(input.body);
-  expect(after.states()).toEqual(["settled"]);
+  expect(after.allWrites()).toMatchObject([{ state: "settled", reply: { entryId: "1" } }]);
   expect(disk.size).toBe(0);
 });
 

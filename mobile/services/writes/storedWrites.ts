@@ -1,4 +1,5 @@
 import { isWrite, type WriteEndpoint } from "@store-stamp/contract/http/endpoint";
+import { z } from "zod";
 
 import { ApiError } from "@/services/api/apiError";
 import { userStorage } from "@/services/userStorage";
@@ -42,6 +43,8 @@ function revive({ endpoint, madeAt, refusal, ...write }: StoredWrite): Write {
     ...write,
     endpoint: {
       ...{ summary: write.label, changes: ["cards", "cart", "orders"], ...endpoint },
+      // Whoever reads the reply checks it.
+      reply: z.unknown(),
       ...(madeAt === undefined && { keyLastsForGood: true }),
     },
     madeAt: madeAt ?? Date.now(),
