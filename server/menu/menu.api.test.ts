@@ -21,7 +21,17 @@ test("a bare item gets defaults, and anyone can read it", async () => {
   const fields = { category: "커피", name: "라테", price: 4_500 };
   const { id } = await store.owner.ok.post(path, fields);
   expect((await server.guest.ok.get(path)).items).toEqual([
-    { id, ...fields, nameEn: "", categoryEn: "", description: "", photo: null, soldOut: false, minQty: 1, options: [] },
+    {
+      id,
+      ...fields,
+      nameEn: "",
+      categoryEn: "",
+      description: "",
+      photo: null,
+      soldOut: false,
+      minQty: 1,
+      options: [],
+    },
   ]);
 });
 

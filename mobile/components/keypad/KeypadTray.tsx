@@ -27,7 +27,10 @@ export default function KeypadTray({ till, compact }: KeypadTrayProps) {
   const [isOpen, setOpen] = useState(false);
   const close = () => setOpen(false);
   const tray = (
-    <WriteTray whole={compact} actionFor={(write) => <EnterAgainButton {...{ till, write }} onDone={close} />} />
+    <WriteTray
+      whole={compact}
+      actionFor={(write) => <EnterAgainButton {...{ till, write }} onDone={close} />}
+    />
   );
   if (!compact) return tray;
 
