@@ -90,6 +90,7 @@ test.each([
       linksNeedWifi: false,
       canSendMessages: false,
       canTakePayments,
+      paymentMethods: ["card"],
     }),
   );
   await tap("삼겹살 담기");

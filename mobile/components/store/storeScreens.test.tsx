@@ -60,7 +60,7 @@ test("a guest's scan is sent once they have signed in", async () => {
 
 test("without a public address there is no QR code, and the owner is told why", async () => {
   const info = { demo: false, publicUrl: null, canSendMessages: false, canTakePayments: false };
-  server.on(getServerInfo, () => reply(info));
+  server.on(getServerInfo, () => reply({ ...info, linksNeedWifi: false, paymentMethods: [] }));
   await openApp("/staff/qr", owner);
   expect(screen.getByText(/서버가 이 컴퓨터에서만 열려 있어서 손님/)).toBeOnTheScreen();
   expect(screen.queryByLabelText("매장 화면을 여는 QR 코드")).toBeNull();

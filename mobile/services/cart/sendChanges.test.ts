@@ -232,7 +232,7 @@ test("signing out leaves no cart on the device", async () => {
   queueChanges(waitId, [add(stew)]);
   endSession();
   await restartApp();
-  expect(useCarts.getState()).toEqual({ drafts: {}, pending: {}, problems: {} });
+  expect(useCarts.getState()).toEqual({ drafts: {}, pending: {}, problems: {}, unpaid: {} });
 });
 
 test.each([
