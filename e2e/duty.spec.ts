@@ -76,6 +76,7 @@ test("the app can be installed, and a reload with no network shows it", async ({
 
 test("a new release waits for the sale to end, and then loads by itself", async ({
   api,
+  devices,
   openTablet,
 }) => {
   const page = await openTablet({ as: (await api.createStore()).owner, failingRequests: true });
@@ -109,6 +110,10 @@ test("a new release waits for the sale to end, and then loads by itself", async 
       ),
     )
     .toBeGreaterThan(1);
+
+  // Skipping time while the icon font loads trips its loader's own limit.
+  const problems = devices.problems.splice(0);
+  expect(problems.filter((problem) => !problem.includes("12000ms timeout"))).toEqual([]);
 });
 
 test("trouble shows on the counter's tablet and the owner's phone, and the owner can accept a new date", async ({

@@ -59,6 +59,9 @@ for (const database of ["embedded", "PostgreSQL"]) {
       await staff.getByRole("tab", { name: /^웨이팅/ }).click();
       await button(staff, "1번 호출").click();
       await button(guest, "지금 갈게요").click();
+      // Seat takes the place of Call, where a tap in the moment of that change rightly does nothing.
+      await expect(button(staff, "1번 다시 호출")).toBeVisible();
+      await expect(staff.getByTestId("tap-shield")).toHaveCount(0);
       await button(staff, "1번 착석").click();
       await expect.poll(async () => (await board()).ended).toMatchObject([{ state: "seated" }]);
       const [{ id }] = (await board()).ended;
