@@ -62,6 +62,8 @@ export const ledgerEntry = z.object({
   reason: z.enum(entryReasons),
   kind: z.enum(entryKinds),
   balanceAfter: z.int(),
+  /** It came with a change of number, so `cardId` and `balanceAfter` are the earlier card's. */
+  atEarlierNumber: z.boolean(),
   /** Won paid or, for a return, given back. */
   purchaseAmount: z.int().nullable(),
   /** Set if part of its purchase can still be returned. */

@@ -85,3 +85,28 @@ test("a backup with a paired device and a recovery key restores whole", async ()
   expect((await tablet.ok.post("/earn", { phone: customer.phone, amount: 1 })).balance).toBe(10);
   expect(await clientFor(adminToken).ok.get("/admin/audit")).toEqual({ problems: [] });
 });
+
+test("what came before a change of number in 0.2.0 can be corrected at the new number", async () => {
+  const clientFor = await restoreFixture("changed-numbers-migration-0015");
+  const { signIn } = people(clientFor);
+  const customer = await signIn("+821000005603");
+  const cardsAt = async (name) =>
+    (await customer.ok.get("/cards")).items.filter(({ storeName }) => storeName === name);
+
+  // Earns of 200 and 100, of which 50 were spent and the rest expired, an import of 70, and 500.
+  const [[{ id, storeId }], grill] = [await cardsAt("연탄마당"), await signIn("+821000009012")];
+  const balances = [];
+  for (const entry of (await grill.ok.get(`/cards/${id}/ledger`)).items.filter((one) => one.isEarn))
+    balances.push((await grill.ok.post(`/ledger/${entry.id}/undo`, { reason: "정정" })).balance);
+  expect(balances).toEqual([70, 70, 20]);
+  expect(
+    await grill.ok.post(`/stores/${storeId}/imports/1/undo`, { evenIfSpent: true }),
+  ).toMatchObject({ shortfall: 50 });
+  expect(await cardsAt("연탄마당")).toMatchObject([{ balance: 0, rewardsEarned: 1 }]);
+
+  // An import of 12 stamps and an earn of 5, converted at 300 points.
+  const [[card], cafe] = [await cardsAt("느린오후 커피"), await signIn("+821000009011")];
+  await cafe.ok.post(`/stores/${card.storeId}/imports/2/undo`);
+  expect((await cardsAt("느린오후 커피")).map(({ balance }) => balance).sort()).toEqual([0, 1_500]);
+  expect(await clientFor(adminToken).ok.get("/admin/audit")).toEqual({ problems: [] });
+});

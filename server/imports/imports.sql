@@ -16,8 +16,9 @@ end $$;
 -- One step of an import or of its undo, under the import's lock. It says whether more remain.
 -- An undo takes p_most cards, of which p_most_used may have been used since, which is slower work.
 create function app.advance_import(
-  p_id bigint, p_most int, p_most_used int, p_business_day date, p_today date, p_now timestamptz
-) returns boolean language plpgsql as $$
+  p_id bigint, p_most int, p_most_used int, p_business_day date, p_today date, p_now timestamptz,
+  out more boolean, out unconverted jsonb
+) language plpgsql as $$
 declare
   import imports;
   step app.import_step;
@@ -39,14 +40,16 @@ begin
       where import_id = p_id and position >= import.progress and position < import.progress + p_most
         and not app.import_is_untouched(r, p_today)
       order by position offset p_most_used limit 1));
-    import.shortfall := import.shortfall + app.unimport_customers(step, import.progress, until);
+    select import.shortfall + undone.spent, undone.unconverted into import.shortfall, unconverted
+    from app.unimport_customers(step, import.progress, until) undone;
   else
-    return false;
+    more := false;
+    return;
   end if;
 
   perform app.analyze_outgrown('{users, cards, ledger_entries, lots, lot_debits, imported_cards, regulars}');
   update imports set progress = until, shortfall = import.shortfall,
     state = case when until < customers then state when state = 'applying' then 'applied' else 'undone' end
   where id = p_id;
-  return until < import.customers;
+  more := until < import.customers;
 end $$;

@@ -160,6 +160,19 @@ describe("an undo takes only what is left of the import", () => {
     expect(await store.list()).toMatchObject([{ name: "", visits: 1, cards: [{ balance: 10 }] }]);
   });
 
+  test.each([
+    [stampRule, 5],
+    [pointRule, 100],
+  ])("it counts what was undone at the new number (%j)", async (rule, earning) => {
+    const [store, before, after] = [await openStore(rule), newNumber(), newNumber()];
+    const done = await store.commit(listOf([before, 12]));
+    const entries = [await store.redeem(before, 10), await store.earn(before, earning)];
+    await store.changeNumber(before, after);
+    for (const { entryId } of entries) await store.owner.ok.post(`/ledger/${entryId}/undo`);
+    expect((await store.undo(done)).body.shortfall).toBe(0);
+    expect(await store.list()).toEqual([]);
+  });
+
   test("what it replaced comes back at the new number", async () => {
     const [store, before, after] = [await openStore(pointRule), newNumber(), newNumber()];
     await store.earn(before, 10_000);
@@ -167,6 +180,58 @@ describe("an undo takes only what is left of the import", () => {
     await store.changeNumber(before, after);
     await store.undo(done);
     expect(await store.lots()).toEqual([`${after},500,`]);
+  });
+});
+
+describe("an undo of stamps that became points", () => {
+  const switchTo = (store, rule) => store.owner.ok.put(`/stores/${store.id}/rule`, rule);
+  const convert = (store, pointsPerStamp = 300) =>
+    switchTo(store, { ...pointRule, pointsPerStamp });
+  const heldBy = async (store, phone) =>
+    Object.fromEntries((await store.lookUp(phone)).cards.map((card) => [card.type, card.balance]));
+
+  test("each card ends as if it had been converted without them", async () => {
+    const store = await openStore();
+    const people = [
+      { earned: 0, imported: 19, left: {} },
+      { earned: 5, imported: 7, left: { stamp: 0, point: 1_500 } },
+      { earned: 10, imported: 4, left: { stamp: 10 } },
+      { earned: 2, imported: 3, left: { stamp: 0, point: 600 }, changesTo: newNumber() },
+    ].map((one) => ({ ...one, phone: newNumber() }));
+    const done = await store.commit(listOf(...people.map((one) => [one.phone, one.imported])));
+    for (const { phone, earned } of people) if (earned) await store.earn(phone, earned);
+    await convert(store);
+    await store.changeNumber(people[3].phone, people[3].changesTo);
+
+    expect((await store.undo(done)).body).toMatchObject({ state: "undone", shortfall: 0 });
+    for (const { phone, changesTo = phone, left } of people)
+      expect(await heldBy(store, changesTo)).toEqual(left);
+  });
+
+  test("spent points count as spent stamps, and points earned since stay", async () => {
+    const [store, phone] = [await openStore(), newNumber()];
+    const done = await store.commit(listOf([phone, 7]));
+    await convert(store);
+    const { cardId } = await store.earn(phone, 1_000);
+    await store.owner.ok.post(`/cards/${cardId}/redeem`, { points: 600 });
+    expect(await store.undo(done)).toMatchObject(refused(409, "import_spent"));
+    expect((await store.undo(done, { evenIfSpent: true })).body.shortfall).toBe(2);
+    expect(await heldBy(store, phone)).toEqual({ point: 50 });
+  });
+
+  test.each([
+    [false, { stamp: 4, point: 600 }],
+    [true, { stamp: 0, point: 1_000 }],
+  ])("it finds them after a switch back to stamps (and on to points: %s)", async (again, left) => {
+    const [store, phone] = [await openStore(), newNumber()];
+    const done = await store.commit(listOf([phone, 7]));
+    await store.earn(phone, 2);
+    await convert(store);
+    await switchTo(store, stampRule);
+    await store.earn(phone, 4);
+    if (again) await convert(store, 100);
+    expect((await store.undo(done)).body.shortfall).toBe(0);
+    expect(await heldBy(store, phone)).toEqual(left);
   });
 });
 

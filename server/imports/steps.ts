@@ -6,6 +6,7 @@ import { type Context, type Scope, openScope, perServer } from "../context";
 import { breathe } from "../db/breathe";
 import { inTransaction, only, rows } from "../db/query";
 import { hasRoomFor } from "../db/room";
+import { type Unconverted, convertAgain } from "../loyalty/conversion";
 import { readStore } from "../stores/stores";
 import type { Chore } from "../work/chore";
 import { imports } from "./tables";
@@ -25,15 +26,17 @@ async function step(scope: Scope, importId: number, storeId: string): Promise<bo
   const { now } = scope;
   const most = lotsPerStep(scope);
   const businessDay = businessDayAt(await readStore(scope, storeId), now);
-  const { more } = only(
-    await inTransaction(scope, ({ db }) =>
-      rows<{ more: boolean }>(
-        db,
-        sql`select app.advance_import(${importId}, ${most}, ${most / usedCardCost}, ${businessDay},
-                                      ${seoulDay(now)}, ${now}) as more`,
+  const more = await inTransaction(scope, async (within) => {
+    const advanced = only(
+      await rows<{ more: boolean; unconverted: Unconverted[] | null }>(
+        within.db,
+        sql`select * from app.advance_import(${importId}, ${most}, ${most / usedCardCost}, ${businessDay},
+                                             ${seoulDay(now)}, ${now})`,
       ),
-    ),
-  );
+    );
+    await convertAgain(within, storeId, advanced.unconverted ?? []);
+    return advanced.more;
+  });
   if (more && hasOneConnection(scope)) await breathe();
   return more;
 }

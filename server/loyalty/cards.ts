@@ -74,7 +74,7 @@ const selectOwnCards = prepared<
   "own cards",
   cardsQuery(
     sql.placeholder("today"),
-    sql`where c.user_id = ${sql.placeholder("userId")} and (${afterCard}::uuid is null
+    sql`where c.user_id = ${sql.placeholder("userId")} and not c.is_void and (${afterCard}::uuid is null
           or (c.updated_at, c.id) < (select updated_at, id from cards where id = ${afterCard}))
         order by c.updated_at desc, c.id desc limit ${sql.placeholder("limit")}`,
   ),

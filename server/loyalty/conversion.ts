@@ -5,12 +5,12 @@ import { and, eq, sql } from "drizzle-orm";
 
 import type { Scope } from "../context";
 import { noteChange } from "../db/changes";
-import { firstRow, inTransaction, rows } from "../db/query";
+import { inTransaction, only, rows } from "../db/query";
 import { readStore } from "../stores/stores";
 import type { Chore } from "../work/chore";
-import { readCard } from "./cards";
+import { type Posting, postEntry } from "./posting";
 import { validThrough } from "./rules";
-import { type EntryRow, type RuleRow, loyaltyRules } from "./tables";
+import { type CardRow, type RuleRow, loyaltyRules } from "./tables";
 
 /** Few enough that the counter does not notice a step on the embedded database. */
 export const cardsPerStep = 100;
@@ -19,9 +19,15 @@ export function isVersion({ storeId, version }: Pick<RuleRow, "storeId" | "versi
   return and(eq(loyaltyRules.storeId, storeId), eq(loyaltyRules.version, version));
 }
 
+interface StampCard {
+  id: string;
+  balance: number;
+  goals: Goal[];
+}
+
 function lockNextCards({ db }: Scope, { storeId, convertedThrough }: RuleRow) {
   const isLater = sql`and (created_at, id) > (select created_at, id from cards where id = ${convertedThrough})`;
-  return rows<{ id: string; balance: number; goals: Goal[] }>(
+  return rows<StampCard>(
     db,
     sql`with step as materialized (
           select * from cards where store_id = ${storeId} and type = 'stamp' ${convertedThrough ? isLater : undefined}
@@ -43,13 +49,14 @@ export async function advanceConversion(scope: Scope, rule: RuleRow): Promise<vo
   const today = seoulDay(now);
   const when = await momentAt(scope, rule.storeId);
   const loose = step.map((card) => ({ id: card.id, stamps: looseStamps(card) }));
-  const eachCard = sql`loyalty_rules, json_to_recordset(${JSON.stringify(loose)}::text::json) card (id uuid, stamps int)
-                       where ${isVersion(rule)}`;
+  const eachCard = sql`json_to_recordset(${JSON.stringify(loose)}::text::json) card (id uuid, stamps int)`;
   await db.execute(
     rule.undoneAt
-      ? sql`select app.unconvert_stamps(loyalty_rules, card.id, ${when}) from ${eachCard}`
+      ? sql`select app.unconvert_stamps(debit, ${when}) from ${eachCard},
+            lateral (select debit from ledger_entries debit
+                     where card_id = card.id and kind = 'convert_out' and rule_version = ${rule.version} offset 0) debits`
       : sql`select app.convert_stamps(loyalty_rules, card.id, card.stamps, ${validThrough(rule.expiryDays, today)}, ${when})
-            from ${eachCard} and card.stamps > 0`,
+            from loyalty_rules, ${eachCard} where ${isVersion(rule)} and card.stamps > 0`,
   );
   await db
     .update(loyaltyRules)
@@ -57,42 +64,51 @@ export async function advanceConversion(scope: Scope, rule: RuleRow): Promise<vo
     .where(isVersion(rule));
 }
 
-/**
- * Takes back earns that a locked card had before its stamps became points. The stamps return for
- * `takeBack`, and what is then loose converts again, so that no whole reward pays for the earns.
- */
-export async function beforeConversion<Result>(
-  scope: Scope,
-  { storeId, cardId, id: earnId }: Pick<EntryRow, "storeId" | "cardId" | "id">,
-  takeBack: () => Promise<Result>,
-): Promise<Result> {
-  const { db } = scope;
-  const conversion = await firstRow<{ version: number; expiryDays: number; createdAtMs: number }>(
-    db,
-    sql`select r.version, r.expiry_days as "expiryDays", (extract(epoch from r.created_at) * 1000)::int8 as "createdAtMs"
-        from ledger_entries e join loyalty_rules r on r.store_id = e.store_id and r.version = e.rule_version
-        where e.card_id = ${cardId} and e.id > ${earnId} and e.kind = 'convert_out' and r.undone_at is null
-          and (select type from app.rule_in_force(${storeId})) = 'point'
-        order by e.id desc limit 1`,
+/** A card that got stamps back from this version's conversion, `spare` more than a correction took. */
+export interface Unconverted {
+  id: string;
+  version: number;
+  spare: number;
+}
+
+/** Ends a correction. A store that has gone back to stamps converts no more than came back. */
+export async function convertAgain(scope: Scope, storeId: string, unconverted: Unconverted[]) {
+  if (unconverted.length === 0) return;
+  const held = await rows<
+    Unconverted & StampCard & { stillEarning: boolean; expiryDays: number; changedAtMs: number }
+  >(
+    scope.db,
+    sql`select card.*, c.balance, terms.goals, terms.is_store_type as "stillEarning", r.expiry_days as "expiryDays",
+               (extract(epoch from r.created_at) * 1000)::int8 as "changedAtMs"
+        from json_to_recordset(${JSON.stringify(unconverted)}::text::json) card (id uuid, version int, spare int)
+        join loyalty_rules r on r.store_id = ${storeId} and r.version = card.version,
+        lateral (select * from cards where id = card.id offset 0) c, app.card_terms(c.store_id, c.type, c.held_terms) terms`,
   );
-  if (!conversion) return takeBack();
+  const loose = held.map((card) => ({
+    ...{ id: card.id, version: card.version },
+    stamps: card.stillEarning ? card.spare : looseStamps(card),
+    lastDay: validThrough(card.expiryDays, seoulDay(new Date(card.changedAtMs))),
+  }));
+  await scope.db.execute(
+    sql`select app.convert_stamps(r, card.id, card.stamps, card."lastDay", ${await momentAt(scope, storeId)})
+        from json_to_recordset(${JSON.stringify(loose)}::text::json) card (id uuid, version int, stamps int, "lastDay" date)
+        join loyalty_rules r on r.store_id = ${storeId} and r.version = card.version where card.stamps > 0`,
+  );
+}
 
-  const when = await momentAt(scope, storeId);
-  const ofRule = sql`from loyalty_rules where ${isVersion({ storeId, version: conversion.version })}`;
-  const { balance } = await readCard(scope, cardId);
-  await db.execute(sql`select app.unconvert_stamps(loyalty_rules, ${cardId}, ${when}) ${ofRule}`);
-  // The points may have been spent, or have expired.
-  if ((await readCard(scope, cardId)).balance === balance) return takeBack();
-
-  const result = await takeBack();
-  const loose = looseStamps(await readCard(scope, cardId));
-  const lastDay = validThrough(conversion.expiryDays, seoulDay(new Date(conversion.createdAtMs)));
-  if (loose > 0) {
-    await db.execute(
-      sql`select app.convert_stamps(loyalty_rules, ${cardId}, ${loose}, ${lastDay}, ${when}) ${ofRule}`,
-    );
-  }
-  return result;
+/** Posts a debit that takes back an earn from a locked card, even one whose stamps became points. */
+export async function takeBackEarn(scope: Scope, card: CardRow, earnId: number, debit: Posting) {
+  if (card.type === "point") return postEntry(scope, card.id, debit);
+  const when = await momentAt(scope, card.storeId);
+  const { unconverted } = only(
+    await rows<{ unconverted: Unconverted | null }>(
+      scope.db,
+      sql`select app.unconvert_for(${card.id}, ${earnId}, ${-debit.delta}, ${when}) as unconverted`,
+    ),
+  );
+  const entryId = await postEntry(scope, card.id, debit);
+  if (unconverted) await convertAgain(scope, card.storeId, [unconverted]);
+  return entryId;
 }
 
 /** The request that changes the rule takes the first step, which is all of it for a small store. */

@@ -6,7 +6,7 @@ import { sql } from "drizzle-orm";
 import type { Scope } from "../context";
 import { rows } from "../db/query";
 import { purchaseLeft } from "./returns";
-import { isUndoneOrMoved } from "./standing";
+import { isUndone } from "./standing";
 import { undoableUntil } from "./undo";
 
 const mostRecent = 10;
@@ -21,13 +21,14 @@ export async function recentAtCounter({ db, now }: Scope, storeId: string) {
                u.id as "customerId", u.phone, u.phone is null as erased,
                app.offer_of(e.promotion_id, e.multiplier) as promotion,
                (select json_build_object('state', state, 'channel', channel) from notices
-                where user_id = u.id and subject_id = c.id and (variables ->> 'entryId')::bigint = e.id
+                where user_id = (select user_id from cards where id = e.card_id) and subject_id = e.card_id
+                  and (variables ->> 'entryId')::bigint = e.id
                 order by id desc limit 1) as delivery
-        from (select *, ${isUndoneOrMoved} as undone, ${purchaseLeft} as returnable from ledger_entries
+        from (select *, ${isUndone} as undone, ${purchaseLeft} as returnable from ledger_entries
               where store_id = ${storeId} and business_day >= ${addDays(seoulDay(now), -1)}
                 and kind in ('earn', 'redeem')
               order by business_day desc, id desc limit ${mostRecent}) e
-        join cards c on c.id = e.card_id
+        join cards c on c.id = app.holder_of(e.card_id, e.id)
         join users u on u.id = c.user_id
         order by e.id desc`,
   );

@@ -1,11 +1,11 @@
 import { entryReasons } from "@store-stamp/contract/loyalty/card";
 import type { Offer } from "@store-stamp/contract/loyalty/promotion";
 import { maskPhonesIn } from "@store-stamp/contract/phone";
-import { and, desc, eq, getTableColumns, lt, sql } from "drizzle-orm";
+import { desc, getTableColumns, sql } from "drizzle-orm";
 
 import type { Scope } from "../context";
 import { purchaseLeft } from "./returns";
-import { isUndoneOrMoved } from "./standing";
+import { isUndone } from "./standing";
 import { ledgerEntries } from "./tables";
 import { undoableBy } from "./undo";
 
@@ -17,34 +17,38 @@ const rewardRedeemed = sql<string | null>`(
 
 const promotionApplied = sql<Offer | null>`app.offer_of(ledger_entries.promotion_id, ledger_entries.multiplier)`;
 
+/** A card's own entries, and those that a change of number brought. */
 export async function readLedger(
   { db, now }: Scope,
   cardId: string,
   before: string | undefined,
   limit: number,
 ) {
+  const page = sql`${before ? sql`and id < ${before}` : undefined} order by card_id desc, id desc limit ${limit}`;
+  const isOnPage = sql`id = any (array(
+    (select id from ledger_entries where card_id = ${cardId} ${page})
+    union all
+    select id from number_changes n, lateral (
+      select id from ledger_entries where card_id = n.from_card_id and id > n.after_id and id <= n.through_id ${page}) brought
+    where n.to_card_id = ${cardId} and n.from_card_id <> ${cardId}))`;
   const entries = await db
     .select({
       ...getTableColumns(ledgerEntries),
-      undone: isUndoneOrMoved,
+      undone: sql<boolean>`${isUndone} or app.holder_of(card_id, id) <> ${cardId}`,
       handedOver: isHandedOver,
       rewardText: rewardRedeemed,
       promotion: promotionApplied,
       purchase: purchaseLeft,
     })
     .from(ledgerEntries)
-    .where(
-      and(
-        eq(ledgerEntries.cardId, cardId),
-        before ? lt(ledgerEntries.id, Number(before)) : undefined,
-      ),
-    )
+    .where(isOnPage)
     .orderBy(desc(ledgerEntries.id))
     .limit(limit);
   return entries.map((entry) => ({
     ...entry,
     // The customer, a link's holder and all staff read it, and it may name someone else.
     note: entry.note && maskPhonesIn(entry.note),
+    atEarlierNumber: entry.cardId !== cardId,
     isEarn: entry.visitDay !== null,
     returnable: entry.undone ? null : entry.purchase,
     undoableBy: undoableBy(entry, now),

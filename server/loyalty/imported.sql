@@ -124,21 +124,32 @@ begin
     memo_import_id = case when r.memo is null then excluded.memo_import_id else r.memo_import_id end;
 end $$;
 
--- An import's credits on the card that holds them now, and what is left of each. Points know their
--- own lots. Stamps are spent oldest first, so what is left is the balance less all that came later.
+-- The stamps that a card got after an entry and that stand. A change of number adds none.
+create function app.stamps_since(p_card_id uuid, p_entry_id bigint)
+returns int language plpgsql stable as $$
+begin
+  return (
+    select coalesce(sum(later.delta), 0) from app.entries_of(p_card_id) later
+    left join lateral (select id, delta, visit_day from ledger_entries where id = later.undoes_id offset 0) undone on true
+    where later.id > p_entry_id and later.kind <> 'undo_convert' and case
+      when later.kind = 'move_out' and undone.visit_day is null
+        then exists (select from number_changes where from_card_id = later.card_id and through_id >= later.id)
+      else coalesce(undone.id > p_entry_id and undone.delta > 0, later.delta > 0) end);
+end $$;
+
+-- An import's credits, and what is left of each on the card that holds them now. Points know their own
+-- lots. Stamps are spent oldest first, so what is left is all that is held, converted or not, less what came later.
 create function app.imported_credits(p_row imported_cards, p_today date)
 returns table (id bigint, origin_id bigint, remaining int) language sql stable as $$
-  select e.id, coalesce(e.origin_id, e.id), case c.type
+  select e.id, origin.id, case c.type
     when 'point' then (select coalesce(sum(remaining), 0) from lots
                        where card_id = c.id and entry_id = e.id and (valid_through < p_today) is not true)
-    else greatest(0, least(e.delta, c.balance - (
-      select coalesce(sum(later.delta), 0) from ledger_entries later
-      left join lateral (select id, delta from ledger_entries where id = later.undoes_id) undone on true
-      where later.card_id = c.id and later.id > e.id
-        and coalesce(undone.id > e.id and undone.delta > 0, later.delta > 0))))
+    else greatest(0, least((select delta from ledger_entries where id = origin.id), c.balance - app.stamps_since(c.id, origin.id) + (
+      select coalesce(sum(stamps), 0) from app.conversions_since(c.id, origin.id) debit, app.conversion_left(debit, p_today))))
     end::int
-  from cards c join ledger_entries e on e.card_id = c.id and e.id >= p_row.credit_ids[1]
-  where c.id = coalesce(p_row.holder_id, p_row.card_id) and coalesce(e.origin_id, e.id) = any (p_row.credit_ids)
+  from cards c, unnest(p_row.credit_ids) origin (id),
+  lateral (select id from ledger_entries where id = origin.id or origin_id = origin.id offset 0) e
+  where c.id = coalesce(p_row.holder_id, p_row.card_id)
     and not exists (select from ledger_entries where undoes_id = e.id offset 0)
 $$;
 
@@ -165,7 +176,7 @@ begin
     select (select coalesce(sum(delta), 0) from ledger_entries where id = any (p_row.credit_ids))
          - (select coalesce(sum(remaining), 0) from credits)
          - (select coalesce(sum(expired + case when valid_through < p_today then remaining else 0 end), 0) from lots
-            where card_id in (p_row.card_id, holder_id) and entry_id = any (p_row.credit_ids || array(select id from credits))));
+            where card_id = holder_id and entry_id = any (p_row.credit_ids || array(select id from credits))));
 end $$;
 
 -- The reverse of app.open_imported_cards, for locked cards that are untouched since.
@@ -188,34 +199,37 @@ begin
   where id = any (p_card_ids);
 end $$;
 
--- Takes what is left of an import off a card, and gives back what it replaced. It returns what was spent.
-create function app.unimport_card(p_step app.import_step, p_row imported_cards)
-returns int language plpgsql as $$
+-- Takes what is left of an import off a card, and gives back what it replaced.
+create function app.unimport_card(p_step app.import_step, p_row imported_cards, out spent int, out unconverted jsonb)
+language plpgsql as $$
 declare
   card cards := app.settle_card(coalesce(p_row.holder_id, p_row.card_id), p_step.today, p_step.now);
-  spent int := app.import_spent(p_row, p_step.today);
   credit record;
 begin
+  spent := app.import_spent(p_row, p_step.today);
   -- A deleted account gets nothing back.
   if card.last_four is not null then
     for credit in select * from app.imported_credits(p_row, p_step.today) order by id desc loop
+      -- A stamp card has one credit at most.
+      if card.type = 'stamp' then
+        unconverted := app.unconvert_for(card.id, credit.origin_id, credit.remaining, p_step.business_day, p_step.today, p_step.now);
+      end if;
       perform app.post_entry(
         p_card_id => card.id, p_kind => 'undo_import', p_delta => -credit.remaining, p_undoes_id => credit.id,
         p_staff_id => p_step.staff_id, p_business_day => p_step.business_day, p_today => p_step.today, p_now => p_step.now);
     end loop;
     perform app.post_entry(
-      p_card_id => card.id, p_kind => 'undo_import', p_delta => -delta, p_staff_id => p_step.staff_id,
-      p_undoes_id => case when card_id = card.id then id end, p_dates_from => id, p_terms_from => id,
+      p_card_id => card.id, p_kind => 'undo_import', p_delta => -delta, p_undoes_id => id, p_staff_id => p_step.staff_id,
       p_business_day => p_step.business_day, p_today => p_step.today, p_now => p_step.now)
     from ledger_entries where id = p_row.clearing_id;
   end if;
   perform app.recount_visits(card.id);
-  return spent;
 end $$;
 
--- Undoes the import for the customers at these places, and gives what they had spent of it.
-create function app.unimport_customers(p_step app.import_step, p_from int, p_until int)
-returns bigint language plpgsql as $$
+-- Undoes the import for the customers at these places. It gives what they had spent of it, and the
+-- cards that must be converted again.
+create function app.unimport_customers(p_step app.import_step, p_from int, p_until int, out spent bigint, out unconverted jsonb)
+language plpgsql as $$
 declare
   undone imported_cards[];
   untouched uuid[];
@@ -238,5 +252,6 @@ begin
                        and not exists (select from app.imports_of(r.card_id))
                        and not exists (select from number_changes where to_card_id = r.card_id));
   perform app.empty_imported_cards(p_step, untouched);
-  return (select coalesce(sum(app.unimport_card(p_step, r)), 0) from unnest(undone) r where card_id <> all (untouched));
+  select coalesce(sum(one.spent), 0), jsonb_agg(one.unconverted) filter (where one.unconverted is not null) into spent, unconverted
+  from (select r from unnest(undone) r where card_id <> all (untouched) offset 0) used, app.unimport_card(p_step, used.r) one;
 end $$;

@@ -32,8 +32,8 @@ export const loyaltyInvariants = {
 
   "rewardsEarned counts the redemptions that stand": sql`
     select c.id from cards c
-    left join (select card_id, sum(case kind when 'redeem' then 1 else -1 end) as standing
-               from ledger_entries where kind in ('redeem', 'undo_redeem') group by card_id) e on e.card_id = c.id
+    left join (select app.holder_of(card_id, id) as card_id, sum(case kind when 'redeem' then 1 else -1 end) as standing
+               from ledger_entries where kind in ('redeem', 'undo_redeem') group by 1) e on e.card_id = c.id
     where c.rewards_earned <> coalesce(e.standing, 0)`,
 
   "a redemption has a voucher, void if it was undone": sql`
@@ -44,7 +44,13 @@ export const loyaltyInvariants = {
 
   "an undo is on the card of the entry it undoes": sql`
     select undoing.id from ledger_entries undoing left join ledger_entries e on e.id = undoing.undoes_id
-    where undoing.undoes_id is not null and e.card_id is distinct from undoing.card_id`,
+    where undoing.undoes_id is not null and e.card_id is distinct from undoing.card_id
+      and app.holder_of(e.card_id, e.id) is distinct from app.holder_of(undoing.card_id, undoing.id)`,
+
+  "a lot is on the card that has its entry": sql`
+    select e.id from number_changes n
+    join ledger_entries e on e.card_id = n.from_card_id and e.id > n.after_id and e.id <= n.through_id
+    join lots on lots.entry_id = e.id where lots.card_id <> n.to_card_id`,
 
   "an erased user's card is empty and has no digits": sql`
     select c.id from cards c join users u on u.id = c.user_id

@@ -145,3 +145,17 @@ test("a retry that overlaps an import or its undo gets the first reply, once tha
   const undos = await times(8, () => lists.undo(first, {}, withKey("undo")));
   expect(undos.map(({ body }) => body.state)).toEqual(Array(8).fill("undone"));
 });
+
+test("an undo that races a change of number takes the earn from whoever has it", async () => {
+  const store = await server.openStore();
+  await times(10, async () => {
+    const [before, phone] = [newPhone(), newPhone()];
+    await store.earn(before, 5);
+    const { cardId, entryId } = await store.earn(before, 2);
+    const [{ target }] = await Promise.all([
+      store.owner.ok.post(`/cards/${cardId}/move`, { phone }),
+      store.owner.ok.post(`/ledger/${entryId}/undo`),
+    ]);
+    expect((await store.owner.ok.get(`/cards/${target.cardId}`)).balance).toBe(5);
+  });
+});

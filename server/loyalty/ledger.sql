@@ -78,14 +78,14 @@ end $$;
 
 -- The one routine that changes a balance. Call it with named arguments. It gives the new entry's id.
 -- A credit of points makes one lot, valid through p_valid_through, unless it gives back a debit:
--- an undone debit refills its own lots, and p_dates_from copies the dates of a moved debit.
+-- the one that it undoes, or p_lots_from, refills the lots that it took from.
 -- An entry takes over the rule, the promotion and the stamps' terms of the one that it undoes or
 -- returns, or of the debit p_terms_from. Only a goal's redemption takes stamps p_oldest_first.
 create function app.post_entry(
   p_card_id uuid, p_kind text, p_delta int, p_business_day date, p_today date, p_now timestamptz,
   p_staff_id uuid default null, p_valid_through date default null, p_purchase_amount int default null,
   p_visit_day date default null, p_rule_version int default null, p_privacy_version int default null,
-  p_undoes_id bigint default null, p_dates_from bigint default null, p_note text default null,
+  p_undoes_id bigint default null, p_lots_from bigint default null, p_note text default null,
   p_returns_id bigint default null, p_terms_from bigint default null, p_oldest_first boolean default false,
   p_promotion_id uuid default null, p_multiplier int default null, p_origin_id bigint default null
 ) returns bigint language plpgsql as $$
@@ -150,16 +150,10 @@ begin
     return new_id;
   elsif p_delta < 0 then
     perform app.debit_lots(p_card_id, new_id, -p_delta, coalesce(p_undoes_id, p_returns_id), p_kind = 'expire');
-  elsif p_undoes_id is not null then
+  elsif coalesce(p_undoes_id, p_lots_from) is not null then
     update lots set remaining = remaining + d.points
-    from lot_debits d where d.entry_id = p_undoes_id and lots.card_id = p_card_id and lots.id = d.lot_id;
+    from lot_debits d where d.entry_id = coalesce(p_undoes_id, p_lots_from) and lots.card_id = p_card_id and lots.id = d.lot_id;
     card := app.settle_card(p_card_id, p_today, p_now);
-  elsif p_dates_from is not null then
-    perform app.add_lot(p_card_id, new_id, sum(d.points)::int, l.valid_through)
-    from lot_debits d
-    join ledger_entries e on e.id = d.entry_id
-    join lots l on l.card_id = e.card_id and l.id = d.lot_id
-    where d.entry_id = p_dates_from group by l.valid_through;
   else
     perform app.add_lot(p_card_id, new_id, p_delta, p_valid_through);
   end if;

@@ -8,85 +8,67 @@ import type { Scope } from "../context";
 import { only } from "../db/query";
 import { found } from "../http/found";
 import { cardOfStore } from "./cards";
-import { beforeConversion } from "./conversion";
-import { convertedPartsOf, importedPartsOf, passCardOn } from "./numberChange";
-import { type Posting, announceEntry, cardIdFor, postEntry, settleCard } from "./posting";
+import { takeBackEarn } from "./conversion";
+import { passCardOn } from "./numberChange";
+import { type Author, announceEntry, cardIdFor, postEntry, settleCard } from "./posting";
 import { passRegularOn } from "./regulars";
 import { type CardRow, cards } from "./tables";
 import { entryOfStore, refuseIfUndone, standingPartOf } from "./undo";
 
-/** One pair of entries. `arrival` is what the receiving entry takes over from an earn. */
-interface Transfer {
-  amount: number;
-  /** The earn or the credit that it takes away, and the entry that first gave that. */
-  of?: { id: number; originId: number | null };
-  arrival?: Pick<Posting, "validThrough" | "visitDay" | "purchaseAmount">;
+type Pair = [sourceId: string, targetId: string];
+
+/** What went from one card to another, with the last entry that it made on each, if any. */
+interface Move {
+  source: CardRow;
+  target: CardRow;
+  moved: number;
+  vouchers: number;
+  outId: number | null;
+  inId: number | null;
 }
 
-type Pair = [sourceId: string, targetId: string];
-type Author = Pick<Posting, "staffId" | "note">;
-
-const totalOf = (transfers: Transfer[]) => transfers.reduce((sum, { amount }) => sum + amount, 0);
-
-async function transfersOfEarns(
-  scope: Scope,
-  source: CardRow,
-  entryIds: string[],
-): Promise<Transfer[]> {
-  const transfers = [];
+async function chosenEarns(scope: Scope, source: CardRow, entryIds: string[]) {
+  const earns = [];
   for (const earnId of new Set(entryIds.map(Number))) {
     const entry = await entryOfStore(scope, source.storeId, earnId);
-    const { visitDay } = found(entry.cardId === source.id ? entry : null);
+    const { id, originId, visitDay } = found(entry.holderId === source.id ? entry : null);
     if (!visitDay) throw loyaltyRefusals.only_earns_move();
     await refuseIfUndone(scope, entry);
-    const { amount, validThrough, purchaseAmount } = await standingPartOf(scope, entry);
-    transfers.push({ amount, of: entry, arrival: { validThrough, visitDay, purchaseAmount } });
+    earns.push({ id, originId: originId ?? id, visitDay, ...(await standingPartOf(scope, entry)) });
   }
-  if (totalOf(transfers) === 0) throw loyaltyRefusals.nothing_to_move();
-  return transfers;
+  return earns;
 }
 
-async function transfersOfBalance(scope: Scope, source: CardRow): Promise<Transfer[]> {
-  const credits = [
-    ...(await importedPartsOf(scope, source.id)),
-    ...(await convertedPartsOf(scope, source)),
-  ];
-  const parts = credits.map((credit) => ({ amount: credit.remaining, of: credit }));
-  const rest = source.balance - totalOf(parts);
-  return rest > 0 ? [...parts, { amount: rest }] : parts;
-}
-
-/** Posts the pairs, tells both numbers, and gives how much moved. */
-async function transfer(
+/** Each earn is a pair of entries, so that it can be undone or moved again where it arrives. */
+async function moveEarns(
   scope: Scope,
-  storeId: string,
-  [sourceId, targetId]: Pair,
-  transfers: Transfer[],
+  source: CardRow,
+  target: CardRow,
   by: Author,
+  entryIds: string[],
 ) {
-  const moved = totalOf(transfers);
-  if (moved === 0) return 0;
+  const earns = await chosenEarns(scope, source, entryIds);
+  const moved = earns.reduce((sum, { amount }) => sum + amount, 0);
+  if (moved === 0) throw loyaltyRefusals.nothing_to_move();
   let [outId, inId] = [0, 0];
-  for (const { amount, of, arrival } of transfers) {
-    const takeOut = () =>
-      postEntry(scope, sourceId, { ...by, kind: "move_out", delta: -amount, undoesId: of?.id });
-    outId = await (of && arrival
-      ? beforeConversion(scope, { storeId, cardId: sourceId, id: of.id }, takeOut)
-      : takeOut());
-    inId = await postEntry(scope, targetId, {
-      ...by,
-      kind: "move_in",
-      delta: amount,
-      termsFrom: outId,
-      originId: of?.originId ?? of?.id,
-      ...(arrival ?? { datesFrom: outId }),
-    });
+  for (const { id, amount, ...arrival } of earns) {
+    const debit = { ...by, kind: "move_out", delta: -amount, undoesId: id } as const;
+    outId = await takeBackEarn(scope, source, id, debit);
+    const credit = { ...by, ...arrival, kind: "move_in", delta: amount, termsFrom: outId } as const;
+    inId = await postEntry(scope, target.id, credit);
   }
-  await announceEntry(scope, sourceId, outId, { kind: "move_out", delta: -moved });
-  // Points may arrive with a date that has passed, and the notice must not count those.
-  await settleCard(scope, targetId);
-  await announceEntry(scope, targetId, inId, { kind: "move_in", delta: moved });
-  return moved;
+  return { moved, outId, inId, vouchers: 0 };
+}
+
+/** Tells both numbers of each card that held anything, or else once. */
+async function announceMoves(scope: Scope, moves: Move[]): Promise<void> {
+  const ofValue = moves.filter(({ moved, vouchers }) => moved + vouchers > 0);
+  for (const { source, target, moved, outId, inId } of ofValue[0] ? ofValue : moves.slice(-1)) {
+    await announceEntry(scope, source.id, outId, { kind: "move_out", delta: -moved });
+    // Points may arrive with a date that has passed, and the notice must not count those.
+    await settleCard(scope, target.id);
+    await announceEntry(scope, target.id, inId, { kind: "move_in", delta: moved });
+  }
 }
 
 /** Gives each card its like at the number, and locks them all. */
@@ -118,24 +100,27 @@ export async function moveCard(
   const others = entryIds ? [] : await scope.db.select().from(cards).where(isSecondCard);
 
   const by = { staffId: owner.userId, note: reason };
-  const moves = [];
+  const moves: Move[] = [];
   for (const pair of await pairUp(scope, [card, ...others], phone)) {
-    const source = await settleCard(scope, pair[0]);
-    const transfers = await (entryIds
-      ? transfersOfEarns(scope, source, entryIds)
-      : transfersOfBalance(scope, source));
-    const moved = await transfer(scope, storeId, pair, transfers, by);
-    const vouchers = entryIds ? 0 : await passCardOn(scope, ...pair);
-    moves.push({ source, target: await settleCard(scope, pair[1]), moved, vouchers });
+    const [source, target] = [await settleCard(scope, pair[0]), await settleCard(scope, pair[1])];
+    const move = await (entryIds
+      ? moveEarns(scope, source, target, by, entryIds)
+      : passCardOn(scope, source, target, by));
+    moves.push({ source, target, ...move });
   }
   if (moves.every(({ source }) => source.isVoid)) throw loyaltyRefusals.nothing_to_move();
+  await announceMoves(scope, moves);
 
   const { source, target, moved } = only(moves);
   if (!entryIds) await passRegularOn(scope, storeId, userId, target.userId);
   return {
     moved,
     balance: (await settleCard(scope, source.id)).balance,
-    target: { customerId: target.userId, cardId: target.id, balance: target.balance },
+    target: {
+      customerId: target.userId,
+      cardId: target.id,
+      balance: (await settleCard(scope, target.id)).balance,
+    },
     alsoMoved: {
       cards: moves.slice(1).map((move) => ({ type: move.source.type, moved: move.moved })),
       vouchers: moves.reduce((sum, move) => sum + move.vouchers, 0),

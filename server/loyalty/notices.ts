@@ -236,16 +236,32 @@ export const loyaltyNotices = [
     },
     ({ delta }) => (delta > 0 ? "adjust_up" : "adjust_down"),
   ),
-  entryNotice("move_out", {
-    move_out: explained(
-      (amount) => `${amount}를 다른 번호로 옮겼어요.`,
-      (amount) => `The store moved ${amount} to another number.`,
-    ),
-  }),
-  entryNotice("move_in", {
-    move_in: explained(
-      (amount) => `다른 번호에서 ${amount}를 옮겨 왔어요.`,
-      (amount) => `The store moved ${amount} here from another number.`,
-    ),
-  }),
+  entryNotice(
+    "move_out",
+    {
+      move_out: explained(
+        (amount) => `${amount}를 다른 번호로 옮겼어요.`,
+        (amount) => `The store moved ${amount} to another number.`,
+      ),
+      card_moved_out: explained(
+        () => "적립 내역과 교환권을 다른 번호로 옮겼어요.",
+        () => "The store moved your history and any vouchers to another number.",
+      ),
+    },
+    ({ delta }) => (delta ? "move_out" : "card_moved_out"),
+  ),
+  entryNotice(
+    "move_in",
+    {
+      move_in: explained(
+        (amount) => `다른 번호에서 ${amount}를 옮겨 왔어요.`,
+        (amount) => `The store moved ${amount} here from another number.`,
+      ),
+      card_moved_in: explained(
+        () => "다른 번호에서 적립 내역과 교환권을 옮겨 왔어요.",
+        () => "The store moved your history and any vouchers here from another number.",
+      ),
+    },
+    ({ delta }) => (delta ? "move_in" : "card_moved_in"),
+  ),
 ];

@@ -25,12 +25,14 @@ export interface Posting {
   termsFrom?: number;
   /** A goal's redemption takes the oldest stamps, and so uses up the terms that they held. */
   oldestFirst?: boolean;
-  /** For a credit of points: its last day, or the debit whose dates it takes over. */
+  /** For a credit of points: its last day, or the debit whose lots it refills. */
   validThrough?: string | null;
-  datesFrom?: number;
+  lotsFrom?: number;
   purchaseAmount?: number | null;
   visitDay?: string | null;
 }
+
+export type Author = Pick<Posting, "staffId" | "note">;
 
 export async function cardIdFor(
   { db, now }: Scope,
@@ -69,7 +71,7 @@ export async function postEntry(scope: Scope, cardId: string, posting: Posting):
           p_origin_id => ${posting.originId ?? null}, p_oldest_first => ${posting.oldestFirst ?? false},
           p_staff_id => ${posting.staffId ?? null}, p_note => ${posting.note ?? null},
           p_undoes_id => ${posting.undoesId ?? null}, p_valid_through => ${posting.validThrough ?? null},
-          p_dates_from => ${posting.datesFrom ?? null}, p_visit_day => ${posting.visitDay ?? null},
+          p_lots_from => ${posting.lotsFrom ?? null}, p_visit_day => ${posting.visitDay ?? null},
           p_purchase_amount => ${posting.purchaseAmount ?? null}) as id`,
   );
   return only(posted).id;
@@ -78,7 +80,7 @@ export async function postEntry(scope: Scope, cardId: string, posting: Posting):
 export async function announceEntry(
   scope: Scope,
   cardId: string,
-  entryId: number,
+  entryId: number | null,
   { kind, delta }: Pick<Posting, "kind" | "delta">,
   details: ChangeDetails = {},
 ): Promise<CardChange> {

@@ -18,7 +18,7 @@ const weights = {
   undo: 3,
   adjust: 1,
   moveEarn: 2,
-  moveCard: 1,
+  moveCard: 2,
   changeRule: 3,
   undoRule: 1,
   promote: 1,
@@ -27,7 +27,7 @@ const weights = {
 };
 const deck = Object.entries(weights).flatMap(([action, weight]) => Array(weight).fill(action));
 
-test.each([1, 2, 3])(
+test.each([2, 3, 5])(
   "seed %i: the server agrees with a simple model at every step",
   async (seed) => {
     const draws = fc.sample(fc.noBias(fc.nat(1e6)), { seed, numRuns: steps * 12 });
@@ -40,20 +40,22 @@ test.each([1, 2, 3])(
     const phones = [newPhone(), newPhone(), newPhone()];
     const entries = [];
     const outcomes = new Set();
-    const anyCard = () => anyOf([...model.cards.values()]);
+    const knownCards = () => [...model.cards.values()].filter(({ id }) => id);
+    const anyCard = () => anyOf(knownCards());
     const recentEntry = () => anyOf(entries.slice(-12));
 
     async function agree(action, expected, path, body) {
       const reply = await owner.post(path, body);
       expect(reply.status, `${action}: ${JSON.stringify(reply.body)}`).toBe(expected ? 200 : 409);
       outcomes.add(`${action} ${reply.status}`);
+      if (expected?.changedNumber) outcomes.add(`${action} at a new number`);
       if (expected && ["earn", "redeem"].includes(action))
         entries.push(Object.assign(expected, { id: reply.body.entryId }));
     }
 
     async function rewardsReached() {
       const reached = [];
-      for (const { id, type } of model.cards.values()) {
+      for (const { id, type } of knownCards()) {
         const card = type === "stamp" && (await owner.ok.get(`/cards/${id}`));
         const earnedOn = (card.goals ?? []).filter(({ heldStamps }) => heldStamps !== null);
         for (const { rewardText } of earnedOn) {
@@ -182,6 +184,7 @@ test.each([1, 2, 3])(
         "moveEarn 200",
         "moveCard 200",
         "giveBack 200",
+        "undo at a new number",
         "undoRule 200",
         "changeRule 409",
         "reward kept",

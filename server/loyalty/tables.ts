@@ -170,7 +170,7 @@ export const ledgerEntries = pgTable(
   ],
 );
 
-/** A points card's balance, split by the credit that brought it. */
+/** A points card's balance, split by the credit that brought it. Lots follow a change of number. */
 export const lots = pgTable(
   "lots",
   {

@@ -6,20 +6,20 @@ import {
 import { loyaltyRefusals } from "@store-stamp/contract/loyalty/refusals";
 import { pointsKeptAfter } from "@store-stamp/contract/loyalty/terms";
 import { after, minuteMs } from "@store-stamp/contract/time/seoul";
-import { and, eq } from "drizzle-orm";
+import { and, eq, getTableColumns, sql } from "drizzle-orm";
 
 import { type Staff, creditOf } from "../auth/caller";
 import type { Scope } from "../context";
 import { found } from "../http/found";
 import { cardOfStore } from "./cards";
-import { beforeConversion } from "./conversion";
-import { type Posting, announceEntry, postEntry, settleCard } from "./posting";
+import { takeBackEarn } from "./conversion";
+import { type Author, announceEntry, postEntry, settleCard } from "./posting";
 import { purchaseOf, returnedFrom } from "./returns";
-import { isUndoneOrMoved } from "./standing";
 import { type EntryRow, ledgerEntries, lots, vouchers } from "./tables";
 import { lockVoucher } from "./vouchers";
 
-type Author = Pick<Posting, "staffId" | "note">;
+/** An entry, and the card that has it now: another than its own after a change of number. */
+export type HeldEntry = EntryRow & { holderId: string };
 
 export function undoableUntil(createdAt: Date): Date {
   return after(createdAt, staffUndoMinutes * minuteMs);
@@ -41,26 +41,38 @@ export async function entryOfStore(
   { db }: Scope,
   storeId: string,
   entryId: number,
-): Promise<EntryRow> {
+): Promise<HeldEntry> {
   const [entry] = await db
-    .select()
+    .select({
+      ...getTableColumns(ledgerEntries),
+      holderId: sql<string>`app.holder_of(card_id, id)`,
+    })
     .from(ledgerEntries)
     .where(and(eq(ledgerEntries.id, entryId), eq(ledgerEntries.storeId, storeId)));
   return found(entry);
 }
 
+/** The number may change while this waits for the lock, so it looks again once it has it. */
+async function lockEntry(scope: Scope, storeId: string, entryId: number) {
+  for (let card; ;) {
+    const entry = await entryOfStore(scope, storeId, entryId);
+    if (card?.id === entry.holderId) return { entry, card };
+    card = await settleCard(scope, entry.holderId);
+  }
+}
+
 /** Call it with the card settled, whose lock makes the answer hold. */
 export async function refuseIfUndone({ db }: Scope, entry: EntryRow): Promise<void> {
-  const isGone = and(eq(ledgerEntries.id, entry.id), isUndoneOrMoved);
-  if ((await db.$count(ledgerEntries, isGone)) > 0) throw loyaltyRefusals.already_undone();
+  const undoesIt = eq(ledgerEntries.undoesId, entry.id);
+  if ((await db.$count(ledgerEntries, undoesIt)) > 0) throw loyaltyRefusals.already_undone();
 }
 
 /** What an earn gave, less what of it was returned or has expired, and the last day of its points. */
-export async function standingPartOf(scope: Scope, earn: EntryRow) {
+export async function standingPartOf(scope: Scope, earn: HeldEntry) {
   const [lot] = await scope.db
     .select()
     .from(lots)
-    .where(and(eq(lots.cardId, earn.cardId), eq(lots.entryId, earn.id)));
+    .where(and(eq(lots.cardId, earn.holderId), eq(lots.entryId, earn.id)));
   const returned = await returnedFrom(scope, earn);
   return {
     amount: Math.max(earn.delta - returned.points - (lot?.expired ?? 0), 0),
@@ -69,20 +81,20 @@ export async function standingPartOf(scope: Scope, earn: EntryRow) {
   };
 }
 
-async function undoRedemption(scope: Scope, staff: Staff, entry: EntryRow, by: Author) {
+async function undoRedemption(scope: Scope, staff: Staff, entry: HeldEntry, by: Author) {
   const { state, amount } = await lockVoucher(scope, staff.storeId, entry.id);
   if (state === "used" && !staff.isOwner) throw loyaltyRefusals.undo_handed_over();
   await scope.db.update(vouchers).set({ state: "void" }).where(eq(vouchers.entryId, entry.id));
 
-  const before = await settleCard(scope, entry.cardId);
+  const before = await settleCard(scope, entry.holderId);
   const posting = { ...by, kind: "undo_redeem", delta: amount, undoesId: entry.id } as const;
-  const undoId = await postEntry(scope, entry.cardId, posting);
-  const lapsed = before.balance + amount - (await settleCard(scope, entry.cardId)).balance;
-  return announceEntry(scope, entry.cardId, undoId, posting, { lapsed });
+  const undoId = await postEntry(scope, entry.holderId, posting);
+  const lapsed = before.balance + amount - (await settleCard(scope, entry.holderId)).balance;
+  return announceEntry(scope, entry.holderId, undoId, posting, { lapsed });
 }
 
 /** Returning all that is left of a purchase is the earn's undo. */
-async function takeBack(scope: Scope, earn: EntryRow, returnedWon: number | undefined) {
+async function debitFor(scope: Scope, earn: HeldEntry, returnedWon: number | undefined) {
   const { amount } = await standingPartOf(scope, earn);
   const undo = { kind: "undo_earn", delta: -amount, undoesId: earn.id } as const;
   if (returnedWon === undefined) return undo;
@@ -104,10 +116,9 @@ export async function undoEntry(
   entryId: number,
   { reason, amount: returnedWon }: ValidRequestOf<typeof undoEndpoint>["body"],
 ) {
-  const entry = await entryOfStore(scope, staff.storeId, entryId);
-  const { id: cardId } = await cardOfStore(scope, staff, entry.cardId);
+  const { entry, card } = await lockEntry(scope, staff.storeId, entryId);
+  await cardOfStore(scope, staff, card.id);
   if (!isUndoableKind(entry)) throw loyaltyRefusals.not_undoable();
-  await settleCard(scope, cardId);
   await refuseIfUndone(scope, entry);
   if (scope.now >= undoableUntil(entry.createdAt)) {
     if (!staff.isOwner) throw loyaltyRefusals.undo_too_late();
@@ -119,7 +130,7 @@ export async function undoEntry(
     if (returnedWon !== undefined) throw loyaltyRefusals.not_a_purchase();
     return undoRedemption(scope, staff, entry, by);
   }
-  const posting = { ...by, ...(await takeBack(scope, entry, returnedWon)) };
-  const undoId = await beforeConversion(scope, entry, () => postEntry(scope, cardId, posting));
-  return announceEntry(scope, cardId, undoId, posting, { returnedWon });
+  const posting = { ...by, ...(await debitFor(scope, entry, returnedWon)) };
+  const undoId = await takeBackEarn(scope, card, entry.id, posting);
+  return announceEntry(scope, card.id, undoId, posting, { returnedWon });
 }

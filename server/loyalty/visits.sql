@@ -10,6 +10,14 @@ returns setof ledger_entries language sql stable as $$
   where n.to_card_id = p_card_id
 $$;
 
+-- The card that has an entry now.
+create function app.holder_of(p_card_id uuid, p_entry_id bigint)
+returns uuid language plpgsql stable as $$
+begin
+  return coalesce((select to_card_id from number_changes
+                   where from_card_id = p_card_id and after_id < p_entry_id and through_id >= p_entry_id), p_card_id);
+end $$;
+
 -- The standing imports that are a card's now.
 create function app.imports_of(p_card_id uuid)
 returns setof imported_cards language sql stable as $$

@@ -14,6 +14,9 @@ type Row = Omit<MarkedEarn, "maskedPhone" | "isErased" | "employee"> & {
   staffId: string;
 };
 
+/** Who has the earn since any change of number, and so where it can be undone. */
+const holder = sql`(select user_id from cards where id = app.holder_of(e.card_id, e.id))`;
+
 /** Newest first. A slip that was undone and entered again is not a repeat. */
 export async function readMarkedEarns(
   scope: Scope,
@@ -26,7 +29,7 @@ export async function readMarkedEarns(
   const earns = await rows<Row>(
     scope.db,
     sql`select e.id, e.delta, e.created_at as "createdAt", e.staff_id as "staffId", c.type,
-               c.user_id as "customerId", (select phone from users where id = c.user_id),
+               ${holder} as "customerId", (select phone from users where id = ${holder}),
                previous.is_recent is true as "isRepeat", (c.user_id = e.staff_id) is true as "isOwnNumber"
         from (select * from ledger_entries
               where store_id = ${storeId} and business_day between ${from} and ${to} and kind = 'earn' and not ${isUndone}

@@ -6,7 +6,9 @@ import { isUndone } from "../loyalty/standing";
 const formerHolders = sql`array(
   select user_id from cards where id = any (array(
     select from_card_id from number_changes where to_card_id = c.id and ledger_entries.card_id <> c.id
-    union all select card_id from ledger_entries earlier
+    union all
+    select unnest(holder_id || array(select from_card_id from number_changes where to_card_id = holder_id))
+    from ledger_entries earlier, app.holder_of(earlier.card_id, earlier.id) holder_id
     where earlier.id = ledger_entries.origin_id or earlier.origin_id = ledger_entries.origin_id)))`;
 
 /**

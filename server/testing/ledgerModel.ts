@@ -35,7 +35,7 @@ export class LedgerModel {
 
     const change = { version: this.changes.length, day: this.today, rule, pointsPerStamp };
     this.changes.push(change);
-    change.conversions = new Map();
+    change.conversions = [];
     for (const { card, stamps } of converted) this.convert(change, card, stamps);
     return change;
   }
@@ -45,10 +45,10 @@ export class LedgerModel {
     const taken = this.take(card, stamps);
     if (card.units.length > 0) card.keeps.add(this.inForce("stamp").version);
     const points = this.give(this.cardOf(card.phone, "point"), stamps * pointsPerStamp);
-    const conversion = { change, taken, points, order: points.lot.order };
+    const conversion = { change, card, taken, points, order: points.lot.order };
     const lastDay = rule.pointExpiryDays ? day + rule.pointExpiryDays : Infinity;
     Object.assign(points.lot, { lastDay, conversion });
-    change.conversions.set(card, conversion);
+    change.conversions.push(conversion);
   }
 
   stampsLeftOf({ change, points }) {
@@ -70,7 +70,7 @@ export class LedgerModel {
     const last = this.changes.at(-1);
     if (last.version === 0 || last.undone || last.day < this.today) return null;
     last.undone = true;
-    for (const conversion of last.conversions.values()) this.unconvert(conversion);
+    for (const conversion of last.conversions) this.unconvert(conversion);
     return last;
   }
 
@@ -189,15 +189,22 @@ export class LedgerModel {
   /** A card that was converted since is converted again, without the earn. */
   takeBack(earn) {
     const { card } = earn;
-    const conversion = this.changes
-      .flatMap(({ undone, conversions }) => (!undone && conversions.get(card)) || [])
-      .findLast(({ order }) => order > earn.lot.order && this.rule.type === "point");
-    const returning = conversion ? this.stampsLeftOf(conversion) : 0;
-    if (this.standingOf(earn) > card.units.length + returning) return null;
-    if (returning > 0) this.unconvert(conversion);
+    const needed = [];
+    let owed = this.standingOf(earn);
+    for (const one of this.changes.flatMap(({ undone, conversions }) =>
+      undone ? [] : conversions,
+    )) {
+      const isSince = one.card === card && one.change.version > earn.version;
+      if (!isSince || owed <= 0 || this.stampsLeftOf(one) === 0) continue;
+      needed.push(one);
+      owed -= this.stampsLeftOf(one);
+    }
+    if (owed > card.units.length) return null;
+    for (const conversion of needed) this.unconvert(conversion);
     const taken = this.take(card, this.standingOf(earn), earn);
-    const loose = returning > 0 ? this.looseStampsOf(card) : 0;
-    if (loose > 0) this.convert(conversion.change, card, loose);
+    if (needed.length === 0) return taken;
+    const loose = this.rule.type === "point" ? this.looseStampsOf(card) : -owed;
+    if (loose > 0) this.convert(needed.at(-1).change, card, loose);
     return taken;
   }
 
@@ -224,43 +231,33 @@ export class LedgerModel {
     return delta > 0 ? this.give(card, delta) : this.take(card, -delta);
   }
 
-  receive(phone, type, { units, keeps }, lastDayOf) {
-    const target = this.cardOf(phone, type);
-    const lastDays = [...new Set(units.map(lastDayOf))];
-    const lots = lastDays.map((lastDay) => this.newLot(lastDay));
-    const arrived = units.map((unit) => ({
-      ...unit,
-      lot: lots[lastDays.indexOf(lastDayOf(unit))],
-    }));
-    this.putBack(target, { units: arrived, keeps });
+  moveEarn(earn, phone) {
+    if (earn.units || phone === earn.card.phone || this.standingOf(earn) === 0) return null;
+    if (!this.undo(earn)) return null;
+    const [target, lot] = [this.cardOf(phone, earn.card.type), this.newLot(earn.lot.lastDay)];
+    this.putBack(target, {
+      ...earn.taken,
+      units: earn.taken.units.map((unit) => ({ ...unit, lot })),
+    });
     this.passDays(0);
     return target;
   }
 
-  moveEarn(earn, phone) {
-    if (earn.units || phone === earn.card.phone || this.standingOf(earn) === 0) return null;
-    return (
-      this.undo(earn) && this.receive(phone, earn.card.type, earn.taken, () => earn.lot.lastDay)
-    );
-  }
-
-  /** A change of number takes both cards, and their `entries` can no longer be corrected. */
+  /** A change of number takes both cards, and their `entries` are the new number's from then on. */
   moveCard({ phone: before }, phone, entries) {
     if (phone === before) return null;
-    for (const entry of entries) if (entry.card.phone === before) entry.undone = true;
+    const conversions = this.changes.flatMap((change) => change.conversions);
+    for (const held of [...entries, ...conversions, ...conversions.map(({ points }) => points)]) {
+      if (held.card.phone === before)
+        Object.assign(held, { card: this.cardOf(phone, held.card.type), changedNumber: true });
+    }
     return [...this.cards.values()]
-      .filter((card) => card.phone === before && card.units.length > 0)
+      .filter((card) => card.phone === before)
       .map((card) => {
-        const move = (count, from) =>
-          this.receive(phone, card.type, this.take(card, count, from), ({ lot }) => lot.lastDay);
-        // Converted points travel as their own lot, for the undo of that change.
-        const lots = [...new Set(card.units.map(({ lot }) => lot))];
-        for (const lot of lots.filter((one) => one.conversion).sort((a, b) => a.order - b.order)) {
-          const target = move(card.units.filter((unit) => unit.lot === lot).length, { lot });
-          const arrived = Object.assign(target.units.at(-1).lot, { conversion: lot.conversion });
-          lot.conversion.points = { card: target, lot: arrived };
-        }
-        return card.units.length === 0 || move(card.units.length);
+        const target = this.cardOf(phone, card.type);
+        if (card.units.length > 0) this.putBack(target, this.take(card, card.units.length));
+        target.rewards += card.rewards;
+        return Object.assign(card, { rewards: 0 });
       });
   }
 

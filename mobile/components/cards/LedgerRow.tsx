@@ -46,7 +46,9 @@ export default function LedgerRow({ entry, type, onPress }: LedgerRowProps) {
       amount: formatWon(purchaseAmount),
     });
   const promoted = entry.isEarn && entry.promotion && offerName(entry.promotion);
-  const details = [formatMoment(entry.createdAt), paid, promoted, entry.rewardText, entry.note];
+  const earlier = entry.atEarlierNumber && t("cards.entry.atEarlierNumber");
+  const when = [formatMoment(entry.createdAt), earlier];
+  const details = [...when, paid, promoted, entry.rewardText, entry.note];
 
   return (
     <Row

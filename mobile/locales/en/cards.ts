@@ -48,6 +48,7 @@ export default {
     paid: "Paid {{amount}}",
     returned: "Returned {{amount}}",
     undone: "Undone",
+    atEarlierNumber: "At an earlier number",
   },
   redeem: {
     stamp: "Redeem",

@@ -43,6 +43,7 @@ export default {
     paid: "{{amount}} 결제",
     returned: "{{amount}} 반품",
     undone: "취소됨",
+    atEarlierNumber: "이전 번호의 내역",
   },
   redeem: {
     stamp: "혜택 받기",
