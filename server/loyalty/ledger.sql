@@ -25,7 +25,7 @@ declare
   lapsed record;
 begin
   select * into strict card from cards where id = p_card_id for no key update;
-  if card.type = 'point' then
+  if card.type = 'point' and card.balance > 0 then
     for lapsed in
       select valid_through, sum(remaining)::int as points from lots
       where card_id = p_card_id and remaining > 0 and valid_through < p_today
@@ -165,15 +165,16 @@ create function app.announce_entry(
   p_card_id uuid, p_entry_id bigint, p_kind text, p_delta int, p_details jsonb, p_relay_channels text[], p_now timestamptz
 ) returns jsonb language plpgsql as $$
 declare
-  card record;
+  card cards;
+  terms record;
+  change jsonb;
 begin
-  select c.user_id, c.store_id, p_details || jsonb_build_object(
-    'entryId', p_entry_id, 'cardId', c.id, 'type', c.type, 'delta', p_delta, 'balance', c.balance,
+  select * into strict card from cards where id = p_card_id;
+  terms := app.card_terms(card.store_id, card.type, card.held_terms);
+  change := p_details || jsonb_build_object(
+    'entryId', p_entry_id, 'cardId', card.id, 'type', card.type, 'delta', p_delta, 'balance', card.balance,
     'threshold', terms.threshold, 'rewardText', terms.reward_text,
-    'rewardsEarned', c.rewards_earned, 'goals', terms.goals, 'smallerRewards', terms.smaller_rewards) as change
-  into strict card
-  from cards c, app.card_terms(c.store_id, c.type, c.held_terms) terms
-  where c.id = p_card_id;
-  perform app.queue_notice(card.user_id, card.store_id, p_card_id, p_kind, card.change, p_relay_channels, p_now);
-  return card.change;
+    'rewardsEarned', card.rewards_earned, 'goals', terms.goals, 'smallerRewards', terms.smaller_rewards);
+  perform app.queue_notice(card.user_id, card.store_id, p_card_id, p_kind, change, p_relay_channels, p_now);
+  return change;
 end $$;
