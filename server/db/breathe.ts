@@ -1,7 +1,8 @@
 import { setTimeout as pause } from "node:timers/promises";
 
 const quietMs = 4;
-const longestMs = 50;
+/** Counted, not timed: on a busy server each statement serves many earns, and gets more of the time. */
+const mostStatements = 12;
 let statements = 0;
 
 export function countStatement(): void {
@@ -13,8 +14,8 @@ export function countStatement(): void {
  * quiet, so that an earn's few statements follow one another and do not each wait out a step.
  */
 export async function breathe(): Promise<void> {
-  const until = performance.now() + longestMs;
-  for (let seen; seen !== statements && performance.now() < until;) {
+  const last = statements + mostStatements;
+  for (let seen; seen !== statements && statements < last;) {
     seen = statements;
     await pause(quietMs);
   }
