@@ -1,3 +1,4 @@
+import appLinkPaths from "@store-stamp/contract/appLinkPaths.json";
 import type { ExpoConfig } from "expo/config";
 
 import { version } from "./package.json";
@@ -6,6 +7,22 @@ const applicationId = "app.storestamp";
 
 /** The operator's own key. Without one, Android draws stores on an outline of Korea. */
 const androidGoogleMapsApiKey = process.env.ANDROID_MAPS_KEY;
+
+/** The host of the server's `PUBLIC_URL`. Without it, links open in the browser. */
+const linkHost = process.env.APP_LINKS_HOST;
+if (linkHost && !/^[a-z\d-]+(\.[a-z\d-]+)+$/.test(linkHost))
+  throw new Error("APP_LINKS_HOST must be a host name in lower case, such as shop.example");
+
+const linkFilter = {
+  action: "VIEW",
+  autoVerify: true,
+  category: ["BROWSABLE", "DEFAULT"],
+  data: appLinkPaths.map((path) => ({
+    scheme: "https",
+    host: linkHost,
+    ...(path.endsWith("*") ? { pathPrefix: path.slice(0, -1) } : { path }),
+  })),
+};
 
 /** The app's name, and why iOS is asked for each permission. */
 const systemTexts = {
@@ -33,12 +50,14 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: applicationId,
     supportsTablet: true,
+    associatedDomains: linkHost ? [`applinks:${linkHost}`] : undefined,
     infoPlist: {
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
     },
   },
   android: {
     package: applicationId,
+    intentFilters: linkHost ? [linkFilter] : undefined,
     adaptiveIcon: {
       foregroundImage: "./assets/icon-foreground.png",
       backgroundImage: "./assets/icon-background.png",

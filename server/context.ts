@@ -7,6 +7,13 @@ import type { Module } from "./module";
 import type { Relay } from "./notices/relay";
 import type { PaymentGateway } from "./orders/gateway";
 
+/** The operator's own builds of the app, which links open where they are installed. */
+export interface PhoneApps {
+  iosId?: string;
+  androidId?: string;
+  androidFingerprints?: string[];
+}
+
 /** What a running server is made of. The process, the demo and the tests each choose the parts. */
 export interface Parts {
   database: Database;
@@ -21,6 +28,7 @@ export interface Parts {
   publicUrl: string | null;
   /** There is no public address, so each request is given the server's own on the shop's network. */
   linksToLan?: boolean;
+  phoneApps?: PhoneApps;
   trustProxy: boolean | string[];
   demo: boolean;
 }

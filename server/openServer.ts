@@ -36,6 +36,11 @@ export async function openServer(settings: Settings): Promise<Server> {
     adminToken: readOrCreateAdminToken(settings),
     publicUrl: settings.PUBLIC_URL ?? null,
     linksToLan: !settings.PUBLIC_URL && !isLoopback(settings.HOST),
+    phoneApps: {
+      iosId: settings.IOS_APP_ID,
+      androidId: settings.ANDROID_APP_ID,
+      androidFingerprints: settings.ANDROID_FINGERPRINTS,
+    },
     trustProxy: settings.TRUST_PROXY,
     demo: false,
   });

@@ -46,6 +46,17 @@ test.each([
   ["DAILY_MESSAGES", "5,000"],
   ["PAYMENT_URL", "ftp://pay.example"],
   ["PAYMENT_METHODS", "card,cash"],
+  ["IOS_APP_ID", "example.shop"],
+  ["ANDROID_APP_ID", "shop"],
+  ["ANDROID_FINGERPRINTS", Array(20).fill("AB").join(":")],
 ])("%s=%j is refused by name", (name, value) => {
   expect(() => readSettings({ ...relay, [name]: value })).toThrow(new RegExp(`^${name} must`));
+});
+
+test.each([
+  [{ ANDROID_APP_ID: "example.shop" }, "ANDROID_FINGERPRINTS"],
+  [{ ANDROID_FINGERPRINTS: Array(32).fill("AB").join(":") }, "ANDROID_APP_ID"],
+  [{ IOS_APP_ID: "ABCDE12345.example.shop", PUBLIC_URL: "http://shop.example" }, "PUBLIC_URL"],
+])("links cannot open an app with %j, for want of %s", (given, name) => {
+  expect(() => readSettings({ ...relay, ...given })).toThrow(new RegExp(`^${name} must`));
 });

@@ -11,6 +11,13 @@ const signingSecret = z
     /^whsec_(?=.{32,88}$)([A-Za-z0-9+/]{4})*([A-Za-z0-9+/]{2}==|[A-Za-z0-9+/]{3}=)?$/,
     "must be whsec_ and 24 to 64 random bytes in base64",
   );
+const fingerprint = z
+  .string()
+  .toUpperCase()
+  .regex(
+    /^[\dA-F]{2}(:[\dA-F]{2}){31}$/,
+    "must list SHA-256 fingerprints, each 32 pairs like 14:6D",
+  );
 const commaList = z.string().transform((list) => list.split(",").map((item) => item.trim()));
 const limitProblem = "must be a whole number from 1 up";
 const portProblem = "must be a number from 0 to 65535";
@@ -66,6 +73,18 @@ const variables = z.object({
     .pipe(z.array(z.enum(paymentMethods, `must list some of ${paymentMethods.join(", ")}`)))
     .transform((listed) => [...new Set(listed)])
     .default([...paymentMethods]),
+  IOS_APP_ID: z
+    .string()
+    .regex(
+      /^[A-Z0-9]{10}(\.[A-Za-z0-9-]+){2,}$/,
+      "must be a team and a bundle identifier, such as ABCDE12345.example.shop",
+    )
+    .optional(),
+  ANDROID_APP_ID: z
+    .string()
+    .regex(/^[A-Za-z]\w*(\.[A-Za-z]\w*)+$/, "must be a package name, such as example.shop")
+    .optional(),
+  ANDROID_FINGERPRINTS: commaList.pipe(z.array(fingerprint)).optional(),
 });
 
 export type Settings = z.output<typeof variables>;
@@ -75,6 +94,8 @@ const needs: [keyof Settings, keyof Settings][] = [
   ["RELAY_URL", "PUBLIC_URL"],
   ["SENDER_FILE", "PUBLIC_URL"],
   ["PAYMENT_URL", "PAYMENT_SECRET"],
+  ["ANDROID_APP_ID", "ANDROID_FINGERPRINTS"],
+  ["ANDROID_FINGERPRINTS", "ANDROID_APP_ID"],
 ];
 
 export function readSettings(environment: NodeJS.ProcessEnv): Settings {
@@ -87,6 +108,9 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
     : error.issues.map((issue) => `${String(issue.path[0])} ${issue.message}`);
   if (settings?.SENDER_FILE && settings.RELAY_URL)
     problems.push("SENDER_FILE must not be set when RELAY_URL is");
+  const hasApp = settings?.IOS_APP_ID ?? settings?.ANDROID_APP_ID;
+  if (hasApp && !/^https:\/\/[^:]+$/.test(settings?.PUBLIC_URL ?? ""))
+    problems.push("PUBLIC_URL must be https, with no port, for links to open an app");
   if (!settings || problems.length > 0) throw new OperatorError(problems.join("\n"));
   return settings;
 }

@@ -33,18 +33,53 @@ const allowed = {
   ],
 };
 
-test("a build asks for the camera, photos and the location while in use, and no more", () => {
+function projectWith(settings) {
   const config = execSync("npx expo config --type introspect --json", {
-    env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
+    env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", ...settings },
   });
-  const project = JSON.parse(config)._internal.modResults[Platform.OS];
+  return JSON.parse(config)._internal.modResults[Platform.OS];
+}
+
+const claimedBy = {
+  ios: ({ entitlements }) => entitlements["com.apple.developer.associated-domains"] ?? [],
+  android: ({ manifest }) =>
+    manifest.manifest.application[0].activity[0]["intent-filter"]
+      .filter(({ $ }) => $?.["android:autoVerify"] === "true")
+      .flatMap(({ data }) => data)
+      .map(({ $ }) => {
+        const path = $["android:path"] ?? `${$["android:pathPrefix"]}…`;
+        return `${$["android:scheme"]}://${$["android:host"]}${path}`;
+      }),
+};
+
+test("a build asks for the camera, photos and the location while in use, and no more", () => {
+  const project = projectWith({ APP_LINKS_HOST: "" });
   expect(askedFor[Platform.OS](project).sort()).toEqual(allowed[Platform.OS]);
+  expect(claimedBy[Platform.OS](project)).toEqual([]);
+});
+
+test("a build claims the links of the host that it is given", () => {
+  const paths = ["/w", "/c", "/pair", "/wait/…", "/store/…", "/orders/…"];
+  expect(claimedBy[Platform.OS](projectWith({ APP_LINKS_HOST: "shop.example" }))).toEqual(
+    Platform.select({
+      ios: ["applinks:shop.example"],
+      android: paths.map((path) => `https://shop.example${path}`),
+    }),
+  );
+});
+
+test("an address in place of that host stops the build", () => {
+  const env = jest.replaceProperty(process, "env", { APP_LINKS_HOST: "https://shop.example" });
+  expect(() => jest.requireActual("@/app.config")).toThrow(/^APP_LINKS_HOST must/);
+  env.restore();
 });
 
 test.each([
   ["storestamp://w#l.token", "w#l.token"],
   ["storestamp:///c#l.token", "c#l.token"],
   ["storestamp://store/1?scan=1", "store/1?scan=1"],
+  ["https://shop.example/w#l.token", "w#l.token"],
+  ["https://shop.example/store/1?from=qr", "store/1?from=qr"],
 ])("%s reaches the router as %s", (path, route) => {
   expect(extractExpoPathFromURL([], redirectSystemPath({ path }))).toBe(route);
 });

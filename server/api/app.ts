@@ -5,6 +5,7 @@ import type { Context } from "../context";
 import { mountPage } from "../http/page";
 import { serveLive } from "./live/serveLive";
 import { measureRequests } from "../metrics";
+import { serveAppLinks } from "./appLinks";
 import { closePromptly } from "./closing";
 import { maxJsonKilobytes, sendError } from "./errors";
 import { mount, requireAccessRule } from "./mount";
@@ -42,6 +43,7 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
   for (const page of context.modules.flatMap((module) => module.pages ?? []))
     mountPage(app, context, page);
   serveLive(app, context);
+  serveAppLinks(app, context.phoneApps);
   await serveWebApp(app);
   return app;
 }
