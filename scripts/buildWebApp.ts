@@ -9,9 +9,6 @@ import { glob } from "tinyglobby";
 
 import { buildBoot } from "./buildBoot";
 
-/** Outside `dist/`, so that it never ships. */
-export const phoneFilesFolder = "node_modules/.cache/store-stamp/phone-files";
-
 async function hashSources(): Promise<string> {
   const paths = await glob(["mobile/**", "contract/**", "package-lock.json"], {
     ignore: [
@@ -35,29 +32,18 @@ async function precompress(path: string): Promise<void> {
   await writeFile(`${path}.gz`, await promisify(gzip)(bytes, { level: 9 }));
 }
 
-/** Exports the app for the browser and then runs `finish`, unless that was done from these sources. */
-async function exportOnce(folder: string, env: object, finish?: () => Promise<unknown>) {
-  const stamp = `${folder}-sources.sha256`;
+/** Exports the app for the browser, unless that was done from these sources. */
+export async function buildWebApp(): Promise<void> {
+  const stamp = "dist/web-sources.sha256";
   const sources = await hashSources();
   if (existsSync(stamp) && (await readFile(stamp, "utf8")) === sources) return;
 
-  execSync(`npx expo export --platform web --output-dir ../${folder}`, {
+  execSync("npx expo export --platform web --output-dir ../dist/web", {
     cwd: "mobile",
     stdio: "inherit",
-    env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", ...env },
+    env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
   });
-  await finish?.();
+  await buildBoot("dist/web");
+  await Promise.all((await glob("dist/web/**/*.{js,css,ttf}")).map(precompress));
   await writeFile(stamp, sources);
-}
-
-export function buildWebApp(): Promise<void> {
-  return exportOnce("dist/web", { PHONE_FILES: "" }, async () => {
-    await buildBoot("dist/web");
-    await Promise.all((await glob("dist/web/**/*.{js,css,ttf}")).map(precompress));
-  });
-}
-
-/** For tests: the browser build with the phone's own sheet, touchable and animations. */
-export function buildWithPhoneFiles(): Promise<void> {
-  return exportOnce(phoneFilesFolder, { PHONE_FILES: "1" });
 }

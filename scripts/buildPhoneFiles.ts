@@ -1,3 +1,0 @@
-import { buildWithPhoneFiles } from "./buildWebApp";
-
-await buildWithPhoneFiles();
