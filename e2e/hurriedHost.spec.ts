@@ -31,6 +31,9 @@ test("a tablet shows twelve rows, takes each double tap once, and stays where it
 
   await doubleTap(button(tablet, "1번 호출"), 120);
   await expect(row(tablet, 1)).toContainText(/호출 0:\d\d 전/);
+  const left = async (name) => (await button(tablet, name).boundingBox()).x;
+  expect(await left("1번 착석")).toBeCloseTo(await left("2번 착석"), -1);
+  expect(await left("1번 다시 호출")).toBeLessThan(await left("1번 착석"));
   await doubleTap(button(tablet, "5번 호출"), 650);
   await expect.poll(async () => (await top(5)) < (await top(2))).toBe(true);
   await doubleTap(button(tablet, "1번 착석"), 400);

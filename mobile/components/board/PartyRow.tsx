@@ -29,7 +29,6 @@ export default function PartyRow(props: PartyRowProps) {
   const isWide = useIsWide();
   const isRoomy = useIsRoomy();
   const isCalled = party.state === "called";
-  const [next, other] = isCalled ? (["seat", "call"] as const) : (["call", "seat"] as const);
   // A seated party leaves the list, and a phone has no panel that would keep its picks in view.
   const opensPicks = !isWide && isCalled && (party.pickCount > 0 || party.note !== "");
   const fill = selected ? "bg-brand-soft" : isCalled ? "bg-warn-soft" : "bg-surface";
@@ -77,15 +76,22 @@ export default function PartyRow(props: PartyRowProps) {
         <ActionButton party={party} action="restore" variant="secondary" />
       ) : (
         <>
-          {isRoomy && (
-            <ActionButton party={party} action={other} variant="secondary" onDone={onSelect} />
+          {(isRoomy || !isCalled) && (
+            <ActionButton
+              party={party}
+              action="call"
+              variant={isCalled ? "secondary" : "primary"}
+              onDone={onSelect}
+            />
           )}
-          <ActionButton
-            party={party}
-            action={next}
-            variant={isCalled ? "dark" : "primary"}
-            onDone={opensPicks ? onMore : onSelect}
-          />
+          {(isRoomy || isCalled) && (
+            <ActionButton
+              party={party}
+              action="seat"
+              variant={isCalled ? "dark" : "secondary"}
+              onDone={opensPicks ? onMore : onSelect}
+            />
+          )}
         </>
       )}
       {isWide && (
