@@ -74,16 +74,6 @@ export class Person {
     }
   }
 
-  /** On a phone, the tray's bar covers the buttons beside the keypad's title. */
-  async uncoverHeader(): Promise<void> {
-    await expect.poll(() => this.hasSentAll(), { timeout: 30_000 }).toBe(true);
-    await this.goTo("웨이팅");
-    await this.clearTray();
-    const done = this.button("닫기", this.tray);
-    while ((await done.count()) > 0) await done.first().tap();
-    await this.goTo("적립");
-  }
-
   /** The device has nothing left to send. */
   async hasSentAll(): Promise<boolean> {
     return this.page.evaluate(() =>

@@ -74,12 +74,10 @@ export async function rewards({ shop: { api }, dice, openPhone }: Rush): Promise
       async "both double today, one earns, and the other ends it"() {
         await both(async (person) => {
           await person.page.goto("/staff");
-          await person.uncoverHeader();
           await person.tap(person.button("오늘 2배"));
         });
         await both((person) => confirm(person, "2배 적립 시작"));
         const [earner, ender] = dice.shuffled(pair);
-        await ender.uncoverHeader();
         await findRegular(earner);
         await earner.tap(earner.button("스탬프 2개 적립"));
         await confirm(earner, /더 적립$/);

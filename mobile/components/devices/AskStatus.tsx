@@ -35,7 +35,8 @@ interface AskStatusProps {
 /** What has become of the amount that was last sent to the counter tablet. */
 export default function AskStatus({ till, compact, children }: AskStatusProps) {
   const { t } = useTranslation();
-  const { tablet } = useCounterTablet();
+  // This comes and goes while staff type, and `AskButton` keeps the reply fresh meanwhile.
+  const { tablet } = useCounterTablet(true, Infinity);
   const cancel = useApiMutation(cancelAsk);
   const ask = tablet?.ask;
   const isTyping = useSale(till, (sale) => Boolean(ask) && hasBegun(sale));

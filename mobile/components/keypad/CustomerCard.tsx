@@ -1,5 +1,6 @@
 import { earn, getCounter } from "@store-stamp/contract/loyalty/counterEndpoints";
 import type { RuleNow } from "@store-stamp/contract/loyalty/ruleEndpoints";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -101,11 +102,11 @@ function Content({ lookup, ...view }: CustomerCardProps) {
       message={rule.promotion ? offerName(rule.promotion) : ruleSummary(rule)}
     />
   );
-  return waitingFor ? hint : <AskStatus {...{ till, compact }}>{hint}</AskStatus>;
+  return waitingFor === "sending" ? hint : <AskStatus {...{ till, compact }}>{hint}</AskStatus>;
 }
 
 /** Whoever the digits name, or else the last confirmation. Its least height keeps the rest still. */
-export default function CustomerCard(props: CustomerCardProps) {
+export default memo(function CustomerCard(props: CustomerCardProps) {
   const { t } = useTranslation();
   const size = props.compact ? "min-h-[84px] gap-1.5 px-3 py-0.5" : "min-h-[244px] gap-3 p-4";
   return (
@@ -117,4 +118,4 @@ export default function CustomerCard(props: CustomerCardProps) {
       <Content {...props} />
     </View>
   );
-}
+});

@@ -8,7 +8,7 @@ import { amountOf } from "@/store/sale";
 
 import { namedAmount } from "./keypadText";
 
-interface EarnButtonProps {
+export interface EarnButtonProps {
   till: Till;
   rule: RuleNow;
   disabled: boolean;

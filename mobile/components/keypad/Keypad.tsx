@@ -9,51 +9,49 @@ import OfflineBanner from "@/components/ui/OfflineBanner";
 import { useOnline } from "@/hooks/api/useOnline";
 import { useCounterEarn } from "@/hooks/keypad/useCounterEarn";
 import { useCounterLayout } from "@/hooks/keypad/useCounterLayout";
-import {
-  searchableDigits,
-  useCustomerLookup,
-  useSearchedDigits,
-} from "@/hooks/keypad/useCustomerLookup";
-import { useTill } from "@/hooks/keypad/useSale";
+import { searchableDigits } from "@/hooks/keypad/useCustomerLookup";
+import { type Till, useFound } from "@/hooks/keypad/useSale";
 import { useOwnStore } from "@/hooks/store/useOwnStore";
 import { amountOf } from "@/store/sale";
 
 import CounterActivity from "./CounterActivity";
-import CustomerCard from "./CustomerCard";
+import CustomerLookup from "./CustomerLookup";
 import KeypadLayout from "./KeypadLayout";
 import KeypadTray from "./KeypadTray";
 import PadCard from "./PadCard";
 import SaleSheets from "./SaleSheets";
 import StampsStepper from "./StampsStepper";
 
+function FoundNote({ till }: { till: Till }) {
+  const found = useFound(till);
+  return found && <RegularNote customer={found.customer} />;
+}
+
 interface KeypadProps {
-  /** Give the keypad the rule's type as its `key`: a sale is for stamps or for points. */
+  till: Till;
   rule: RuleNow;
 }
 
-export default function Keypad({ rule }: KeypadProps) {
+export default function Keypad({ till, rule }: KeypadProps) {
   const { t } = useTranslation();
   const layout = useCounterLayout();
   const online = useOnline();
   const store = useOwnStore().data;
   const isEarning = store?.services.stamps !== false;
 
-  const till = useTill(rule.type);
-  const searched = useSearchedDigits(till);
-  const lookup = useCustomerLookup(till, searched);
   const { earnFor, confirm } = useCounterEarn(till, rule);
-  const found = lookup.state === "found" ? lookup : null;
   const compact = layout === "phone";
 
   function submit() {
     const sale = till.store.getState();
-    // Never act on a preview of digits that have since changed.
-    if (searched !== searchableDigits(sale) || lookup.state === "loading") return;
+    const { lookup, digits, chosenId } = till.preview.getState();
+    const isOutdated = digits !== searchableDigits(sale) || chosenId !== sale.chosenId;
+    if (isOutdated || lookup.state === "loading") return;
     if (lookup.state === "offered")
       till.dispatch({ type: "chosen", customerId: lookup.customerId });
-    else if (!found) till.dispatch({ type: "goTo", step: { name: "number" } });
+    else if (lookup.state !== "found") till.dispatch({ type: "goTo", step: { name: "number" } });
     else if (amountOf(sale) === 0) till.dispatch({ type: "goTo", step: { name: "amount" } });
-    else if (isEarning) earnFor(found);
+    else if (isEarning) earnFor(lookup);
   }
 
   const alerts = (
@@ -68,19 +66,13 @@ export default function Keypad({ rule }: KeypadProps) {
       <KeypadLayout
         layout={layout}
         alerts={alerts}
-        tray={<KeypadTray {...{ till, compact }} />}
+        tray={<KeypadTray till={till} />}
         pad={
-          <PadCard
-            {...{ till, rule, compact }}
-            standIn={found && "customerId" in found.who ? found.customer.maskedPhone : undefined}
-            canEarn={found !== null && isEarning}
-            disabled={!online}
-            onSubmit={submit}
-          />
+          <PadCard {...{ till, rule, compact, isEarning }} disabled={!online} onSubmit={submit} />
         }
         customer={
-          <CustomerCard
-            {...{ till, rule, lookup, compact, isEarning }}
+          <CustomerLookup
+            {...{ till, rule, compact, isEarning }}
             look={cardStyle(rule.look, store?.category)}
             onEarn={earnFor}
           />
@@ -95,7 +87,7 @@ export default function Keypad({ rule }: KeypadProps) {
         }
         activity={
           <>
-            {compact && found && <RegularNote customer={found.customer} />}
+            {compact && <FoundNote till={till} />}
             <CounterActivity />
           </>
         }

@@ -26,7 +26,10 @@ interface KeypadLayoutProps extends Record<
   layout: ReturnType<typeof useCounterLayout>;
 }
 
-/** On a tablet nothing that appears ever moves the keys. On a phone they fill the first screen. */
+/**
+ * On a tablet nothing that appears ever moves the keys. On a phone they fill the first screen,
+ * and the tray is in the header.
+ */
 export default function KeypadLayout({
   layout,
   alerts,
@@ -72,8 +75,6 @@ export default function KeypadLayout({
   }
   return (
     <View className="flex-1" onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}>
-      {/* Over the store's name, above the tabs. */}
-      <View className="absolute inset-x-0 bottom-full mb-16">{tray}</View>
       <Column>
         <View className="gap-2" style={{ minHeight: Math.min(room - 8, tallestOnPhone) }}>
           {alerts}

@@ -18,7 +18,7 @@ import EnterAgainButton from "./EnterAgainButton";
 interface KeypadTrayProps {
   till: Till;
   /** A phone has no room for the tray without moving the keys, so it shows one bar that opens it. */
-  compact: boolean;
+  compact?: boolean;
 }
 
 export default function KeypadTray({ till, compact }: KeypadTrayProps) {
@@ -45,14 +45,22 @@ export default function KeypadTray({ till, compact }: KeypadTrayProps) {
     <View role={tone === "danger" ? "alert" : "status"}>
       <Touchable
         onPress={() => setOpen(true)}
-        className={`min-h-14 flex-row items-center gap-2 rounded-2xl border px-3 ${soft} ${line}`}
+        className={`flex-row items-center gap-1.5 rounded-2xl border px-2 ${soft} ${line}`}
       >
-        <Icon name={icon} size={18} color={iconColor} />
-        <Text variant="caption" color={text} numberOfLines={2} className="flex-1">
+        {writes.length > 1 ? (
+          <Badge tone={tone} label={String(writes.length)} />
+        ) : (
+          <Icon name={icon} size={18} color={iconColor} />
+        )}
+        <Text
+          variant="tag"
+          color={text}
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.3}
+          className="flex-1"
+        >
           {message}
         </Text>
-        {writes.length > 1 && <Badge tone="neutral" label={String(writes.length)} />}
-        <Icon name="chevron-forward" size={18} color={iconColor} />
       </Touchable>
       <Sheet open={isOpen} title={t("writes.title")} onClose={close}>
         {tray}

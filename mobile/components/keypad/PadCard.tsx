@@ -5,21 +5,23 @@ import { View } from "react-native";
 import AskButton from "@/components/devices/AskButton";
 import DigitPad from "@/components/pad/DigitPad";
 import PadSurface from "@/components/pad/PadSurface";
-import { type Till, useSale } from "@/hooks/keypad/useSale";
+import { type Till, useFound, useSale } from "@/hooks/keypad/useSale";
 
-import EarnButton from "./EarnButton";
+import EarnButton, { type EarnButtonProps } from "./EarnButton";
 import FieldTile from "./FieldTile";
 import SaleNumber from "./SaleNumber";
 import StampsStepper from "./StampsStepper";
 import WonDigits from "./WonDigits";
 
+function EarnForFound({ disabled, ...button }: EarnButtonProps) {
+  return <EarnButton {...button} disabled={!useFound(button.till) || disabled} />;
+}
+
 interface PadCardProps {
   till: Till;
   rule: RuleNow;
   compact: boolean;
-  /** The masked number of a regular who was chosen by the last four digits. */
-  standIn?: string;
-  canEarn: boolean;
+  isEarning: boolean;
   disabled: boolean;
   onSubmit: () => void;
 }
@@ -28,8 +30,7 @@ export default function PadCard({
   till,
   rule,
   compact,
-  standIn,
-  canEarn,
+  isEarning,
   disabled,
   onSubmit,
 }: PadCardProps) {
@@ -40,7 +41,6 @@ export default function PadCard({
     <SaleNumber
       till={till}
       label={t("keypad.customerPhone")}
-      standIn={standIn}
       hideLabel={compact}
       size={compact ? (isPoints ? "small" : "regular") : "large"}
     />
@@ -71,7 +71,12 @@ export default function PadCard({
         onSubmit={onSubmit}
       />
       <AskButton till={till} rule={rule} disabled={disabled}>
-        <EarnButton till={till} rule={rule} disabled={disabled || !canEarn} onPress={onSubmit} />
+        <EarnForFound
+          till={till}
+          rule={rule}
+          disabled={disabled || !isEarning}
+          onPress={onSubmit}
+        />
       </AskButton>
     </PadSurface>
   );

@@ -75,14 +75,16 @@ test("the last customer's Redeem goes with the next one's first digit", async ()
   expect(screen.queryByRole("button", { name: /혜택 사용/ })).toBeNull();
 });
 
-test("a digit that completes nothing redraws only the number", async () => {
-  await openApp("/staff", owner);
+test("neither a digit nor the look-up that it starts redraws the pad", async () => {
   const drawn = jest.spyOn(surface, "default");
-  await tap(..."000");
-  expect(screen.getByText("010-000•-••••")).toBeOnTheScreen();
-  expect(drawn).not.toHaveBeenCalled();
-  await tap("0");
+  await openApp("/staff", owner);
   expect(drawn).toHaveBeenCalled();
+  drawn.mockClear();
+  await tap(..."0000");
+  await tap(..."5678");
+  expect(screen.getByText("010-0000-5678")).toBeOnTheScreen();
+  expect(button("스탬프 1개 적립")).toBeEnabled();
+  expect(drawn).not.toHaveBeenCalled();
   drawn.mockRestore();
 });
 
@@ -91,9 +93,9 @@ test("a first earn comes from a keyboard, under the privacy text, and records it
   server.on(lookUpCustomer, () => reply(nobody));
   await openApp("/staff", owner);
   const keyboard = screen.getByTestId("hardware-keys", { includeHiddenElements: true });
-  fireEvent.changeText(keyboard, "+82 10-0000-5679");
-  fireEvent(keyboard, "keyPress", { nativeEvent: { key: "Backspace" } });
-  fireEvent.changeText(keyboard, "8");
+  fireEvent.changeText(keyboard, `${keyboard.props.value}+82 10-0000-5679`);
+  fireEvent.changeText(keyboard, keyboard.props.value.slice(0, -1));
+  fireEvent.changeText(keyboard, `${keyboard.props.value}8`);
   await passTime();
   expect(screen.getByText("개인정보 수집·이용 안내")).toBeOnTheScreen();
   fireEvent(keyboard, "submitEditing");

@@ -22,10 +22,12 @@ interface StaffScreenProps extends Omit<ScreenProps, "header" | "wide"> {
   section: (typeof sections)[number];
   /** A button of this section's own, in the header. */
   action?: ReactNode;
+  /** Drawn over the store's name, where it moves nothing and covers no button. */
+  overName?: ReactNode;
 }
 
 /** A `Screen` under the store's name and the five sections of staff mode. */
-export default function StaffScreen({ section, action, ...screen }: StaffScreenProps) {
+export default function StaffScreen({ section, action, overName, ...screen }: StaffScreenProps) {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const { width } = useWindowDimensions();
@@ -62,14 +64,12 @@ export default function StaffScreen({ section, action, ...screen }: StaffScreenP
   const header = (
     <>
       <View className="flex-row items-center gap-2">
-        <Text
-          variant={isWide ? "title" : "heading"}
-          role="heading"
-          numberOfLines={1}
-          className="flex-1"
-        >
-          {store?.name ?? t("staff.mode")}
-        </Text>
+        <View className="min-h-11 flex-1 justify-center">
+          <Text variant={isWide ? "title" : "heading"} role="heading" numberOfLines={1}>
+            {store?.name ?? t("staff.mode")}
+          </Text>
+          {overName && <View className="absolute inset-x-0 top-0">{overName}</View>}
+        </View>
         <TroubleButton hasRoom={inOneRow ? width >= roomyRowWidth : isWide} />
         {isWide && (store?.services.waitlist || store?.services.order) && <SoundOffButton />}
         {action}

@@ -7,7 +7,7 @@ import type { Point } from "@/services/tapGuard";
 export interface TouchableProps extends TapProps {
   role?: "button" | "link" | "tab" | "radio" | "checkbox" | "switch";
   disabled?: boolean;
-  /** A pad's key, which two thumbs may overlap on. A phone needs nothing special for that. */
+  /** A pad's key, which two thumbs may overlap on, and which has a pressed look of its own. */
   isKey?: boolean;
   className?: string;
   children?: ReactNode;
@@ -32,7 +32,7 @@ export default function Touchable({
   onPress,
   repeats,
   meaning,
-  isKey: _isKey,
+  isKey,
   ...rest
 }: TouchableProps) {
   const tap = useTap({ onPress, repeats, meaning: rest["aria-label"] ?? meaning });
@@ -40,7 +40,7 @@ export default function Touchable({
     <Pressable
       role={role}
       onPress={(event) => tap(placeOf(event))}
-      className={`min-h-11 min-w-11 active:opacity-70 ${className}`}
+      className={`min-h-11 min-w-11 ${isKey ? "" : "active:opacity-70"} ${className}`}
       {...rest}
     />
   );

@@ -35,7 +35,7 @@ addEventListener(
   { capture: true },
 );
 
-/** The browser's own button. A `Pressable` would render again at every hover, focus and press. */
+/** The browser's own button. Its `Pressable` loses overlapping touches, and Space on a checkbox. */
 export default function Touchable({
   className = "",
   onPress,
@@ -52,7 +52,7 @@ export default function Touchable({
       onClick={({ detail, clientX: x, clientY: y }) => tap(detail === 0 ? "enter" : { x, y })}
       onKeyDown={(event) => event.repeat && event.key === "Enter" && event.preventDefault()}
       {...(isKey && tapOnLift(tap))}
-      className={`touchable min-h-11 min-w-11 enabled:active:opacity-70 ${className}`}
+      className={`touchable min-h-11 min-w-11 ${isKey ? "" : "enabled:active:opacity-70"} ${className}`}
       {...rest}
     />
   );

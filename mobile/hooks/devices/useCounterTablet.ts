@@ -7,8 +7,8 @@ import { usePreferences } from "@/store/preferences";
 export const askPollMs = 700;
 
 /** The store's counter tablets, and the one that this keypad sends to. */
-export function useCounterTablet(poll: number | true = true) {
-  const tablets = useApiQuery(listCounterTablets, {}, { poll }).data?.items ?? [];
+export function useCounterTablet(poll: number | true = true, staleMs?: number) {
+  const tablets = useApiQuery(listCounterTablets, {}, { poll, staleMs }).data?.items ?? [];
   const chosenId = usePreferences((preferences) => preferences.counterTabletId);
   return { tablets, tablet: tablets.find(({ id }) => id === chosenId) ?? tablets[0] };
 }

@@ -10,7 +10,7 @@ import { usableDigits } from "@/store/digitEntry";
 import type { FoundCustomer, Sale } from "@/store/sale";
 import { wholePhone } from "@/utils/digitFormats";
 
-import { type Till, useSale } from "./useSale";
+import type { Till } from "./useSale";
 
 export type Lookup =
   | { state: "typing" | "loading" | "noMatch" }
@@ -18,6 +18,13 @@ export type Lookup =
   | { state: "tie"; matches: number }
   | { state: "offered"; customer: CounterCustomer; customerId: string }
   | ({ state: "found" } & FoundCustomer);
+
+/** What the customer's card shows, and what the sale held when that was looked up. */
+export interface Preview {
+  lookup: Lookup;
+  digits: string;
+  chosenId: string | null;
+}
 
 /** It calls for the privacy text, even if the customer has a card that came from an import. */
 export function isFirstEarn({ lastEarnAt }: CounterCustomer): boolean {
@@ -44,10 +51,9 @@ export function useSearchedDigits({ store }: Till): string {
 }
 
 /** Who the last four digits, or all eight, name. With none, the regular whom the sale has chosen. */
-export function useCustomerLookup(till: Till, digits: string): Lookup {
+export function useCustomerLookup(digits: string, chosenId: string | null): Lookup {
   const phone = wholePhone(digits);
   const lastFour = phone ? "" : digits;
-  const chosenId = useSale(till, (sale) => sale.chosenId);
   const who = phone ? { phone } : chosenId && !lastFour ? { customerId: chosenId } : null;
   const named = useApiQuery(lookUpCustomer, who && { body: who });
   const byLastFour = useApiQuery(matchLastFour, lastFour ? { body: { lastFour } } : null);

@@ -2,14 +2,23 @@ import { spendCoupon } from "@store-stamp/contract/coupons/endpoints";
 import { redeem } from "@store-stamp/contract/loyalty/cardEndpoints";
 import { handOverVoucher, undoEntry } from "@store-stamp/contract/loyalty/counterEndpoints";
 import type { CardType } from "@store-stamp/contract/loyalty/rule";
-import { useCallback, useEffect, useState } from "react";
+import { useCallback, useEffect, useMemo } from "react";
 import { createStore, type StoreApi, useStore } from "zustand";
 
 import { useHoldRelease } from "@/hooks/duty/useDuty";
 import { endpointName } from "@/services/api/client";
 import { useWrites } from "@/services/writes/write";
 import type { DigitTarget } from "@/store/digitEntry";
-import { advance, hasBegun, newSale, type Sale, type SaleEvent } from "@/store/sale";
+import {
+  advance,
+  type FoundCustomer,
+  hasBegun,
+  newSale,
+  type Sale,
+  type SaleEvent,
+} from "@/store/sale";
+
+import type { Preview } from "./useCustomerLookup";
 
 /** How long a confirmation stays before it makes way for the next customer. */
 export const receiptMs = 6_000;
@@ -19,6 +28,7 @@ const spentReceiptMs = 60_000;
 /** The sale under way, kept outside React so that a key press redraws only what shows it. */
 export interface Till extends DigitTarget {
   store: StoreApi<Sale>;
+  preview: StoreApi<Preview>;
   dispatch: (event: SaleEvent) => void;
 }
 
@@ -27,6 +37,11 @@ function createTill(type: CardType): Till {
   const dispatch = (event: SaleEvent) => store.setState((sale) => advance(sale, event), true);
   return {
     ...{ store, dispatch },
+    preview: createStore<Preview>(() => ({
+      lookup: { state: "typing" },
+      digits: "",
+      chosenId: null,
+    })),
     press: (key) => dispatch({ type: "key", key }),
     paste: (text) => dispatch({ type: "paste", text }),
   };
@@ -47,18 +62,33 @@ function followWrites({ dispatch }: Till): () => void {
   });
 }
 
-export function useTill(type: CardType): Till {
-  const [till] = useState(() => createTill(type));
-  const receipt = useSale(till, (sale) => sale.receipt);
-  useEffect(() => followWrites(till), [till]);
-  useHoldRelease(useCallback(() => hasBegun(till.store.getState()), [till]));
-  useEffect(() => {
+function expireReceipts({ store, dispatch }: Till): () => void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const stop = store.subscribe(({ receipt }, before) => {
+    if (receipt === before.receipt) return;
+    clearTimeout(timer);
     if (!receipt) return;
     const lastsMs = receipt.kind === "spent" && receipt.mayEarn ? spentReceiptMs : receiptMs;
-    const timer = setTimeout(() => till.dispatch({ type: "receiptOver" }), lastsMs);
-    return () => clearTimeout(timer);
-  }, [till, receipt]);
+    timer = setTimeout(() => dispatch({ type: "receiptOver" }), lastsMs);
+  });
+  return () => {
+    stop();
+    clearTimeout(timer);
+  };
+}
+
+/** A sale is for stamps or for points, so another `type` begins anew. It never redraws its caller. */
+export function useTill(type: CardType): Till {
+  const till = useMemo(() => createTill(type), [type]);
+  useEffect(() => followWrites(till), [till]);
+  useEffect(() => expireReceipts(till), [till]);
+  useHoldRelease(useCallback(() => hasBegun(till.store.getState()), [till]));
   return till;
+}
+
+/** The customer whose card is on screen. */
+export function useFound(till: Till): FoundCustomer | null {
+  return useStore(till.preview, ({ lookup }) => (lookup.state === "found" ? lookup : null));
 }
 
 export function useSale<Part>(till: Till, pick: (sale: Sale) => Part): Part {
