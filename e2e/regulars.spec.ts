@@ -1,6 +1,8 @@
 import { readFileSync } from "node:fs";
 
-import { expect, expectAccessible, newPhone, test } from "./support/fixtures";
+import { listCards, redeem } from "../contract/loyalty/cardEndpoints";
+import { setRule } from "../contract/loyalty/ruleEndpoints";
+import { expect, expectAccessible, newPhone, pointRule, test } from "./support/fixtures";
 import {
   button,
   confirm,
@@ -10,6 +12,7 @@ import {
   tapDigits,
   tapPhone,
 } from "./support/keypad";
+import { doubleTap } from "./support/touch";
 
 const field = (page, name) => page.getByRole("textbox", { name });
 
@@ -83,6 +86,67 @@ test("staff name a regular, find them, and move them to a new number", async ({
   await openKeypad(tablet);
   await tapDigits(tablet, renewed.slice(-4));
   await expect(customerCard(tablet)).toContainText(`김가온 2 · ${renewed.slice(-4)}`);
+});
+
+test("what came before a change of number is undone at the new one", async ({ api, openPhone }) => {
+  const { id: storeId, owner } = await api.createStore();
+  const [before, after] = [await api.signIn(), await api.signIn()];
+  const [page, customer] = [
+    await openPhone({ as: owner, touch: true }),
+    await openPhone({ as: after }),
+  ];
+  async function confirmTwice(name) {
+    await doubleTap(button(page.getByRole("dialog"), name));
+    await expect(page.getByRole("dialog")).toBeHidden();
+  }
+
+  await page.goto("/staff/import");
+  const buffer = Buffer.from(`phone,stamps\n${before.phone},7`);
+  await page
+    .getByLabel("파일 선택")
+    .setInputFiles({ name: "단골.csv", mimeType: "text/csv", buffer });
+  await page.getByRole("button", { name: /1명.*가져오기/ }).click();
+  await confirmTwice("가져오기");
+  await expect(page.getByText("고객을 가져왔어요")).toBeVisible();
+  await api.earn(owner, before.phone, 2);
+  const { cardId } = await api.earn(owner, before.phone, 1);
+  await api.call(redeem, { params: { id: cardId } }, before);
+
+  await page.goto("/staff/customers");
+  await page.getByRole("button", { name: masked(before.phone) }).click();
+  await button(page, "다른 번호로 옮기기").click();
+  await field(page, "받을 번호").fill(after.phone);
+  await page.getByRole("checkbox", { name: "교환권 1장" }).click();
+  await confirmTwice("옮기기");
+  await expect(page.getByText("제공할 교환권")).toBeHidden();
+  for (const { phone } of [before, after])
+    await expect.poll(async () => (await api.messagesTo(phone))[0]?.body).toMatch(/교환권을.*옮/);
+
+  await customer.goto("/cards");
+  await customer.getByRole("button", { name: /모퉁이 커피/ }).click();
+  await page.goto("/staff/customers");
+  await page.getByRole("button", { name: masked(after.phone) }).click();
+  await doubleTap(page.getByRole("button", { name: /혜택 받음.*이전 번호/ }));
+  await confirmTwice("사용 취소");
+  await expect(customer.getByText("10 / 10", { exact: true }).last()).toBeVisible();
+  await page.getByRole("button", { name: /스탬프 적립.*이전 번호.*\+1/ }).click();
+  await confirmTwice("적립 취소");
+  await expect(customer.getByText("9 / 10", { exact: true }).last()).toBeVisible();
+
+  await api.call(
+    setRule,
+    { params: { storeId }, body: { ...pointRule, pointsPerStamp: 300 } },
+    owner,
+  );
+  await customer.goto("/cards");
+  await expect(customer.getByRole("button", { name: /2,700P/ })).toBeVisible();
+  await page.goto("/staff/import");
+  await button(page, "단골.csv 되돌리기").click();
+  await confirmTwice("되돌리기");
+  await expect(page.getByText("되돌리기 완료").first()).toBeVisible();
+  await customer.reload();
+  await expect(customer.getByRole("button", { name: /600P/ })).toBeVisible();
+  expect((await api.call(listCards, {}, before)).items).toEqual([]);
 });
 
 test("a menu is pasted in, exported, and changed by a file", async ({ api, openPhone }) => {
