@@ -197,6 +197,7 @@ describe("an undo of stamps that became points", () => {
       { earned: 5, imported: 7, left: { stamp: 0, point: 1_500 } },
       { earned: 10, imported: 4, left: { stamp: 10 } },
       { earned: 2, imported: 3, left: { stamp: 0, point: 600 }, changesTo: newNumber() },
+      { earned: 6, imported: 4, left: { stamp: 0, point: 1_800 } },
     ].map((one) => ({ ...one, phone: newNumber() }));
     const done = await store.commit(listOf(...people.map((one) => [one.phone, one.imported])));
     for (const { phone, earned } of people) if (earned) await store.earn(phone, earned);

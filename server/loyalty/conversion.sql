@@ -27,8 +27,7 @@ declare
 begin
   return query
     select e.id, lot.card_id, lot.remaining / rate
-    from ledger_entries e,
-    lateral (select * from lots where card_id = app.holder_of(e.card_id, e.id) and entry_id = e.id offset 0) lot
+    from ledger_entries e, app.lot_of(app.holder_of(e.card_id, e.id), e.id) lot
     where (e.id = first_id or e.origin_id = first_id) and lot.remaining >= rate and (lot.valid_through < p_today) is not true
       and not exists (select from ledger_entries where undoes_id = e.id offset 0);
 end $$;
@@ -75,7 +74,7 @@ begin
 end $$;
 
 -- Turns points back until a locked card has the p_stamps of an entry again, so that no whole reward
--- pays for taking them. It gives Unconverted in conversion.ts, or null if none came back.
+-- pays for taking them. It gives Unconverted in conversion.ts, or null if the store has converted none since.
 create function app.unconvert_for(
   p_card_id uuid, p_entry_id bigint, p_stamps int, p_business_day date, p_today date, p_now timestamptz
 ) returns jsonb language plpgsql as $$
@@ -83,14 +82,17 @@ declare
   debit ledger_entries;
   owed int := p_stamps;
   returned int;
-  unconverted jsonb;
+  last_version int := (
+    select max(r.version) from ledger_entries e join loyalty_rules r on r.store_id = e.store_id
+    where e.id = p_entry_id and r.version > coalesce(e.rule_version, 0) and r.points_per_stamp is not null and r.undone_at is null);
 begin
   for debit in select * from app.conversions_since(p_card_id, p_entry_id) loop
     exit when owed <= 0;
     returned := app.unconvert_stamps(debit, p_business_day, p_today, p_now);
     continue when returned = 0;
     owed := owed - returned;
-    unconverted := jsonb_build_object('id', p_card_id, 'version', debit.rule_version, 'spare', greatest(-owed, 0));
+    last_version := debit.rule_version;
   end loop;
-  return unconverted;
+  return case when last_version is not null
+    then jsonb_build_object('id', p_card_id, 'version', last_version, 'spare', greatest(-owed, 0)) end;
 end $$;

@@ -64,7 +64,7 @@ export async function advanceConversion(scope: Scope, rule: RuleRow): Promise<vo
     .where(isVersion(rule));
 }
 
-/** A card that got stamps back from this version's conversion, `spare` more than a correction took. */
+/** A card to convert again by this version. It got back `spare` more stamps than a correction took. */
 export interface Unconverted {
   id: string;
   version: number;
@@ -92,7 +92,8 @@ export async function convertAgain(scope: Scope, storeId: string, unconverted: U
   await scope.db.execute(
     sql`select app.convert_stamps(r, card.id, card.stamps, card."lastDay", ${await momentAt(scope, storeId)})
         from json_to_recordset(${JSON.stringify(loose)}::text::json) card (id uuid, version int, stamps int, "lastDay" date)
-        join loyalty_rules r on r.store_id = ${storeId} and r.version = card.version where card.stamps > 0`,
+        join loyalty_rules r on r.store_id = ${storeId} and r.version = card.version
+        where card.stamps > 0 and (card."lastDay" < ${seoulDay(scope.now)}) is not true`,
   );
 }
 

@@ -10,12 +10,13 @@ import { and, eq, getTableColumns, sql } from "drizzle-orm";
 
 import { type Staff, creditOf } from "../auth/caller";
 import type { Scope } from "../context";
+import { firstRow } from "../db/query";
 import { found } from "../http/found";
 import { cardOfStore } from "./cards";
 import { takeBackEarn } from "./conversion";
 import { type Author, announceEntry, postEntry, settleCard } from "./posting";
 import { purchaseOf, returnedFrom } from "./returns";
-import { type EntryRow, ledgerEntries, lots, vouchers } from "./tables";
+import { type EntryRow, ledgerEntries, vouchers } from "./tables";
 import { lockVoucher } from "./vouchers";
 
 /** An entry, and the card that has it now: another than its own after a change of number. */
@@ -69,10 +70,10 @@ export async function refuseIfUndone({ db }: Scope, entry: EntryRow): Promise<vo
 
 /** What an earn gave, less what of it was returned or has expired, and the last day of its points. */
 export async function standingPartOf(scope: Scope, earn: HeldEntry) {
-  const [lot] = await scope.db
-    .select()
-    .from(lots)
-    .where(and(eq(lots.cardId, earn.holderId), eq(lots.entryId, earn.id)));
+  const lot = await firstRow<{ expired: number; validThrough: string | null }>(
+    scope.db,
+    sql`select expired, valid_through as "validThrough" from app.lot_of(${earn.holderId}, ${earn.id})`,
+  );
   const returned = await returnedFrom(scope, earn);
   return {
     amount: Math.max(earn.delta - returned.points - (lot?.expired ?? 0), 0),

@@ -27,9 +27,17 @@ returns setof imported_cards language sql stable as $$
 $$;
 
 -- Works out again what a locked card says of its customer, after something was taken back or moved.
-create function app.recount_visits(p_card_id uuid)
+-- Nothing changes if that was an earn of p_lost_day and another of that day stands.
+create function app.recount_visits(p_card_id uuid, p_lost_day date default null)
 returns void language plpgsql as $$
 begin
+  if p_lost_day is not null and exists (
+    select from app.entries_of(p_card_id) e
+    where visit_day = p_lost_day and not exists (select from ledger_entries where undoes_id = e.id offset 0)
+  ) then
+    return;
+  end if;
+  with entries as materialized (select id, kind, visit_day, undoes_id from app.entries_of(p_card_id))
   update cards set
     visits = standing.days + coalesce(imported.visits, 0),
     first_visit_day = standing.first_day,
@@ -37,9 +45,9 @@ begin
     is_imported = imported.visits is not null,
     is_void = balance = 0 and standing.entries = 0 and imported.visits is null
   from (select count(*) as entries, count(distinct visit_day) as days, min(visit_day) as first_day, max(visit_day) as last_day
-        from app.entries_of(p_card_id) e
+        from entries
         where (visit_day is not null or kind in ('redeem', 'adjust', 'convert_in'))
-          and not exists (select from ledger_entries where undoes_id = e.id offset 0)) standing,
+          and id not in (select undoes_id from entries where undoes_id is not null)) standing,
        (select max(visits) as visits from app.imports_of(p_card_id)) imported
   where id = p_card_id;
 end $$;

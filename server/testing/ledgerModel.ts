@@ -33,7 +33,12 @@ export class LedgerModel {
     const converted = pointsPerStamp ? loose : [];
     if (converted.length === 0 && isDeepStrictEqual(rule, before?.rule)) return before;
 
-    const change = { version: this.changes.length, day: this.today, rule, pointsPerStamp };
+    const change = {
+      version: this.changes.length,
+      day: this.today,
+      rule,
+      pointsPerStamp: converted.length > 0 && pointsPerStamp,
+    };
     this.changes.push(change);
     change.conversions = [];
     for (const { card, stamps } of converted) this.convert(change, card, stamps);
@@ -202,9 +207,15 @@ export class LedgerModel {
     if (owed > card.units.length) return null;
     for (const conversion of needed) this.unconvert(conversion);
     const taken = this.take(card, this.standingOf(earn), earn);
-    if (needed.length === 0) return taken;
+    const change =
+      needed.at(-1)?.change ??
+      this.changes.findLast(
+        (one) => one.pointsPerStamp && !one.undone && one.version > earn.version,
+      );
+    if (!change || change.day + (change.rule.pointExpiryDays || Infinity) < this.today)
+      return taken;
     const loose = this.rule.type === "point" ? this.looseStampsOf(card) : -owed;
-    if (loose > 0) this.convert(needed.at(-1).change, card, loose);
+    if (loose > 0) this.convert(change, card, loose);
     return taken;
   }
 
