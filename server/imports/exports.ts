@@ -9,6 +9,7 @@ import { sql } from "drizzle-orm";
 
 import type { Scope } from "../context";
 import { rows } from "../db/query";
+import { giveWay } from "./steps";
 
 export type Cell = string | number | null;
 
@@ -87,9 +88,11 @@ export async function toCsv(
 }
 
 /** Reads a page at a time, holding no transaction open while the client takes its time. */
-async function* inPages<Row>(read: (after: Row | undefined) => Promise<Row[]>) {
-  for (let page = await read(undefined); page.length > 0; page = await read(page.at(-1)))
+async function* inPages<Row>(scope: Scope, read: (after: Row | undefined) => Promise<Row[]>) {
+  for (let page = await read(undefined); page.length > 0; page = await read(page.at(-1))) {
     yield* page;
+    await giveWay(scope);
+  }
 }
 
 interface ExportedCard {
@@ -108,7 +111,7 @@ interface ExportedCard {
 
 /** Lots that end on one day share a row, since an import takes a number once for each date. */
 export async function* customerLines(
-  { db, now }: Scope,
+  scope: Scope,
   storeId: string,
   type: CardType,
   language: Language,
@@ -121,14 +124,14 @@ export async function* customerLines(
   }[language];
   yield [phone, units[type][language], ...(type === "point" ? [expiry] : []), ...details];
 
-  const cards = inPages<ExportedCard>((after) =>
+  const cards = inPages<ExportedCard>(scope, (after) =>
     rows(
-      db,
+      scope.db,
       sql`select id, created_at as "createdAt", type, balance, (select phone from users where id = c.user_id),
                  is_void as "isVoid", name, memo, visits, last_visit_day as "lastVisitDay",
                  (select json_agg(json_build_array(amount, valid_through) order by valid_through) from (
                     select sum(remaining) as amount, valid_through from lots
-                    where card_id = c.id and remaining > 0 and (valid_through < ${seoulDay(now)}) is not true
+                    where card_id = c.id and remaining > 0 and (valid_through < ${seoulDay(scope.now)}) is not true
                     group by valid_through) live) as lots
           from cards c
           left join lateral (select name, memo from regulars where user_id = c.user_id and store_id = c.store_id limit 1) r on true
@@ -163,15 +166,15 @@ interface ExportedEntry {
 }
 
 export async function* ledgerLines(
-  { db }: Scope,
+  scope: Scope,
   storeId: string,
   { from = "-infinity", to = "infinity" }: { from?: string; to?: string },
   language: Language,
 ) {
   yield ledgerHeader[language];
-  const entries = inPages<ExportedEntry>((after) =>
+  const entries = inPages<ExportedEntry>(scope, (after) =>
     rows(
-      db,
+      scope.db,
       sql`select e.id, e.created_at as "createdAt", business_day as "businessDay", c.type, kind, delta, note,
                  balance_after as "balanceAfter", purchase_amount as "purchaseAmount", undoes_id as "undoesId",
                  (select phone from users where id = c.user_id),

@@ -35,13 +35,8 @@ begin
       select jsonb_populate_record(row(import.progress + place - 1, null, null, null, null, null, null, null)::app.listed_customer, customer)
       from jsonb_array_elements(batch) with ordinality listed (customer, place)));
   elsif import.state = 'undoing' then
-    until := least(import.progress + p_most, import.customers, (
-      select position from imported_cards r
-      where import_id = p_id and position >= import.progress and position < import.progress + p_most
-        and not app.import_is_untouched(r, p_today)
-      order by position offset p_most_used limit 1));
-    select import.shortfall + undone.spent, undone.unconverted into import.shortfall, unconverted
-    from app.unimport_customers(step, import.progress, until) undone;
+    select undone.until, import.shortfall + undone.spent, undone.unconverted into until, import.shortfall, unconverted
+    from app.unimport_customers(step, import.progress, least(p_most, import.customers - import.progress), p_most_used) undone;
   else
     more := false;
     return;

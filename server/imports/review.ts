@@ -13,6 +13,7 @@ import { rows } from "../db/query";
 import { type Problem, maxBalance } from "./problems";
 import type { ListedCustomer } from "./reading/customerList";
 import type { ListFile } from "./reading/thread";
+import { giveWay } from "./steps";
 
 export interface Destination {
   storeId: string;
@@ -122,6 +123,7 @@ export async function reviewList(
         firstRows.push({ ...lot, name, maskedPhone: maskPhone(phone) });
     }
     await onChanges?.(changes);
+    await giveWay(scope);
   }
   problems.sort((a, b) => a.row - b.row);
   return { ...counted, unchanged, gainingDetails, existing, problems, problemCount, firstRows };

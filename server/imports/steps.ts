@@ -16,6 +16,11 @@ const hasOneConnection = ({ database }: Context) => database.kind !== "postgres"
 /** On the embedded database every request waits for the step that is running. */
 export const lotsPerStep = (context: Context) => (hasOneConnection(context) ? 300 : 1_000);
 
+/** Between two steps, so that an earn's statements do not each wait for one. */
+export async function giveWay(context: Context): Promise<void> {
+  if (hasOneConnection(context)) await breathe();
+}
+
 /** A card that has a history is worked on alone, which takes about this many times as long. */
 export const usedCardCost = 5;
 
@@ -37,7 +42,7 @@ async function step(scope: Scope, importId: number, storeId: string): Promise<bo
     await convertAgain(within, storeId, advanced.unconverted ?? []);
     return advanced.more;
   });
-  if (more && hasOneConnection(scope)) await breathe();
+  if (more) await giveWay(scope);
   return more;
 }
 

@@ -20,14 +20,17 @@ export async function readImport({ db }: Scope, storeId: string, importId: numbe
   return found(row);
 }
 
-/** Counts in short statements: `test` is a condition on `r`, a row of `imported_cards`. */
-async function countCards({ db }: Scope, { id, customers }: ImportRow, test: SQL) {
+/** Counts in short statements: `among` gives the rows to count between two places of the import. */
+async function countCards(
+  { db }: Scope,
+  { customers }: ImportRow,
+  among: (from: number, until: number) => SQL,
+) {
   let total = 0;
   for (let from = 0; from < customers; from += cardsPerCheck) {
     const counted = await rows<{ count: number }>(
       db,
-      sql`select count(*) filter (where ${test}) as count from imported_cards r
-          where import_id = ${id} and position >= ${from} and position < ${from + cardsPerCheck}`,
+      sql`select count(*) as count from ${among(from, from + cardsPerCheck)}`,
     );
     total += only(counted).count;
   }
@@ -45,18 +48,19 @@ export async function refuseUnsoundUndo(scope: Scope, row: ImportRow, evenIfSpen
     gt(imports.id, row.id),
     eq(imports.replaces, true),
   );
-  const isReplaced = sql`exists (select from imported_cards later
-                                 where later.card_id in (r.card_id, r.holder_id) and later.import_id > r.import_id
-                                   and later.clearing_id is not null)`;
-  if (
-    (await scope.db.$count(imports, isLater)) > 0 &&
-    (await countCards(scope, row, isReplaced)) > 0
-  )
+  const replaced = (from: number, until: number) => sql`
+    imported_cards r where import_id = ${row.id} and position >= ${from} and position < ${until}
+      and exists (select from imported_cards later
+                  where later.card_id in (r.card_id, r.holder_id) and later.import_id > r.import_id
+                    and later.clearing_id is not null offset 0)`;
+  if ((await scope.db.$count(imports, isLater)) > 0 && (await countCards(scope, row, replaced)) > 0)
     throw importRefusals.import_replaced_since();
 
   if (evenIfSpent) return;
-  const isSpent = sql`app.import_spent(r, ${seoulDay(scope.now)}) > 0`;
-  const spenders = await countCards(scope, row, isSpent);
+  const today = seoulDay(scope.now);
+  const spent = (from: number, until: number) =>
+    sql`app.used_imports(${row.id}, ${from}, ${until}, ${today}) r where app.import_spent(r, ${today}) > 0`;
+  const spenders = await countCards(scope, row, spent);
   if (spenders > 0) throw importRefusals.import_spent(spenders);
 }
 

@@ -16,7 +16,7 @@ export const isListed = sql`c.last_four is not null and not c.is_void`;
  * A store's customers, each by their older card. Only a store that has given both stamps and points
  * looks for a second card. The day of its switch may be on both cards, and is one visit.
  */
-export function customersOf(storeId: string): SQL {
+export function customersOf(storeId: string, among = sql`cards`): SQL {
   return sql`(
     select c.id as card_id, c.user_id, c.last_four, c.created_at,
            c.visits + coalesce(other.visits, 0) - (c.last_visit_day = other.first_visit_day is true)::int as visits,
@@ -24,7 +24,7 @@ export function customersOf(storeId: string): SQL {
            c.is_imported or other.is_imported is true as is_imported,
            case when c.type = (select type from app.rule_in_force(${storeId})) then c.balance
                 else coalesce(other.balance, 0) end as balance
-    from cards c
+    from ${among} c
     left join lateral (
       select * from cards where user_id = c.user_id and store_id = c.store_id and type <> c.type and not is_void
         and (select count(distinct type) > 1 from loyalty_rules where store_id = ${storeId})
@@ -63,9 +63,12 @@ async function isAwayFor(scope: Scope, storeId: string, days: number): Promise<S
   return sql`coalesce(last_visit_day <= ${lastDay}, created_at < ${seoulMoment(addDays(lastDay, 1))})`;
 }
 
-const hasWords = (storeId: string, words: string) => sql`user_id in (
-  select user_id from regulars
-  where store_id = ${storeId} and strpos(lower(concat(name, e'\\n', memo)), lower(${words})) > 0)`;
+/** `offset 0` has the names read once. The planner would walk the cards in order and look up each. */
+const cardsWithWords = (storeId: string, words: string) => sql`(
+  select * from cards where user_id = any (array(
+    select user_id from regulars
+    where store_id = ${storeId} and strpos(lower(concat(name, e'\\n', memo)), lower(${words})) > 0))
+  offset 0)`;
 
 interface CustomerRow {
   id: string;
@@ -84,9 +87,9 @@ export async function listCustomers(
   limit: number,
 ) {
   const place = placeIn(sort, cursor);
+  const among = words ? cardsWithWords(storeId, words) : undefined;
   const where = and(
     digits ? hasDigits(digits) : undefined,
-    words ? hasWords(storeId, words) : undefined,
     awayDays ? await isAwayFor(scope, storeId, awayDays) : undefined,
     cursor ? place.isAfter : undefined,
   );
@@ -96,7 +99,7 @@ export async function listCustomers(
     sql`select user_id as id, visits, last_visit_day as "lastVisitDay", created_at as "createdAt",
                ${place.cursor} as cursor, (select phone from users where id = page.user_id),
                coalesce((select name from regulars where user_id = page.user_id and store_id = ${storeId}), '') as name
-        from (select * from ${customersOf(storeId)} customer where ${where ?? sql`true`} ${order} limit ${limit}) page
+        from (select * from ${customersOf(storeId, among)} customer where ${where ?? sql`true`} ${order} limit ${limit}) page
         ${order}`,
   );
   const ids = sql.param(customers.map(({ id }) => id));

@@ -36,18 +36,21 @@ declare
   id_start text := left(gen_random_uuid()::text, 8);
   entry_ids regclass := pg_get_serial_sequence('ledger_entries', 'id');
 begin
-  insert into users (id, phone, created_at)
-  select app.id_near(id_start), phone, p_step.now from unnest(p_listed) where phone is not null on conflict (phone) do nothing;
-
-  with listed as materialized (
-    select l.*, u.id as user_id, app.id_near(id_start) as card_id
-    from unnest(p_listed) l, lateral (select id from users where phone = l.phone for key share) u),
+  with numbered as materialized (
+    select *, app.id_near(id_start) as new_user_id, app.id_near(id_start) as card_id from unnest(p_listed) where phone is not null),
+  new_users as (
+    insert into users (id, phone, created_at) select new_user_id, phone, p_step.now from numbered
+    on conflict (phone) do nothing returning id),
+  listed as materialized (
+    select *, case when new_user_id in (select id from new_users) then new_user_id
+                   else (select id from users where phone = numbered.phone for key share) end as user_id
+    from numbered),
   new_cards as (
     insert into cards (id, user_id, store_id, type, last_four, balance, held_terms, visits, is_imported, created_at, updated_at)
     select card_id, user_id, p_step.store_id, p_step.type, right(phone, 4), total,
            case p_step.type when 'stamp' then app.add_stamps('{}', total, null, stamp_version) else '{}' end,
            coalesce(visits, 0), true, p_step.now, p_step.now
-    from listed on conflict (user_id, store_id, type) do nothing returning id),
+    from listed where user_id is not null on conflict (user_id, store_id, type) do nothing returning id),
   opened as materialized (select * from listed where card_id in (select id from new_cards offset 0) is true),
   credits as materialized (
     select nextval(entry_ids) as id, * from (
@@ -153,13 +156,16 @@ returns table (id bigint, origin_id bigint, remaining int) language sql stable a
     and not exists (select from ledger_entries where undoes_id = e.id offset 0)
 $$;
 
--- Whether a card holds what this import gave and has seen nothing else, not even a day pass its points.
-create function app.import_is_untouched(p_row imported_cards, p_today date)
-returns boolean language plpgsql stable as $$
+-- An import's rows at these places whose cards have seen anything else, if only a day pass their points.
+create function app.used_imports(p_import_id bigint, p_from int, p_until int, p_today date)
+returns setof imported_cards language plpgsql stable as $$
 begin
-  return p_row.holder_id is null
-     and not exists (select from ledger_entries where card_id = p_row.card_id and id <> all (p_row.credit_ids))
-     and not exists (select from lots where card_id = p_row.card_id and valid_through < p_today);
+  return query
+    select * from imported_cards r
+    where import_id = p_import_id and position >= p_from and position < p_until
+      and (holder_id is not null
+           or exists (select from ledger_entries where card_id = r.card_id and id <> all (r.credit_ids) offset 0)
+           or exists (select from lots where card_id = r.card_id and valid_through < p_today offset 0));
 end $$;
 
 -- What a customer has spent of an import: not what has expired, nor what went with a deleted account.
@@ -168,7 +174,7 @@ returns int language plpgsql stable as $$
 declare
   holder_id uuid := coalesce(p_row.holder_id, p_row.card_id);
 begin
-  if app.import_is_untouched(p_row, p_today) or (select last_four is null from cards where id = holder_id) then
+  if (select last_four is null from cards where id = holder_id) then
     return 0;
   end if;
   return (
@@ -179,9 +185,9 @@ begin
             where card_id = holder_id and entry_id = any (p_row.credit_ids || array(select id from credits))));
 end $$;
 
--- The reverse of app.open_imported_cards, for locked cards that are untouched since.
-create function app.empty_imported_cards(p_step app.import_step, p_card_ids uuid[])
-returns void language plpgsql as $$
+-- The reverse of app.open_imported_cards, for locked cards that are untouched since. It gives their holders.
+create function app.empty_imported_cards(p_step app.import_step, p_card_ids uuid[], out holder_ids uuid[])
+language plpgsql as $$
 begin
   with undoing as (
     insert into ledger_entries (card_id, store_id, kind, delta, balance_after, staff_id, undoes_id, business_day,
@@ -195,8 +201,10 @@ begin
   select u.id, lot.id, -u.delta
   from undoing u, lateral (select id from lots where card_id = u.card_id and entry_id = u.undoes_id offset 0) lot;
 
-  update cards set balance = 0, held_terms = '{}', visits = 0, is_imported = false, is_void = true, updated_at = p_step.now
-  where id = any (p_card_ids);
+  with emptied as (
+    update cards set balance = 0, held_terms = '{}', visits = 0, is_imported = false, is_void = true, updated_at = p_step.now
+    where id = any (p_card_ids) returning user_id)
+  select array_agg(user_id) into holder_ids from emptied;
 end $$;
 
 -- Takes what is left of an import off a card, and gives back what it replaced.
@@ -226,32 +234,39 @@ begin
   perform app.recount_visits(card.id);
 end $$;
 
--- Undoes the import for the customers at these places. It gives what they had spent of it, and the
--- cards that must be converted again.
-create function app.unimport_customers(p_step app.import_step, p_from int, p_until int, out spent bigint, out unconverted jsonb)
-language plpgsql as $$
+-- Undoes the import from p_from on for p_most customers, of whom p_most_used may have used their cards.
+-- It gives the place that it stopped at, what they had spent, and the cards that must be converted again.
+create function app.unimport_customers(
+  p_step app.import_step, p_from int, p_most int, p_most_used int, out until int, out spent bigint, out unconverted jsonb
+) language plpgsql as $$
 declare
-  undone imported_cards[];
+  used_places int[];
   untouched uuid[];
+  others imported_cards[];
   holder_ids uuid[];
 begin
-  with gone as (delete from imported_cards r
-                where import_id = p_step.import_id and position >= p_from and position < p_until returning r)
-  select array_agg(r) into undone from gone;
-  select array_agg(user_id) into holder_ids from (
-    select user_id from cards where id = any (array(select coalesce(holder_id, card_id) from unnest(undone)))
-    order by id for no key update) locked;
+  perform from cards where id = any (array(
+    select coalesce(holder_id, card_id) from imported_cards
+    where import_id = p_step.import_id and position >= p_from and position < p_from + p_most))
+  order by id for no key update;
+  used_places := array(select position from app.used_imports(p_step.import_id, p_from, p_from + p_most, p_step.today) order by 1);
+  until := coalesce(used_places[p_most_used + 1], p_from + p_most);
+
+  with gone as (
+    delete from imported_cards r where import_id = p_step.import_id and position >= p_from and position < until
+    returning r, card_id, position = any (used_places)
+      or exists (select from imported_cards where card_id = r.card_id and import_id <> r.import_id offset 0)
+      or exists (select from imported_cards where holder_id = r.card_id offset 0)
+      or exists (select from number_changes where to_card_id = r.card_id offset 0) as has_more)
+  select array_agg(card_id) filter (where not has_more), array_agg(r) filter (where has_more) into untouched, others from gone;
+  holder_ids := app.empty_imported_cards(p_step, untouched)
+    || array(select user_id from cards where id = any (array(select coalesce(holder_id, card_id) from unnest(others))));
 
   update regulars set name = null, name_import_id = null
   where user_id = any (holder_ids) and store_id = p_step.store_id and name_import_id = p_step.import_id;
   update regulars set memo = null, memo_import_id = null
   where user_id = any (holder_ids) and store_id = p_step.store_id and memo_import_id = p_step.import_id;
 
-  untouched := array(select card_id from unnest(undone) r
-                     where app.import_is_untouched(r, p_step.today)
-                       and not exists (select from app.imports_of(r.card_id))
-                       and not exists (select from number_changes where to_card_id = r.card_id));
-  perform app.empty_imported_cards(p_step, untouched);
   select coalesce(sum(one.spent), 0), jsonb_agg(one.unconverted) filter (where one.unconverted is not null) into spent, unconverted
-  from (select r from unnest(undone) r where card_id <> all (untouched) offset 0) used, app.unimport_card(p_step, used.r) one;
+  from unnest(others) r, app.unimport_card(p_step, r) one;
 end $$;

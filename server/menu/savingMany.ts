@@ -5,7 +5,6 @@ import { sql } from "drizzle-orm";
 import type { Scope } from "../context";
 import { beginChange, nameCategory, reshape, withChoiceIds } from "./editing";
 import { itemsInOrder } from "./menus";
-import { menuItems } from "./tables";
 
 /** An item as it is to be, and as it was if it is on the menu. It keeps its category and photo. */
 export interface ItemToSave {
@@ -24,28 +23,30 @@ export function refuseOverfull(current: MenuItem[], items: ItemToSave[]): void {
   if (current.length + added > maxMenuItems) throw menuRefusals.menu_full();
 }
 
-const itemsPerStatement = 200;
-
 /** New items go last in their categories, in the order given. */
 export async function saveItems(scope: Scope, storeId: string, items: ItemToSave[]): Promise<void> {
   if (items.length === 0) return;
   const menu = await beginChange(scope, storeId, items.length);
   const values = items.map(({ details, before }, index) => ({
-    ...{ ...details, id: before?.id, storeId, changedIn: menu.version },
+    ...details,
+    id: before?.id,
     options: withChoiceIds(details.options, before?.options ?? []),
     position: menu.version - items.length + index + 1,
   }));
-  const set = {
-    ...{ price: sql`excluded.price`, description: sql`excluded.description` },
-    ...{ options: sql`excluded.options`, nameEn: sql`excluded.name_en` },
-    ...{ minQty: sql`excluded.min_qty`, soldOut: sql`excluded.sold_out`, changedIn: menu.version },
-  };
-  for (let first = 0; first < values.length; first += itemsPerStatement) {
-    await scope.db
-      .insert(menuItems)
-      .values(values.slice(first, first + itemsPerStatement))
-      .onConflictDoUpdate({ target: menuItems.id, set });
-  }
+  // As one JSON value: building a parameter for each cell would hold the embedded database for longer.
+  await scope.db.execute(
+    sql`insert into menu_items (id, store_id, changed_in, position, category, category_en, name, name_en,
+                                description, price, sold_out, min_qty, options)
+        select coalesce(id, gen_random_uuid()), ${storeId}, ${menu.version}, position, category, "categoryEn", name, "nameEn",
+               description, price, "soldOut", "minQty", options
+        from json_to_recordset(${JSON.stringify(values)}::text::json) item (
+          id uuid, position int, category text, "categoryEn" text, name text, "nameEn" text,
+          description text, price int, "soldOut" boolean, "minQty" int, options jsonb)
+        on conflict (id) do update set
+          (price, description, options, name_en, min_qty, sold_out, changed_in) =
+          (excluded.price, excluded.description, excluded.options, excluded.name_en, excluded.min_qty,
+           excluded.sold_out, excluded.changed_in)`,
+  );
 
   const english = new Map(values.map(({ category, categoryEn }) => [category, categoryEn]));
   for (const [category, name] of english) if (name) await nameCategory(scope, menu, category, name);
