@@ -71,7 +71,6 @@ const layout = fileOutline.extend({
   memoColumn: z.int(),
   visitsColumn: z.int(),
 });
-export type ImportLayout = z.infer<typeof layout>;
 
 /** `customers` and `total` count the rows that have no problem. */
 const importResult = tally.extend({

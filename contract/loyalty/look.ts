@@ -18,7 +18,6 @@ export const stampIcons = [
   "leaf",
   "paw",
 ] as const;
-export type StampIcon = (typeof stampIcons)[number];
 
 export const cardLook = z.object({
   color: z.enum(

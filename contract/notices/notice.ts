@@ -21,7 +21,6 @@ export const delivery = z.object({
   /** Still queued, although it should have gone out by now. */
   late: z.literal(true).optional(),
 });
-export type Delivery = z.infer<typeof delivery>;
 
 export const notice = z.object({
   id: serialId,

@@ -13,4 +13,3 @@ export const messageStatus = z.object({
   /** Only calls go out for the rest of the business day. */
   limitReached: z.boolean(),
 });
-export type MessageStatus = z.infer<typeof messageStatus>;

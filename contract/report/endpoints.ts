@@ -45,7 +45,6 @@ const figures = z.object({
 export type Figures = z.infer<typeof figures>;
 
 const employee = z.object({ id, name: z.string().nullable(), maskedPhone: z.string() });
-export type Employee = z.infer<typeof employee>;
 
 /** `outstanding` is what customers hold at the end of the day or period. */
 const closingFigures = figures.extend({ outstanding: z.int() });

@@ -29,4 +29,3 @@ export const review = z.object({
 export type Review = z.infer<typeof review>;
 
 export const reviewChances = ["open", "no_visit", "already_reviewed", "own_store"] as const;
-export type ReviewChance = (typeof reviewChances)[number];

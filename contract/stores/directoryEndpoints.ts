@@ -27,7 +27,6 @@ const serviceList = z
   .pipe(z.array(z.enum(serviceNames, serviceProblem)));
 
 const listedStore = store.extend({ distanceMeters: z.int().nullable() });
-export type ListedStore = z.infer<typeof listedStore>;
 
 export const listStores = endpoint({
   method: "GET",

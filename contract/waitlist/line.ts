@@ -13,7 +13,6 @@ const length = z.object({
   partiesCalled: z.int(),
   estimatedMinutes: z.int(),
 });
-export type LineLength = z.infer<typeof length>;
 
 const groupLine = length.extend(sizeRange.shape);
 

@@ -15,7 +15,6 @@ export const customer = {
   createdAt: "2027-01-04T00:00:00.000Z",
 };
 export const owner = { ...customer, role: "staff", storeId, isOwner: true };
-export const editor = { ...customer, role: "editor" };
 
 export const store = {
   ...{ id: storeId, name: "느린오후 커피", category: "카페", address: "느린길 12", region: "서울" },

@@ -8,7 +8,6 @@ export default {
   close: "Close",
   confirm: "OK",
   delete: "Delete",
-  edit: "Edit",
   save: "Save",
   saved: "Saved.",
   retry: "Try again",

@@ -5,7 +5,6 @@ export default {
   close: "닫기",
   confirm: "확인",
   delete: "삭제",
-  edit: "수정",
   save: "저장",
   saved: "저장했어요.",
   retry: "다시 시도",
