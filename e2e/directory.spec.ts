@@ -58,7 +58,7 @@ test("acceptance 1: a guest who denies location gets the nationwide list and a p
 test("search, filters and the map lead to a store", async ({ openPhone }) => {
   const page = await openPhone();
   await page.goto("/stores");
-  await field(page, "매장 이름 검색").fill("돌");
+  await field(page, "이름, 업종, 주소 검색").fill("돌");
   await expect(button(page, /골목 국수/)).toBeHidden();
   await expect(button(page, /돌담 제과/)).toBeVisible();
 
@@ -68,7 +68,7 @@ test("search, filters and the map lead to a store", async ({ openPhone }) => {
   await expectAccessible(page);
   await button(page, "매장 보기").click();
   await expect(page.getByRole("heading", { name: "조건에 맞는 매장이 없어요" })).toBeVisible();
-  await field(page, "매장 이름 검색").fill("국수");
+  await field(page, "이름, 업종, 주소 검색").fill("국수");
 
   await button(page, "지도").click();
   await button(page, /^골목 국수$/).click();
@@ -173,7 +173,7 @@ test("an editor writes a draft, publishes it and takes it down", async ({ api, o
   await chooseFiles(editor, ["image/png", picture]);
   await expect(editor.getByRole("img", { name: "사진 1" })).toBeVisible();
   await button(editor, "매장 연결").click();
-  await field(editor, "매장 이름 검색").fill("국수");
+  await field(editor, "이름, 업종, 주소 검색").fill("국수");
   await button(editor, /골목 국수/).click();
   await expectAccessible(editor);
   await button(editor, "초안 저장").click();
@@ -199,19 +199,25 @@ test("an editor writes a draft, publishes it and takes it down", async ({ api, o
   await expect(button(editor, new RegExp(`초안.*${title}`))).toBeVisible();
   await guest.reload();
   await expect(guest.getByText("찾을 수 없어요.")).toBeVisible();
+
+  await button(editor, title).click();
+  await button(editor, "글 삭제").click();
+  await button(editor, /^삭제$/).click();
+  await expect(button(editor, "새 글 쓰기")).toBeVisible();
+  await expect(button(editor, title)).toBeHidden();
 });
 
 test("a new search starts at the top of the list", async ({ api, openPhone }) => {
   for (let n = 10; n < 30; n++) await api.createStore({ name: `첫머리 국숫집 ${n}` });
   const page = await openPhone({ viewport: { width: 360, height: 640 } });
   await page.goto("/stores");
-  await field(page, "매장 이름 검색").fill("첫머리");
+  await field(page, "이름, 업종, 주소 검색").fill("첫머리");
   const top = button(page, /첫머리 국숫집 10/);
   await top.hover();
   await expect(async () => {
     await page.mouse.wheel(0, 600);
     await expect(top).not.toBeInViewport({ timeout: 500 });
   }).toPass();
-  await field(page, "매장 이름 검색").fill("첫머리 국숫집");
+  await field(page, "이름, 업종, 주소 검색").fill("첫머리 국숫집");
   await expect(top).toBeInViewport();
 });

@@ -86,6 +86,7 @@ test("a shop opens on its own Wi-Fi from one command, with no texts", async ({
   await expect(counter.getByText("매장 와이파이에 연결해야 열려요.")).toBeVisible();
   await open(customer, await scan(counter.getByRole("img", { name: "내 카드를 여는 QR 코드" })));
   await expect(customer.getByRole("img", { name: "스탬프 10개 중 1개" })).toBeVisible();
+  await expect(customer.getByText("직원에게 휴대폰 번호를 알려 주면")).toBeVisible();
   // The README gives these figures.
   expect(effort).toEqual({ touches: 32, characters: 34, scans: 4 });
 
@@ -146,6 +147,8 @@ test("a waitlist is set up with no stamp rule, and plain HTTP still keeps a tabl
   };
   await expect.poll(isPlaying).toBe(true);
 
+  const asksForHours = page.getByRole("heading", { name: "영업시간부터 정해 주세요" });
+  await expect(asksForHours).toBeVisible();
   const owner = await server.api.signIn(phone);
   const { storeId } = owner.user;
   await server.api.call(
@@ -153,6 +156,7 @@ test("a waitlist is set up with no stamp rule, and plain HTTP still keeps a tabl
     { params: { storeId }, body: { hours: everyDay("00:00", "00:00") } },
     owner,
   );
+  await expect(asksForHours).toBeHidden();
   const wait = await server.api.call(
     joinWaitlist,
     { body: { storeId, partySize: 2, phone } },

@@ -300,6 +300,24 @@ test("nothing is charged offline, or at a price that changed under the sheet", a
   expect(await cafe.orders()).toEqual([]);
 });
 
+test("a refused payment that outlasts a reload does not stand beside the paid order", async ({
+  api,
+  openPhone,
+}) => {
+  const cafe = await openCafe(api);
+  const page = await openPhone({ as: cafe.customer });
+  const json = { code: "picks_differ", message: "다시 결제해 주세요." };
+  await checkOutALatte(page, cafe);
+  await page.route("**/api/orders", (route) => route.fulfill({ status: 409, json }), { times: 1 });
+  await pay(page, "4,500원 결제");
+  await expect(page.getByText(json.message)).toBeVisible();
+  await page.reload();
+  await expect(page.getByText(json.message)).toBeVisible();
+  await pay(page, "4,500원 결제");
+  await expect(heading(page, "결제 완료")).toBeVisible();
+  await expect(page.getByText(json.message)).toBeHidden();
+});
+
 test("an order whose reply was lost is placed once, and its cart emptied, after a restart", async ({
   api,
   openPhone,

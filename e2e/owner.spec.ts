@@ -109,6 +109,7 @@ test("an invited employee works, shows in the report and is removed", async ({
   await phone.getByRole("button", { name: "합류하기" }).click();
   await expect(phone.getByRole("heading", { name: store.name })).toBeVisible();
   await expect(owner.getByText("새 직원이 합류했어요: 주말 근무")).toBeVisible({ timeout: 15_000 });
+  await expect(owner.getByText(code)).toBeHidden();
 
   const regular = newPhone();
   for (const number of [regular, regular, employee.phone]) await api.earn(employee, number, 2);

@@ -27,11 +27,9 @@ test("a number that earned before it registered signs in by text and finds its c
   await expect(codeField).toHaveAttribute("autocomplete", "one-time-code");
   await expect(page.getByRole("button", { name: /초 뒤에 다시 받을 수 있어요/ })).toBeDisabled();
   await expectAccessible(page);
-  const [code] = /\d{6}/.exec(
-    (await api.messagesTo(phone)).find(({ kind }) => kind === "code").body,
-  );
-  api.secrets.add(code);
-  await codeField.fill(code);
+  const { body: wholeText } = (await api.messagesTo(phone)).find(({ kind }) => kind === "code");
+  api.secrets.add(/\d{6}/.exec(wholeText)[0]);
+  await codeField.fill(wholeText);
 
   await expect(page).toHaveURL("/cards");
   await expect(page.getByRole("img", { name: "스탬프 10개 중 1개" })).toBeVisible();

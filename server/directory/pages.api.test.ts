@@ -48,6 +48,19 @@ describe("with a public address", () => {
     expect((await open(server, `/s/${store.id}`, "en")).body).toContain("11:00–02:00 next day");
   });
 
+  test("the poster promises coupons only where a guest who scans it is shown some", async () => {
+    const store = await server.openStore();
+    const poster = async () => (await open(server, `/s/${store.id}/qr`, "en")).body;
+    expect(await poster()).toContain("See our menu and news.");
+
+    await store.owner.ok.patch(`/stores/${store.id}`, { services: { coupons: true } });
+    const terms = { discountType: "amount", value: 2_000, validTo: "2099-12-31", quota: 100 };
+    await store.owner.ok.post(`/stores/${store.id}/coupons`, { ...terms, title: "환영" });
+    expect(await poster()).toContain("See our menu, news and coupons.");
+    const { items } = await server.guest.ok.get(`/stores/${store.id}/coupons`);
+    expect(items).toMatchObject([{ title: "환영", held: false }]);
+  });
+
   test("markup in anything that people typed stays text", async () => {
     const markup = (where) => `"><i>${where}</i>`;
     const marked = (...fields) => Object.fromEntries(fields.map((field) => [field, markup(field)]));

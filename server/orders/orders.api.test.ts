@@ -346,7 +346,9 @@ describe("a wait's picks", () => {
     const { cafe, pick, checkOut } = await waitWithPicks();
     const change = (fields) => cafe.owner.ok.patch(`/menu/${cafe.latte.id}`, fields);
     await pick(3);
-    expect(await checkOut()).toMatchObject(refused(409, "picks_differ"));
+    const differing = await checkOut();
+    expect(differing).toMatchObject(refused(409, "picks_differ"));
+    expect(differing.body.message).toContain("has just changed the picks, so nothing was charged");
     await pick(2);
     await change({ soldOut: true });
     expect(await checkOut()).toMatchObject(refused(409, "sold_out"));

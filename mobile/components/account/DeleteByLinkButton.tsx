@@ -6,7 +6,7 @@ import FormTextField from "@/components/form/FormTextField";
 import Button from "@/components/ui/Button";
 import ConfirmSheet from "@/components/ui/ConfirmSheet";
 import { useApiMutation } from "@/hooks/api/useApiMutation";
-import { useServerInfo } from "@/hooks/api/useServerInfo";
+import { useHasNoTexts } from "@/hooks/api/useServerInfo";
 import { useSchemaForm } from "@/hooks/form/useSchemaForm";
 
 import DeletionEffects from "./DeletionEffects";
@@ -21,7 +21,7 @@ interface DeleteByLinkButtonProps {
 export default function DeleteByLinkButton({ cardId, maskedPhone }: DeleteByLinkButtonProps) {
   const { t } = useTranslation();
   const [asking, setAsking] = useState(false);
-  const hasNoTexts = useServerInfo()?.canSendMessages === false;
+  const hasNoTexts = useHasNoTexts();
   const [hasCode, setHasCode] = useState(false);
   const form = useSchemaForm(deleteCardHolder.body, { code: "" });
   const params = { id: cardId };

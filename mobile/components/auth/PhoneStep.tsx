@@ -11,7 +11,7 @@ import Button from "@/components/ui/Button";
 import Card from "@/components/ui/Card";
 import Screen from "@/components/ui/Screen";
 import type { ApiMutation } from "@/hooks/api/useApiMutation";
-import { useServerInfo } from "@/hooks/api/useServerInfo";
+import { useHasNoTexts } from "@/hooks/api/useServerInfo";
 import { useSchemaForm } from "@/hooks/form/useSchemaForm";
 
 import StepTitle from "./StepTitle";
@@ -26,7 +26,7 @@ interface PhoneStepProps {
 export default function PhoneStep({ lastPhone, request, onHasCode }: PhoneStepProps) {
   const { t } = useTranslation();
   const form = useSchemaForm(requestCode.body, { phone: lastPhone && displayPhone(lastPhone) });
-  const hasNoTexts = useServerInfo()?.canSendMessages === false;
+  const hasNoTexts = useHasNoTexts();
   const typeCode = form.handleSubmit(({ phone }) => onHasCode(phone));
   const sendCode = form.handleSubmit((body) => request.mutate({ body }));
   const submit = hasNoTexts ? typeCode : sendCode;

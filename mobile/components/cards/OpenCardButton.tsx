@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import Banner from "@/components/ui/Banner";
 import Button from "@/components/ui/Button";
 import { useApiQuery } from "@/hooks/api/useApiQuery";
+import { useHasNoTexts } from "@/hooks/api/useServerInfo";
 import { useUser } from "@/store/session";
 
 interface OpenCardButtonProps {
@@ -16,6 +17,8 @@ export default function OpenCardButton({ id }: OpenCardButtonProps) {
   const { t } = useTranslation();
   const user = useUser();
   const { error } = useApiQuery(getCard, user && { params: { id } });
+  if (useHasNoTexts() && !user)
+    return <Banner tone="neutral" message={t("cards.link.atCounter")} />;
   if (error?.code === "not_found")
     return <Banner tone="neutral" message={t("cards.link.someoneElses")} />;
   return (

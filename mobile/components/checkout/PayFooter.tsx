@@ -16,6 +16,9 @@ import { useApiMutation } from "@/hooks/api/useApiMutation";
 import { useOnline } from "@/hooks/api/useOnline";
 import { useWritesUnderWay } from "@/hooks/api/useWritesUnderWay";
 import type { Cart } from "@/hooks/menu/useCart";
+import { endpointName } from "@/services/api/client";
+import { forgetWrite } from "@/services/writes/queue";
+import { allWrites } from "@/services/writes/write";
 import { setDraftAside } from "@/store/carts";
 import { formatWon } from "@/utils/format";
 
@@ -34,6 +37,14 @@ function orderFor({ id, storeId, saved, items, note, total }: Cart, method: PayM
       seenPrice: price,
     })),
   };
+}
+
+/** A refusal that outlasted a reload would say "pay again" beside the order that was then paid. */
+function forgetRefusedOrders(): void {
+  for (const { key, endpoint, state } of allWrites()) {
+    if (state === "refused" && endpointName(endpoint) === endpointName(placeOrder))
+      forgetWrite(key);
+  }
 }
 
 export default function PayFooter({ store, cart, method }: PayFooterProps) {
@@ -68,6 +79,7 @@ export default function PayFooter({ store, cart, method }: PayFooterProps) {
         loading={pay.isPending}
         onPress={() => {
           pay.reset();
+          forgetRefusedOrders();
           setConfirming(cart);
         }}
       />

@@ -30,13 +30,14 @@ export default function FilterSheet({ open, onClose, filters, onChange }: Filter
   const regions = useApiPages(listRegions, open ? { query: { limit: maxPageSize } } : null);
 
   const footer = (
-    <View className="flex-row gap-2">
+    <View className="flex-row flex-wrap gap-2">
       <Button
         variant="secondary"
+        className="grow"
         label={t("directory.reset")}
         onPress={() => onChange(noFilters)}
       />
-      <Button className="flex-1" label={t("directory.showStores")} onPress={onClose} />
+      <Button className="grow-[3]" label={t("directory.showStores")} onPress={onClose} />
     </View>
   );
   return (

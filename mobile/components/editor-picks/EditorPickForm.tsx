@@ -85,15 +85,15 @@ export default function EditorPickForm({ pick }: EditorPickFormProps) {
   const footer = (
     <>
       <EditNotices {...{ edit, isGone, uploading }} />
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         <Button
           variant="secondary"
-          className="flex-1"
+          className="grow"
           label={t(pick?.published ? "editorPicks.unpublish" : "editorPicks.saveDraft")}
           {...saveButton(false)}
         />
         <Button
-          className="flex-1"
+          className="grow"
           label={t(pick?.published ? "common.save" : "editorPicks.publish")}
           {...saveButton(true)}
         />

@@ -7,7 +7,7 @@ import Badge from "@/components/ui/Badge";
 import Button from "@/components/ui/Button";
 import Card from "@/components/ui/Card";
 import Text from "@/components/ui/Text";
-import { formatMoment } from "@/utils/format";
+import { formatMoment, formatTime } from "@/utils/format";
 
 import OrderLines from "./OrderLines";
 import { phaseOf } from "./orderText";
@@ -60,7 +60,7 @@ export default function QueueCard({ order, disabled, onMove, onReject }: QueueCa
         </View>
         {order.state === "paid" && order.acceptBy && (
           <Text variant="caption">
-            {t("orders.queue.acceptBy", { time: formatMoment(order.acceptBy, order.serverTime) })}
+            {t("orders.queue.acceptBy", { time: formatTime(order.acceptBy) })}
           </Text>
         )}
       </View>

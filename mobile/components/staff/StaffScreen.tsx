@@ -34,7 +34,7 @@ export default function StaffScreen({ section, action, overName, ...screen }: St
   // An upright tablet has no room for both a store's name and the sections.
   const inOneRow = useCounterLayout() !== "upright" && isWide;
   const device = useDevice();
-  const store = useOwnStore().data;
+  const store = useOwnStore({ staysOpen: true }).data;
   const arrivals = useArrivals();
 
   function tabFor(value: StaffScreenProps["section"]) {

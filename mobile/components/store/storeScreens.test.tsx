@@ -1,9 +1,10 @@
+import { listStoreOffers } from "@store-stamp/contract/coupons/endpoints";
 import { getServerInfo } from "@store-stamp/contract/operator/endpoints";
 import { uploadPhoto } from "@store-stamp/contract/photos/endpoints";
-import { recordScan } from "@store-stamp/contract/stores/directoryEndpoints";
+import { listStores, recordScan } from "@store-stamp/contract/stores/directoryEndpoints";
 import { getStore } from "@store-stamp/contract/stores/endpoints";
 import { weekdays } from "@store-stamp/contract/stores/hours";
-import { addDays, seoulDay } from "@store-stamp/contract/time/seoul";
+import { addDays, minuteMs, seoulDay } from "@store-stamp/contract/time/seoul";
 import { launchCameraAsync, requestCameraPermissionsAsync } from "expo-image-picker";
 import { act, fireEvent, screen } from "expo-router/testing-library";
 import { Platform } from "react-native";
@@ -11,7 +12,7 @@ import MapView from "react-native-maps";
 
 import { startSession } from "@/store/session";
 import { openApp, passTime } from "@/testing/openApp";
-import { customer, owner, sampleId, store, storeId } from "@/testing/samples";
+import { customer, owner, pageWith, sampleId, store, storeId } from "@/testing/samples";
 import { refusal, reply, stubServer } from "@/testing/stubServer";
 
 jest.mock("expo-image-picker", () => ({
@@ -19,6 +20,11 @@ jest.mock("expo-image-picker", () => ({
   requestCameraPermissionsAsync: jest.fn(),
   launchCameraAsync: jest.fn(),
 }));
+
+const bareServer = {
+  ...{ demo: false, publicUrl: null, linksNeedWifi: false },
+  ...{ canSendMessages: false, canTakePayments: false, paymentMethods: [] },
+};
 
 let server;
 beforeEach(() => {
@@ -41,6 +47,41 @@ test("on a date off, today's hours say closed", async () => {
   expect(screen.getAllByText("09:00–18:00")).toHaveLength(6);
 });
 
+test("a screen left open into a day off no longer says open", async () => {
+  const hours = { fri: { open: "00:00", close: "00:00" } };
+  server.on(getStore, () => reply({ ...store, hours, openState: "open" }));
+  await openApp(`/store/${storeId}`);
+  jest.setSystemTime(new Date("2027-01-08T23:58:00+09:00"));
+  await passTime(minuteMs);
+  expect(screen.getByText("영업 중")).toBeOnTheScreen();
+
+  await passTime(2 * minuteMs);
+  expect(screen.getByText("오늘 휴무")).toBeOnTheScreen();
+  expect(screen.queryByText("영업 중")).toBeNull();
+});
+
+test("a coupon that the customer has used reads as used", async () => {
+  const offer = {
+    ...{ id: sampleId, storeId, storeName: store.name, title: "환영", distanceMeters: null },
+    ...{ discountType: "amount", value: 2_000, minSpend: 0, held: true, used: true },
+    ...{ validFrom: "2027-01-01", validTo: "2099-12-31", started: true },
+  };
+  server.on(getStore, () => reply({ ...store, services: { ...store.services, coupons: true } }));
+  server.on(listStoreOffers, () => reply(pageWith(offer)));
+  await openApp(`/store/${storeId}`, customer);
+  expect(screen.getByText("사용 완료")).toBeOnTheScreen();
+});
+
+test("the Coupons chip asks for the stores that have coupons", async () => {
+  server.on(listStores, () => reply(pageWith()));
+  await openApp("/stores");
+  fireEvent.press(screen.getByRole("button", { name: "필터" }));
+  await passTime(1_000);
+  fireEvent.press(screen.getByRole("checkbox", { name: "쿠폰" }));
+  await passTime(1_000);
+  expect(server.requestsTo(listStores).at(-1).params.services).toBe("coupons");
+});
+
 test("a store that does not exist offers no retry", async () => {
   server.on(getStore, () => refusal(404, "not_found", "찾을 수 없어요."));
   await openApp(`/store/${storeId}`);
@@ -59,11 +100,19 @@ test("a guest's scan is sent once they have signed in", async () => {
 });
 
 test("without a public address there is no QR code, and the owner is told why", async () => {
-  const info = { demo: false, publicUrl: null, canSendMessages: false, canTakePayments: false };
-  server.on(getServerInfo, () => reply({ ...info, linksNeedWifi: false, paymentMethods: [] }));
+  server.on(getServerInfo, () => reply(bareServer));
   await openApp("/staff/qr", owner);
   expect(screen.getByText(/서버가 이 컴퓨터에서만 열려 있어서 손님/)).toBeOnTheScreen();
   expect(screen.queryByLabelText("매장 화면을 여는 QR 코드")).toBeNull();
+});
+
+test("where no code can be texted, a guest who wants to join is sent to the door", async () => {
+  server.on(getServerInfo, () => reply(bareServer));
+  server.on(getStore, () => reply({ ...store, services: { ...store.services, waitlist: true } }));
+  await openApp(`/store/${storeId}`);
+  fireEvent.press(screen.getByRole("button", { name: "웨이팅하기" }));
+  await passTime();
+  expect(screen.getByText("매장 입구에서 접수해 주세요")).toBeOnTheScreen();
 });
 
 test("the camera is asked for when it is first needed, and a refusal is explained", async () => {

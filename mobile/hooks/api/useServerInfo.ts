@@ -7,3 +7,8 @@ import { useApiQuery } from "./useApiQuery";
 export function useServerInfo() {
   return useApiQuery(getServerInfo, {}, { staleMs: 10 * minuteMs }).data;
 }
+
+/** No code can be texted, so a guest who is sent to sign in would find no way on. */
+export function useHasNoTexts(): boolean {
+  return useServerInfo()?.canSendMessages === false;
+}

@@ -89,6 +89,7 @@ export default {
   link: {
     subtitle: "Card of {{phone}}",
     signIn: "Sign in to redeem",
+    atCounter: "To redeem, give staff your mobile number when you pay.",
     open: "Open in My cards",
     someoneElses:
       "This card belongs to another number than yours, so you can only look at it here.",

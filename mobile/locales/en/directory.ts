@@ -2,7 +2,7 @@ import type ko from "../ko/directory";
 import type { Translation } from "../translation";
 
 export default {
-  search: "Search by store name",
+  search: "Name, category or address",
   scope: "Where to look",
   near: "Near me",
   nationwide: "Nationwide",

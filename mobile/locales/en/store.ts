@@ -22,7 +22,7 @@ export default {
     photos: "Store photos",
     photosHelp: "The first photo is the cover.",
     positionHelp:
-      "The map and “Near me” need it. Press the button while you are in the store, or type it.",
+      "Without it, your store is off the map and last in “Near me”. Press the button while you are in the store, or type it.",
     useDevice: "Use this device's position",
     abroad: "That is outside Korea. Check that latitude and longitude are not swapped.",
     noFix: "The position could not be read. Allow location, or type it.",
@@ -32,8 +32,7 @@ export default {
     qr: "QR code and web page",
     qrHelp: "Print it and put it up in the store",
     qrLabel: "QR code that opens the store's screen",
-    qrUse:
-      "Scanning it opens your store's screen, and puts your coupons in the customer's Coupons tab.",
+    qrUse: "Scanning it opens your store's screen, with any coupons that you offer.",
     print: "Open the page to print",
     page: "Your web page",
     pageHelp: "Put this address in a profile or a message.",

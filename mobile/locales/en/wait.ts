@@ -118,6 +118,8 @@ export default {
     submit: "Join as a party of {{count}}",
     phoneHint: "We'll message this number when it's your turn.",
     holding: "You are in this line as No. {{number}}.",
+    atDoor: "Join at the door",
+    atDoorHelp: "Use the door tablet or ask the staff. You get a QR code that shows your place.",
     seeMine: "See my place",
   },
 } satisfies Translation<typeof ko>;

@@ -84,6 +84,7 @@ export default {
   link: {
     subtitle: "{{phone}} 님의 카드",
     signIn: "로그인하고 사용하기",
+    atCounter: "계산할 때 직원에게 휴대폰 번호를 알려 주면 쓸 수 있어요.",
     open: "내 카드에서 열기",
     someoneElses: "지금 로그인한 번호의 카드가 아니라서 여기에서 보기만 할 수 있어요.",
     invalid: "열 수 없는 링크예요",

@@ -1,5 +1,5 @@
 export default {
-  search: "매장 이름 검색",
+  search: "이름, 업종, 주소 검색",
   scope: "찾을 범위",
   near: "내 주변",
   nationwide: "전국",

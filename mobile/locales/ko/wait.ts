@@ -108,6 +108,8 @@ export default {
     submit: "{{count}}명 웨이팅하기",
     phoneHint: "차례가 되면 이 번호로 알려 드려요.",
     holding: "이미 {{number}}번으로 대기 중이에요.",
+    atDoor: "매장 입구에서 접수해 주세요",
+    atDoorHelp: "입구 태블릿을 쓰거나 직원에게 말씀하시면, 순서를 볼 수 있는 QR 코드를 드려요.",
     seeMine: "내 순서 보기",
   },
 };
