@@ -161,6 +161,8 @@ test("acceptance 11: in airplane mode My cards shows the stored cards, labelled 
 }) => {
   const { customer } = await customerWith(api, 10);
   const page = await openPhone({ as: customer, failingRequests: true });
+  // As in a browser that does not tell of its network's return.
+  await page.addInitScript(() => (navigator["connection"].addEventListener = () => {}));
   await page.goto("/");
   await expect(page.getByRole("button", { name: /모퉁이 커피/ })).toBeVisible();
   await page.waitForFunction(() => performance.getEntriesByName("screens-preloaded").length > 0);

@@ -5,19 +5,26 @@ import { AppState } from "react-native";
 
 import { serverAddress } from "./serverAddress";
 
+const probeEveryMs = 2_000;
+
 // Online means that our server answers, which it may do on a network with no internet.
 NetInfo.configure({
   reachabilityUrl: `${serverAddress}/api${checkHealth.path}`,
   reachabilityMethod: "GET",
   reachabilityTest: async (response) => response.ok,
-  reachabilityShortTimeout: 2_000,
+  reachabilityShortTimeout: probeEveryMs,
   useNativeReachability: false,
   shouldFetchWiFiSSID: false,
 });
 
+let watchingForNetwork: ReturnType<typeof setInterval> | undefined;
+
 onlineManager.setEventListener((setOnline) =>
-  NetInfo.addEventListener(({ isInternetReachable }) => {
+  NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
     if (isInternetReachable !== null) setOnline(isInternetReachable);
+    // With no network NetInfo stops probing, and waits for an event that some browsers never send.
+    clearInterval(watchingForNetwork);
+    if (isConnected === false) watchingForNetwork = setInterval(NetInfo.refresh, probeEveryMs);
   }),
 );
 
