@@ -3,7 +3,7 @@ import { defineConfig } from "@playwright/test";
 import { findBrowser, lanHost } from "./e2e/support/browser";
 
 // Workers load this file too, and inherit the answer.
-const executablePath = (process.env.CHROME_PATH = findBrowser());
+const executablePath = (process.env.CHROME_PATH = findBrowser({ light: true }));
 
 export default defineConfig({
   testDir: "e2e",

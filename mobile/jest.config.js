@@ -1,4 +1,4 @@
-function projectFor(platform) {
+function projectFor(platform, options) {
   const { watchPlugins: _global, ...preset } = require(`jest-expo/${platform}/jest-preset`);
   return {
     ...preset,
@@ -8,11 +8,18 @@ function projectFor(platform) {
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
       pattern.replace("(?!(", "(?!(@shopify/flash-list|"),
     ),
+    ...options,
   };
 }
 
 module.exports = {
-  projects: ["ios", "android"].map(projectFor),
+  projects: [
+    projectFor("ios"),
+    // The other tests draw nothing and never ask which system they are on.
+    projectFor("android", {
+      testMatch: ["**/*.test.tsx", "**/{phoneBuild,secureStorage}.test.ts"],
+    }),
+  ],
   globalSetup: "<rootDir>/testing/buildServer.js",
   testTimeout: 120_000,
 };

@@ -14,7 +14,7 @@ import { assembleServer } from "../server";
 import { defaultDailyMessages } from "../settings";
 import { runDueWork } from "../work/worker";
 import { injectingClient } from "./client";
-import { emptyDatabase } from "./databases";
+import { migratedDatabase } from "./databases";
 import { adminToken, people } from "./people";
 
 /** A Friday, at noon in Seoul. Every test starts here. */
@@ -54,7 +54,7 @@ export function useServer(parts = {}) {
 
   beforeAll(async () => {
     const log = createLog({ write: (line) => logged.push(JSON.parse(line)) });
-    const database = await emptyDatabase(log);
+    const database = await migratedDatabase(log);
     const publicUrl = "https://shop.example";
     server = await assembleServer({
       database,
