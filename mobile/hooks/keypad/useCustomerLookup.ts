@@ -38,7 +38,7 @@ export function searchableDigits({ phone }: Sale): string {
 
 /** Follows the sale in a transition, so that a digit is drawn before what it sets off. */
 export function useSearchedDigits({ store }: Till): string {
-  const [searched, setSearched] = useState("");
+  const [searched, setSearched] = useState(() => searchableDigits(store.getState()));
   useEffect(
     () =>
       store.subscribe((sale, before) => {
