@@ -47,4 +47,8 @@ begin
     state = case when until < customers then state when state = 'applying' then 'applied' else 'undone' end
   where id = p_id;
   more := until < import.customers;
+  -- A step that a power cut loses is taken again, so only the last one waits for the disk.
+  if more then
+    set local synchronous_commit = off;
+  end if;
 end $$;

@@ -24,8 +24,11 @@ returns int language sql stable as $$
 $$;
 
 -- Random ids that begin alike land side by side in the eight indexes that hold them.
-create function app.id_near(p_start text)
-returns uuid language sql as $$ select (p_start || substr(gen_random_uuid()::text, 9))::uuid $$;
+-- They are hashed from one seed, because the embedded engine opens a file for each random id.
+create function app.id_near(p_seed text, p_place int)
+returns uuid language sql as $$
+  select (left(p_seed, 20) || left(encode(sha256(p_seed::bytea || int4send(p_place)), 'hex'), 15))::uuid
+$$;
 
 -- Opens cards for the numbers that have none, in one statement. A new card has nothing to settle
 -- or to merge with, so this writes what app.post_entry would, at a fraction of the cost.
@@ -33,11 +36,12 @@ create function app.open_imported_cards(p_step app.import_step, p_listed app.lis
 returns void language plpgsql as $$
 declare
   stamp_version int := (select version from app.rule_in_force(p_step.store_id, 'stamp') where p_step.type = 'stamp');
-  id_start text := left(gen_random_uuid()::text, 8);
+  seed text := gen_random_uuid()::text || gen_random_uuid();
   entry_ids regclass := pg_get_serial_sequence('ledger_entries', 'id');
 begin
   with numbered as materialized (
-    select *, app.id_near(id_start) as new_user_id, app.id_near(id_start) as card_id from unnest(p_listed) where phone is not null),
+    select *, app.id_near(seed, -1 - position) as new_user_id, app.id_near(seed, position) as card_id
+    from unnest(p_listed) where phone is not null),
   new_users as (
     insert into users (id, phone, created_at) select new_user_id, phone, p_step.now from numbered
     on conflict (phone) do nothing returning id),
