@@ -252,6 +252,7 @@ test("a long menu keeps its tabs in step, is searched by initials, and has thing
     await expect(selected).toHaveText("고기", { timeout: 1_000 });
   }).toPass();
   await expect(selected).toBeInViewport();
+  await expect(button(page, "생삼겹살 담기")).toBeInViewport();
 
   await tab(page, "읽을거리").click();
   await expect(button(page, "굽는 법 담기")).toBeInViewport({ ratio: 1 });

@@ -13,6 +13,7 @@ import { shownName } from "@/utils/menuNames";
 
 import ArticleRow from "./ArticleRow";
 import ArticleSheet from "./ArticleSheet";
+import BatchingScrollView, { batchDrawDistance } from "./BatchingScrollView";
 import type { BoardRow } from "./boardRows";
 import CardSlice from "./CardSlice";
 import ItemRow from "./ItemRow";
@@ -26,8 +27,6 @@ function typeOf(row: BoardRow): string {
   return row.entry.photo ? "pictured" : "compact";
 }
 const fromTheTop = { disabled: true };
-/** Rows are drawn well ahead of the scroll, so a slow phone's browser need not stop for each frame. */
-const scrollReportMs = Platform.select({ web: 48 });
 
 interface BoardListProps {
   cart: Cart;
@@ -85,6 +84,18 @@ function BoardList({ cart, items, rows, listRef, onScroll }: BoardListProps) {
     [cart, add, t],
   );
 
+  // A batch is drawn ahead only once the list has moved, so that the menu opens with few rows.
+  const [hasMoved, setMoved] = useState(false);
+  const onMove: typeof onScroll = (event) => {
+    setMoved(true);
+    onScroll?.(event);
+  };
+  const inBatches = {
+    renderScrollComponent: BatchingScrollView,
+    drawDistance: hasMoved ? batchDrawDistance : undefined,
+    overrideProps: { onMove },
+  };
+
   return (
     <>
       <FlashList
@@ -93,8 +104,7 @@ function BoardList({ cart, items, rows, listRef, onScroll }: BoardListProps) {
         keyExtractor={keyOf}
         getItemType={typeOf}
         renderItem={renderRow}
-        onScroll={onScroll}
-        scrollEventThrottle={scrollReportMs}
+        {...(Platform.OS === "web" ? inBatches : { onScroll })}
         maintainVisibleContentPosition={fromTheTop}
         keyboardShouldPersistTaps="handled"
         showsVerticalScrollIndicator={false}
