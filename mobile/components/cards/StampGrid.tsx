@@ -44,8 +44,9 @@ export default function StampGrid({
   const rewardPlaces = rewardsOf(card).map(({ stamps }) => stamps);
   const columns = columnsFor(goal);
   const dense = columns > 7;
+  const maxWidth = columns * (largestStamp[size] + 10);
   // The stamps size themselves by flex. Only their icons need a number, which starts as a guess.
-  const [width, setWidth] = useState(320);
+  const [width, setWidth] = useState(size === "small" ? maxWidth : 320);
   const iconSize = Math.round((width / columns) * (dense ? 0.46 : 0.36));
 
   function stampAt(place: number) {
@@ -98,7 +99,7 @@ export default function StampGrid({
       accessible
       role="img"
       aria-label={t("cards.grid", { filled, goal })}
-      style={{ maxWidth: columns * (largestStamp[size] + 10) }}
+      style={{ maxWidth }}
       onLayout={({ nativeEvent }) =>
         nativeEvent.layout.width > 0 && setWidth(nativeEvent.layout.width)
       }
