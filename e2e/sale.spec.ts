@@ -1,6 +1,7 @@
 import { getCounter } from "../contract/loyalty/counterEndpoints";
+import { setRule } from "../contract/loyalty/ruleEndpoints";
 import { updateStore } from "../contract/stores/endpoints";
-import { expect, expectAccessible, newPhone, pointRule, test } from "./support/fixtures";
+import { expect, expectAccessible, newPhone, pointRule, stampRule, test } from "./support/fixtures";
 import {
   button,
   confirm,
@@ -112,4 +113,31 @@ test("a refused earn stays on view through other tabs and a reload, until it is 
   await expect(customerCard(page)).toContainText("0 → 1");
   await page.keyboard.press("Enter");
   await expect.poll(() => latest(api, owner, 2)).toEqual([`${masked(phone)} 1`]);
+});
+
+test("on a phone, a failure moves no key and covers no button", async ({ api, openPhone }) => {
+  const { id: storeId, owner } = await api.createStore();
+  const page = await openPhone({ as: owner, viewport: small });
+  await openKeypad(page);
+  await tapPhone(page, newPhone());
+  await expect(customerCard(page)).toContainText("0 → 1");
+  const key = await button(page, "5").boundingBox();
+  const held = new Promise((resolve) => page.route("**/api/earn", resolve, { times: 1 }));
+  await button(page, "스탬프 1개 적립").click();
+  await confirm(page, "동의받고 스탬프 1개 적립");
+  await api.call(
+    setRule,
+    { params: { storeId }, body: { ...stampRule, stampsForReward: 12 } },
+    owner,
+  );
+  await (await held).continue();
+
+  const bar = page.getByRole("button", { name: /처리되지 않았어요/ });
+  await expect(bar).toBeInViewport({ ratio: 1 });
+  expect(await button(page, "5").boundingBox()).toEqual(key);
+  await button(page, "오늘 2배").click({ trial: true });
+  await expectAccessible(page);
+  await bar.click();
+  await page.getByRole("button", { name: /다시 입력/ }).click();
+  await expect(customerCard(page)).toContainText("0 → 1");
 });
