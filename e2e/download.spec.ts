@@ -1,3 +1,7 @@
+import { readFile } from "node:fs/promises";
+
+import { glob } from "tinyglobby";
+
 import { expect, expectAccessible, test } from "./support/fixtures";
 import { openGrill } from "./support/grill";
 import { weighWaitLink } from "./support/scriptWeight";
@@ -9,12 +13,22 @@ test("a wait link stays light, and its cart then opens offline", async ({ api, o
   const page = await openPhone({ failingRequests: true });
 
   const { gzip } = await weighWaitLink(page, wait.link, "된장찌개");
-  expect(gzip, "kilobytes of script").toBeLessThan(750);
+  expect(gzip, "kilobytes of script").toBeLessThan(535);
 
   await page.context().setOffline(true);
   await button(page, "7,000원 담기").click();
   await button(page, /고른 메뉴 1개/).click();
   await expect(page.getByRole("group", { name: "합계" })).toContainText("7,000원");
+});
+
+test("the scripts of a link use no text that loads on demand", async () => {
+  const lists = await Promise.all(["ko", "en"].map((one) => readFile(`mobile/locales/${one}.ts`)));
+  const onDemand = Array.from(lists.join().matchAll(/default as (\w+)/g), ([, area]) => area);
+  const paths = await glob("dist/web/**/start[0-9]-*.js");
+  expect(onDemand).toContain("orders");
+  expect(paths).toHaveLength(4);
+  const key = new RegExp(`["\`](${onDemand.join("|")})\\.[\\w$]+`, "g");
+  for (const path of paths) expect((await readFile(path, "utf8")).match(key), path).toBeNull();
 });
 
 test("a sheet fits the screen, holds the focus, and closes in every way", async ({

@@ -72,7 +72,7 @@ const config: ExpoConfig = {
       "android.permission.USE_FINGERPRINT",
     ],
   },
-  web: { output: "single", lang: "ko", favicon: "./assets/mark.png" },
+  web: { output: "single", lang: "ko" },
   locales: {
     ko: { ios: systemTexts.ko, android: { app_name: systemTexts.ko.CFBundleDisplayName } },
     en: { ios: systemTexts.en },

@@ -1,4 +1,5 @@
-import "./utils/prepareBrowser";
-// Before the app, because zod reads its settings when a schema is declared.
-import "./utils/configureZod";
-import "expo-router/entry";
+// In the browser build each of these is a script of its own, which runs while the next downloads.
+import "./start/renderer";
+import "./start/data";
+import "./start/router";
+import "./start/screens";

@@ -1,15 +1,48 @@
 const { getDefaultConfig } = require("expo/metro-config");
 const { withNativeWind } = require("nativewind/metro");
 
-const shakeZod = require("./shakeZod");
+const { shakePackages, shakeZod } = require("./bundling/shake");
+const subsetIcons = require("./bundling/subsetIcons");
 
-const config = getDefaultConfig(__dirname);
+const shakenForBrowser = [
+  "@tanstack/query-async-storage-persister",
+  "@tanstack/react-query",
+  "@tanstack/react-query-persist-client",
+  "axios",
+  "i18next",
+  "react-i18next",
+  "zustand/middleware",
+];
 
-const zodInUse = shakeZod();
-config.resolver.resolveRequest = (context, name, platform) => {
-  if (name === "zod" && !context.dev) return { type: "sourceFile", filePath: zodInUse };
-  return context.resolveRequest(context, name, platform);
-};
+/** The router loads react-native-web's whole index. The app's own imports bypass it, and still work. */
+const unusedInIndex =
+  /\/exports\/(Button|CheckBox|FlatList|PanResponder|Picker|ProgressBar|SectionList|Touchable|TouchableHighlight|VirtualizedList)$/;
 
-// NativeWind's default rem of 14 would draw everything smaller on phones than in the browser.
-module.exports = withNativeWind(config, { input: "./global.css", inlineRem: 16 });
+const file = (filePath) => ({ type: "sourceFile", filePath });
+
+async function configure() {
+  const zodInUse = shakeZod();
+  const packagesInUse = shakePackages(shakenForBrowser);
+  const browserIcons = await subsetIcons("woff2");
+  const phoneIcons = await subsetIcons("ttf");
+
+  const config = getDefaultConfig(__dirname);
+  config.resolver.assetExts.push("woff2");
+  config.resolver.resolveRequest = (context, name, platform) => {
+    if (context.dev) return context.resolveRequest(context, name, platform);
+    if (name === "zod") return file(zodInUse);
+    if (platform === "web" && shakenForBrowser.includes(name)) return file(packagesInUse);
+    if (unusedInIndex.test(name) && /react-native-web.dist/.test(context.originModulePath))
+      return file(require.resolve("./bundling/leftOut"));
+
+    const found = context.resolveRequest(context, name, platform);
+    const iconsInUse = platform === "web" ? browserIcons : phoneIcons;
+    const icons = iconsInUse[found.filePath ?? found.filePaths?.[0]];
+    return icons ? file(icons) : found;
+  };
+
+  // NativeWind's default rem of 14 would draw everything smaller on phones than in the browser.
+  return withNativeWind(config, { input: "./global.css", inlineRem: 16 });
+}
+
+module.exports = configure();

@@ -10,16 +10,20 @@ import { glob } from "tinyglobby";
 import { buildBoot } from "./buildBoot";
 
 async function hashSources(): Promise<string> {
-  const paths = await glob(["mobile/**", "contract/**", "package-lock.json"], {
-    ignore: [
-      "**/node_modules/**",
-      "**/*.test.*",
-      "**/testing/**",
-      "**/*.md",
-      "**/*.tsbuildinfo",
-      "**/expo-env.d.ts",
-    ],
-  });
+  const paths = await glob(
+    ["mobile/**", "contract/**", "scripts/{buildBoot,splitEntry}.ts", "package-lock.json"],
+    {
+      ignore: [
+        "**/node_modules/**",
+        "**/*.test.*",
+        "**/testing/**",
+        "**/*.md",
+        "**/*.tsbuildinfo",
+        "**/expo-env.d.ts",
+        "mobile/assets/icons.*",
+      ],
+    },
+  );
   const hash = createHash("sha256");
   for (const path of paths.sort()) hash.update(path).update(await readFile(path));
   return hash.digest("hex");
@@ -44,6 +48,6 @@ export async function buildWebApp(): Promise<void> {
     env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
   });
   await buildBoot("dist/web");
-  await Promise.all((await glob("dist/web/**/*.{js,css,ttf}")).map(precompress));
+  await Promise.all((await glob("dist/web/**/*.{js,css}")).map(precompress));
   await writeFile(stamp, sources);
 }

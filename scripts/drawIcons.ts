@@ -1,4 +1,4 @@
-// Draws the app's icons, splash mark and favicon: `npx tsx scripts/drawIcons.ts`.
+// Draws the app's icons and splash mark: `npx tsx scripts/drawIcons.ts`.
 import { mkdir } from "node:fs/promises";
 
 import sharp from "sharp";

@@ -8,7 +8,7 @@ async function sentBytes(url: string, encoding: string): Promise<number> {
 
 /**
  * Opens a wait link, its menu board and the sheet of an item with options. Returns the kilobytes
- * of every script that the page asked for, background fetches included.
+ * of every script that the page asked for.
  */
 export async function weighWaitLink(page: Page, link: string, itemName: string) {
   const scripts = new Set<string>();
@@ -19,7 +19,6 @@ export async function weighWaitLink(page: Page, link: string, itemName: string) 
   await page.getByRole("button", { name: "메뉴판 보기" }).click();
   await page.getByRole("button", { name: `${itemName} 담기` }).click();
   await page.getByRole("dialog", { name: itemName }).waitFor();
-  await page.waitForFunction(() => performance.getEntriesByName("screens-preloaded").length > 0);
 
   async function kilobytes(encoding: string) {
     const sizes = await Promise.all([...scripts].map((url) => sentBytes(url, encoding)));

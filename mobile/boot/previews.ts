@@ -40,12 +40,35 @@ function screen(header: HTMLElement, ...inCard: HTMLElement[]): HTMLElement {
   return Object.assign(box("fixed inset-0 z-50 bg-ground", column), { id: "preview" });
 }
 
-export function waitPreview({ storeName, state, queueNo, viewer, partiesAhead }: Wait) {
+/** As in `WaitFooter`. Once tapped, it says that the menu is loading. */
+function menuFooter(onOpen: () => void): HTMLElement {
+  const button = Object.assign(document.createElement("button"), {
+    className: "min-h-14 w-full rounded-2xl bg-brand px-5 py-3",
+  });
+  const label = line("text-lg font-bold", "surface", texts.wait.openMenu);
+  button.append(label);
+  // The app may take over between a finger's landing and its lifting, and no click would follow.
+  button.onpointerdown = button.onclick = () => {
+    if (button.disabled) return;
+    button.disabled = true;
+    label.textContent = texts.common.loading;
+    onOpen();
+  };
+  return box(
+    "absolute inset-x-0 bottom-0 border-t border-line bg-surface",
+    box("mx-auto max-w-xl px-5 py-3.5", button),
+  );
+}
+
+export function waitPreview(
+  { storeName, state, queueNo, viewer, partiesAhead }: Wait,
+  onOpenMenu?: () => void,
+) {
   const { wait } = texts;
   const tone = stateTones[state];
   const badge = `rounded-full px-2.5 py-1 text-xs font-bold ${tones[tone].tint}`;
   const ahead = partiesAhead > 0 ? fill(wait.ahead, partiesAhead) : "";
-  return screen(
+  const preview = screen(
     box(
       "flex min-h-11 items-center pl-14 pr-28",
       line("line-clamp-2 text-xl font-bold", "ink", fill(wait.title, storeName)),
@@ -62,6 +85,8 @@ export function waitPreview({ storeName, state, queueNo, viewer, partiesAhead }:
       line("flex h-20 items-center text-xl font-bold", "ink", state === "waiting" ? ahead : ""),
     ),
   );
+  if (state === "waiting" && onOpenMenu) preview.append(menuFooter(onOpenMenu));
+  return preview;
 }
 
 export function cardPreview(card: Card & { maskedPhone: string }) {

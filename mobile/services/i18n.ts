@@ -3,14 +3,15 @@ import { getLocales } from "expo-localization";
 import { createInstance } from "i18next";
 import { initReactI18next } from "react-i18next";
 
-import * as en from "@/locales/en";
-import * as ko from "@/locales/ko";
+import * as en from "@/locales/forLinks/en";
+import * as ko from "@/locales/forLinks/ko";
+import type * as allKorean from "@/locales/ko";
 import { usePreferences } from "@/store/preferences";
 import { labelDocument } from "@/utils/labelDocument";
 
 declare module "i18next" {
   interface CustomTypeOptions {
-    resources: { translation: typeof ko };
+    resources: { translation: typeof allKorean };
   }
 }
 
@@ -23,8 +24,6 @@ function wantedLanguage(): Language {
   return guestLanguage ?? language ?? spoken.find(Boolean) ?? "en";
 }
 
-const texts: Record<Language, Record<keyof typeof ko, object>> = { ko, en };
-
 export const i18n = createInstance().use(initReactI18next);
 
 export function currentLanguage(): Language {
@@ -36,10 +35,19 @@ i18n.on("languageChanged", (language) => labelDocument(language, i18n.t("common.
 void i18n.init({
   lng: wantedLanguage(),
   fallbackLng: defaultLanguage,
-  resources: { ko: { translation: { ...texts.ko } }, en: { translation: { ...texts.en } } },
+  resources: { ko: { translation: { ...ko } }, en: { translation: { ...en } } },
   initAsync: false,
   // React escapes what it draws.
   interpolation: { escapeValue: false },
 });
+
+export function addTexts(texts: Record<Language, object>): void {
+  for (const language of languages)
+    i18n.addResourceBundle(language, "translation", texts[language]);
+}
+
+// The browser build starts with the texts of a link's screens, and `start/sharedCode.ts` adds the rest.
+// eslint-disable-next-line @typescript-eslint/no-require-imports
+if (process.env.EXPO_OS !== "web" || __DEV__) addTexts(require("@/locales/allTexts").default);
 
 usePreferences.subscribe(() => void i18n.changeLanguage(wantedLanguage()));

@@ -16,7 +16,7 @@ const root = packagePath("dist/web");
 async function serviceWorker(): Promise<string> {
   const files = (await readdir(root, { recursive: true }))
     .map((path) => `/${path.replaceAll("\\", "/")}`)
-    .filter((path) => namedByContent.test(path) && /\.(js|css|ttf|png)$/.test(path))
+    .filter((path) => namedByContent.test(path) && /\.(js|css|woff2|png)$/.test(path))
     .sort();
   const release = hash("sha256", files.join() + (await readFile(join(root, "index.html"), "utf8")));
   const worker = await readFile(join(root, "service-worker.js"), "utf8");

@@ -20,6 +20,9 @@ import ItemRow from "./ItemRow";
 import ItemSheet from "./ItemSheet";
 import SaveArticleButton from "./SaveArticleButton";
 
+/** FlashList would fill the first screen two rows at a time, with a layout after each. */
+const firstDraw = { initialDrawBatchSize: 12 };
+
 const keyOf = (row: BoardRow) => row.key;
 function typeOf(row: BoardRow): string {
   if (row.type === "heading") return row.type;
@@ -101,6 +104,7 @@ function BoardList({ cart, items, rows, listRef, onScroll }: BoardListProps) {
       <FlashList
         ref={listRef}
         data={rows}
+        overrideProps={firstDraw}
         keyExtractor={keyOf}
         getItemType={typeOf}
         renderItem={renderRow}

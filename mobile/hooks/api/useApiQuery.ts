@@ -6,7 +6,7 @@ import {
   type UseQueryResult,
 } from "@tanstack/react-query";
 
-import { callApi, type InputOf, type OutputOf } from "@/services/api/client";
+import { callApi, earlyReply, type InputOf, type OutputOf } from "@/services/api/client";
 
 import { type QueryOptions, useQueryBasics } from "./useQueryBasics";
 
@@ -21,6 +21,7 @@ export function useApiQuery<E extends Endpoint>(
     ...settings,
     queryKey,
     queryFn: ({ signal }) => callApi(endpoint, input as InputOf<E>, { linkToken, signal }),
+    initialData: () => earlyReply(endpoint, input, { linkToken }),
     placeholderData: options.keepPrevious ? keepPreviousData : undefined,
   });
 }

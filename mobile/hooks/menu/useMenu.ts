@@ -4,7 +4,7 @@ import { indexMenu } from "@store-stamp/contract/menu/pricing";
 import { useQuery } from "@tanstack/react-query";
 
 import { useQueryBasics } from "@/hooks/api/useQueryBasics";
-import { callApi } from "@/services/api/client";
+import { callApi, earlyReply } from "@/services/api/client";
 
 interface Menu {
   version: number;
@@ -16,12 +16,14 @@ export function useMenu(storeId: string | null | undefined) {
   const { queryKey, settings } = useQueryBasics(getMenu, storeId ? { storeId } : null, {
     poll: true,
   });
+  const params = { storeId: storeId ?? "" };
   return useQuery({
     ...settings,
     queryKey,
+    initialData: (): Menu | undefined => earlyReply(getMenu, { params }),
     queryFn: async ({ client, signal }): Promise<Menu> => {
       const known = client.getQueryData<Menu>(queryKey);
-      const input = { params: { storeId: storeId ?? "" }, query: { since: known?.version } };
+      const input = { params, query: { since: known?.version } };
       const { version, whole, items } = await callApi(getMenu, input, { signal });
       if (whole || !known) return { version, items };
       if (version === known.version) return known;

@@ -15,9 +15,11 @@ export function useLinkInAddress(waitId: string, isWanted: boolean): string | nu
   const kept = useWaitLink(waitId);
 
   useEffect(() => {
-    if (!isOnWait || !isWanted) return;
-    if (inAddress && !kept) keepWaitLink(inAddress);
-    if (!kept || kept === inAddress) return;
+    if (isOnWait && isWanted && inAddress) keepWaitLink(inAddress);
+  }, [isOnWait, isWanted, inAddress]);
+
+  useEffect(() => {
+    if (!isOnWait || !isWanted || !kept || kept === inAddress) return;
     // On a cold start the router cannot change the address during the first render.
     const timer = setTimeout(() => router.setParams({ "#": kept }));
     return () => clearTimeout(timer);

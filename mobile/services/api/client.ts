@@ -15,6 +15,7 @@ import { randomId } from "@/utils/randomId";
 
 import { ApiError } from "./apiError";
 import { noteReachable } from "./connection";
+import { takeEarlyReply } from "./earlyReplies";
 import { serverAddress } from "./serverAddress";
 
 /** A browser's file, or on a phone one by its address or its text. */
@@ -57,9 +58,9 @@ export const http = create({
   validateStatus: null,
 });
 
-function tokenFor(endpoint: Endpoint, linkToken?: string | null): string | null {
+function linkTokenFor(endpoint: Endpoint, { linkToken }: CallOptions): string | null {
   const takesLink = linkKinds.some((kind) => endpoint.access.includes(kind));
-  return linkToken && takesLink ? linkToken : useSession.getState().token;
+  return linkToken && takesLink ? linkToken : null;
 }
 
 function payloadOf(endpoint: Endpoint, { body, file }: RawInput): unknown {
@@ -120,7 +121,7 @@ async function errorOf({ status, data }: AxiosResponse): Promise<ApiError> {
 
 /** Makes a call and returns the reply unchecked. */
 async function send(endpoint: Endpoint, input: RawInput, options: CallOptions): Promise<unknown> {
-  const token = tokenFor(endpoint, options.linkToken);
+  const token = linkTokenFor(endpoint, options) ?? useSession.getState().token;
   const response = await exchange(endpoint, input, token, options);
   if (response.status < 300) {
     noteReachable(true);
@@ -147,6 +148,18 @@ export async function callApi<E extends Endpoint>(
   options: CallOptions = {},
 ): Promise<OutputOf<E>> {
   return readReply(endpoint, await send(endpoint, input as RawInput, options));
+}
+
+/** The reply that `boot/` got to this read, for a query to show while it asks again. */
+export function earlyReply<E extends Endpoint>(
+  endpoint: E,
+  input: InputOf<E> | null,
+  options: CallOptions = {},
+): OutputOf<E> | undefined {
+  if (!input) return undefined;
+  const path = pathOf(endpoint, (input as RawInput).params);
+  const data = takeEarlyReply(path, linkTokenFor(endpoint, options));
+  return data ? (endpoint.reply?.safeParse(data).data as OutputOf<E> | undefined) : undefined;
 }
 
 export function endpointName({ method, path }: Pick<Endpoint, "method" | "path">): string {

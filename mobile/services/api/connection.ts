@@ -1,7 +1,7 @@
 import NetInfo from "@react-native-community/netinfo";
 import { checkHealth } from "@store-stamp/contract/http/health";
 import { focusManager, onlineManager } from "@tanstack/react-query";
-import { AppState } from "react-native";
+import { AppState, Platform } from "react-native";
 
 import { serverAddress } from "./serverAddress";
 
@@ -27,6 +27,9 @@ onlineManager.setEventListener((setOnline) =>
     if (isConnected === false) watchingForNetwork = setInterval(NetInfo.refresh, probeEveryMs);
   }),
 );
+
+// In Chrome, NetInfo listens only for a change of the connection's kind.
+if (Platform.OS === "web") addEventListener("offline", () => void NetInfo.refresh());
 
 focusManager.setEventListener((setFocused) => {
   const subscription = AppState.addEventListener("change", (state) =>

@@ -1,0 +1,12 @@
+export { default as account } from "../en/account";
+export { default as board } from "../en/board";
+export { default as cards } from "../en/cards";
+export { default as cart } from "../en/cart";
+export { default as common } from "../en/common";
+export { default as keypad } from "../en/keypad";
+export { default as menu } from "../en/menu";
+export { default as notices } from "../en/notices";
+export { default as promotions } from "../en/promotions";
+export { default as tabs } from "../en/tabs";
+export { default as wait } from "../en/wait";
+export { default as writes } from "../en/writes";

@@ -1,0 +1,12 @@
+export { default as account } from "../ko/account";
+export { default as board } from "../ko/board";
+export { default as cards } from "../ko/cards";
+export { default as cart } from "../ko/cart";
+export { default as common } from "../ko/common";
+export { default as keypad } from "../ko/keypad";
+export { default as menu } from "../ko/menu";
+export { default as notices } from "../ko/notices";
+export { default as promotions } from "../ko/promotions";
+export { default as tabs } from "../ko/tabs";
+export { default as wait } from "../ko/wait";
+export { default as writes } from "../ko/writes";
