@@ -79,6 +79,7 @@ test("the history names every kind of entry", async () => {
     delta: 1,
     reason: "adjust",
     balanceAfter: 1,
+    atEarlierNumber: false,
     purchaseAmount: null,
     note: null,
     isEarn: false,
