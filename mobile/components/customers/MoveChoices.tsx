@@ -3,7 +3,7 @@ import type { CounterCustomer } from "@store-stamp/contract/loyalty/counterEndpo
 import { useTranslation } from "react-i18next";
 
 import { namedAmount } from "@/components/keypad/keypadText";
-import Button from "@/components/ui/Button";
+import MoreButton from "@/components/ui/MoreButton";
 import ChoiceTile from "@/components/ui/ChoiceTile";
 import Text from "@/components/ui/Text";
 import type { PagesQuery } from "@/hooks/api/useApiPages";
@@ -54,15 +54,7 @@ export default function MoveChoices({ customer, ledger, entryIds, onChange }: Mo
             }
           />
         ))}
-      {entryIds && ledger.hasNextPage && (
-        <Button
-          variant="ghost"
-          size="medium"
-          label={t("common.loadMore")}
-          loading={ledger.isFetchingNextPage}
-          onPress={() => void ledger.fetchNextPage()}
-        />
-      )}
+      {entryIds && <MoreButton query={ledger} />}
     </>
   );
 }

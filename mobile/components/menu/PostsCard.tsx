@@ -4,7 +4,7 @@ import { seoulDay } from "@store-stamp/contract/time/seoul";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import Button from "@/components/ui/Button";
+import MoreButton from "@/components/ui/MoreButton";
 import QueryState from "@/components/ui/QueryState";
 import RowsCard from "@/components/ui/RowsCard";
 import { useApiPages } from "@/hooks/api/useApiPages";
@@ -36,15 +36,7 @@ export default function PostsCard({ storeId }: PostsCardProps) {
                 onOpen={() => setOpen(post)}
               />
             ))}
-            {query.hasNextPage && (
-              <Button
-                variant="ghost"
-                size="medium"
-                label={t("common.loadMore")}
-                loading={query.isFetchingNextPage}
-                onPress={() => void query.fetchNextPage()}
-              />
-            )}
+            <MoreButton query={query} />
           </RowsCard>
         )}
       </QueryState>
