@@ -184,7 +184,12 @@ export const undoEntry = endpoint({
   changes: ["cards"],
   keyLastsForGood: true,
   params: entryParams,
-  body: z.object({ reason: optionalReason, amount: returnedWon.optional() }),
+  body: z.object({
+    reason: optionalReason,
+    amount: returnedWon.optional(),
+    /** The entry's `returnable.won` as the writer saw it. If more has been returned since, this is refused. */
+    seenWon: z.int32().optional(),
+  }),
   reply: z.object({
     entryId: serialId,
     delta: z.int(),

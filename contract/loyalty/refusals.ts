@@ -86,6 +86,11 @@ export const loyaltyRefusals = defineRefusals({
     ko: `반품할 수 있는 금액은 ${groupDigits(leftWon)}원까지예요.`,
     en: `At most ${groupDigits(leftWon)} won of this purchase can be returned.`,
   }),
+  purchase_changed: (leftWon: number) => ({
+    status: 409,
+    ko: `이 결제는 방금 다른 곳에서 일부 반품해 ${groupDigits(leftWon)}원이 남았어요. 더 반품하려면 닫고 다시 열어 주세요.`,
+    en: `Part of this purchase was just returned elsewhere, and ${groupDigits(leftWon)} won is left. To return more, open it again.`,
+  }),
   already_undone: {
     status: 409,
     ko: "이미 취소했거나 옮긴 내역이에요.",

@@ -34,6 +34,16 @@ test("10,000 at 5%: return 1,000 → 450, 2,000 more → 350, and an undo takes 
   expect(await giveBack(1)).toMatchObject(refused(409, "already_undone"));
 });
 
+test("one return entered on two devices counts once", async () => {
+  const { owner, earns, card } = await purchaseOf(10_000);
+  const giveBack = (seenWon) =>
+    owner.post(`/ledger/${earns[0].entryId}/undo`, { amount: 1_000, seenWon });
+  await giveBack(10_000);
+  expect(await giveBack(10_000)).toMatchObject(refused(409, "purchase_changed"));
+  expect((await card()).balance).toBe(450);
+  expect((await giveBack(9_000)).body.balance).toBe(400);
+});
+
 test("returning all that is left is the undo, and more is refused", async () => {
   const { giveBack, ledger } = await purchaseOf(10_000);
   await giveBack(4_000);

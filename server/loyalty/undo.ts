@@ -22,6 +22,8 @@ import { lockVoucher } from "./vouchers";
 /** An entry, and the card that has it now: another than its own after a change of number. */
 export type HeldEntry = EntryRow & { holderId: string };
 
+type Undoing = ValidRequestOf<typeof undoEndpoint>["body"];
+
 export function undoableUntil(createdAt: Date): Date {
   return after(createdAt, staffUndoMinutes * minuteMs);
 }
@@ -95,12 +97,14 @@ async function undoRedemption(scope: Scope, staff: Staff, entry: HeldEntry, by: 
 }
 
 /** Returning all that is left of a purchase is the earn's undo. */
-async function debitFor(scope: Scope, earn: HeldEntry, returnedWon: number | undefined) {
+async function debitFor(scope: Scope, earn: HeldEntry, { amount: returnedWon, seenWon }: Undoing) {
   const { amount } = await standingPartOf(scope, earn);
   const undo = { kind: "undo_earn", delta: -amount, undoesId: earn.id } as const;
   if (returnedWon === undefined) return undo;
 
   const purchase = await purchaseOf(scope, earn);
+  if (seenWon !== undefined && seenWon !== purchase.won)
+    throw loyaltyRefusals.purchase_changed(purchase.won);
   if (returnedWon > purchase.won) throw loyaltyRefusals.return_too_large(purchase.won);
   if (returnedWon === purchase.won) return undo;
   return {
@@ -111,12 +115,8 @@ async function debitFor(scope: Scope, earn: HeldEntry, returnedWon: number | und
   } as const;
 }
 
-export async function undoEntry(
-  scope: Scope,
-  staff: Staff,
-  entryId: number,
-  { reason, amount: returnedWon }: ValidRequestOf<typeof undoEndpoint>["body"],
-) {
+export async function undoEntry(scope: Scope, staff: Staff, entryId: number, undoing: Undoing) {
+  const { reason, amount: returnedWon } = undoing;
   const { entry, card } = await lockEntry(scope, staff.storeId, entryId);
   await cardOfStore(scope, staff, card.id);
   if (!isUndoableKind(entry)) throw loyaltyRefusals.not_undoable();
@@ -131,7 +131,7 @@ export async function undoEntry(
     if (returnedWon !== undefined) throw loyaltyRefusals.not_a_purchase();
     return undoRedemption(scope, staff, entry, by);
   }
-  const posting = { ...by, ...(await debitFor(scope, entry, returnedWon)) };
+  const posting = { ...by, ...(await debitFor(scope, entry, undoing)) };
   const undoId = await takeBackEarn(scope, card, entry.id, posting);
   return announceEntry(scope, card.id, undoId, posting, { returnedWon });
 }

@@ -34,8 +34,7 @@ export default function CardHistory({ card, customer, children }: CardHistoryPro
   const { t } = useTranslation();
   const online = useOnline();
   const isOwner = useUser()?.isOwner ?? false;
-  // An employee's time to undo an entry runs out while the screen is open.
-  const ledger = useApiPages(listLedger, { params: { id: card.id } }, { poll: !isOwner });
+  const ledger = useApiPages(listLedger, { params: { id: card.id } }, { poll: true });
   const [sheet, setSheet] = useState<"qr" | "redeem" | "adjust" | "move" | LedgerEntry | null>(
     null,
   );
@@ -51,9 +50,10 @@ export default function CardHistory({ card, customer, children }: CardHistoryPro
   return (
     <>
       <LedgerList ledger={ledger} type={card.type} actionOf={undoOf}>
-        <Banner message={outcome} onDismiss={() => setOutcome(null)} />
         {children}
         <BalanceCard card={card} />
+        {/* Beside the buttons that lead to it, since the top may be scrolled away. */}
+        <Banner message={outcome} onDismiss={() => setOutcome(null)} />
         {canRedeem(card) && <RedeemButton card={card} onRedeem={() => setSheet("redeem")} />}
         <Button
           variant="secondary"

@@ -22,7 +22,7 @@ interface CustomerDetailProps {
 
 export default function CustomerDetail({ customerId }: CustomerDetailProps) {
   const { t } = useTranslation();
-  const query = useApiQuery(lookUpCustomer, { body: { customerId } });
+  const query = useApiQuery(lookUpCustomer, { body: { customerId } }, { poll: true });
   const [chosenType, setChosenType] = useState<CardType | null>(null);
   const title = usableData(query)?.maskedPhone ?? t("keypad.customer");
 

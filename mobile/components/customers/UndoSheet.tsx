@@ -90,9 +90,13 @@ export default function UndoSheet({ entry, asksReason, onClose }: UndoSheetProps
       })}
       confirmLabel={t(`customers.undo.${wording}.confirm`)}
       loading={request.isPending}
+      disabled={isPart && request.error?.code === "purchase_changed"}
       error={request.error?.message}
       onConfirm={handleSubmit(({ reason, amount }) =>
-        request.mutate({ params: { id: entry.id }, body: { reason, ...(isPart && { amount }) } }),
+        request.mutate({
+          params: { id: entry.id },
+          body: { reason, ...(isPart && { amount, seenWon: mostWon }) },
+        }),
       )}
       onClose={onClose}
     >
