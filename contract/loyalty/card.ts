@@ -64,6 +64,8 @@ export const ledgerEntry = z.object({
   balanceAfter: z.int(),
   /** It came with a change of number, so `cardId` and `balanceAfter` are the earlier card's. */
   atEarlierNumber: z.boolean(),
+  /** It left this card with a change of number, which also sets `undone`. */
+  atLaterNumber: z.boolean(),
   /** Won paid or, for a return, given back. */
   purchaseAmount: z.int().nullable(),
   /** Set if part of its purchase can still be returned. */

@@ -50,9 +50,8 @@ export async function refuseUnsoundUndo(scope: Scope, row: ImportRow, evenIfSpen
   );
   const replaced = (from: number, until: number) => sql`
     imported_cards r where import_id = ${row.id} and position >= ${from} and position < ${until}
-      and exists (select from imported_cards later
-                  where later.card_id in (r.card_id, r.holder_id) and later.import_id > r.import_id
-                    and later.clearing_id is not null offset 0)`;
+      and exists (select from app.imports_of(coalesce(r.holder_id, r.card_id)) later
+                  where later.import_id > r.import_id and later.clearing_id is not null offset 0)`;
   if ((await scope.db.$count(imports, isLater)) > 0 && (await countCards(scope, row, replaced)) > 0)
     throw importRefusals.import_replaced_since();
 

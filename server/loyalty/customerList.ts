@@ -19,7 +19,8 @@ export const isListed = sql`c.last_four is not null and not c.is_void`;
 export function customersOf(storeId: string, among = sql`cards`): SQL {
   return sql`(
     select c.id as card_id, c.user_id, c.last_four, c.created_at,
-           c.visits + coalesce(other.visits, 0) - (c.last_visit_day = other.first_visit_day is true)::int as visits,
+           c.visits + coalesce(other.visits, 0)
+             - ((c.last_visit_day = other.first_visit_day or other.last_visit_day = c.first_visit_day) is true)::int as visits,
            greatest(c.last_visit_day, other.last_visit_day) as last_visit_day,
            c.is_imported or other.is_imported is true as is_imported,
            case when c.type = (select type from app.rule_in_force(${storeId})) then c.balance

@@ -31,10 +31,12 @@ export async function readLedger(
     select id from number_changes n, lateral (
       select id from ledger_entries where card_id = n.from_card_id and id > n.after_id and id <= n.through_id ${page}) brought
     where n.to_card_id = ${cardId} and n.from_card_id <> ${cardId}))`;
+  const atLaterNumber = sql<boolean>`app.holder_of(card_id, id) <> ${cardId}`;
   const entries = await db
     .select({
       ...getTableColumns(ledgerEntries),
-      undone: sql<boolean>`${isUndone} or app.holder_of(card_id, id) <> ${cardId}`,
+      undone: sql<boolean>`${isUndone} or ${atLaterNumber}`,
+      atLaterNumber,
       handedOver: isHandedOver,
       rewardText: rewardRedeemed,
       promotion: promotionApplied,

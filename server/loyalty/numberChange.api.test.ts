@@ -3,6 +3,7 @@ import { describe, expect, test } from "vitest";
 
 import { cardHolder } from "../testing/cardHolder";
 import { refused } from "../testing/client";
+import { listOf, listsOf } from "../testing/lists";
 import { newPhone, pointRule } from "../testing/people";
 import { useServer } from "../testing/useServer";
 
@@ -95,12 +96,12 @@ test("the new number's history, Recent and the report lead to the earlier entrie
   const rest = await ledger({ cursor: first.nextCursor });
   expect([...first.items, ...rest.items]).toMatchObject([
     { kind: "move_in", delta: 5, atEarlierNumber: false },
-    { kind: "move_out", delta: -5, atEarlierNumber: true },
+    { kind: "move_out", delta: -5, atEarlierNumber: true, atLaterNumber: false },
     { delta: 3, atEarlierNumber: true, undone: false, undoableBy: "staff" },
     { delta: 2, atEarlierNumber: true, undone: false, undoableBy: "staff" },
   ]);
   expect((await owner.ok.get(`/cards/${cardId}/ledger`)).items).toMatchObject(
-    Array(3).fill({ undoableBy: null }),
+    Array(3).fill({ atLaterNumber: true, undoableBy: null }),
   );
   const atNewNumber = { id: earns[1].entryId, maskedPhone: maskPhone(phone) };
   expect((await owner.ok.get("/counter")).recent[0]).toMatchObject({
@@ -141,4 +142,33 @@ test("with only a voucher to move, both numbers are told and the old one lists n
     { template: "card_moved_in", body: expect.stringContaining("교환권") },
   ]);
   expect(await balances()).toEqual({});
+});
+
+test("the day of a switch is still one visit where the points card is the older", async () => {
+  const { owner, at, store, earn, changeTo } = await mover([2]);
+  await owner.ok.put(`${at}/rule`, { ...pointRule, pointsPerStamp: 300 });
+  await earn(1_000);
+  server.setTime("2027-01-09 12:00");
+  const phone = newPhone();
+  await store.earn(phone, 1_000);
+  server.setTime("2027-01-09 13:00");
+  await changeTo(phone);
+  expect((await owner.ok.post("/counter/look-up", { phone })).visits).toBe(2);
+});
+
+test("an import's undo waits for one that replaced its holder's balance, and no other", async () => {
+  const { store, customer, changeTo, card } = await mover([2]);
+  const { commit, undo } = listsOf(store);
+  const replace = (phone) => commit(listOf([phone, 1]), { existing: "replace" });
+  const first = await commit(listOf([customer.phone, 7]), { existing: "add" });
+  const second = await replace(await changeTo(newPhone()));
+  await changeTo(newPhone());
+  expect(await undo(first, { evenIfSpent: true })).toMatchObject(
+    refused(409, "import_replaced_since"),
+  );
+
+  await store.earn(customer.phone, 3);
+  expect((await replace(customer.phone)).status).toBe(200);
+  for (const done of [second, first]) expect((await undo(done)).status).toBe(200);
+  expect((await card()).balance).toBe(2);
 });

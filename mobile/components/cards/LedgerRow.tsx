@@ -35,7 +35,8 @@ interface LedgerRowProps {
 
 export default function LedgerRow({ entry, type, onPress }: LedgerRowProps) {
   const { t } = useTranslation();
-  const { kind, delta, undone, purchaseAmount } = entry;
+  const { kind, delta, purchaseAmount } = entry;
+  const undone = entry.undone && !entry.atLaterNumber;
   const title =
     kind === "earn" || kind === "redeem"
       ? t(`cards.entry.${type}.${kind}`)
@@ -47,7 +48,8 @@ export default function LedgerRow({ entry, type, onPress }: LedgerRowProps) {
     });
   const promoted = entry.isEarn && entry.promotion && offerName(entry.promotion);
   const earlier = entry.atEarlierNumber && t("cards.entry.atEarlierNumber");
-  const when = [formatMoment(entry.createdAt), earlier];
+  const later = entry.atLaterNumber && kind !== "move_out" && t("cards.entry.atLaterNumber");
+  const when = [formatMoment(entry.createdAt), earlier, later];
   const details = [...when, paid, promoted, entry.rewardText, entry.note];
 
   return (

@@ -73,7 +73,7 @@ test("a new stamp lands on the open card, is announced, and brings Redeem", asyn
   );
 });
 
-test("the history names every kind of entry", async () => {
+test("the history names every kind of entry, and calls none undone for changing number", async () => {
   const entry = {
     cardId: sampleId,
     delta: 1,
@@ -83,7 +83,8 @@ test("the history names every kind of entry", async () => {
     purchaseAmount: null,
     note: null,
     isEarn: false,
-    undone: false,
+    undone: true,
+    atLaterNumber: true,
     undoableBy: null,
     returnable: null,
     promotion: null,
@@ -96,7 +97,8 @@ test("the history names every kind of entry", async () => {
   await openApp(`/cards/${sampleId}`, customer);
 
   expect(screen.getAllByText("+1")).toHaveLength(entryKinds.length);
-  expect(screen.queryByText(/cards\.entry/)).toBeNull();
+  expect(screen.getAllByText(/다른 번호로 옮긴 내역/)).toHaveLength(entryKinds.length - 1);
+  expect(screen.queryByText(/cards\.entry|취소됨/)).toBeNull();
 });
 
 test("a redemption whose reply was lost ends on its voucher, with one key", async () => {

@@ -49,6 +49,7 @@ export default {
     returned: "Returned {{amount}}",
     undone: "Undone",
     atEarlierNumber: "At an earlier number",
+    atLaterNumber: "Now at another number",
   },
   redeem: {
     stamp: "Redeem",

@@ -44,6 +44,7 @@ export default {
     returned: "{{amount}} 반품",
     undone: "취소됨",
     atEarlierNumber: "이전 번호의 내역",
+    atLaterNumber: "다른 번호로 옮긴 내역",
   },
   redeem: {
     stamp: "혜택 받기",
