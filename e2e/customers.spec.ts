@@ -52,6 +52,9 @@ test("the owner moves a mistyped earn, undoes an old one with a reason, and adju
   await expect(page.getByRole("alert")).toHaveText("0개까지 뺄 수 있어요.");
   await expectAccessible(page);
   await page.getByRole("radio", { name: "더하기" }).click();
+  await api.earn(owner, mistyped, 1);
+  await button(page, "조정하기").click();
+  await expect(page.getByRole("dialog")).toContainText(/11개.*다른 곳에서 바뀌었어요\(지금 1\)/);
   await confirm(page, "조정하기");
   await button(page, "혜택 사용 · 아메리카노 1잔").click();
   await confirm(page, "사용 처리");

@@ -27,6 +27,8 @@ export const adjustCard = endpoint({
       problem({ ko: "조정할 수량은 0일 수 없어요.", en: "The change cannot be 0." }),
     ),
     reason: correctionReason,
+    /** The balance as the writer saw it. If it has changed since, this is refused. */
+    seenBalance: z.int32().optional(),
   }),
   reply: z.object({ entryId: serialId, balance: z.int() }),
 });

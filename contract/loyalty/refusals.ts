@@ -86,6 +86,11 @@ export const loyaltyRefusals = defineRefusals({
     ko: `반품할 수 있는 금액은 ${groupDigits(leftWon)}원까지예요.`,
     en: `At most ${groupDigits(leftWon)} won of this purchase can be returned.`,
   }),
+  balance_changed: (balance: number) => ({
+    status: 409,
+    ko: `잔액이 방금 다른 곳에서 바뀌었어요(지금 ${groupDigits(balance)}). 그래도 조정하려면 다시 눌러 주세요.`,
+    en: `The balance was just changed elsewhere, and is now ${groupDigits(balance)}. To adjust it all the same, confirm again.`,
+  }),
   purchase_changed: (leftWon: number) => ({
     status: 409,
     ko: `이 결제는 방금 다른 곳에서 일부 반품해 ${groupDigits(leftWon)}원이 남았어요. 더 반품하려면 닫고 다시 열어 주세요.`,

@@ -44,9 +44,7 @@ export const cardRoutes = [
 
   route(api.redeem, (call) => redeem(call, call.caller, call.params.id, call.body)),
 
-  route(adjustEndpoint, (call) =>
-    adjustCard(call, call.caller, call.params.id, call.body.delta, call.body.reason),
-  ),
+  route(adjustEndpoint, (call) => adjustCard(call, call.caller, call.params.id, call.body)),
 
   route(moveEndpoint, (call) => moveCard(call, call.caller, call.params.id, call.body)),
 ];

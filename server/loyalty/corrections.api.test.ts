@@ -114,6 +114,19 @@ test("the owner adjusts with a reason, never below zero", async () => {
   );
 });
 
+test("one adjustment entered on two devices counts once", async () => {
+  const store = await server.openStore();
+  const { cardId } = await store.earn(newPhone(), 3);
+  const body = { delta: 4, reason: "종이 쿠폰", seenBalance: 3 };
+  const both = await Promise.all(
+    [1, 2].map(() => store.owner.post(`/cards/${cardId}/adjust`, body)),
+  );
+  expect(both.filter(({ status }) => status !== 200)).toMatchObject([
+    refused(409, "balance_changed"),
+  ]);
+  expect((await cardOf(store, cardId)).balance).toBe(7);
+});
+
 describe("moving", () => {
   test("a mistyped number's 2 stamps join the real one's 7, and nothing else moves", async () => {
     const [store, elsewhere, wrong, right] = [

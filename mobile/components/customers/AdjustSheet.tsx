@@ -52,8 +52,13 @@ export default function AdjustSheet({ card, onClose }: AdjustSheetProps) {
   });
 
   const [large, setLarge] = useState<{ delta: number; reason: string } | null>(null);
-  const send = (body: NonNullable<typeof large>) =>
-    request.mutate({ params: { id: card.id }, body });
+  // The card follows other devices unnoticed, so a new balance counts as seen only after a refusal.
+  const [noticed, setNoticed] = useState(card.balance);
+  function send(body: NonNullable<typeof large>) {
+    const seenBalance = request.error?.code === "balance_changed" ? card.balance : noticed;
+    setNoticed(seenBalance);
+    request.mutate({ params: { id: card.id }, body: { ...body, seenBalance } });
+  }
   const sheet = {
     ...{ open: true, subtitle: card.maskedPhone, loading: request.isPending },
     // Another figure would be a second adjustment, beside the one whose answer is still to come.
