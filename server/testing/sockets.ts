@@ -22,7 +22,10 @@ export async function connect(app, interests) {
     /** Gives the server's answer, or the code with which it hung up. */
     async say(message) {
       socket.send(typeof message === "string" ? message : JSON.stringify(message));
-      return Promise.race([closed, once(socket, "message").then(() => messages.pop())]);
+      // News may follow the answer in the same packet.
+      const next = messages.length;
+      const answer = once(socket, "message").then(() => messages.splice(next, 1)[0]);
+      return Promise.race([closed, answer]);
     },
     /** Waits for these topics, and then forgets all that it has heard. */
     async hears(...expected) {
