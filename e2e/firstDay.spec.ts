@@ -79,7 +79,7 @@ test("a shop opens on its own Wi-Fi from one command, with no texts", async ({
   await type(owner, "직원 이름", "민지");
   await button(owner, "추가하기").click();
 
-  await staff.getByRole("radio", { name: "민지" }).click({ timeout: 45_000 });
+  await staff.getByRole("radio", { name: "민지" }).click();
   await button(staff, "손님 태블릿에 스탬프 1개").click();
   await tapPhone(counter, phone);
   await button(counter, "동의하고 적립").click();

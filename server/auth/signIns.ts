@@ -5,7 +5,8 @@ import { commonRefusals } from "@store-stamp/contract/http/refusal";
 import { after, dayMs, hourMs, minuteMs } from "@store-stamp/contract/time/seoul";
 import { eq, sql } from "drizzle-orm";
 
-import type { Context, Scope } from "../context";
+import { type Context, type Scope, openScope } from "../context";
+import { noteChange } from "../db/changes";
 import { anyIn, batched, prepared } from "../db/query";
 import { whyReadOnly } from "../db/readOnly";
 import type { Member, SignedIn, Tablet } from "./caller";
@@ -38,6 +39,11 @@ function hashToken(token: string): string {
   return hash("sha256", token, "base64url");
 }
 
+/** For a change whose request was a guest's, or about something else, and so names no owner. */
+function noteSignIn(scope: Scope, userId: string, storeId?: string | null): void {
+  noteChange(scope, { topics: ["devices"], owners: [userId, storeId] });
+}
+
 const noSwap = { nextTokenHash: null, nextPinHash: null };
 
 /** The first use of a swap's token is what ends the token before it. */
@@ -46,7 +52,9 @@ async function completeSwap(context: Context, tokenHash: string) {
     .update(signIns)
     .set({ tokenHash, pinHash: sql`${signIns.nextPinHash}`, ...noSwap })
     .where(eq(signIns.nextTokenHash, tokenHash));
-  return loadSignIn(context, tokenHash);
+  const signIn = await loadSignIn(context, tokenHash);
+  if (signIn) noteSignIn(openScope(context), signIn.userId, signIn.storeId);
+  return signIn;
 }
 
 function toCaller(signIn: SignInRow): Member | Tablet | null {
@@ -78,14 +86,15 @@ export async function findSignIn(context: Context, token: string): Promise<Membe
 
 /** Gives the new token, which is stored only as a hash. */
 export async function startSignIn(
-  { db, now }: Scope,
+  scope: Scope,
   userId: string,
   about: Pick<typeof signIns.$inferInsert, "label" | "storeId" | "deviceKind"> = {},
 ): Promise<string> {
   const token = randomToken();
-  await db
+  await scope.db
     .insert(signIns)
-    .values({ ...about, tokenHash: hashToken(token), userId, lastUsedAt: now });
+    .values({ ...about, tokenHash: hashToken(token), userId, lastUsedAt: scope.now });
+  noteSignIn(scope, userId, about.storeId);
   return token;
 }
 
@@ -97,7 +106,7 @@ export async function swapToken(
 ): Promise<string> {
   const token = randomToken();
   const tokenHash = hashToken(token);
-  const swapped = await scope.db
+  const [swapped] = await scope.db
     .update(signIns)
     .set(
       onFirstUse
@@ -105,8 +114,9 @@ export async function swapToken(
         : { tokenHash, pinHash, ...noSwap },
     )
     .where(eq(signIns.tokenHash, caller.tokenHash))
-    .returning({ id: signIns.id });
-  if (swapped.length === 0) throw commonRefusals.not_signed_in();
+    .returning({ storeId: signIns.storeId });
+  if (!swapped) throw commonRefusals.not_signed_in();
+  if (!onFirstUse) noteSignIn(scope, caller.userId, swapped.storeId);
   await stopPushes(scope, caller.userId);
   return token;
 }

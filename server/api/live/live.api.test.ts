@@ -8,6 +8,7 @@ import { describe, expect, onTestFinished, test, vi } from "vitest";
 import { committedChanges, noteChange } from "../../db/changes";
 import { inTransaction } from "../../db/query";
 import { times } from "../../testing/client";
+import { pairDevice } from "../../testing/devices";
 import { lineOf, openGrill } from "../../testing/grill";
 import { openLine } from "../../testing/lines";
 import { everyDay, newPhone, pointRule } from "../../testing/people";
@@ -70,6 +71,18 @@ describe("who hears", () => {
     expect(await heardBy(...devices)).toEqual([["line"], ["line"], ["line"], []]);
     await grill.editItem(grill.neck, { soldOut: true });
     expect(await heardBy(...devices)).toEqual([["menu"], ["menu"], ["menu"], ["menu"]]);
+  });
+
+  test("of a tablet's pairing, and of its lock as that takes effect: the store", async () => {
+    const store = await server.openStore();
+    const owner = await open(store.owner);
+    const tablet = await pairDevice(server, store, "staff");
+    expect(await owner.heard()).toContain("devices");
+
+    const { token } = await tablet.ok.post("/tablet/lock", { pin: "2580", onFirstUse: true });
+    expect(await owner.heard()).not.toContain("devices");
+    await server.clientFor(token).ok.get(`/stores/${store.id}/rule`);
+    expect(await owner.heard()).toEqual(["devices"]);
   });
 
   test("an employee's own doings elsewhere are nothing to their store", async () => {
