@@ -81,7 +81,7 @@ describe("who hears", () => {
 
     const { token } = await tablet.ok.post("/tablet/lock", { pin: "2580", onFirstUse: true });
     expect(await owner.heard()).not.toContain("devices");
-    await server.clientFor(token).ok.get(`/stores/${store.id}/rule`);
+    await server.clientFor(token).ok.get("/tablet");
     expect(await owner.heard()).toEqual(["devices"]);
   });
 
