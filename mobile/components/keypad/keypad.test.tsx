@@ -45,9 +45,15 @@ beforeEach(() => {
 const button = (name) => screen.getByRole("button", { name });
 const sentEarns = () => server.requestsTo(earn).map(({ data }) => JSON.parse(data));
 
+/** It starts a frame after the digits. */
+async function lookUp() {
+  await passTime(20);
+  await passTime();
+}
+
 async function tap(...names) {
   for (const name of names) fireEvent.press(button(name));
-  await passTime();
+  await lookUp();
 }
 
 test("a regular is offered and never chosen, and takes six touches", async () => {
@@ -96,7 +102,7 @@ test("a first earn comes from a keyboard, under the privacy text, and records it
   fireEvent.changeText(keyboard, `${keyboard.props.value}+82 10-0000-5679`);
   fireEvent.changeText(keyboard, keyboard.props.value.slice(0, -1));
   fireEvent.changeText(keyboard, `${keyboard.props.value}8`);
-  await passTime();
+  await lookUp();
   expect(screen.getByText("개인정보 수집·이용 안내")).toBeOnTheScreen();
   fireEvent(keyboard, "submitEditing");
   await passTime();

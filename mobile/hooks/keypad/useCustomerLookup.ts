@@ -36,14 +36,17 @@ export function searchableDigits({ phone }: Sale): string {
   return digits.length === 4 || wholePhone(digits) ? digits : "";
 }
 
-/** Follows the sale in a transition, so that a digit is drawn before what it sets off. */
+const afterNextFrame = (work: () => void) => requestAnimationFrame(() => setTimeout(work));
+
+/** Follows the sale a frame behind, so that a digit is drawn before what it sets off. */
 export function useSearchedDigits({ store }: Till): string {
   const [searched, setSearched] = useState(() => searchableDigits(store.getState()));
   useEffect(
     () =>
       store.subscribe((sale, before) => {
         const digits = searchableDigits(sale);
-        if (digits !== searchableDigits(before)) startTransition(() => setSearched(digits));
+        if (digits === searchableDigits(before)) return;
+        afterNextFrame(() => startTransition(() => setSearched(digits)));
       }),
     [store],
   );
