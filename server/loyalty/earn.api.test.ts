@@ -194,3 +194,34 @@ test("an earn that would overfill a card is refused, and spoils none sent with i
   );
   expect((await store.owner.ok.get(`/cards/${cardId}`)).balance).toBe(1_000_000_000);
 });
+
+test("each change to a store's terms holds from the very next earn", async () => {
+  const store = await server.openStore({ rule: { ...pointRule, pointRatePct: 5 } });
+  const { owner } = store;
+  const at = `/stores/${store.id}`;
+  const earned = async () => {
+    const { body } = await owner.post("/earn", { phone: newPhone(), amount: 1_000 });
+    return body.delta ?? body.code;
+  };
+  expect(await earned()).toBe(50);
+  await owner.ok.put(`${at}/rule`, { ...pointRule, pointRatePct: 7 });
+  expect(await earned()).toBe(70);
+  await owner.ok.post(`${at}/rule/undo`, {});
+  expect(await earned()).toBe(50);
+
+  const promote = (multiplier, day) =>
+    owner.ok.post(`${at}/promotions`, { title: "비", multiplier, from: day, to: day });
+  const { id } = await promote(2, "2027-01-08");
+  expect(await earned()).toBe(100);
+  await owner.ok.delete(`/promotions/${id}`);
+  expect(await earned()).toBe(50);
+
+  for (const stamps of [false, true]) {
+    await owner.ok.patch(at, { services: { stamps } });
+    expect(await earned()).toBe(stamps ? 50 : "earning_off");
+  }
+  await promote(3, "2027-01-09");
+  expect(await earned()).toBe(50);
+  server.setTime("2027-01-09 12:00");
+  expect(await earned()).toBe(150);
+});

@@ -2,11 +2,23 @@
 create type app.priced_earn as (
   "keyHash" uuid, "requestHash" uuid, "storeId" uuid, "staffId" uuid, phone text, "customerId" uuid,
   type text, delta int, "purchaseAmount" int, "validThrough" date, "ruleVersion" int, "privacyVersion" int,
-  promotion jsonb, "businessDay" date, today date, "relayChannels" text[], now timestamptz
+  promotion jsonb, "businessDay" date, today date, "relayChannels" text[], now timestamptz, "termsMark" xid
 );
 
+-- A store's row is rewritten with each change to its terms, so that its xmin marks them.
+create function app.mark_new_terms() returns trigger language plpgsql as $$
+begin
+  update stores set hours = hours where id = new.store_id;
+  return null;
+end $$;
+
+create trigger new_terms after insert or update of undone_at on loyalty_rules
+for each row when (new.version > 1) execute function app.mark_new_terms();
+create trigger new_terms after insert or update on promotions
+for each row execute function app.mark_new_terms();
+
 -- A whole earn: the key, the customer, the card, the entry and the notice.
--- It gives null, and writes nothing, for a chosen customer who has been erased since.
+-- It gives null, and writes nothing, if the terms have changed or the chosen customer has been erased.
 create function app.earn(earn app.priced_earn) returns json language plpgsql as $$
 declare
   reply json;
@@ -20,6 +32,12 @@ begin
     end if;
   end if;
 
+  if earn."termsMark" is not null then
+    perform from stores where id = earn."storeId" and xmin = earn."termsMark";
+    if not found then
+      return null;
+    end if;
+  end if;
   if earn."customerId" is not null then
     perform from users where id = earn."customerId" and phone is not null for key share;
     if not found then

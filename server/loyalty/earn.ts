@@ -17,7 +17,13 @@ import { type RequestKey, orFirstReply, recallReply } from "../http/idempotency"
 import { relayChannels } from "../notices/template";
 import { phoneOfCustomer } from "./customers";
 import { type PricedEarn, postEarn, postEarnWithOthers } from "./earnBatch";
-import { loadTerms, promotionFor, readTerms } from "./earningTerms";
+import {
+  type StoreTerms,
+  loadTerms,
+  promotionFor,
+  readTerms,
+  rememberedTerms,
+} from "./earningTerms";
 import type { CardChange } from "./notices";
 import { toRule, validThrough } from "./rules";
 
@@ -53,9 +59,10 @@ async function priceEarn(
   counter: Counter,
   input: EarnInput,
   key: RequestKey | null,
+  remembered?: StoreTerms,
 ): Promise<PricedEarn> {
   const { storeId } = counter;
-  const terms = found(await loadTerms(scope, storeId));
+  const terms = remembered ?? found(await loadTerms(scope, storeId));
   const { type, version } = terms;
   if (input.ruleVersion !== undefined && input.ruleVersion !== version)
     throw loyaltyRefusals.rule_changed();
@@ -83,6 +90,7 @@ async function priceEarn(
     privacyVersion: input.privacyVersion,
     businessDay: businessDayAt(terms, scope.now),
     relayChannels: relayChannels(scope),
+    termsMark: remembered?.mark,
   };
 }
 
@@ -112,6 +120,22 @@ async function earnUnderApproval(
   }
 }
 
+/** Spares most earns a read. Null means that only fresh terms can decide. */
+async function earnFromMemory(
+  scope: Scope,
+  counter: Counter,
+  input: EarnInput,
+  key: RequestKey | null,
+) {
+  const remembered = rememberedTerms(scope).get(counter.storeId);
+  if (!remembered) return null;
+  const priced = await priceEarn(scope, counter, input, key, remembered).catch((error: unknown) => {
+    if (error instanceof Refusal) return null;
+    throw error;
+  });
+  return priced && postEarnWithOthers(scope, priced);
+}
+
 /** Call it outside any transaction: it commits by itself. */
 export function earn(
   scope: Scope,
@@ -123,6 +147,9 @@ export function earn(
   return orFirstReply(scope, key, async () => {
     if (counter.kind === "lockedTablet" || counter.kind === "counterDevice")
       return earnUnderApproval(scope, counter, input, key);
-    return found(await postEarnWithOthers(scope, await priceEarn(scope, counter, input, key)));
+    return found(
+      (await earnFromMemory(scope, counter, input, key)) ??
+        (await postEarnWithOthers(scope, await priceEarn(scope, counter, input, key))),
+    );
   });
 }

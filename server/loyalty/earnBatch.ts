@@ -29,9 +29,11 @@ export interface PricedEarn {
   today: string;
   relayChannels: Channel[];
   now: Date;
+  /** Set if it was priced by remembered terms. */
+  termsMark?: string;
 }
 
-/** Null if the chosen customer has been erased. */
+/** Null if the terms have changed, or the chosen customer has been erased. */
 type Posted = CardChange | null;
 
 const earnStatement = prepared<{ earns: string }, { reply: Posted }>(

@@ -6,19 +6,19 @@ import { type Schedule, businessDayAt } from "@store-stamp/contract/stores/hours
 import { after, minuteMs, seoulDay } from "@store-stamp/contract/time/seoul";
 import { and, eq, sql } from "drizzle-orm";
 
-import type { Scope } from "../context";
+import { type Scope, perServer } from "../context";
 import { anyIn, batched, prepared } from "../db/query";
 import { found } from "../http/found";
 import { readLook } from "./look";
 import { type RuleColumns, ruleColumns, toRule } from "./rules";
 import { promotions } from "./tables";
 
-type StoreTerms = RuleColumns &
-  Schedule & { key: string; earning: boolean; promotions: Promotion[] | null };
+export type StoreTerms = RuleColumns &
+  Schedule & { key: string; mark: string; earning: boolean; promotions: Promotion[] | null };
 
 const selectTerms = prepared<{ storeIds: string[]; today: string }, StoreTerms>(
   "earning terms",
-  sql`select s.id as key, s.hours, s.dates_off as "datesOff", s.services -> 'stamps' as earning,
+  sql`select s.id as key, s.xmin as mark, s.hours, s.dates_off as "datesOff", s.services -> 'stamps' as earning,
              ${ruleColumns}, p.promotions
       from stores s, app.rule_in_force(s.id) r, app.promotions_around(s.id, ${sql.placeholder("today")}) p
       where s.id = ${anyIn("storeIds", "uuid")}`,
@@ -28,8 +28,23 @@ export function readTerms({ db, now }: Scope, storeIds: string[]) {
   return selectTerms(db, { storeIds, today: seoulDay(now) });
 }
 
+const memoryOf = perServer(() => ({ day: "", byStore: new Map<string, StoreTerms>() }));
+const mostRemembered = 10_000;
+
+/** The terms last loaded today, by store. They may have changed since, which `app.earn` checks. */
+export function rememberedTerms(scope: Scope): Map<string, StoreTerms> {
+  const [memory, today] = [memoryOf(scope), seoulDay(scope.now)];
+  if (memory.day !== today || memory.byStore.size > mostRemembered) memory.byStore.clear();
+  memory.day = today;
+  return memory.byStore;
+}
+
 /** Outside any transaction: earns that arrive together share the read. */
-export const loadTerms = batched(readTerms);
+export const loadTerms = batched(async (scope, storeIds) => {
+  const loaded = await readTerms(scope, storeIds);
+  for (const terms of loaded) rememberedTerms(scope).set(terms.key, terms);
+  return loaded;
+});
 
 function toOffer(promotion: Offer | undefined): Offer | null {
   if (!promotion) return null;
