@@ -38,10 +38,13 @@ export function reviewsBy({ db }: Scope, userId: string, limit: number, before?:
 export async function visitToReview({ db, now }: Scope, writer: Author, storeId: string) {
   if (writer.storeId === storeId) return { chance: "own_store" } as const;
   const { userId } = writer;
+  // `offset 0` looks each holder up. Given a list, the planner reads all of the store's reviews.
   const visit = await firstRow<{ day: string; reviewed: boolean }>(
     db,
-    sql`select day, exists (select from reviews r where r.user_id = any (former_holders || ${userId}::uuid)
-                            and r.store_id = v.store_id and r.visit_day = v.day) as reviewed
+    sql`select day, exists (
+          select from unnest(former_holders || ${userId}::uuid) holder,
+          lateral (select from reviews where user_id = holder and store_id = v.store_id and visit_day = v.day offset 0) r
+        ) as reviewed
         from ${visitsOf(userId)} v
         where store_id = ${storeId} and at >= ${after(now, -reviewWithinDays * dayMs)}
         order by reviewed, day desc limit 1`,
