@@ -7,9 +7,11 @@ const executablePath = (process.env.CHROME_PATH = findBrowser({ light: true }));
 
 export default defineConfig({
   testDir: "e2e",
+  // The longest goes first, so that it does not run on alone at the end.
+  projects: [{ name: "rush", testMatch: "rush/*.spec.ts" }, { testIgnore: "rush/*" }],
   fullyParallel: true,
   forbidOnly: true,
-  workers: "75%",
+  workers: "100%",
   timeout: 90_000,
   // Longer than two polls, so that a live update has time on a busy machine.
   expect: { timeout: 15_000 },

@@ -21,5 +21,6 @@ module.exports = {
     }),
   ],
   globalSetup: "<rootDir>/testing/buildServer.js",
+  maxWorkers: "100%",
   testTimeout: 120_000,
 };

@@ -9,16 +9,23 @@ export interface ServerProcess {
   stop(signal?: NodeJS.Signals): Promise<void>;
 }
 
+/** For tests, whose servers end before optimizing the embedded engine's code would pay. */
+export const shortLivedFlags = ["--wasm-tiering-budget=200000000"];
+
 /** Starts the built server on a free port, with no setting but those given. It rejects with the output. */
 export function startServerProcess(
   command: "serve" | "serve --lan" | "demo",
   settings: Record<string, string>,
-  repositoryRoot = ".",
+  { repositoryRoot = ".", nodeFlags = [] as string[] } = {},
 ): Promise<ServerProcess> {
-  const child = spawn(process.execPath, ["dist/store-stamp.js", ...command.split(" ")], {
-    cwd: repositoryRoot,
-    env: { PATH: process.env.PATH, PORT: "0", ...settings },
-  });
+  const child = spawn(
+    process.execPath,
+    [...nodeFlags, "dist/store-stamp.js", ...command.split(" ")],
+    {
+      cwd: repositoryRoot,
+      env: { PATH: process.env.PATH, PORT: "0", ...settings },
+    },
+  );
   const ended = once(child, "close");
   let output = "";
 

@@ -7,6 +7,7 @@ import { join } from "node:path";
 import { expect } from "@playwright/test";
 import getPort from "get-port";
 
+import { shortLivedFlags } from "../../scripts/serverProcess";
 import { adminToken, type Api } from "./api";
 import { lanHost } from "./browser";
 
@@ -56,7 +57,7 @@ export class TestServer<Helpers extends Api = Api> {
       ...this.options.env,
     };
     const command = this.options.lan ? ["serve", "--lan"] : [this.options.mode ?? "demo"];
-    const child = spawn(process.execPath, ["dist/store-stamp.js", ...command], {
+    const child = spawn(process.execPath, [...shortLivedFlags, "dist/store-stamp.js", ...command], {
       env,
     });
     this.process = child;

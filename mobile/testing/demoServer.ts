@@ -10,7 +10,7 @@ import { passTime } from "./openApp";
 
 /** Starts the real demo server, and carries the app's calls to it in place of a phone's network. */
 export async function startDemoServer() {
-  const server = await startServerProcess("demo", {}, "..");
+  const server = await startServerProcess("demo", {}, { repositoryRoot: ".." });
   const calls = [];
 
   async function carry(config) {

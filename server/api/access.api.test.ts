@@ -6,7 +6,7 @@ import { everyRoute, sharedStore, storeWithEverything } from "../testing/everyRo
 import { useServer } from "../testing/useServer";
 import { buildApp } from "./app";
 
-const server = useServer();
+const server = useServer({ auditOnce: true });
 const store = sharedStore(server);
 let elsewhere;
 

@@ -3,12 +3,12 @@ import { promisify } from "node:util";
 
 import { onTestFinished } from "vitest";
 
-import { startServerProcess } from "../../scripts/serverProcess";
+import { shortLivedFlags, startServerProcess } from "../../scripts/serverProcess";
 import { httpClient } from "./client";
 
 /** The built server as its own process, stopped when the test ends. */
 export async function serve(settings, command = "serve") {
-  const server = await startServerProcess(command, settings);
+  const server = await startServerProcess(command, settings, { nodeFlags: shortLivedFlags });
   onTestFinished(() => server.stop());
   return {
     ...server,
