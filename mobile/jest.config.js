@@ -21,6 +21,5 @@ module.exports = {
     }),
   ],
   globalSetup: "<rootDir>/testing/buildServer.js",
-  maxWorkers: "100%",
   testTimeout: 120_000,
 };

@@ -6,7 +6,7 @@ import { everyRoute, sharedStore, storeWithEverything } from "../testing/everyRo
 import { useServer } from "../testing/useServer";
 import { buildApp } from "./app";
 
-const server = useServer({ auditOnce: true });
+const server = useServer();
 const store = sharedStore(server);
 let elsewhere;
 

@@ -5,7 +5,7 @@ import { expect, test } from "vitest";
 import { everyRoute, sharedStore } from "../testing/everyRoute";
 import { useServer } from "../testing/useServer";
 
-const server = useServer({ auditOnce: true });
+const server = useServer();
 const store = sharedStore(server);
 
 const placeholder = "<raw>";

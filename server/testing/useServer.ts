@@ -40,9 +40,8 @@ function recordingRelay() {
 /**
  * One server for a test file, on the database of the running project, with a clock that stands
  * still. After each test the audit must be clean and no error logged. `parts` replaces any part.
- * `auditOnce` is for files of hundreds of small tests, which the audit would outweigh.
  */
-export function useServer({ auditOnce, ...parts } = {}) {
+export function useServer(parts = {}) {
   const clock = new SettableClock();
   const relay = recordingRelay();
   const logged = [];
@@ -78,10 +77,9 @@ export function useServer({ auditOnce, ...parts } = {}) {
   });
   afterEach(async () => {
     expect(logged.splice(0).filter(({ level }) => level >= 50)).toEqual([]);
+    expect(await findProblems(scope())).toEqual([]);
   });
   afterAll(() => server?.close());
-  // Hooks that come after run in reverse order, so this precedes the closing.
-  (auditOnce ? afterAll : afterEach)(async () => expect(await findProblems(scope())).toEqual([]));
 
   return {
     ...{ clock, relay, logged, clientFor, scope, work, signIn, openStore },
