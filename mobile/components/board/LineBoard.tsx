@@ -7,6 +7,7 @@ import { ScrollView, View } from "react-native";
 import PartyPicks from "@/components/cart/PartyPicks";
 import Banner from "@/components/ui/Banner";
 import Card from "@/components/ui/Card";
+import ListCell from "@/components/ui/ListCell";
 import PillSelector from "@/components/ui/PillSelector";
 import { useIsWide } from "@/hooks/ui/useIsWide";
 
@@ -75,6 +76,7 @@ export default function LineBoard({ board, controls }: LineBoardProps) {
           <Banner tone="warn" icon="pause-circle-outline" message={t(`board.states.${state}`)} />
         )}
         <FlashList
+          CellRendererComponent={ListCell}
           key={view}
           data={parties}
           keyExtractor={({ id }) => id}

@@ -10,6 +10,7 @@ import CardSlice from "@/components/menu/CardSlice";
 import ItemFacts from "@/components/menu/ItemFacts";
 import NoItems from "@/components/menu/NoItems";
 import IconButton from "@/components/ui/IconButton";
+import ListCell from "@/components/ui/ListCell";
 import Pill from "@/components/ui/Pill";
 import SectionHeader from "@/components/ui/SectionHeader";
 import Touchable from "@/components/ui/Touchable";
@@ -102,6 +103,7 @@ export default function EditorList({ items, typed, arranging }: EditorListProps)
     <>
       {sections.length === 0 && <NoItems searching />}
       <FlashList
+        CellRendererComponent={ListCell}
         // A new search starts at the top.
         key={typed}
         data={rowsOf(sections)}

@@ -6,6 +6,7 @@ import { memo, type Ref, useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, type ScrollViewProps } from "react-native";
 
+import ListCell from "@/components/ui/ListCell";
 import SectionHeader from "@/components/ui/SectionHeader";
 import type { Cart } from "@/hooks/menu/useCart";
 import { announce } from "@/utils/announce";
@@ -102,6 +103,7 @@ function BoardList({ cart, items, rows, listRef, onScroll }: BoardListProps) {
   return (
     <>
       <FlashList
+        CellRendererComponent={ListCell}
         ref={listRef}
         data={rows}
         overrideProps={firstDraw}

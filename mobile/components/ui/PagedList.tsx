@@ -4,6 +4,7 @@ import { View } from "react-native";
 
 import type { PagesQuery } from "@/hooks/api/useApiPages";
 
+import ListCell from "./ListCell";
 import QueryState, { usableData } from "./QueryState";
 import SectionHeader from "./SectionHeader";
 import Spinner from "./Spinner";
@@ -45,6 +46,7 @@ export default function PagedList<Item extends { id: string }>({
 
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       ref={list}
       data={items}
       keyExtractor={(item) => item.id}
