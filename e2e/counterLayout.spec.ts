@@ -32,20 +32,27 @@ for (const [rule, earlier, amount, result] of [
   });
 }
 
-test("an upright tablet keeps the stepper in view beside a full card", async ({
-  api,
-  openTablet,
-}) => {
-  const { owner } = await api.createStore({ rule: { ...stampRule, rewardText } });
-  const phone = newPhone();
-  await api.earn(owner, phone, 10);
-  const page = await openTablet({ as: owner, viewport: { width: 768, height: 1024 } });
-  await openKeypad(page);
-  await tapPhone(page, phone);
-  for (const name of [`혜택 사용 · ${rewardText}`, "적립할 스탬프 늘리기"]) {
-    await expect(button(page, name)).toBeInViewport({ ratio: 1 });
-  }
-});
+for (const [held, viewport] of [
+  ["upright", { width: 768, height: 1024 }],
+  ["on its side", { width: 1024, height: 768 }],
+] as const) {
+  test(`a tablet ${held} keeps the stepper still as a full card comes up`, async ({
+    api,
+    openTablet,
+  }) => {
+    const { owner } = await api.createStore({ rule: { ...stampRule, rewardText } });
+    const phone = newPhone();
+    await api.earn(owner, phone, 10);
+    const page = await openTablet({ as: owner, viewport });
+    await openKeypad(page);
+    const plus = button(page, "적립할 스탬프 늘리기");
+    const atFirst = await plus.boundingBox();
+    await tapPhone(page, phone);
+    await expect(button(page, `혜택 사용 · ${rewardText}`)).toBeInViewport({ ratio: 1 });
+    await expect(plus).toBeInViewport({ ratio: 1 });
+    expect(await plus.boundingBox()).toEqual(atFirst);
+  });
+}
 
 test("a narrow board keeps its tabs on one line, and a name with no spaces in its sheet", async ({
   api,

@@ -27,8 +27,8 @@ interface KeypadLayoutProps extends Record<
 }
 
 /**
- * On a tablet nothing that appears ever moves the keys. On a phone they fill the first screen,
- * and the tray is in the header.
+ * On a tablet nothing that appears ever moves the keys or the amount. On a phone they fill the
+ * first screen, and the tray is in the header.
  */
 export default function KeypadLayout({
   layout,
@@ -48,10 +48,10 @@ export default function KeypadLayout({
           <Column>{pad}</Column>
         </View>
         <Column>
+          {amount}
           {alerts}
           {tray}
           {customer}
-          {amount}
           {activity}
         </Column>
       </View>
