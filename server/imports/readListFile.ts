@@ -12,19 +12,37 @@ import type { Job, Readers, ThreadReply } from "./reading/thread";
 const heapMegabytes = 1_024;
 const patienceMs = 120_000;
 
+// Starting a thread takes longer than reading a small file, and a preview is soon followed by another.
+const smallFileBytes = 100_000;
+const idleMs = 30_000;
+let idle: { thread: Worker; ending: NodeJS.Timeout } | undefined;
+
+function takeThread(): Worker {
+  const kept = idle;
+  idle = undefined;
+  clearTimeout(kept?.ending);
+  const options = { execArgv: [], resourceLimits: { maxOldGenerationSizeMb: heapMegabytes } };
+  const thread = kept?.thread ?? new Worker(packagePath("dist/import-reader.js"), options);
+  thread.ref();
+  return thread;
+}
+
+function keepForNext(thread: Worker): void {
+  thread.unref();
+  idle = { thread, ending: setTimeout(() => void takeThread().terminate(), idleMs).unref() };
+}
+
 async function readInThread(job: Job) {
-  const thread = new Worker(packagePath("dist/import-reader.js"), {
-    workerData: job,
-    execArgv: [],
-    resourceLimits: { maxOldGenerationSizeMb: heapMegabytes },
-  });
+  const thread = takeThread();
+  thread.postMessage(job);
   const replied = once(thread, "message", { signal: AbortSignal.timeout(patienceMs) });
-  const [reply] = (await replied
-    .catch((error: NodeJS.ErrnoException) => {
-      const isTooMuch = error.code === "ERR_WORKER_OUT_OF_MEMORY" || error.code === "ABORT_ERR";
-      throw isTooMuch ? importRefusals.too_much_to_read() : error;
-    })
-    .finally(() => thread.terminate())) as [ThreadReply];
+  const [reply] = (await replied.catch(async (error: NodeJS.ErrnoException) => {
+    await thread.terminate();
+    const isTooMuch = error.code === "ERR_WORKER_OUT_OF_MEMORY" || error.code === "ABORT_ERR";
+    throw isTooMuch ? importRefusals.too_much_to_read() : error;
+  })) as [ThreadReply];
+  if (job.bytes.length <= smallFileBytes) keepForNext(thread);
+  else await thread.terminate();
   if (!("refusal" in reply)) return reply;
   throw new Refusal(reply.refusal.status, reply.refusal.code, reply.refusal.text);
 }

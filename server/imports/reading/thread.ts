@@ -1,5 +1,5 @@
 // The entry of a worker thread, which the build bundles as `dist/import-reader.js`.
-import { parentPort, workerData } from "node:worker_threads";
+import { parentPort } from "node:worker_threads";
 
 import { Refusal } from "@store-stamp/contract/http/refusal";
 import { maxNamedProblems } from "@store-stamp/contract/imports/endpoints";
@@ -49,4 +49,4 @@ function replyTo({ kind, bytes, terms }: Job): ThreadReply {
   }
 }
 
-parentPort?.postMessage(replyTo(workerData as Job));
+parentPort?.on("message", (job: Job) => parentPort?.postMessage(replyTo(job)));
