@@ -18,7 +18,14 @@ export default defineConfig({
   reporter: "list",
   use: {
     actionTimeout: 15_000,
-    launchOptions: { executablePath, args: [`--host-resolver-rules=MAP ${lanHost} 127.0.0.1`] },
+    launchOptions: {
+      executablePath,
+      // A test's page closes before optimizing its code would pay.
+      args: [
+        `--host-resolver-rules=MAP ${lanHost} 127.0.0.1`,
+        "--js-flags=--max-lazy --no-opt --no-maglev",
+      ],
+    },
     screenshot: "only-on-failure",
   },
 });

@@ -9,12 +9,14 @@ export default defineConfig({
     maxWorkers: "100%",
     projects: [
       { name: "once", include: ["{contract,server}/**/*.test.ts"], exclude: [apiTests, raceTests] },
-      // Each file has its own database. Sharing a process saves compiling PGlite and the server again.
-      { name: "pglite", include: [apiTests], isolate: false },
-      { name: "postgres", include: [apiTests, raceTests], isolate: false },
+      { name: "pglite", include: [apiTests] },
+      { name: "postgres", include: [apiTests, raceTests] },
     ].map((project) => ({
       test: {
         ...project,
+        // Each file has its own database. Sharing a process saves compiling PGlite and the server again.
+        isolate: false,
+        execArgv: ["--max-semi-space-size=64"],
         setupFiles: "server/testing/beforeEachFile.ts",
         testTimeout: 120_000,
         hookTimeout: 120_000,

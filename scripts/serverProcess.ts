@@ -9,8 +9,8 @@ export interface ServerProcess {
   stop(signal?: NodeJS.Signals): Promise<void>;
 }
 
-/** For tests, whose servers end before optimizing the embedded engine's code would pay. */
-export const shortLivedFlags = ["--wasm-tiering-budget=200000000"];
+/** For tests, whose processes end before optimizing their code would pay. */
+export const shortLivedFlags = ["--no-opt", "--no-wasm-dynamic-tiering", "--no-wasm-tier-up"];
 
 /** Starts the built server on a free port, with no setting but those given. It rejects with the output. */
 export function startServerProcess(

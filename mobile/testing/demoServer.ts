@@ -5,12 +5,13 @@ import { act } from "expo-router/testing-library";
 
 import { http } from "@/services/api/client";
 
-import { startServerProcess } from "../../scripts/serverProcess";
+import { shortLivedFlags, startServerProcess } from "../../scripts/serverProcess";
 import { passTime } from "./openApp";
 
 /** Starts the real demo server, and carries the app's calls to it in place of a phone's network. */
 export async function startDemoServer() {
-  const server = await startServerProcess("demo", {}, { repositoryRoot: ".." });
+  const options = { repositoryRoot: "..", nodeFlags: shortLivedFlags };
+  const server = await startServerProcess("demo", {}, options);
   const calls = [];
 
   async function carry(config) {

@@ -3,20 +3,18 @@ import { readFileSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { promisify } from "node:util";
 
-import { expect, onTestFinished, test } from "vitest";
+import { expect, test } from "vitest";
 
-import { startServerProcess } from "../../scripts/serverProcess";
-import { httpClient } from "../testing/client";
 import { scratchFolder } from "../testing/databases";
 import { listOf, listsOf } from "../testing/lists";
 import { adminToken, people, pointRule } from "../testing/people";
+import { serve } from "../testing/processes";
 
 test("the commands import, export and undo, and an import outlives a SIGKILL", async () => {
   const folder = scratchFolder();
   const settings = { DATA_DIR: join(folder, "data"), ADMIN_TOKEN: adminToken };
-  let server = await startServerProcess("serve", settings);
-  onTestFinished(() => server.stop());
-  const clientFor = (token) => httpClient(server.url, token);
+  let server = await serve(settings);
+  const clientFor = (token) => server.clientFor(token);
   const store = await people(clientFor).openStore({ rule: pointRule });
   const lists = () => listsOf(store, clientFor(adminToken));
   const run = (...words) =>
@@ -45,7 +43,7 @@ test("the commands import, export and undo, and an import outlives a SIGKILL", a
   const patiently = { timeout: 90_000, interval: 20 };
   await expect.poll(async () => (await latest()).progress, patiently).toBeGreaterThan(0);
   await server.stop("SIGKILL");
-  server = await startServerProcess("serve", settings);
+  server = await serve(settings);
   await expect.poll(async () => (await latest()).state, patiently).toBe("applied");
   expect((await lists().lots()).filter((lot) => lot.endsWith(",10,"))).toHaveLength(2_000);
   expect(await clientFor(adminToken).ok.get("/admin/audit")).toEqual({ problems: [] });

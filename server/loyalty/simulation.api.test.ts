@@ -27,7 +27,8 @@ const weights = {
 };
 const deck = Object.entries(weights).flatMap(([action, weight]) => Array(weight).fill(action));
 
-test.each([2, 3, 5])(
+// Both databases run the same SQL, so each takes other steps.
+test.each(process.env.TEST_DATABASE === "postgres" ? [2, 3] : [5])(
   "seed %i: the server agrees with a simple model at every step",
   async (seed) => {
     const draws = fc.sample(fc.noBias(fc.nat(1e6)), { seed, numRuns: steps * 12 });

@@ -19,9 +19,8 @@ export async function serve(settings, command = "serve") {
 
 /** What a command prints, or `exit 1: …` with its complaint. */
 export function cli(settings, ...words) {
-  return promisify(execFile)(process.execPath, ["dist/store-stamp.js", ...words], {
-    env: settings,
-  }).then(
+  const command = [...shortLivedFlags, "dist/store-stamp.js", ...words];
+  return promisify(execFile)(process.execPath, command, { env: settings }).then(
     ({ stdout }) => stdout.trim(),
     ({ code, stderr }) => `exit ${code}: ${stderr.trim()}`,
   );
