@@ -46,7 +46,7 @@ export function addTexts(texts: Record<Language, object>): void {
     i18n.addResourceBundle(language, "translation", texts[language]);
 }
 
-// The browser build starts with the texts of a link's screens, and `start/sharedCode.ts` adds the rest.
+// The browser build starts with the texts of a link's screens, and `start/browserBuild.tsx` adds the rest.
 // eslint-disable-next-line @typescript-eslint/no-require-imports
 if (process.env.EXPO_OS !== "web" || __DEV__) addTexts(require("@/locales/allTexts").default);
 

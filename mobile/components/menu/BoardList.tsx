@@ -97,7 +97,7 @@ function BoardList({ cart, items, rows, listRef, onScroll }: BoardListProps) {
   const inBatches = {
     renderScrollComponent: BatchingScrollView,
     drawDistance: hasMoved ? batchDrawDistance : undefined,
-    overrideProps: { onMove },
+    overrideProps: { ...firstDraw, onMove },
   };
 
   return (
