@@ -71,8 +71,11 @@ test("the door tablet ends on a number and a QR code, and forgets each party", a
   await tablet.clock.fastForward(31_000);
   await expect(readout).toContainText(/010-\D+$/);
   await expect(tablet.getByRole("radio", { name: "2명" })).toBeChecked();
+  const keys = tablet.getByRole("group", { name: "숫자 키패드" });
+  const atFirst = await keys.boundingBox();
   await enter();
   await expect(tablet.getByRole("alert")).toContainText("이미 대기 중");
+  expect(await keys.boundingBox()).toEqual(atFirst);
   await expect(tablet.getByRole("img", { name: "웨이팅 링크 QR 코드" })).toHaveCount(0);
   await tablet.clock.fastForward(10_000);
   await expect(readout).toContainText(/010-\D+$/);

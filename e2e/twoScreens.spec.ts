@@ -63,6 +63,29 @@ test("one touch asks for the number, and only a first earn shows the card's QR c
   await expect(cardCode(staff)).toBeVisible();
 });
 
+test("a failure of the last customer's earn does not move the keys under the next", async ({
+  api,
+  openTablet,
+}) => {
+  const { staff, counter } = await openBoth(api, openTablet, {}, { failingRequests: true });
+  const keys = counter.getByRole("group", { name: "숫자 키패드" });
+  const held = new Promise((resolve) => counter.route("**/api/earn", resolve, { times: 1 }));
+  await button(staff, oneStamp).click();
+  await tapPhone(counter, newPhone());
+  await button(counter, "동의하고 적립").click();
+  const earn = await held;
+  await earn.fetch();
+
+  await expect(customerCard(staff)).toContainText("적립했어요");
+  await button(staff, oneStamp).click();
+  await tapDigits(counter, "0000");
+  const atFirst = await keys.boundingBox();
+  await earn.abort();
+  await expect(button(counter, /스탬프 1개: /)).toBeVisible();
+  expect(await keys.boundingBox()).toEqual(atFirst);
+  await expectAccessible(counter);
+});
+
 test("a number typed with no network earns ten minutes later, and not under the next ask", async ({
   startServer,
   openPhone,

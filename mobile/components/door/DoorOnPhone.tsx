@@ -22,7 +22,7 @@ export default function DoorOnPhone({ visit }: { visit: Visit }) {
 
   if (visit.step === "number") {
     return (
-      <LockedScreen key="number" footer={<DoorSubmit visit={visit} />}>
+      <LockedScreen key="number" refusal={visit.failure} footer={<DoorSubmit visit={visit} />}>
         <Card className="grow">
           <View className="flex-row items-center gap-3">
             <IconButton

@@ -28,7 +28,10 @@ export default function DoorOnTablet({ visit, sideBySide }: DoorOnTabletProps) {
     </>
   );
   return (
-    <LockedScreen footer={!sideBySide && submitting}>
+    <LockedScreen
+      refusal={visit.step === "noPhone" ? undefined : visit.failure}
+      footer={!sideBySide && submitting}
+    >
       <View className={`grow gap-3 ${sideBySide ? "flex-row" : ""}`}>
         <View className={`gap-3 ${sideBySide ? "flex-1" : ""}`}>
           <DoorLine visit={visit} />

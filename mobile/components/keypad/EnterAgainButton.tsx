@@ -10,7 +10,7 @@ import type { Write } from "@/services/writes/write";
 interface EnterAgainButtonProps {
   till: Till;
   write: Write;
-  onDone: () => void;
+  onDone?: () => void;
 }
 
 /** A refused earn returns to the keys only when asked: by then they may be the next customer's. */
@@ -27,7 +27,7 @@ export default function EnterAgainButton({ till, write, onDone }: EnterAgainButt
       onPress={() => {
         till.dispatch({ type: "enteredAgain", phone, customerId, amount });
         forgetWrite(write.key);
-        onDone();
+        onDone?.();
       }}
     />
   );

@@ -40,7 +40,7 @@ export default function Screen({
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
       <View role="main" className="flex-1 bg-ground" style={{ paddingTop: insets.top, ...sides }}>
-        <View className={`${column} pt-5 ${header ? "pb-3" : ""}`}>{header}</View>
+        <View className={`${column} z-10 pt-5 ${header ? "pb-3" : ""}`}>{header}</View>
         {scroll ? (
           <ScrollView
             tabIndex={0}
