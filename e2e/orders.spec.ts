@@ -240,7 +240,13 @@ test("a link holder signs in and turns the wait's picks into an order", async ({
   const page = await openPhone();
   await page.goto(link);
   await page.waitForURL(`**/wait/${id}#*`);
+  const store = new Promise((hold) => page.route(`**/api/stores/${cafe.id}`, hold, { times: 1 }));
   await page.goto(`/wait/${id}/cart`);
+  const placeOfDone = async () => (await button(page, /^다 골랐어요/).boundingBox()).y;
+  const beforeOrderShows = await placeOfDone();
+  await (await store).continue();
+  await expect(button(page, /주문하기 9,000원/)).toBeVisible();
+  expect(await placeOfDone()).toBe(beforeOrderShows);
   await button(page, /주문하기 9,000원/).click();
 
   await button(page, "로그인").click();

@@ -46,9 +46,6 @@ export default function CartFooter({ source, cart, next }: CartFooterProps) {
   }
   return (
     <>
-      {next.order && saved?.editable && (
-        <Button variant="secondary" label={t("cart.done")} onPress={finish} />
-      )}
       {next.waitlist && (
         <Button
           variant={next.order ? "secondary" : "primary"}
@@ -64,8 +61,14 @@ export default function CartFooter({ source, cart, next }: CartFooterProps) {
           onPress={() => router.push(checkout)}
         />
       )}
-      {!next.order && !next.waitlist && (
-        <Button label={t("cart.done")} total={total} onPress={finish} />
+      {/* Last, so that it stays where it is when the store's reply adds Order. */}
+      {(saved?.editable || !(next.order || next.waitlist)) && (
+        <Button
+          variant={next.order ? "secondary" : "primary"}
+          label={t("cart.done")}
+          total={next.order ? undefined : total}
+          onPress={finish}
+        />
       )}
     </>
   );
