@@ -145,12 +145,34 @@ test("a browser that cannot run the app says so, in place of a blank page", asyn
   expect(devices.problems.splice(0)[0]).toContain("Page error");
 });
 
-test("a script that the network drops is fetched again", async ({ api, devices, openPhone }) => {
+test("a guest keeps their number if the network drops mid-load, and gets the app when it is back", async ({
+  api,
+  devices,
+  openPhone,
+}) => {
   const wait = await (await openGrill(api)).addParty();
   const page = await openPhone({ failingRequests: true });
-  await page.route("**/web/start2-*.js", (route) => route.abort(), { times: 1 });
+  const preview = page.locator("#preview");
+  async function dropNetwork(route) {
+    await preview.waitFor();
+    await page.context().setOffline(true);
+    await route.abort();
+  }
+  await page.route("**/web/start2-*.js", dropNetwork, { times: 1 });
   await page.goto(wait.link);
+  await expect(preview).toContainText(/내 대기 번호1.*오프라인/);
   expect(await page.locator("#too-old").isVisible()).toBe(false);
+  await page.context().setOffline(false);
   await expect(button(page, "웨이팅 취소")).toBeVisible();
   for (const problem of devices.problems.splice(0)) expect(problem).toContain("unknown module");
+});
+
+test("a page that got no script says to reload, after a while", async ({ openPhone }) => {
+  const page = await openPhone({ failingRequests: true });
+  await page.route("**/web/boot-*.js", (route) => route.abort());
+  await page.goto("/");
+  const advice = page.getByText("새로고침해 주세요");
+  await expect(advice).toBeHidden();
+  await advice.evaluate((element) => element.getAnimations()[0].finish());
+  await expect(advice).toBeVisible();
 });

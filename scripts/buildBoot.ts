@@ -1,4 +1,4 @@
-import { readFile, writeFile } from "node:fs/promises";
+import { readFile, rm, writeFile } from "node:fs/promises";
 import { relative } from "node:path";
 
 import { build } from "esbuild";
@@ -20,7 +20,8 @@ function exportedScript(html: string, name: string) {
 const named = (mark: string, address: string) =>
   `<script ${mark} type="text/plain" src="${address}"></script>`;
 
-async function bundleBoot(folder: string): Promise<string> {
+/** It carries Metro's runtime, so that one script has to arrive and can retry the others. */
+async function bundleBoot(folder: string, runtime: string): Promise<string> {
   const { metafile } = await build({
     entryPoints: { boot: "mobile/boot/main.ts" },
     outdir: `${folder}/_expo/static/js/web`,
@@ -29,8 +30,10 @@ async function bundleBoot(folder: string): Promise<string> {
     minify: true,
     charset: "utf8",
     target: oldestBrowsers,
+    banner: { js: await readFile(folder + runtime, "utf8") },
     metafile: true,
   });
+  await rm(folder + runtime);
   const [script = ""] = Object.keys(metafile.outputs);
   return `/${relative(folder, script).replaceAll("\\", "/")}`;
 }
@@ -49,8 +52,7 @@ export async function buildBoot(folder: string): Promise<void> {
     ...stages.map((address) => named("data-stage", address)),
     named("data-shared", shared.address),
     ...texts.map((path) => named("data-shared", `/${path}`)),
-    `<script src="${runtime.address}"></script>`,
-    `<script src="${await bundleBoot(folder)}"></script>`,
+    `<script src="${await bundleBoot(folder, runtime.address)}"></script>`,
   ];
   await writeFile(
     page,

@@ -1,12 +1,23 @@
+import { sayOffline } from "./previews";
+
 const waiting = Array.from(document.querySelectorAll("script[data-stage]"));
 let toStart = waiting.length;
 
 const retryMs = 2_000;
+let retry: ReturnType<typeof setTimeout> | undefined;
+
+/** A reload with no network would swap the preview for the browser's error page. */
+async function reloadIfServed(): Promise<void> {
+  const reply = await fetch("/api/health").catch(() => null);
+  if (reply?.ok) return location.reload();
+  sayOffline();
+  setTimeout(reloadIfServed, retryMs);
+}
 
 /** The later scripts will fail without this one, which is no fault of the browser's. */
 function startAgain(): void {
   document.getElementById("too-old")?.remove();
-  setTimeout(() => location.reload(), retryMs);
+  retry ??= setTimeout(reloadIfServed, retryMs);
 }
 
 function requestNext(): void {

@@ -32,11 +32,16 @@ function line(className: string, color: ColorName, text: string): HTMLElement {
   return element;
 }
 
+const progress = line("py-10 text-center text-sm", "muted", texts.common.loading);
+
+export function sayOffline(): void {
+  progress.textContent = texts.common.offline;
+}
+
 /** Laid out as `Screen` and `Card` are, so that nothing moves when the app takes over. */
 function screen(header: HTMLElement, ...inCard: HTMLElement[]): HTMLElement {
   const card = box("rounded-3xl border border-line bg-surface p-4", ...inCard);
-  const loading = line("py-10 text-center text-sm", "muted", texts.common.loading);
-  const column = box("mx-auto flex max-w-xl flex-col gap-3 px-5 pt-5", header, card, loading);
+  const column = box("mx-auto flex max-w-xl flex-col gap-3 px-5 pt-5", header, card, progress);
   return Object.assign(box("fixed inset-0 z-50 bg-ground", column), { id: "preview" });
 }
 

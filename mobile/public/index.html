@@ -34,8 +34,20 @@
         max-width: 100%;
         flex-shrink: 0;
       }
-      #too-old {
+      #root > p {
         margin: 24px;
+      }
+      /* With no script at all, only a style can say that something is wrong. */
+      #stalled {
+        position: absolute;
+        bottom: 0;
+        visibility: hidden;
+        animation: reveal 0s 15s forwards;
+      }
+      @keyframes reveal {
+        to {
+          visibility: visible;
+        }
       }
       /* Chrome has `inset` from 87, the oldest that the app supports, and Safari from 14.1. */
       @supports (inset: 0) {
@@ -51,6 +63,10 @@
       <p id="too-old" class="if-too-old">
         이 브라우저에서는 열 수 없어요. 브라우저를 업데이트하거나 직원에게 말씀해 주세요.<br />
         This browser is too old to open this page. Please update it, or ask the staff.
+      </p>
+      <p id="stalled">
+        열리지 않으면 연결을 확인하고 새로고침해 주세요.<br />
+        If this does not open, check your connection and reload the page.
       </p>
     </div>
   </body>
