@@ -84,10 +84,12 @@ export async function updatePromotion(
   );
 }
 
-export async function endPromotion({ db, now }: Scope, storeId: string, id: string) {
-  const [ended] = await db
+export async function endPromotion(scope: Scope, storeId: string, id: string) {
+  // Its trigger locks the store, and an edit takes the two locks in this order.
+  await lockStore(scope, storeId);
+  const [ended] = await scope.db
     .update(promotions)
-    .set({ endedAt: sql`coalesce(${promotions.endedAt}, ${now})` })
+    .set({ endedAt: sql`coalesce(${promotions.endedAt}, ${scope.now})` })
     .where(and(eq(promotions.id, id), eq(promotions.storeId, storeId)))
     .returning();
   found(ended);
