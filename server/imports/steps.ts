@@ -62,7 +62,7 @@ export async function finishImport(context: Context, importId: number, storeId: 
 /** Finishes imports and undos that run in the background, or that a crash cut short. */
 export const advanceImports: Chore = {
   name: "advance imports",
-  everyMs: 1_000,
+  everyMs: 400,
   async run(scope) {
     if (!hasRoomFor(scope)) return "done";
     const underWay = await scope.db
