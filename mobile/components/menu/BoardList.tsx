@@ -23,6 +23,8 @@ import SaveArticleButton from "./SaveArticleButton";
 
 /** FlashList would fill the first screen two rows at a time, with a layout after each. */
 const firstDraw = { initialDrawBatchSize: 12 };
+/** As on phones. In a browser it would draw twice as far ahead before it took a tap. */
+const firstDrawDistance = 250;
 
 const keyOf = (row: BoardRow) => row.key;
 function typeOf(row: BoardRow): string {
@@ -96,7 +98,7 @@ function BoardList({ cart, items, rows, listRef, onScroll }: BoardListProps) {
   };
   const inBatches = {
     renderScrollComponent: BatchingScrollView,
-    drawDistance: hasMoved ? batchDrawDistance : undefined,
+    drawDistance: hasMoved ? batchDrawDistance : firstDrawDistance,
     overrideProps: { ...firstDraw, onMove },
   };
 
