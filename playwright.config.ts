@@ -11,7 +11,7 @@ export default defineConfig({
   projects: [{ name: "rush", testMatch: "rush/*.spec.ts" }, { testIgnore: "rush/*" }],
   fullyParallel: true,
   forbidOnly: true,
-  workers: "100%",
+  workers: "75%",
   timeout: 90_000,
   // Longer than two polls, so that a live update has time on a busy machine.
   expect: { timeout: 15_000 },

@@ -18,8 +18,8 @@ export default defineConfig({
         isolate: false,
         execArgv: ["--max-semi-space-size=64"],
         setupFiles: "server/testing/beforeEachFile.ts",
-        testTimeout: 300_000,
-        hookTimeout: 300_000,
+        testTimeout: 120_000,
+        hookTimeout: 120_000,
         // Far from Seoul and with daylight saving, so that any use of the machine's zone shows.
         env: { TZ: "America/Los_Angeles", TEST_DATABASE: project.name },
       },

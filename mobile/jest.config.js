@@ -21,5 +21,5 @@ module.exports = {
     }),
   ],
   globalSetup: "<rootDir>/testing/buildServer.js",
-  testTimeout: 300_000,
+  testTimeout: 120_000,
 };

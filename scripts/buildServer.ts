@@ -1,6 +1,5 @@
 import { existsSync } from "node:fs";
-import { mkdir, readFile, rename, rm, writeFile } from "node:fs/promises";
-import { resolve } from "node:path";
+import { mkdir, rename, rm, writeFile } from "node:fs/promises";
 
 import { PGlite } from "@electric-sql/pglite";
 import { build } from "esbuild";
@@ -20,10 +19,11 @@ async function saveEmptyDatabase(): Promise<void> {
 
 /** Bundles the server with the contract. Its dependencies are installed beside it. */
 export async function buildServer(): Promise<void> {
+  for (const stale of await glob("dist/server-*.js")) await rm(stale);
   // The server warns when the folder is missing, as it is until the app is first exported.
   await mkdir("dist/web", { recursive: true });
   if (!existsSync(emptyDatabaseFile)) await saveEmptyDatabase();
-  const { outputFiles } = await build({
+  await build({
     entryPoints: {
       "store-stamp": "server/cli/main.ts",
       "import-reader": "server/imports/reading/thread.ts",
@@ -38,14 +38,5 @@ export async function buildServer(): Promise<void> {
     external: Object.keys(manifest.dependencies),
     banner: { js: "#!/usr/bin/env node" },
     logLevel: "warning",
-    write: false,
   });
-  // Unchanged files are left alone, since another suite of tests may be starting servers from them.
-  for (const { path, text } of outputFiles) {
-    if (!existsSync(path) || (await readFile(path, "utf8")) !== text)
-      await writeFile(path, text, { mode: 0o755 });
-  }
-  for (const built of await glob("dist/server-*.js")) {
-    if (!outputFiles.some(({ path }) => path === resolve(built))) await rm(built);
-  }
 }
