@@ -184,11 +184,13 @@ test("a host's night, from a new store to the day's figures", async ({
 
   const body = { storeId: store.id, partySize: 6, noPhone: true };
   await api.call(waitlist.joinWaitlist, { body }, store.owner);
-  const boardLoaded = tablet.waitForResponse("**/waitlist");
+  let letLineLoad;
+  const saved = new Promise((resolve) => (letLineLoad = resolve));
+  await tablet.route("**/api/**/waitlist", (route) => saved.then(() => route.continue()));
   await tablet.goto("/staff/hours");
-  await boardLoaded;
   await tablet.getByRole("textbox", { name: "날짜" }).fill(someDay);
   await button(tablet, "저장").click();
+  letLineLoad();
   await expect(tablet.getByRole("dialog")).toContainText(
     /지금 바로 접수가 마감돼요.*1팀.*19:14까지/,
   );

@@ -89,8 +89,8 @@ export default function HoursForm({ store }: HoursFormProps) {
 
   const warningFor = useEarlierClosing(store);
   const [warning, setWarning] = useState<string | null>(null);
-  const saveOrAsk = edit.form.handleSubmit((next) => {
-    const found = warningFor(next);
+  const saveOrAsk = edit.form.handleSubmit(async (next) => {
+    const found = await warningFor(next);
     if (found) setWarning(found);
     else edit.save();
   });

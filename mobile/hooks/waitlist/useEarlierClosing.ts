@@ -9,10 +9,16 @@ import { useApiQuery } from "@/hooks/api/useApiQuery";
 import { formatTime } from "@/utils/format";
 
 /** Gives the warning for new hours that would close sooner on the parties now in line, or null. */
-export function useEarlierClosing(store: Store): (next: Schedule) => string | null {
+export function useEarlierClosing(store: Store): (next: Schedule) => Promise<string | null> {
   const { t } = useTranslation();
-  const board = useApiQuery(getBoard, { params: { storeId: store.id } }, { poll: true }).data;
-  return (next) => {
+  const { data, refetch } = useApiQuery(
+    getBoard,
+    { params: { storeId: store.id } },
+    { poll: true },
+  );
+  return async (next) => {
+    // A quick save may come before the line has loaded.
+    const board = data ?? (await refetch()).data;
     if (!board?.active.length) return null;
     const now = new Date(board.now);
     const closing = nextClosing(next, now);
